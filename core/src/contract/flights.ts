@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { AirportInput, Instant, InstantInput, IsoDate, OffsetMin, name, text } from './primitives';
+
+const Count = z.int().min(0).max(10_000).default(0);
+
+export const FlightInput = z.object({
+  flightNo: name(12),
+  aircraftType: name(24),
+  opDate: IsoDate,
+  depAirport: AirportInput,
+  arrAirport: AirportInput,
+  stdUtc: InstantInput,
+  staUtc: InstantInput,
+  crew: z
+    .array(z.object({ name: name(120), position: name(40), qualifications: z.array(name(60)).max(30).default([]) }))
+    .max(60)
+    .default([]),
+  jumpSeat: z
+    .array(z.object({ name: name(120), affiliation: text(120) }))
+    .max(20)
+    .default([]),
+  memo: text(10_000).nullable().default(null),
+  links: z
+    .array(z.object({ label: name(120), url: z.url({ protocol: /^https$/, error: 'must be an https URL' }).max(2000) }))
+    .max(30)
+    .default([]),
+  plannedFdpMin: Count,
+  maxFdpMin: Count.describe('0 means that none was given'),
+  plannedLandings: Count,
+  maxLandings: Count.describe('0 means that none was given'),
+});
+export type FlightInput = z.input<typeof FlightInput>;
+
+export const Flight = FlightInput.extend({
+  id: z.string(),
+  stdUtc: Instant,
+  staUtc: Instant,
+  stdOffsetMin: OffsetMin,
+  staOffsetMin: OffsetMin,
+});
+export type Flight = z.infer<typeof Flight>;

@@ -1,0 +1,7 @@
+export * from './accounts';
+export * from './changes';
+export * from './flights';
+export * from './messaging';
+export * from './primitives';
+export * from './roster';
+export * from './socket';

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { MessageContent, type Message } from './messaging';
+import { Id } from './primitives';
+
+export interface Alert {
+  type: 'schedule_change' | 'flight_memo' | 'chat' | 'notice';
+  /** Null on a schedule_change means that new dates were published, with nothing to approve. */
+  targetId: string | null;
+}
+
+export const ClientFrame = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('hello'), token: z.string().max(200) }),
+  z.object({ type: z.literal('ping') }),
+  MessageContent.extend({ type: z.literal('send'), conversationId: Id }),
+  z.object({ type: z.literal('read'), conversationId: Id, upTo: Id.describe('A message id') }),
+]);
+export type ClientFrame = z.infer<typeof ClientFrame>;
+
+export type ServerFrame =
+  | { type: 'ready' }
+  | { type: 'pong' }
+  | { type: 'alert'; alert: Alert }
+  /** Something on the roster changed that needs no alert, such as an approval on another phone. */
+  | { type: 'roster_updated' }
+  | { type: 'ack'; clientId: string | null; message: Message }
+  | { type: 'message'; message: Message }
+  | { type: 'read_receipt'; conversationId: string; upTo: string }
+  | { type: 'unread_count'; conversationId: string; unreadCount: number }
+  | { type: 'error'; code: string; message: string; clientId?: string };

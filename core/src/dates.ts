@@ -1,0 +1,55 @@
+// Dates are YYYY-MM-DD strings and months YYYY-MM. All arithmetic is in UTC, so the device's zone cannot touch it.
+import type { DateRange } from './contract';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const JST_OFFSET_MIN = 540;
+
+export const toInstant = (epochMs: number) => `${new Date(epochMs).toISOString().slice(0, 19)}Z`;
+
+export const dateAt = (epochMs: number, offsetMin: number) =>
+  new Date(epochMs + offsetMin * MINUTE_MS).toISOString().slice(0, 10);
+
+export const jstDate = (instant: string | number) =>
+  dateAt(typeof instant === 'string' ? Date.parse(instant) : instant, JST_OFFSET_MIN);
+
+export const jstMidnight = (date: string) => Date.parse(date) - JST_OFFSET_MIN * MINUTE_MS;
+
+export function isDate(text: string): boolean {
+  const epochMs = Date.parse(text);
+  return !Number.isNaN(epochMs) && dateAt(epochMs, 0) === text;
+}
+
+export const addDays = (date: string, days: number) => dateAt(Date.parse(date) + days * DAY_MS, 0);
+
+export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const minutesBetween = (from: string, to: string) => Math.round((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
+
+export const datesIn = ({ from, to }: DateRange) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+export const inRange = (date: string, { from, to }: DateRange) => from <= date && date <= to;
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: string) => new Date(date).getUTCDay();
+
+export const monthOf = (date: string) => date.slice(0, 7);
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return first.toISOString().slice(0, 7);
+}
+
+export const monthRange = (month: string): DateRange => ({
+  from: `${month}-01`,
+  to: addDays(`${addMonths(month, 1)}-01`, -1),
+});
+
+export function monthsIn({ from, to }: DateRange): string[] {
+  const months = [];
+  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1)) months.push(month);
+  return months;
+}

@@ -1,0 +1,4 @@
+export type * from './contract';
+export * from './content';
+export * from './dates';
+export * from './inputs';

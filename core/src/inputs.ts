@@ -1,0 +1,18 @@
+// Input rules that the app's forms and the server share. They are free of zod 4, which is too large for the app.
+
+export const MAX_RANGE_DAYS = 366;
+export const MAX_JOBS_PER_DAY = 24;
+export const MAX_MESSAGE_LENGTH = 4000;
+export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+export const ATTACHMENT_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
+
+export const APPROVAL_TRIES = 3;
+export const APPROVAL_LOCK_MS = 15 * 60_000;
+
+/** Japanese keyboards often type full-width letters, and people type either case. */
+export const normalizeIdentifier = (typed: string) => typed.normalize('NFKC').trim().toUpperCase();
+
+export const isActivationCode = (typed: string) => /^[A-Z0-9]{8}$/.test(normalizeIdentifier(typed));
+
+/** Search compares this form of both sides, so that case and character width do not matter. */
+export const foldForSearch = (text: string) => text.normalize('NFKC').toLowerCase();
