@@ -1,4 +1,5 @@
 export type * from './contract';
+export * from './alerts';
 export * from './content';
 export * from './dates';
 export * from './inputs';

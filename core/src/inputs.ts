@@ -3,6 +3,7 @@
 export const MAX_RANGE_DAYS = 366;
 export const MAX_JOBS_PER_DAY = 24;
 export const MAX_MESSAGE_LENGTH = 4000;
+export const MAX_SEARCH_LENGTH = 200;
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 export const ATTACHMENT_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
 
@@ -16,3 +17,6 @@ export const isActivationCode = (typed: string) => /^[A-Z0-9]{8}$/.test(normaliz
 
 /** Search compares this form of both sides, so that case and character width do not matter. */
 export const foldForSearch = (text: string) => text.normalize('NFKC').toLowerCase();
+
+/** Either end of a search's date range may be left open. */
+export const isOrderedRange = ({ from, to }: { from?: string; to?: string }) => !from || !to || from <= to;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_MESSAGE_LENGTH } from '../inputs';
+import { MAX_MESSAGE_LENGTH, MAX_SEARCH_LENGTH, isOrderedRange } from '../inputs';
 import { Id, Instant, InstantInput, IsoDate, Paging, name, text } from './primitives';
 
 export const Attachment = z.object({
@@ -37,20 +37,59 @@ export type NoticeInput = z.input<typeof NoticeInput>;
 export const NoticeSearch = Paging.extend({
   from: IsoDate.optional(),
   to: IsoDate.optional(),
-  q: text(200).optional(),
-  sender: text(120).optional(),
-});
+  q: text(MAX_SEARCH_LENGTH).optional().describe('Part of the title or body'),
+  sender: text(MAX_SEARCH_LENGTH).optional().describe("Part of the sender's name"),
+}).refine(isOrderedRange, { path: ['from'], error: 'must be on or before to' });
 export type NoticeSearch = z.infer<typeof NoticeSearch>;
 
 export const ContactCategory = z.object({ id: Id, label: name(120), desk: name(120), hours: text(200) });
 export type ContactCategory = z.infer<typeof ContactCategory>;
 
+export const Message = z.object({
+  id: z.string(),
+  conversationId: z.string(),
+  seq: z.int().describe('Its place in the conversation, from 1 and with no gaps'),
+  senderId: z.string(),
+  fromCrew: z.boolean(),
+  clientId: z.string().nullable(),
+  text: z.string().nullable(),
+  attachment: Attachment.nullable(),
+  sentAt: Instant,
+  readByPeer: z.boolean().describe('Whether the side that did not send it has read it'),
+});
+export type Message = z.infer<typeof Message>;
+
+export const MessageContent = z.object({
+  text: name(MAX_MESSAGE_LENGTH).nullish(),
+  attachmentId: Id.nullish(),
+  clientId: Id.optional().describe('Chosen by the sender. A repeat with the same one stores nothing new'),
+});
+export type MessageContent = z.infer<typeof MessageContent>;
+
+export const StaffMessageInput = MessageContent.extend({
+  senderId: name(120).optional().describe('Shown to the crew member. The desk, unless given'),
+});
+export type StaffMessageInput = z.infer<typeof StaffMessageInput>;
+
+export const StaffReadInput = z.object({ upTo: Id.optional().describe('A message id. The newest, unless given') });
+
+export const MessageSearch = Paging.extend({ q: text(MAX_SEARCH_LENGTH).optional() });
+export type MessageSearch = z.infer<typeof MessageSearch>;
+
+export const Topic = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('change'), fromDate: IsoDate, toDate: IsoDate }),
+  z.object({ kind: z.literal('notice'), title: z.string() }),
+]);
+export type Topic = z.infer<typeof Topic>;
+
 export const Conversation = z.object({
   id: z.string(),
   contactDesk: z.string(),
   topicRef: z.string().nullable().describe('The id of the change or notice that the conversation is about'),
+  topic: Topic.nullable().describe('What topicRef named when the conversation began'),
   unreadCount: z.int(),
-  lastMessageAt: Instant,
+  lastMessageAt: Instant.describe('When the conversation began, until it has a message'),
+  lastMessage: Message.nullable(),
 });
 export type Conversation = z.infer<typeof Conversation>;
 
@@ -62,28 +101,9 @@ export const ConversationRequest = z
   });
 export type ConversationRequest = z.infer<typeof ConversationRequest>;
 
-export const Message = z.object({
-  id: z.string(),
-  conversationId: z.string(),
-  senderId: z.string(),
-  fromCrew: z.boolean(),
-  clientId: z.string().nullable(),
-  text: z.string().nullable(),
-  attachment: Attachment.nullable(),
-  sentAt: Instant,
-  readByPeer: z.boolean(),
-});
-export type Message = z.infer<typeof Message>;
-
-export const MessageContent = z.object({
-  text: name(MAX_MESSAGE_LENGTH).nullish(),
-  attachmentId: Id.nullish(),
-  clientId: Id.optional().describe('Chosen by the sender. A repeat with the same one stores nothing new'),
-});
-
 export const DeviceRegistration = z.object({
-  token: name(4096).nullable(),
-  platform: z.enum(['ios', 'android']).optional(),
-  language: z.enum(['en', 'ja']).optional(),
+  token: name(1024).nullable().describe("The phone's APNs or FCM token. Null stops pushes to this phone"),
+  platform: z.enum(['ios', 'android']).optional().describe('Without it the token is kept, but nothing is sent'),
+  language: z.enum(['en', 'ja']).optional().describe('Of the lock-screen text. English, unless given'),
 });
 export type DeviceRegistration = z.infer<typeof DeviceRegistration>;

@@ -24,6 +24,6 @@ export type ServerFrame =
   | { type: 'roster_updated' }
   | { type: 'ack'; clientId: string | null; message: Message }
   | { type: 'message'; message: Message }
-  | { type: 'read_receipt'; conversationId: string; upTo: string }
+  | { type: 'read_receipt'; conversationId: string; upTo: string; upToSeq: number }
   | { type: 'unread_count'; conversationId: string; unreadCount: number }
   | { type: 'error'; code: string; message: string; clientId?: string };
