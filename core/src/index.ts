@@ -1,5 +1,15 @@
-export type * from './contract';
 export * from './alerts';
+export * from './changes';
+export * from './clock';
+export * from './comparison';
 export * from './content';
 export * from './dates';
+export * from './duty';
+export * from './impact';
 export * from './inputs';
+export * from './limits';
+export * from './outlook';
+export * from './timeline';
+export * from './totals';
+export type * from './contract';
+export type { DatedJob } from './pairing';
