@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { ChangeStatus } from './changes';
+import { Conversation, Message } from './messaging';
+import { Id, Instant, IsoDate } from './primitives';
+import { DutyDay, RosterOutcome } from './roster';
+
+export const CrewRecord = z.object({
+  id: z.string().describe('The company account ID, as first sent'),
+  employeeNo: z.string(),
+  displayName: z.string(),
+  baseAirport: z.string(),
+  active: z.boolean(),
+  activatedAt: Instant.nullable(),
+});
+export type CrewRecord = z.infer<typeof CrewRecord>;
+
+export const RosterPreview = RosterOutcome.extend({
+  changeId: z.null().describe('A dry run issues no change. See `change`'),
+  publishedDays: z.array(DutyDay).describe('Days on dates never published before, which would go straight in'),
+  corrections: z
+    .array(z.object({ date: IsoDate, before: DutyDay.nullable(), after: DutyDay.nullable() }))
+    .describe('Days that are over, which would be corrected in place'),
+  change: z
+    .object({ fromDate: IsoDate, toDate: IsoDate, before: z.array(DutyDay), after: z.array(DutyDay) })
+    .nullable()
+    .describe('What the person would be asked to approve'),
+});
+export type RosterPreview = z.infer<typeof RosterPreview>;
+
+export const OfficeChangeQuery = z.object({
+  status: ChangeStatus.optional(),
+  limit: z.coerce.number().int().min(1).optional().describe('Without it, every match is sent'),
+  before: Id.optional().describe('The id of the last change of the page before'),
+});
+
+const EventHeader = z.object({
+  seq: z.int().describe('Rises by one with each event'),
+  at: Instant,
+  accountId: z.string(),
+});
+
+export const OfficeEvent = z.discriminatedUnion('type', [
+  EventHeader.extend({ type: z.literal('change_approved'), changeId: z.string(), fromDate: IsoDate, toDate: IsoDate }),
+  EventHeader.extend({
+    type: z.literal('crew_message'),
+    conversation: Conversation.pick({ id: true, contactDesk: true, topicRef: true }),
+    message: Message,
+  }),
+]);
+export type OfficeEvent = z.infer<typeof OfficeEvent>;
+
+export const EventQuery = z.object({
+  after: z.coerce.number().int().min(0).default(0).describe('The seq of the last event already handled'),
+  limit: z.coerce.number().int().min(1).max(1000).default(200),
+});

@@ -1,0 +1,104 @@
+import { normalizeIdentifier, type CrewInput, type CrewRecord, type CrewUser, type DateRange } from '@crewsched/core';
+import type { Selectable } from 'kysely';
+import type { Queries, Trx } from '../database/database';
+import type { Tables } from '../database/tables';
+import { ApiError, invalidField, notFound } from '../errors';
+import type { Services } from '../resource';
+import { randomToken } from '../secrets';
+import { loadAirportZones } from '../zones/airports';
+import { hashPassword } from './passwords';
+import { endSessions } from './sessions';
+
+export type Person = Selectable<Tables['crew']>;
+
+export const newRevision = () => randomToken(12);
+
+export const publishedRanges = (person: Pick<Person, 'published_ranges'>) =>
+  JSON.parse(person.published_ranges) as DateRange[];
+
+/** Letter case and character width do not matter. */
+export const findPerson = (db: Queries, accountId: string) =>
+  db.selectFrom('crew').selectAll().where('folded_id', '=', normalizeIdentifier(accountId)).executeTakeFirst();
+
+export async function getPerson(db: Queries, accountId: string): Promise<Person> {
+  const person = await findPerson(db, accountId);
+  if (!person) throw notFound(`Account ${accountId}`);
+  return person;
+}
+
+/** Makes every other transaction on this person wait, on both databases, and reads them afresh. */
+export async function lockPerson(trx: Trx, accountId: string): Promise<Person> {
+  const person = await trx
+    .updateTable('crew')
+    .set((eb) => ({ revision: eb.ref('revision') }))
+    .where('folded_id', '=', normalizeIdentifier(accountId))
+    .returningAll()
+    .executeTakeFirst();
+  if (!person) throw notFound(`Account ${accountId}`);
+  return person;
+}
+
+export const toCrewRecord = (person: Person): CrewRecord => ({
+  id: person.id,
+  employeeNo: person.employee_no,
+  displayName: person.display_name,
+  baseAirport: person.base_airport,
+  active: person.active === 1,
+  activatedAt: person.activated_at,
+});
+
+export async function readCrewUser(db: Queries, sessionId: string): Promise<CrewUser> {
+  const person = await db
+    .selectFrom('sessions')
+    .innerJoin('crew', 'crew.id', 'sessions.account_id')
+    .selectAll('crew')
+    .select('push_token')
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!person?.activated_at) throw new ApiError('UNAUTHORIZED', 'Not signed in');
+  const ranges = publishedRanges(person);
+  return {
+    id: person.id,
+    employeeNo: person.employee_no,
+    displayName: person.display_name,
+    baseAirport: person.base_airport,
+    activatedAt: person.activated_at,
+    pushToken: person.push_token,
+    publishedFrom: ranges.at(0)?.from ?? null,
+    publishedThrough: ranges.at(-1)?.to ?? null,
+    publishedRanges: ranges,
+  };
+}
+
+/** A password or `active` that is left out keeps its stored value. */
+export async function savePerson({ database, options }: Services, accountId: string, input: CrewInput) {
+  if (!(await loadAirportZones()).has(input.baseAirport)) {
+    throw invalidField('baseAirport', `${input.baseAirport} is not a known airport`);
+  }
+  if (options.crewSystem && (input.password ?? input.crewPassword)) {
+    throw invalidField(input.password ? 'password' : 'crewPassword', 'is not kept, since the crew system checks it');
+  }
+  const values = {
+    employee_no: input.employeeNo,
+    display_name: input.displayName,
+    base_airport: input.baseAirport,
+    active: input.active === undefined ? undefined : Number(input.active),
+    password_hash: input.password && (await hashPassword(input.password)),
+    crew_password_hash: input.crewPassword && (await hashPassword(input.crewPassword)),
+  };
+  return database.transact(async (trx) => {
+    // With two unique columns, PostgreSQL's upsert can fail when two requests add the same person at once.
+    await trx.lock(`account ${normalizeIdentifier(accountId)}`, 'exclusive');
+    const person = await trx
+      .insertInto('crew')
+      .values({ id: accountId, folded_id: normalizeIdentifier(accountId), revision: newRevision(), ...values })
+      .onConflict((conflict) => conflict.column('folded_id').doUpdateSet(values))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if (!person.active) {
+      await trx.deleteFrom('activation_codes').where('account_id', '=', person.id).execute();
+      await endSessions(trx, (eb) => eb('account_id', '=', person.id));
+    }
+    return toCrewRecord(person);
+  });
+}

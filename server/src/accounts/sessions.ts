@@ -1,0 +1,61 @@
+import { DAY_MS } from '@crewsched/core';
+import type { ExpressionOrFactory, SqlBool } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import type { Database, Trx } from '../database/database';
+import type { Tables } from '../database/tables';
+import { digest, randomToken } from '../secrets';
+
+const IDLE_LIMIT_MS = 90 * DAY_MS;
+/** Renewing on every request would turn each read into a write. */
+const RENEW_AFTER_MS = DAY_MS;
+
+export interface Session {
+  id: string;
+  accountId: string;
+  /** The roster's revision when the caller was checked. Anything read afterwards is at least as new. */
+  revision: string;
+}
+
+export async function startSession(trx: Trx, accountId: string): Promise<{ id: string; token: string }> {
+  const session = { id: randomUUID(), token: randomToken(32) };
+  await trx
+    .insertInto('sessions')
+    .values({
+      id: session.id,
+      token_hash: digest(session.token),
+      account_id: accountId,
+      expires_ms: trx.now + IDLE_LIMIT_MS,
+    })
+    .execute();
+  return session;
+}
+
+/** Closes their sockets too. A session's push token goes with its row. */
+export async function endSessions(trx: Trx, which: ExpressionOrFactory<Tables, 'sessions', SqlBool>): Promise<void> {
+  const ended = await trx.deleteFrom('sessions').where(which).returning(['id', 'account_id']).execute();
+  for (const { id, account_id } of ended) trx.broadcasts.push({ to: { accountId: account_id }, endedSession: id });
+}
+
+export function createSessions(database: Database, now: () => number) {
+  const findByHash = database.prepare(
+    database.db
+      .selectFrom('sessions')
+      .innerJoin('crew', 'crew.id', 'sessions.account_id')
+      .select(['sessions.id', 'account_id as accountId', 'revision', 'expires_ms'])
+      .where('token_hash', '=', ''),
+  );
+
+  return {
+    async find(token: string): Promise<Session | undefined> {
+      const session = await findByHash(digest(token));
+      if (!session || session.expires_ms <= now()) return undefined;
+      const renewed = now() + IDLE_LIMIT_MS;
+      if (renewed - session.expires_ms >= RENEW_AFTER_MS) {
+        await database.db.updateTable('sessions').set({ expires_ms: renewed }).where('id', '=', session.id).execute();
+      }
+      return session;
+    },
+  };
+}
+
+export type Sessions = ReturnType<typeof createSessions>;

@@ -1,0 +1,71 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { Compilable, Kysely, Transaction } from 'kysely';
+import type { ServerOptions } from '../options';
+import type { Broadcast } from '../realtime/broadcasts';
+import type { BroadcastListener, LockMode } from './engine';
+import { migrate } from './migrate';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+import type { Tables } from './tables';
+
+/** The database, or a transaction on it. */
+export type Queries = Kysely<Tables>;
+
+export type Trx = Transaction<Tables> & {
+  /** When the transaction began, by the server's clock. */
+  now: number;
+  /** Sent once the transaction commits, and never if it does not. */
+  broadcasts: Broadcast[];
+  /** Held until the transaction ends. */
+  lock(name: string, mode: LockMode): Promise<void>;
+};
+
+export interface Database {
+  /** Never use this inside `transact`: on SQLite it would wait for that very transaction. */
+  db: Queries;
+  transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
+  /** For a one-row read that most requests make. Arguments take the place of the query's values, in order. */
+  prepare<Row>(query: Compilable<Row>): (...values: string[]) => Promise<Row | undefined>;
+  /** Hears what any server on this database broadcasts. */
+  subscribe(listener: BroadcastListener): void;
+  isListening(): boolean;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(
+  { dataDir, databaseUrl }: Pick<ServerOptions, 'dataDir' | 'databaseUrl'>,
+  now: () => number,
+  log: FastifyBaseLogger,
+): Promise<Database> {
+  const listeners: BroadcastListener[] = [];
+  const everyListener: BroadcastListener = {
+    receive: (broadcast) => listeners.forEach((listener) => listener.receive(broadcast)),
+    interrupted: () => listeners.forEach((listener) => listener.interrupted?.()),
+  };
+  const engine = databaseUrl ? await openPostgres(databaseUrl, everyListener, log) : openSqlite(dataDir, everyListener);
+
+  const database: Database = {
+    db: engine.db,
+    transact(work) {
+      const broadcasts: Broadcast[] = [];
+      return engine.transact(broadcasts, (trx) => {
+        const lock: Trx['lock'] = (name, mode) => engine.lock(trx, name, mode);
+        return work(Object.assign(trx, { now: now(), broadcasts, lock }));
+      });
+    },
+    prepare(query) {
+      const read = engine.prepare(query.compile());
+      return (...values) => read(values);
+    },
+    subscribe: (listener) => void listeners.push(listener),
+    isListening: engine.isListening,
+    close: engine.close,
+  };
+  try {
+    await migrate(database);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}

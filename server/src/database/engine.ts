@@ -1,0 +1,22 @@
+import type { CompiledQuery, Kysely, Transaction } from 'kysely';
+import type { Broadcast } from '../realtime/broadcasts';
+import type { Tables } from './tables';
+
+export type LockMode = 'shared' | 'exclusive';
+
+export interface BroadcastListener {
+  receive(broadcast: Broadcast): void;
+  /** Broadcasts may be missed from now until `isListening` is true again. */
+  interrupted?(): void;
+}
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  db: Kysely<Tables>;
+  /** Runs `work` in a transaction. What it adds to `broadcasts` reaches every server's listener once that commits. */
+  transact<Result>(broadcasts: Broadcast[], work: (trx: Transaction<Tables>) => Promise<Result>): Promise<Result>;
+  lock(trx: Transaction<Tables>, name: string, mode: LockMode): Promise<void>;
+  prepare<Row>(query: CompiledQuery<Row>): (parameters: unknown[]) => Promise<Row | undefined>;
+  isListening(): boolean;
+  close(): Promise<void>;
+}

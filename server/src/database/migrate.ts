@@ -1,0 +1,33 @@
+import type { Database, Queries } from './database';
+import { createRosterTables } from './migrations/rosters';
+
+/** In the order they run. Once released, a migration is never edited, renamed or removed. */
+const MIGRATIONS: Record<string, (db: Queries) => Promise<void>> = {
+  rosters: createRosterTables,
+};
+
+export function refuseNewerRelease(applied: string[]): void {
+  const unknown = applied.filter((name) => !Object.hasOwn(MIGRATIONS, name));
+  if (unknown.length > 0) {
+    throw new Error(`This database comes from a newer release (it has ${unknown.join(', ')}). Nothing was changed`);
+  }
+}
+
+/** One transaction, so a crash leaves the old schema whole. Kysely's own migrator uses none on SQLite. */
+export function migrate(database: Database): Promise<void> {
+  return database.transact(async (trx) => {
+    await trx.lock('schema', 'exclusive');
+    await trx.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('name', 'text', (column) => column.primaryKey())
+      .execute();
+    const applied = (await trx.selectFrom('migrations').select('name').execute()).map(({ name }) => name);
+    refuseNewerRelease(applied);
+    for (const [name, apply] of Object.entries(MIGRATIONS)) {
+      if (applied.includes(name)) continue;
+      await apply(trx);
+      await trx.insertInto('migrations').values({ name }).execute();
+    }
+  });
+}

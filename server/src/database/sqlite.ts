@@ -1,0 +1,57 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, type CompiledQuery } from 'kysely';
+import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { join } from 'node:path';
+import type { BroadcastListener, Engine } from './engine';
+import type { Tables } from './tables';
+
+export const databaseFile = (dataDir: string) => join(dataDir, 'crewsched.db');
+
+/** SQLite gives its side files the mode of the main one. Closing a file lifts its locks, so only a new one is touched. */
+function openPrivately(file: string): Sqlite.Database {
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+  return new Sqlite(file);
+}
+
+/** Keeps a second server, or a restore, out of the directory. The system lifts the lock when the process ends. */
+export function claimDataDir(dataDir: string): () => void {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const lock = openPrivately(join(dataDir, 'crewsched.lock'));
+  try {
+    lock.exec('pragma busy_timeout = 0; pragma journal_mode = memory; begin exclusive');
+  } catch (cause) {
+    lock.close();
+    throw new Error(`A running server is using ${dataDir}`, { cause });
+  }
+  return () => lock.close();
+}
+
+export function openSqlite(dataDir: string, listener: BroadcastListener): Engine {
+  const release = claimDataDir(dataDir);
+  const writer = openPrivately(databaseFile(dataDir));
+  writer.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  // Prepared reads have their own connection, so they neither wait for a transaction nor see its unfinished work.
+  const reader = new Sqlite(databaseFile(dataDir), { readonly: true });
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: writer }) });
+
+  return {
+    db,
+    async transact(broadcasts, work) {
+      const result = await db.transaction().execute(work);
+      broadcasts.forEach(listener.receive);
+      return result;
+    },
+    // Transactions already run one at a time.
+    lock: async () => {},
+    prepare<Row>({ sql }: CompiledQuery<Row>) {
+      const statement = reader.prepare<unknown[], Row>(sql);
+      return async (parameters) => statement.get(parameters);
+    },
+    isListening: () => true,
+    async close() {
+      reader.close();
+      await db.destroy();
+      release();
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { ChangeStatus } from '@crewsched/core';
+import type { Generated } from 'kysely';
+
+// Dates and instants are ISO text, `_ms` columns are epoch milliseconds, and flags are 0 or 1, on both databases.
+// A `json` column holds the API's own form of the row, so that a read passes it through unparsed.
+export interface Tables {
+  migrations: { name: string };
+  settings: { name: string; value: string };
+  counters: { name: string; value: number };
+  crew: {
+    id: string;
+    /** The id without letter case or character width. */
+    folded_id: string;
+    employee_no: string;
+    display_name: string;
+    base_airport: string;
+    active: Generated<number>;
+    password_hash: string | null;
+    crew_password_hash: string | null;
+    activated_at: string | null;
+    /** A random token, replaced by every write to the person's days, changes or flights. */
+    revision: string;
+    /** A JSON list of date ranges. */
+    published_ranges: Generated<string>;
+    wrong_passwords: Generated<number>;
+    locked_until_ms: Generated<number>;
+  };
+  activation_codes: { code_hash: string; account_id: string; expires_ms: number };
+  sessions: {
+    id: string;
+    token_hash: string;
+    account_id: string;
+    expires_ms: number;
+    push_token: string | null;
+    push_platform: 'ios' | 'android' | null;
+    push_language: 'en' | 'ja' | null;
+  };
+  /** The approved roster. */
+  days: { account_id: string; date: string; json: string };
+  changes: {
+    id: string;
+    seq: number;
+    account_id: string;
+    status: ChangeStatus;
+    json: string;
+  };
+  flights: { id: string; has_memo: number; arrives_at: string; json: string };
+  /** Which flights a person's days name. `change_id` is empty for the approved roster. */
+  flight_links: { account_id: string; change_id: string; date: string; flight_id: string };
+  events: { seq: number; json: string };
+}

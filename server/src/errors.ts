@@ -1,0 +1,39 @@
+import type { ApiErrorBody } from '@crewsched/core';
+
+const STATUS_BY_CODE = {
+  INVALID_REQUEST: 400,
+  UNAUTHORIZED: 401,
+  ACTIVATION_FAILED: 401,
+  WRONG_PASSWORD: 403,
+  NOT_FOUND: 404,
+  SUPERSEDED: 409,
+  TOO_LARGE: 413,
+  UNSUPPORTED_TYPE: 415,
+  LOCKED: 423,
+  RATE_LIMITED: 429,
+  INTERNAL: 500,
+  CREW_SYSTEM_UNAVAILABLE: 503,
+  UNAVAILABLE: 503,
+} as const;
+
+/** A refusal that the caller is told about, in a reply or in a socket's `error` frame. */
+export class ApiError extends Error {
+  readonly status: number;
+  readonly body: ApiErrorBody;
+
+  constructor(
+    code: keyof typeof STATUS_BY_CODE,
+    message: string,
+    details: Pick<ApiErrorBody, 'triesLeft' | 'retryAfterSec'> = {},
+  ) {
+    super(message);
+    this.status = STATUS_BY_CODE[code];
+    this.body = { code, message, ...details };
+  }
+}
+
+export const invalidField = (field: string, problem: string) => new ApiError('INVALID_REQUEST', `${field}: ${problem}`);
+
+export const notFound = (what: string) => new ApiError('NOT_FOUND', `${what} not found`);
+
+export const internalError = () => new ApiError('INTERNAL', 'The server could not finish the request');

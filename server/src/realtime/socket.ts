@@ -1,0 +1,109 @@
+import type { ServerFrame } from '@crewsched/core';
+import { ClientFrame } from '@crewsched/core/contract';
+import websocket, { type WebSocket } from '@fastify/websocket';
+import type { FastifyRequest } from 'fastify';
+import { ApiError, internalError, invalidField } from '../errors';
+import type { Limits } from '../http/limits';
+import { repeat } from '../repeat';
+import type { Api, Services } from '../resource';
+import { CLOSE_TRY_AGAIN, CLOSE_UNAUTHORIZED, deliver } from './hub';
+
+const MAX_FRAME_BYTES = 32 * 1024;
+const MAX_WAITING_FRAMES = 200;
+const HELLO_TIMEOUT_MS = 15_000;
+const PING_EVERY_MS = 60_000;
+const CLOSE_GOING_AWAY = 1001;
+const CLOSE_POLICY = 1008;
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+function serveSocket(socket: WebSocket, request: FastifyRequest, services: Services, limits: Limits): void {
+  const { database, sessions, hub, log } = services;
+  const reply = (frame: ServerFrame) => deliver(socket, JSON.stringify(frame));
+  // Only a refused token closes with 4401, since the app signs out on that.
+  const helloTimer = setTimeout(() => socket.close(CLOSE_POLICY), HELLO_TIMEOUT_MS);
+  socket.once('close', () => clearTimeout(helloTimer));
+  let token: string | undefined;
+
+  async function greet(offered: string) {
+    const session = await sessions.find(offered);
+    if (!session) return socket.close(CLOSE_UNAUTHORIZED);
+    if (!database.isListening()) return socket.close(CLOSE_TRY_AGAIN);
+    if (socket.readyState !== socket.OPEN) return;
+    clearTimeout(helloTimer);
+    token = offered;
+    request.session = session;
+    hub.join(socket, session);
+    // A sign-out during the first look-up found no socket to close.
+    if (!(await sessions.find(offered))) return socket.close(CLOSE_UNAUTHORIZED);
+    await limits.refundStranger(request);
+    await limits.crew(request);
+    reply({ type: 'ready' });
+  }
+
+  async function answer(json: unknown) {
+    const { data: frame, error } = ClientFrame.safeParse(json);
+    if (token === undefined) return frame?.type === 'hello' ? greet(frame.token) : socket.close(CLOSE_POLICY);
+    await limits.crew(request);
+    if (!frame) throw invalidField(error.issues[0]?.path.join('.') || 'frame', error.issues[0]?.message ?? '');
+    if (frame.type === 'hello') throw invalidField('type', 'hello comes once');
+    const session = await sessions.find(token);
+    if (!session) return socket.close(CLOSE_UNAUTHORIZED);
+    const response = frame.type === 'ping' ? ({ type: 'pong' } as const) : await hub.handle(frame, session);
+    if (response) reply(response);
+  }
+
+  async function answerOrRefuse(text: string) {
+    const json = parseJson(text);
+    try {
+      await answer(json);
+    } catch (err) {
+      if (!(err instanceof ApiError)) log.error({ err }, 'a socket frame failed');
+      const { code, message } = (err instanceof ApiError ? err : internalError()).body;
+      const { clientId, type } = Object(json) as Record<string, unknown>;
+      reply({ type: 'error', code, message, clientId: typeof clientId === 'string' ? clientId : undefined });
+      if (type === 'hello') socket.close(CLOSE_TRY_AGAIN);
+    }
+  }
+
+  // One frame at a time, so that messages are stored in the order they were sent.
+  let queue = Promise.resolve();
+  let waiting = 0;
+  socket.on('message', (data: Buffer) => {
+    if (waiting >= MAX_WAITING_FRAMES) return socket.close(CLOSE_POLICY);
+    waiting += 1;
+    queue = queue.then(() => answerOrRefuse(data.toString())).then(() => void (waiting -= 1));
+  });
+}
+
+export async function addSocket(api: Api, services: Services, limits: Limits): Promise<void> {
+  await api.register(websocket, {
+    options: { maxPayload: MAX_FRAME_BYTES },
+    errorHandler: (_error, socket) => socket.terminate(),
+    async preClose() {
+      await stopPinging();
+      for (const socket of api.websocketServer.clients) socket.close(CLOSE_GOING_AWAY);
+    },
+  });
+
+  const unanswered = new WeakSet<WebSocket>();
+  function dropSilentSockets() {
+    for (const socket of api.websocketServer.clients) {
+      if (unanswered.has(socket)) socket.terminate();
+      else socket.ping();
+      unanswered.add(socket);
+    }
+  }
+  const stopPinging = repeat(dropSilentSockets, PING_EVERY_MS, services.log);
+
+  api.get('/socket', { websocket: true, onRequest: limits.stranger }, (socket, request) => {
+    socket.on('pong', () => unanswered.delete(socket));
+    serveSocket(socket, request, services, limits);
+  });
+}
