@@ -32,6 +32,10 @@ const MIN_EXPOSED_KEY_LENGTH = 24;
 
 const isLoopback = (host: string) => /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/.test(host);
 
+/** Whether a secret sent there stays off the open network. */
+export const isPrivateUrl = ({ protocol, hostname }: URL) =>
+  protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname));
+
 export const isSecured = ({ tls, behindTlsProxy }: ServerOptions) => Boolean(tls ?? behindTlsProxy);
 
 export const listenHost = (options: ServerOptions) => options.host ?? (isSecured(options) ? '0.0.0.0' : '127.0.0.1');
@@ -51,7 +55,7 @@ export function checkOptions(options: ServerOptions): void {
   }
   if (options.crewSystem) {
     const url = URL.parse(options.crewSystem.url);
-    if (!(url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url.hostname)))) {
+    if (!url || !isPrivateUrl(url)) {
       throw new Error("The crew system's address must be an https URL");
     }
   }

@@ -2,15 +2,21 @@ import Fastify, { LogController, type FastifyInstance, type FastifyRequest } fro
 import type { AddressInfo } from 'node:net';
 import { accounts } from './accounts/routes';
 import { createSessions } from './accounts/sessions';
+import { changes } from './changes/routes';
 import { openDatabase } from './database/database';
 import { events } from './events/feed';
+import { flights } from './flights/routes';
 import { addApi } from './http/api';
 import { sendError } from './http/error-replies';
 import { status } from './http/status';
 import { addWebApp } from './http/web-app';
 import { checkOptions, isSecured, listenHost, type ServerOptions } from './options';
 import { SocketHub } from './realtime/hub';
+import { codes } from './reference/codes';
+import { holidays } from './reference/holidays';
 import type { Api, Resource, Services } from './resource';
+import { rosters } from './rosters/routes';
+import { zoneUpdates } from './zones/update';
 
 export type { ServerOptions };
 
@@ -23,7 +29,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const RESOURCES: Resource[] = [status, accounts, events];
+const RESOURCES: Resource[] = [status, accounts, rosters, changes, flights, codes, holidays, zoneUpdates, events];
 
 const BODY_BYTES = 64 * 1024;
 /** Room for an id of 100 Japanese characters, percent-encoded. */

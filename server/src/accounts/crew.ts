@@ -5,7 +5,7 @@ import type { Tables } from '../database/tables';
 import { ApiError, invalidField, notFound } from '../errors';
 import type { Services } from '../resource';
 import { randomToken } from '../secrets';
-import { loadAirportZones } from '../zones/airports';
+import { loadAirportZones, zoneOfAirport } from '../zones/airports';
 import { hashPassword } from './passwords';
 import { endSessions } from './sessions';
 
@@ -72,9 +72,7 @@ export async function readCrewUser(db: Queries, sessionId: string): Promise<Crew
 
 /** A password or `active` that is left out keeps its stored value. */
 export async function savePerson({ database, options }: Services, accountId: string, input: CrewInput) {
-  if (!(await loadAirportZones()).has(input.baseAirport)) {
-    throw invalidField('baseAirport', `${input.baseAirport} is not a known airport`);
-  }
+  zoneOfAirport(await loadAirportZones(), input.baseAirport, 'baseAirport');
   if (options.crewSystem && (input.password ?? input.crewPassword)) {
     throw invalidField(input.password ? 'password' : 'crewPassword', 'is not kept, since the crew system checks it');
   }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
+import { invalidField } from '../errors';
 
 /** IANA zone names by IATA code. */
 export type AirportZones = ReadonlyMap<string, string>;
@@ -25,4 +26,11 @@ export function loadAirportZones(): Promise<AirportZones> {
     'message',
   ).then(([zones]) => zones as AirportZones);
   return loaded;
+}
+
+/** Refuses the request, naming `field`, if there is no such airport. */
+export function zoneOfAirport(airports: AirportZones, code: string, field: string): string {
+  const zone = airports.get(code);
+  if (!zone) throw invalidField(field, `${code} is not a known airport`);
+  return zone;
 }

@@ -5,6 +5,7 @@ import { OFFICE_KEY, clientsFor } from './clients';
 import { createStorage } from './storage';
 
 export * from './clients';
+export * from './rosters';
 export * from './storage';
 
 /** Stands still until it is moved. It starts at noon JST on 20 January 2027. */

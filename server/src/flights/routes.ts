@@ -1,0 +1,76 @@
+import { DateRange, Flight, FlightInput, Id } from '@crewsched/core/contract';
+import { z } from 'zod';
+import { notFound } from '../errors';
+import { jsonList, sendJson, sendVersioned } from '../http/replies';
+import type { Resource } from '../resource';
+import { checkRange } from '../rosters/ranges';
+import { loadAirportZones } from '../zones/airports';
+import { currentLinks } from './links';
+import { readFlight, saveFlight } from './store';
+
+const FlightParams = z.object({ id: Id });
+
+export const flights: Resource = {
+  crew(api, { database: { db } }) {
+    api.get(
+      '/flights',
+      {
+        schema: {
+          summary: 'The flights on the roster or in a pending change in these dates, in order of arrival',
+          querystring: DateRange,
+          response: { 200: z.array(Flight) },
+        },
+      },
+      ({ session, query }, reply) => {
+        checkRange(query);
+        return sendVersioned(reply, session.revision, async () => {
+          const ids = currentLinks(db)
+            .select('flight_id')
+            .where('flight_links.account_id', '=', session.accountId)
+            .where('date', '>=', query.from)
+            .where('date', '<=', query.to);
+          const found = db.selectFrom('flights').select('json').where('id', 'in', ids);
+          return jsonList(await found.orderBy('arrives_at').orderBy('id').execute());
+        });
+      },
+    );
+
+    api.get(
+      '/flights/:id',
+      {
+        schema: { summary: 'A flight on the roster or in any change', params: FlightParams, response: { 200: Flight } },
+      },
+      async ({ session, params }, reply) => {
+        const flight = await db
+          .selectFrom('flights')
+          .innerJoin('flight_links', 'flight_id', 'flights.id')
+          .select('json')
+          .where('flight_id', '=', params.id)
+          .where('account_id', '=', session.accountId)
+          .limit(1)
+          .executeTakeFirst();
+        if (!flight) throw notFound('Flight');
+        return sendJson(reply, flight.json);
+      },
+    );
+  },
+
+  office(api, { database }) {
+    api.put(
+      '/flights/:id',
+      {
+        schema: {
+          summary: "Add or replace a flight's details. A new or altered memo alerts its crew",
+          params: FlightParams,
+          body: FlightInput,
+          response: { 200: Flight },
+        },
+      },
+      async ({ params, body }) => {
+        const flight = readFlight(params.id, body, await loadAirportZones());
+        await database.transact((trx) => saveFlight(trx, flight));
+        return flight;
+      },
+    );
+  },
+};

@@ -1,0 +1,62 @@
+import type { Flight } from '@crewsched/core';
+import type { FlightInput } from '@crewsched/core/contract';
+import type { z } from 'zod';
+import { lockPerson } from '../accounts/crew';
+import type { Trx } from '../database/database';
+import { invalidField } from '../errors';
+import { raiseAlert } from '../realtime/alerts';
+import { sendFrame } from '../realtime/broadcasts';
+import { toUtc } from '../rosters/intake';
+import { refreshDerived } from '../rosters/refresh';
+import { replaceRevision } from '../rosters/store';
+import { zoneOfAirport, type AirportZones } from '../zones/airports';
+import { offsetAt } from '../zones/offsets';
+import { noteOffsetsWritten } from '../zones/version';
+import { currentLinks } from './links';
+
+export function readFlight(id: string, input: z.output<typeof FlightInput>, airports: AirportZones): Flight {
+  const [stdUtc, staUtc] = [toUtc(input.stdUtc), toUtc(input.staUtc)];
+  if (staUtc < stdUtc) throw invalidField('staUtc', 'is before stdUtc');
+  return {
+    id,
+    ...input,
+    stdUtc,
+    staUtc,
+    memo: input.memo?.trim() || null,
+    stdOffsetMin: offsetAt(zoneOfAirport(airports, input.depAirport, 'depAirport'), stdUtc),
+    staOffsetMin: offsetAt(zoneOfAirport(airports, input.arrAirport, 'arrAirport'), staUtc),
+  };
+}
+
+export const parseFlight = ({ json }: { json: string }) => JSON.parse(json) as Flight;
+
+/** Call it before reading a flight in order to write it. Every roster holds still until the transaction ends. */
+export const lockFlights = (trx: Trx) => trx.lock('flights', 'exclusive');
+
+/** Stores the flight, and tells everybody who has it on their roster or in a pending change. */
+export async function saveFlight(trx: Trx, flight: Flight): Promise<void> {
+  const { id, memo } = flight;
+  await lockFlights(trx);
+  const stored = await trx.selectFrom('flights').select('json').where('id', '=', id).executeTakeFirst();
+  const row = { has_memo: Number(memo !== null), arrives_at: flight.staUtc, json: JSON.stringify(flight) };
+  if (stored?.json === row.json) return;
+  await noteOffsetsWritten(trx);
+  await trx
+    .insertInto('flights')
+    .values({ id, ...row })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .execute();
+
+  const oldMemo = stored ? parseFlight(stored).memo : null;
+  const people = await currentLinks(trx)
+    .select(({ fn }) => ['flight_links.account_id as accountId', fn.min('date').as('from'), fn.max('date').as('to')])
+    .where('flight_id', '=', id)
+    .groupBy('flight_links.account_id')
+    .execute();
+  for (const { accountId, ...dates } of people) {
+    await replaceRevision(trx, accountId);
+    if (Boolean(memo) !== Boolean(oldMemo)) await refreshDerived(trx, await lockPerson(trx, accountId), dates);
+    if (memo && memo !== oldMemo) await raiseAlert(trx, { accountId }, { type: 'flight_memo', targetId: id });
+    else sendFrame(trx, { accountId }, { type: 'roster_updated' });
+  }
+}

@@ -1,0 +1,35 @@
+import { CodeDefinition } from '@crewsched/core/contract';
+import { z } from 'zod';
+import { readSetting, writeSetting } from '../database/settings';
+import { invalidField } from '../errors';
+import { sendTagged } from '../http/replies';
+import type { Resource } from '../resource';
+
+const Codes = z.array(CodeDefinition).max(5000);
+
+export const codes: Resource = {
+  crew(api, { database: { db } }) {
+    api.get(
+      '/codes',
+      { schema: { summary: 'What each job and duty code means', response: { 200: Codes } } },
+      async (_request, reply) => sendTagged(reply, (await readSetting(db, 'codes')) ?? '[]'),
+    );
+  },
+
+  office(api, { database: { db } }) {
+    api.put(
+      '/codes',
+      { schema: { summary: 'Replace every code definition', body: Codes, response: { 200: Codes } } },
+      async ({ body }) => {
+        const seen = new Set<string>();
+        for (const [index, { kind, code }] of body.entries()) {
+          if (seen.has(`${kind} ${code}`))
+            throw invalidField(`[${index}].code`, `${code} appears twice as a ${kind} code`);
+          seen.add(`${kind} ${code}`);
+        }
+        await writeSetting(db, 'codes', JSON.stringify(body));
+        return body;
+      },
+    );
+  },
+};

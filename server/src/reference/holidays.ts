@@ -1,0 +1,38 @@
+import { jstDate } from '@crewsched/core';
+import { Holiday } from '@crewsched/core/contract';
+import japan from '@holiday-jp/holiday_jp';
+import { z } from 'zod';
+import { sendTagged } from '../http/replies';
+import type { Resource } from '../resource';
+
+const YEARS_BACK = 15;
+const YEARS_AHEAD = 5;
+
+const HOLIDAYS: Holiday[] = Object.values(japan.holidays).map(({ date, name, name_en }) => ({
+  date,
+  en: name_en,
+  ja: name,
+}));
+
+const yearOf = (date: string) => Number(date.slice(0, 4));
+
+export const holidays: Resource = {
+  crew(api, { now }) {
+    api.get(
+      '/holidays',
+      {
+        schema: {
+          summary: "Japan's public holidays, from 15 years back to 5 ahead",
+          response: { 200: z.array(Holiday) },
+        },
+      },
+      (_request, reply) => {
+        const year = yearOf(jstDate(now()));
+        const near = HOLIDAYS.filter(
+          ({ date }) => yearOf(date) >= year - YEARS_BACK && yearOf(date) <= year + YEARS_AHEAD,
+        );
+        return sendTagged(reply, JSON.stringify(near));
+      },
+    );
+  },
+};

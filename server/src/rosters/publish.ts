@@ -1,0 +1,110 @@
+import {
+  inRange,
+  toInstant,
+  type DateRange,
+  type DutyDay,
+  type RosterInput,
+  type RosterOutcome,
+  type RosterPreview,
+  type ScheduleChange,
+} from '@crewsched/core';
+import { publishedRanges, type Person } from '../accounts/crew';
+import { insertChange, newChangeId, readPending, updateChange } from '../changes/store';
+import type { Trx } from '../database/database';
+import { raiseAlert } from '../realtime/alerts';
+import { sendFrame } from '../realtime/broadcasts';
+import { loadAirportZones } from '../zones/airports';
+import { noteOffsetsWritten } from '../zones/version';
+import { readRoster, toUtc } from './intake';
+import { lastSentDays, planRoster, type ChangeContent, type RosterPlan, type RosterState } from './plan';
+import { addRange, spanOf } from './ranges';
+import { deriveDays } from './refresh';
+import { lockRoster, readDays, replaceDays, replaceRevision } from './store';
+
+const dutiesOf = (days: Map<string, DutyDay | undefined>) => [...days.values()].filter((day) => day !== undefined);
+
+async function readState(trx: Trx, person: Person, range: DateRange): Promise<RosterState> {
+  const pending = await readPending(trx, person.id);
+  const span = spanOf([range.from, range.to, ...pending.flatMap(({ fromDate, toDate }) => [fromDate, toDate])]);
+  return { approved: await readDays(trx, person.id, span ?? range), pending, published: publishedRanges(person) };
+}
+
+async function makePlan(trx: Trx, accountId: string, roster: RosterInput) {
+  const person = await lockRoster(trx, accountId);
+  const days = await deriveDays(trx, person, readRoster(roster, person.id, await loadAirportZones()));
+  const state = await readState(trx, person, roster);
+  return { person, state, plan: planRoster(state, roster, days, trx.now) };
+}
+
+const summarize = ({ firstPublished, corrected, superseded }: RosterPlan) => ({
+  published: dutiesOf(firstPublished).length + corrected.size,
+  superseded: superseded.map(({ id }) => id),
+});
+
+function draftChange(
+  content: ChangeContent,
+  { superseded: replaced, onlyCarries }: RosterPlan,
+  roster: RosterInput,
+  userId: string,
+  now: number,
+): ScheduleChange {
+  const deadlines = [roster, ...replaced].flatMap(({ respondBy }) => (respondBy ? toUtc(respondBy) : []));
+  // An older reason would mislead if it were shown beside days that it was not given for.
+  const carriedReason = onlyCarries && replaced.length === 1 ? replaced[0]?.reason : null;
+  return {
+    id: newChangeId(),
+    userId,
+    issuedBy: roster.issuedBy,
+    issuedAt: toInstant(now),
+    desk: roster.desk ?? replaced.findLast(({ desk }) => desk)?.desk ?? null,
+    reason: roster.reason || carriedReason || null,
+    respondBy: deadlines.sort()[0] ?? null,
+    ...content,
+    status: 'PENDING',
+    approvedAt: null,
+    supersededBy: null,
+  };
+}
+
+async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId: string | null): Promise<void> {
+  const targets: (string | null)[] = changeId ? [changeId] : plan.superseded.map(({ id }) => id);
+  if (plan.firstPublished.size > 0) targets.unshift(null);
+  for (const targetId of targets) await raiseAlert(trx, { accountId }, { type: 'schedule_change', targetId });
+  if (targets.length === 0) sendFrame(trx, { accountId }, { type: 'roster_updated' });
+}
+
+export async function publishRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterOutcome> {
+  const { person, state, plan } = await makePlan(trx, accountId, roster);
+  const direct = new Map([...plan.firstPublished, ...plan.corrected]);
+  if (direct.size === 0 && plan.superseded.length === 0 && !plan.change) return { ...summarize(plan), changeId: null };
+
+  await noteOffsetsWritten(trx);
+  await replaceDays(trx, person.id, [...plan.corrected.keys()], dutiesOf(direct));
+  await replaceRevision(trx, person.id, addRange(state.published, roster));
+  const change = plan.change && draftChange(plan.change, plan, roster, person.id, trx.now);
+  const changeId = change?.id ?? null;
+  for (const old of plan.superseded) await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy: changeId });
+  if (change) await insertChange(trx, change);
+  await announce(trx, person.id, plan, changeId);
+  return { ...summarize(plan), changeId };
+}
+
+export async function previewRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterPreview> {
+  const { state, plan } = await makePlan(trx, accountId, roster);
+  return {
+    ...summarize(plan),
+    changeId: null,
+    publishedDays: dutiesOf(plan.firstPublished),
+    corrections: [...plan.corrected].map(([date, after = null]) => ({
+      date,
+      before: state.approved.find((day) => day.date === date) ?? null,
+      after,
+    })),
+    change: plan.change,
+  };
+}
+
+export async function readLastSent(trx: Trx, accountId: string, range: DateRange): Promise<DutyDay[]> {
+  const state = await readState(trx, await lockRoster(trx, accountId), range);
+  return lastSentDays(state).filter(({ date }) => inRange(date, range));
+}

@@ -1,0 +1,70 @@
+import { DateRange, DutyDay, RosterInput, RosterOutcome, RosterPreview } from '@crewsched/core/contract';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { AccountParams } from '../accounts/routes';
+import { sendVersioned } from '../http/replies';
+import type { Resource } from '../resource';
+import { previewRoster, publishRoster, readLastSent } from './publish';
+import { checkRange } from './ranges';
+import { selectDays } from './store';
+
+const Days = z.array(DutyDay);
+
+export const rosters: Resource = {
+  crew(api, { database }) {
+    const { db } = database;
+    const readSchedule = database.prepare(
+      db
+        .selectFrom(selectDays(db, '', { from: '', to: '' }).as('days'))
+        .select(sql<string>`'[' || coalesce(string_agg(json, ','), '') || ']'`.as('json')),
+    );
+
+    api.get(
+      '/schedule',
+      { schema: { summary: 'The approved roster, by date', querystring: DateRange, response: { 200: Days } } },
+      ({ session, query }, reply) => {
+        checkRange(query);
+        return sendVersioned(reply, session.revision, async () => {
+          return (await readSchedule(session.accountId, query.from, query.to))?.json ?? '[]';
+        });
+      },
+    );
+  },
+
+  office(api, { database }) {
+    api.put(
+      '/crew/:accountId/roster',
+      {
+        schema: {
+          summary: 'Send the roster wanted for a range of dates',
+          description:
+            'With dryRun=true nothing is stored, and the reply also holds the days that the person would see.',
+          params: AccountParams,
+          querystring: z.strictObject({ dryRun: z.enum(['true', 'false']).optional() }),
+          body: RosterInput,
+          response: { 200: z.union([RosterPreview, RosterOutcome]) },
+        },
+      },
+      ({ params, query, body }) =>
+        database.transact((trx) =>
+          (query.dryRun === 'true' ? previewRoster : publishRoster)(trx, params.accountId, body),
+        ),
+    );
+
+    api.get(
+      '/crew/:accountId/roster',
+      {
+        schema: {
+          summary: 'What the office last sent: the approved roster with the pending changes applied',
+          params: AccountParams,
+          querystring: DateRange,
+          response: { 200: Days },
+        },
+      },
+      ({ params, query }) => {
+        checkRange(query);
+        return database.transact((trx) => readLastSent(trx, params.accountId, query));
+      },
+    );
+  },
+};

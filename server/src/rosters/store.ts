@@ -1,0 +1,54 @@
+import type { DateRange, DutyDay } from '@crewsched/core';
+import { lockPerson, newRevision, type Person } from '../accounts/crew';
+import type { Queries, Trx } from '../database/database';
+import { inBatches } from '../database/batches';
+import { APPROVED_ROSTER, linkFlights } from '../flights/links';
+
+/**
+ * Begins every transaction on a roster. Flight records hold still meanwhile, so that a memo and a day naming its
+ * flight cannot miss each other.
+ */
+export async function lockRoster(trx: Trx, accountId: string): Promise<Person> {
+  await trx.lock('flights', 'shared');
+  return lockPerson(trx, accountId);
+}
+
+/** Call it in every transaction that alters what /schedule, /changes or /flights would say. */
+export async function replaceRevision(trx: Trx, accountId: string, published?: DateRange[]): Promise<void> {
+  await trx
+    .updateTable('crew')
+    .set({ revision: newRevision(), published_ranges: published && JSON.stringify(published) })
+    .where('id', '=', accountId)
+    .execute();
+}
+
+export const selectDays = (db: Queries, accountId: string, { from, to }: DateRange) =>
+  db
+    .selectFrom('days')
+    .select('json')
+    .where('account_id', '=', accountId)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date');
+
+export async function readDays(db: Queries, accountId: string, range: DateRange): Promise<DutyDay[]> {
+  return (await selectDays(db, accountId, range).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
+}
+
+/** Empties the dates, then stores the days. */
+export async function replaceDays(trx: Trx, accountId: string, dates: string[], days: DutyDay[]): Promise<void> {
+  for (const batch of inBatches(dates)) {
+    await trx.deleteFrom('days').where('account_id', '=', accountId).where('date', 'in', batch).execute();
+    await trx
+      .deleteFrom('flight_links')
+      .where('account_id', '=', accountId)
+      .where('date', 'in', batch)
+      .where('change_id', '=', APPROVED_ROSTER)
+      .execute();
+  }
+  for (const batch of inBatches(days)) {
+    const rows = batch.map((day) => ({ account_id: accountId, date: day.date, json: JSON.stringify(day) }));
+    await trx.insertInto('days').values(rows).execute();
+  }
+  await linkFlights(trx, accountId, APPROVED_ROSTER, days);
+}

@@ -1,0 +1,49 @@
+// Offsets are stored with each time, so a new tz database has to reach the duties and flights that are still to come.
+import { DAY_MS, jstDate, toInstant } from '@crewsched/core';
+import { inBatches } from '../database/batches';
+import { lockFlights, parseFlight, readFlight, saveFlight } from '../flights/store';
+import { sendFrame } from '../realtime/broadcasts';
+import type { Resource, Services } from '../resource';
+import { refreshDerived } from '../rosters/refresh';
+import { lockRoster, replaceRevision } from '../rosters/store';
+import { loadAirportZones } from './airports';
+import { TZ_VERSION } from './offsets';
+import { markOffsetsCurrent, offsetsAreCurrent } from './version';
+
+/** A rule may have taken effect a while before the update was installed. */
+const LOOK_BACK_MS = 31 * DAY_MS;
+
+async function updateOffsets({ database, now }: Services): Promise<void> {
+  const since = now() - LOOK_BACK_MS;
+  for (const { id } of await database.db.selectFrom('crew').select('id').execute()) {
+    await database.transact(async (trx) => {
+      if (!(await refreshDerived(trx, await lockRoster(trx, id), { from: jstDate(since), to: '9999-12-31' }))) return;
+      await replaceRevision(trx, id);
+      sendFrame(trx, { accountId: id }, { type: 'roster_updated' });
+    });
+  }
+
+  const coming = database.db.selectFrom('flights').select('id').where('arrives_at', '>=', toInstant(since));
+  for (const ids of inBatches((await coming.execute()).map(({ id }) => id))) {
+    const airports = await loadAirportZones();
+    await database.transact(async (trx) => {
+      await lockFlights(trx);
+      const stored = await trx.selectFrom('flights').select('json').where('id', 'in', ids).execute();
+      for (const flight of stored.map(parseFlight)) {
+        // A closed airport leaves the data set, and takes its zone with it.
+        if (!airports.has(flight.depAirport) || !airports.has(flight.arrAirport)) continue;
+        await saveFlight(trx, readFlight(flight.id, flight, airports));
+      }
+    });
+  }
+}
+
+export const zoneUpdates: Resource = {
+  async start(services) {
+    const { db } = services.database;
+    if (await offsetsAreCurrent(db)) return;
+    services.log.info(`bringing stored times up to tz ${TZ_VERSION}`);
+    await updateOffsets(services);
+    await markOffsetsCurrent(db);
+  },
+};
