@@ -1,0 +1,81 @@
+import { createHash } from 'node:crypto';
+import { cpSync, existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { ensureInstalled } from './install.mjs';
+import { ROOT, announce, fromRoot, npm, readJson } from './run.mjs';
+
+const NOT_SOURCE = /^(node_modules|dist|\.expo|ios|android|test|__tests__|expo-env\.d\.ts)$|\.tsbuildinfo$/;
+const COMPRESSIBLE = /\.(html|js|mjs|css|json|svg|ttf|otf|wasm)$/;
+
+function filesUnder(path, skipped) {
+  if (!statSync(path).isDirectory()) return [path];
+  return readdirSync(path)
+    .filter((name) => !skipped?.test(name))
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name), skipped));
+}
+
+async function bundleServer() {
+  const { build } = await import('esbuild');
+  for (const name of readdirSync(fromRoot('dist'))) if (/\.(js|txt)$/.test(name)) rmSync(fromRoot('dist', name));
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: { crewsched: 'server/src/cli.ts' },
+    outdir: 'dist',
+    bundle: true,
+    // Each import() becomes a file of its own, so that a command loads only what it uses.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // The root package depends only on what cannot be bundled: native modules, and data that a thread loads.
+    external: [...Object.keys(readJson('package.json').dependencies), 'pg-native'],
+    banner: {
+      js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+}
+
+function exportWebApp() {
+  npm(['run', 'export:web', '-w', 'mobile']);
+  rmSync(fromRoot('dist/web'), { recursive: true, force: true });
+  cpSync(fromRoot('mobile/dist/web'), fromRoot('dist/web'), { recursive: true });
+  for (const file of filesUnder(fromRoot('dist/web')).filter((path) => COMPRESSIBLE.test(path))) {
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  }
+}
+
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/lib/build.mjs', 'core'];
+const TARGETS = [
+  { name: 'server', title: 'the server', source: 'server', output: 'dist/crewsched.js', build: bundleServer },
+  { name: 'web', title: 'the web app', source: 'mobile', output: 'dist/web/index.html', build: exportWebApp },
+];
+
+function fingerprint(source) {
+  const hash = createHash('sha256');
+  for (const file of [...SHARED_INPUTS, source].flatMap((path) => filesUnder(fromRoot(path), NOT_SOURCE))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  // Expo writes these variables into the app.
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  return hash.update(JSON.stringify(settings.sort())).digest('hex');
+}
+
+/** Installs what is missing, and builds each target whose sources changed since it was last built. */
+export async function ensureBuilt(names = TARGETS.map((target) => target.name)) {
+  ensureInstalled();
+  mkdirSync(fromRoot('dist'), { recursive: true });
+  for (const target of TARGETS.filter(({ name }) => names.includes(name))) {
+    const stamp = fromRoot('dist', `.${target.name}-sources`);
+    const sources = fingerprint(target.source);
+    if ([stamp, fromRoot(target.output)].every(existsSync) && readFileSync(stamp, 'utf8') === sources) continue;
+    announce(`Building ${target.title}`);
+    rmSync(stamp, { force: true });
+    await target.build();
+    writeFileSync(stamp, sources);
+  }
+}
