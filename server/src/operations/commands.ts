@@ -1,14 +1,9 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { readFileSync } from 'node:fs';
-import { DEFAULT_PORT, bundledWebRoot, closeOnSignal, parsePort } from './process';
+import { addListenFlags, listenOptions, type ListenFlags } from './listening';
+import { bundledWebRoot, closeOnSignal } from './process';
 
-interface ServeFlags {
-  port: number;
+interface ServeFlags extends ListenFlags {
   data: string;
-  host?: string;
-  tlsCert?: string;
-  tlsKey?: string;
-  behindTlsProxy?: boolean;
   rateLimit?: number;
 }
 
@@ -17,19 +12,18 @@ function parseRateLimit(text: string): number {
   return Number(text);
 }
 
-async function serve({ data, tlsCert, tlsKey, ...flags }: ServeFlags): Promise<void> {
+async function serve({ data, rateLimit, ...flags }: ServeFlags): Promise<void> {
   const { env } = process;
   if (!env.CREWSCHED_OFFICE_KEY) {
     throw new Error('Set CREWSCHED_OFFICE_KEY to a long random secret. Make one with: openssl rand -hex 32');
   }
-  if (Boolean(tlsCert) !== Boolean(tlsKey)) throw new Error('--tls-cert and --tls-key go together');
   const { startServer } = await import('../server');
   const server = await startServer({
-    ...flags,
+    ...listenOptions(flags),
+    rateLimit,
     dataDir: data,
     databaseUrl: env.DATABASE_URL,
     officeKey: env.CREWSCHED_OFFICE_KEY,
-    tls: tlsCert && tlsKey ? { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) } : undefined,
     crewSystem: env.CREWSCHED_CREW_SYSTEM_URL
       ? { url: env.CREWSCHED_CREW_SYSTEM_URL, key: env.CREWSCHED_CREW_SYSTEM_KEY }
       : undefined,
@@ -43,15 +37,9 @@ async function serve({ data, tlsCert, tlsKey, ...flags }: ServeFlags): Promise<v
 const dataOption = () => new Option('--data <dir>', 'where the SQLite database is kept').default('data');
 
 export function addServerCommands(program: Command): void {
-  program
-    .command('serve')
+  addListenFlags(program.command('serve'))
     .description('run a real installation; needs CREWSCHED_OFFICE_KEY, and uses PostgreSQL if DATABASE_URL is set')
-    .option('--port <number>', 'port to listen on', parsePort, DEFAULT_PORT)
     .addOption(dataOption())
-    .option('--host <address>', 'address to listen on (default: loopback, or every address with TLS or a TLS proxy)')
-    .option('--tls-cert <file>', 'certificate chain, in PEM')
-    .option('--tls-key <file>', 'private key, in PEM')
-    .option('--behind-tls-proxy', 'a proxy in front ends TLS and sets X-Forwarded-For')
     .addOption(
       new Option('--rate-limit <number>', 'requests a minute for one caller')
         .env('CREWSCHED_RATE_LIMIT')

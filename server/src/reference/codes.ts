@@ -3,20 +3,24 @@ import { z } from 'zod';
 import { readSetting, writeSetting } from '../database/settings';
 import { invalidField } from '../errors';
 import { sendTagged } from '../http/replies';
-import type { Resource } from '../resource';
+import type { Api, Resource, Services } from '../resource';
 
 const Codes = z.array(CodeDefinition).max(5000);
 
-export const codes: Resource = {
-  crew(api, { database: { db } }) {
-    api.get(
-      '/codes',
-      { schema: { summary: 'What each job and duty code means', response: { 200: Codes } } },
-      async (_request, reply) => sendTagged(reply, (await readSetting(db, 'codes')) ?? '[]'),
-    );
-  },
+function addCodeList(api: Api, { database: { db } }: Services) {
+  api.get(
+    '/codes',
+    { schema: { summary: 'What each job and duty code means', response: { 200: Codes } } },
+    async (_request, reply) => sendTagged(reply, (await readSetting(db, 'codes')) ?? '[]'),
+  );
+}
 
-  office(api, { database: { db } }) {
+export const codes: Resource = {
+  crew: addCodeList,
+
+  office(api, services) {
+    const { db } = services.database;
+    addCodeList(api, services);
     api.put(
       '/codes',
       { schema: { summary: 'Replace every code definition', body: Codes, response: { 200: Codes } } },

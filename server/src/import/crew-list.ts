@@ -1,0 +1,83 @@
+import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
+import { CrewInput as CrewSchema, Id, Password } from '@crewsched/core/contract';
+import type { AirportZones } from '../zones/airports';
+import { cellReader, readAirport, readWith, readYesNo, required, withPlainSpaces } from './cells';
+import { Problems, Refusal, quote } from './problems';
+import type { Table, TableRow, TableShape } from './table';
+
+export const ACCOUNT_HEADINGS = ['account id', 'crew id', 'アカウント', 'アカウントID', '乗務員ID'];
+
+const COLUMNS = {
+  account: ACCOUNT_HEADINGS,
+  employee_no: ['employee', 'employee number', 'employee id', '社員番号', '従業員番号'],
+  name: ['display name', 'full name', '氏名', '名前'],
+  base: ['base airport', '基地', '所属基地', 'ベース'],
+  password: ['パスワード'],
+  crew_password: ['crew system password', '承認パスワード'],
+  active: ['有効', '在籍'],
+};
+type CrewColumn = keyof typeof COLUMNS;
+export const CREW_TABLE: TableShape<CrewColumn> = {
+  columns: COLUMNS,
+  required: ['account', 'employee_no', 'name', 'base'],
+};
+
+export interface CrewEntry {
+  line: number;
+  accountId: string;
+  input: CrewInput;
+}
+
+/** A password is taken exactly as it stands, and never appears in a message. */
+function readPassword(row: TableRow<CrewColumn>, column: CrewColumn): string | undefined {
+  const text = row.cell(column);
+  if (!text.trim()) return undefined;
+  if (text !== text.trim())
+    throw new Refusal(`${column} starts or ends with a space, which may or may not be meant. Remove it`);
+  if (!Password.safeParse(text).success) throw new Refusal(`${column} is over ${Password.maxLength} characters long`);
+  return text;
+}
+
+function readEntry(row: TableRow<CrewColumn>, zones: AirportZones): CrewEntry {
+  const read = cellReader(row);
+  const { employeeNo, displayName } = CrewSchema.shape;
+  return {
+    line: row.line,
+    accountId: required(
+      'account',
+      read('account', (text) => readWith(Id, text)),
+    ),
+    input: {
+      employeeNo: required(
+        'employee_no',
+        read('employee_no', (text) => readWith(employeeNo, text)),
+      ),
+      // Tidying would also turn the old forms of kanji in a name into common ones.
+      displayName: required(
+        'name',
+        read('name', () => readWith(displayName, withPlainSpaces(row.cell('name')))),
+      ),
+      baseAirport: required(
+        'base',
+        read('base', (text) => readAirport(text, zones)),
+      ),
+      password: readPassword(row, 'password'),
+      crewPassword: readPassword(row, 'crew_password'),
+      active: read('active', readYesNo),
+    },
+  };
+}
+
+export function readCrewList(table: Table<CrewColumn>, zones: AirportZones): CrewEntry[] {
+  const problems = new Problems();
+  const entries = new Map<string, CrewEntry>();
+  for (const row of table.rows) {
+    const entry = problems.attempt(row.line, () => readEntry(row, zones));
+    if (!entry) continue;
+    const twin = entries.get(normalizeIdentifier(entry.accountId));
+    if (twin) problems.add(row.line, `account ${quote(entry.accountId)} is also on line ${twin.line}`);
+    else entries.set(normalizeIdentifier(entry.accountId), entry);
+  }
+  problems.throwIfAny();
+  return [...entries.values()];
+}

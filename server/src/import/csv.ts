@@ -1,0 +1,55 @@
+import { CsvError, parse } from 'csv-parse/sync';
+import Encoding from 'encoding-japanese';
+import { MAX_CELLS, MAX_ROWS, MAX_ROW_LENGTH, type GridRow } from './grid';
+import { Refusal } from './problems';
+
+const SEPARATORS = [',', ';', '\t', '|', '，'];
+const LINES_SEARCHED_FOR_HEADER = 100;
+
+/** The separator is the one that splits some early line into the most known column names. */
+function separatorOf(lines: string[], isColumnName: (cell: string) => boolean) {
+  const score = (separator: string) =>
+    Math.max(...lines.map((line) => line.slice(0, MAX_ROW_LENGTH).split(separator).filter(isColumnName).length), 0);
+  return SEPARATORS.reduce((best, separator) => (score(separator) > score(best) ? separator : best));
+}
+
+function checkSize(text: string, separator: string) {
+  let [rows, cells, rowStart] = [0, 0, 0];
+  for (let index = 0; index < text.length; index++) {
+    if (text[index] === separator) cells++;
+    else if (text[index] === '\n') [rows, rowStart] = [rows + 1, index];
+    if (index - rowStart > MAX_ROW_LENGTH)
+      throw new Refusal(`line ${rows + 1}: is over ${MAX_ROW_LENGTH} characters long`);
+  }
+  if (rows > MAX_ROWS || cells > MAX_CELLS) {
+    throw new Refusal(`The file has over ${MAX_ROWS} rows or ${MAX_CELLS} cells. Split it by person.`);
+  }
+}
+
+export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boolean): GridRow[] {
+  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
+  const delimiter = separatorOf(text.split('\n', LINES_SEARCHED_FOR_HEADER), isColumnName);
+  checkSize(text, delimiter);
+
+  const rows: GridRow[] = [];
+  let line = 1;
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: '\n',
+      bom: true,
+      ltrim: true,
+      relax_column_count: true,
+      relax_quotes: true,
+      on_record(cells, { lines }) {
+        rows.push({ line, cells });
+        line = lines + 1;
+        return null;
+      },
+    });
+  } catch (error) {
+    if (error instanceof CsvError) throw new Refusal(`line ${line}: has a quotation mark that is not closed properly`);
+    throw error;
+  }
+  return rows;
+}
