@@ -34,7 +34,7 @@ export const OfficeChangeQuery = z.object({
 });
 
 const EventHeader = z.object({
-  seq: z.int().describe('Rises by one with each event'),
+  seq: z.int().describe('Rises with each event'),
   at: Instant,
   accountId: z.string(),
 });

@@ -11,6 +11,7 @@ import {
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { ApiError } from '../errors';
 import { createLimit } from '../http/limits';
 import { sendTagged } from '../http/replies';
 import { repeat } from '../repeat';
@@ -41,8 +42,13 @@ export const accounts: Resource = {
       { schema: { summary: 'Sign in on a new phone', body: ActivationRequest, response: { 200: ActivationReply } } },
       async (request) => {
         for (const limit of guessLimits) await limit.count(request);
-        const reply = await activate(services, request.body);
-        for (const limit of guessLimits) await limit.refund(request);
+        const refund = () => Promise.all(guessLimits.map((limit) => limit.refund(request)));
+        const reply = await activate(services, request.body).catch(async (error: unknown) => {
+          // An outage says nothing about the guess.
+          if (!(error instanceof ApiError && error.status === 401)) await refund();
+          throw error;
+        });
+        await refund();
         return reply;
       },
     );

@@ -58,15 +58,25 @@ export async function listenForBroadcasts(
     current = client;
   }
 
-  // A connection that only listens would never learn that the network has silently dropped it.
-  function check() {
-    const client = current;
-    return client ? client.query('select 1').catch((error: Error) => drop(client, error)) : connect();
+  /** A query's answer comes after every notification committed before it. Callers share the next one to be asked. */
+  let asking = Promise.resolve();
+  let nextQuery: Promise<void> | undefined;
+  function catchUp(): Promise<void> {
+    nextQuery ??= asking = asking.then(async () => {
+      nextQuery = undefined;
+      const client = current;
+      await client?.query('select 1').catch((error: Error) => drop(client, error));
+    });
+    return nextQuery;
   }
+
+  // A connection that only listens would never learn that the network has silently dropped it.
+  const check = () => (current ? catchUp() : connect());
 
   await connect();
   const stopChecking = repeat(check, CHECK_EVERY_MS, log);
   return {
+    catchUp,
     isListening: () => current !== undefined,
     async stop() {
       await stopChecking();

@@ -22,12 +22,16 @@ export async function openPostgres(url: string, listener: BroadcastListener, log
 
   return {
     db,
-    transact: (broadcasts, work) =>
-      db.transaction().execute(async (trx) => {
+    async transact(broadcasts, work) {
+      const committed = await db.transaction().execute(async (trx) => {
         const result = await work(trx);
         if (broadcasts.length > 0) await notify(trx, broadcasts);
         return result;
-      }),
+      });
+      // As on SQLite, this server's sockets have the frames by the time the caller is answered.
+      if (broadcasts.length > 0) await subscription.catchUp();
+      return committed;
+    },
     async lock(trx, name, mode) {
       const take = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
       await sql`select ${take}(hashtext(${`crewsched ${name}`}))`.execute(trx);

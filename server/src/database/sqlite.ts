@@ -3,6 +3,7 @@ import { Kysely, SqliteDialect, type CompiledQuery } from 'kysely';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import type { BroadcastListener, Engine } from './engine';
+import { refuseNewerRelease } from './migrate';
 import type { Tables } from './tables';
 
 export const databaseFile = (dataDir: string) => join(dataDir, 'crewsched.db');
@@ -26,10 +27,23 @@ export function claimDataDir(dataDir: string): () => void {
   return () => lock.close();
 }
 
+export function appliedMigrations(connection: Sqlite.Database): string[] {
+  if (!connection.prepare("select 1 from sqlite_schema where name = 'migrations'").get()) return [];
+  return connection.prepare<[], string>('select name from migrations').pluck().all();
+}
+
 export function openSqlite(dataDir: string, listener: BroadcastListener): Engine {
   const release = claimDataDir(dataDir);
   const writer = openPrivately(databaseFile(dataDir));
-  writer.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  try {
+    // Before the journal mode is set, since that writes to the file.
+    refuseNewerRelease(appliedMigrations(writer));
+    writer.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+  } catch (error) {
+    writer.close();
+    release();
+    throw error;
+  }
   // Prepared reads have their own connection, so they neither wait for a transaction nor see its unfinished work.
   const reader = new Sqlite(databaseFile(dataDir), { readonly: true });
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: writer }) });

@@ -8,6 +8,7 @@ import { addSocket } from '../realtime/socket';
 import type { Api, Resource, Services } from '../resource';
 import { digest } from '../secrets';
 import { createLimits } from './limits';
+import { allowOfficeBodies } from './office-bodies';
 import { collectOpenApi, describeRoutes } from './openapi';
 
 declare module 'fastify' {
@@ -16,8 +17,6 @@ declare module 'fastify' {
     session: Session;
   }
 }
-
-const OFFICE_BODY_BYTES = 4 * 1024 * 1024;
 
 const bearerToken = (request: FastifyRequest) =>
   /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
@@ -28,6 +27,11 @@ export async function addApi(api: Api, services: Services, resources: Resource[]
   // The compiler holds replies to the contract's types. Checking each again as it leaves would only cost time.
   api.setSerializerCompiler(() => JSON.stringify);
   api.decorateRequest('session');
+  // Many HTTP clients label every request as JSON, even one with no body.
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
 
   const headers = {
     'cache-control': 'no-store',
@@ -39,7 +43,7 @@ export async function addApi(api: Api, services: Services, resources: Resource[]
     reply.headers(headers).header('date', new Date(now()).toUTCString());
     done();
   });
-  api.all('/*', { schema: { hide: true } }, () => Promise.reject(notFound('Path')));
+  for (const path of ['', '/*']) api.all(path, { schema: { hide: true } }, () => Promise.reject(notFound('Path')));
 
   const limits = await createLimits(api, options.rateLimit);
   await collectOpenApi(api);
@@ -69,7 +73,7 @@ export async function addApi(api: Api, services: Services, resources: Resource[]
         async (scope: Api) => {
           describeRoutes(scope, caller);
           scope.addHook('onRequest', guards[caller]);
-          if (caller === 'office') scope.addHook('onRoute', (route) => void (route.bodyLimit ??= OFFICE_BODY_BYTES));
+          if (caller === 'office') allowOfficeBodies(scope);
           await addRoutes(scope, services);
         },
         { prefix: caller === 'office' ? '/office' : '' },

@@ -11,6 +11,7 @@ import { CLOSE_TRY_AGAIN, CLOSE_UNAUTHORIZED, deliver } from './hub';
 const MAX_FRAME_BYTES = 32 * 1024;
 const MAX_WAITING_FRAMES = 200;
 const HELLO_TIMEOUT_MS = 15_000;
+const CLOSE_TIMEOUT_MS = 3000;
 const PING_EVERY_MS = 60_000;
 const CLOSE_GOING_AWAY = 1001;
 const CLOSE_POLICY = 1008;
@@ -83,8 +84,10 @@ function serveSocket(socket: WebSocket, request: FastifyRequest, services: Servi
 }
 
 export async function addSocket(api: Api, services: Services, limits: Limits): Promise<void> {
+  // A phone out of coverage never answers a close, and shutdown waits for it.
+  const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
   await api.register(websocket, {
-    options: { maxPayload: MAX_FRAME_BYTES },
+    options,
     errorHandler: (_error, socket) => socket.terminate(),
     async preClose() {
       await stopPinging();

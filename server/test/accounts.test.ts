@@ -1,0 +1,176 @@
+import { DAY_MS } from '@crewsched/core';
+import { ActivationReply, CrewRecord } from '@crewsched/core/contract';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { OFFICE_KEY, PASSWORD, createClient, ok, openSocket, startTestServer } from './support';
+
+const REFUSED = { status: 401, body: { code: 'ACTIVATION_FAILED', message: 'Activation code invalid or expired' } };
+
+let server;
+const log = [];
+beforeAll(async () => void (server = await startTestServer({ log: { write: (line) => log.push(line) } })));
+afterAll(() => server.close());
+
+const activate = (request) => server.anonymous.post('/auth/activate', request);
+async function invite(accountId, fields) {
+  await server.putCrew(accountId, fields);
+  return { accountId, password: PASSWORD, code: await server.issueCode(accountId) };
+}
+const fullWidth = (text) =>
+  text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
+
+describe('activation', () => {
+  test('ignores letter case and width in the account ID and the code', async () => {
+    const { code } = await invite('Ab100');
+    const reply = await ok(
+      activate({ accountId: fullWidth('aB100'), password: PASSWORD, code: fullWidth(code.toLowerCase()) }),
+    );
+    expect(ActivationReply.parse(reply).user).toMatchObject({ id: 'Ab100', pushToken: null, publishedFrom: null });
+    expect(await ok(createClient(`${server.url}/api`, reply.token).get('/me'))).toEqual(reply.user);
+  });
+
+  test('answers every failure alike, and spends the code only on success', async () => {
+    const [request, other] = [await invite('A200'), await invite('A201')];
+    for (const wrong of [{ accountId: 'nobody' }, { password: 'wrong' }, { code: 'AAAAAAAA' }, { code: other.code }]) {
+      expect(await activate({ ...request, ...wrong })).toMatchObject(REFUSED);
+    }
+    const replies = await Promise.all([1, 2, 3, 4].map(() => activate(request)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401]);
+  });
+
+  test('refuses an expired code, and a person with no password', async () => {
+    expect(await activate(await invite('A300', { password: undefined }))).toMatchObject(REFUSED);
+    const request = await invite('A301');
+    server.clock.advance(14 * DAY_MS);
+    expect(await activate(request)).toMatchObject(REFUSED);
+  });
+
+  test('names a malformed field', async () => {
+    expect(await activate({ accountId: 'A1', password: PASSWORD, code: 'SHORT' })).toMatchObject({
+      status: 400,
+      body: { message: 'code: must be 8 letters or digits' },
+    });
+  });
+
+  test('throttles guessing at one account, and nobody else at that address', async () => {
+    const [target, colleague] = [await invite('A400'), await invite('A401')];
+    for (let guess = 0; guess < 10; guess += 1) {
+      expect((await activate({ ...target, code: `AAAAAAA${guess}` })).status).toBe(401);
+    }
+    const throttled = await activate({ ...target, accountId: 'a400' });
+    expect([throttled.body.code, throttled.headers.has('retry-after')]).toEqual(['RATE_LIMITED', true]);
+    expect((await activate(colleague)).status).toBe(200);
+  });
+
+  test("accepts the demo's codes again and again", async () => {
+    const request = await invite('A500');
+    await server.restart({ reusableCodes: true });
+    for (let use = 0; use < 12; use += 1) expect((await activate(request)).status).toBe(200);
+    await server.restart();
+  });
+});
+
+describe('a session', () => {
+  test('renews with use, and ends after 90 idle days', async () => {
+    const crew = await server.addCrew();
+    for (const [idleDays, status] of [
+      [89, 200],
+      [89, 200],
+      [90, 401],
+    ]) {
+      server.clock.advance(idleDays * DAY_MS);
+      expect((await crew.get('/me')).status).toBe(status);
+    }
+  });
+
+  test('takes its socket with it when it expires', async () => {
+    const socket = await (await server.addCrew()).connect();
+    server.clock.advance(90 * DAY_MS);
+    socket.send({ type: 'ping' });
+    expect(await socket.closed).toBe(4401);
+  });
+
+  test("ends at sign-out, which leaves the person's other phone alone", async () => {
+    const phone = await server.addCrew();
+    const tablet = await server.signIn(phone.id);
+    const [phoneSocket, tabletSocket] = [await phone.connect(), await tablet.connect()];
+    expect((await phone.post('/auth/sign-out')).status).toBe(204);
+    expect(await phoneSocket.closed).toBe(4401);
+    expect(await phone.get('/me')).toMatchObject({ status: 401, body: { code: 'UNAUTHORIZED' } });
+    expect([(await tablet.get('/me')).status, await tabletSocket.drain()]).toEqual([200, []]);
+  });
+
+  test('ends for good when the office deactivates the person', async () => {
+    const crew = await server.addCrew();
+    const [socket, code] = [await crew.connect(), await server.issueCode(crew.id)];
+    await server.putCrew(crew.id, { active: false });
+    expect(await socket.closed).toBe(4401);
+    expect(await server.putCrew(crew.id)).toMatchObject({ active: false });
+    await expect(server.issueCode(crew.id)).rejects.toThrow('deactivated');
+
+    await server.putCrew(crew.id, { active: true });
+    expect((await crew.get('/me')).status).toBe(401);
+    expect(await activate({ accountId: crew.id, password: PASSWORD, code })).toMatchObject(REFUSED);
+  });
+});
+
+describe('the socket', () => {
+  test.each([
+    [4401, { type: 'hello', token: 'wrong' }],
+    [1008, { type: 'ping' }],
+    [1008, 'not JSON'],
+    [1009, 'x'.repeat(40_000)],
+  ])('closes with %i on a bad first frame', async (code, frame) => {
+    const socket = await openSocket(server.url);
+    socket.send(frame);
+    expect(await socket.closed).toBe(code);
+  });
+
+  test('answers a later bad frame with an error, and stays open', async () => {
+    const socket = await (await server.addCrew()).connect();
+    socket.send({ type: 'send', clientId: 'c1' });
+    socket.send('null');
+    expect(await socket.drain()).toMatchObject([
+      { type: 'error', code: 'INVALID_REQUEST', clientId: 'c1', message: expect.stringContaining('conversationId') },
+      { type: 'error', code: 'INVALID_REQUEST' },
+    ]);
+  });
+});
+
+describe("the office's crew list", () => {
+  test('holds one person however their ID is spelt, even when added twice at once', async () => {
+    await Promise.all(['B100', 'B100', 'B100'].map((id) => server.putCrew(id, { password: undefined })));
+    await server.putCrew('ｂ100', { displayName: '山田 花子' });
+    const record = { id: 'B100', displayName: '山田 花子', active: true, activatedAt: null };
+    expect(await ok(server.office.get('/crew/b100'))).toMatchObject(record);
+    const list = CrewRecord.strict()
+      .array()
+      .parse(await ok(server.office.get('/crew')));
+    expect(list.filter(({ id }) => /^[bBｂ]100$/.test(id))).toMatchObject([record]);
+  });
+
+  test('refuses an unknown base', async () => {
+    await expect(server.putCrew('B200', { baseAirport: 'ZZZ' })).rejects.toThrow('baseAirport: ZZZ');
+    expect((await server.office.get('/crew/B200')).status).toBe(404);
+  });
+});
+
+test('no password, code, token or key is in the database or the log', async () => {
+  const crew = await server.addCrew();
+  const code = await server.issueCode(crew.id);
+  await activate({ accountId: crew.id, password: `${PASSWORD}!`, code });
+  await fetch(`${server.url}/api/auth/activate?token=${crew.token}`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: `{"password": ${PASSWORD}`,
+  });
+
+  const { db } = server.services.database;
+  const tables = await db.introspection.getTables();
+  const stored = JSON.stringify(
+    await Promise.all(tables.map(({ name }) => sql`select * from ${sql.table(name)}`.execute(db))),
+  );
+  expect(stored).toContain('$argon2id$');
+  expect(log.map((line) => JSON.parse(line))).toContainEqual(expect.objectContaining({ msg: 'request', status: 400 }));
+  for (const secret of [PASSWORD, code, crew.token, OFFICE_KEY]) expect(stored + log.join()).not.toContain(secret);
+});
