@@ -1,4 +1,5 @@
 export * from './alerts';
+export * from './attachments';
 export * from './changes';
 export * from './clock';
 export * from './comparison';

@@ -1,3 +1,5 @@
+import type { PushSettings } from './push/settings';
+
 export interface CrewSystemOptions {
   url: string;
   key?: string;
@@ -26,6 +28,8 @@ export interface ServerOptions {
   reusableCodes?: boolean;
   /** Where passwords are checked, in place of stored hashes. */
   crewSystem?: CrewSystemOptions;
+  /** Without a vendor's keys, nothing is sent to it. */
+  push?: PushSettings;
 }
 
 const MIN_EXPOSED_KEY_LENGTH = 24;

@@ -2,7 +2,9 @@ import Fastify, { LogController, type FastifyInstance, type FastifyRequest } fro
 import type { AddressInfo } from 'node:net';
 import { accounts } from './accounts/routes';
 import { createSessions } from './accounts/sessions';
+import { attachments } from './attachments/routes';
 import { changes } from './changes/routes';
+import { chat } from './chat/routes';
 import { openDatabase } from './database/database';
 import { events } from './events/feed';
 import { flights } from './flights/routes';
@@ -10,7 +12,9 @@ import { addApi } from './http/api';
 import { sendError } from './http/error-replies';
 import { status } from './http/status';
 import { addWebApp } from './http/web-app';
+import { notices } from './notices/routes';
 import { checkOptions, isSecured, listenHost, type ServerOptions } from './options';
+import { push } from './push/routes';
 import { SocketHub } from './realtime/hub';
 import { codes } from './reference/codes';
 import { holidays } from './reference/holidays';
@@ -29,7 +33,21 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-const RESOURCES: Resource[] = [status, accounts, rosters, changes, flights, codes, holidays, zoneUpdates, events];
+const RESOURCES: Resource[] = [
+  status,
+  accounts,
+  rosters,
+  changes,
+  flights,
+  codes,
+  holidays,
+  zoneUpdates,
+  events,
+  notices,
+  chat,
+  attachments,
+  push,
+];
 
 const BODY_BYTES = 64 * 1024;
 /** Room for an id of 100 Japanese characters, percent-encoded. */
@@ -37,6 +55,7 @@ const PARAM_LENGTH = 1000;
 /** A 20 MB upload on a poor connection. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
 const SHUTDOWN_GRACE_MS = 10_000;
+const SHUTDOWN_SWEEP_MS = 50;
 
 // A query string can hold what somebody searched for.
 const describeRequest = ({ method, url, ip }: FastifyRequest) => ({ method, path: url.split('?')[0], ip });
@@ -76,7 +95,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const stops: (() => void | Promise<void>)[] = [];
   async function shutDown() {
     const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    // A connection that was busy is kept alive after its reply, and would be waited for.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), SHUTDOWN_SWEEP_MS);
     await app.close();
+    clearInterval(sweep);
     clearTimeout(deadline);
     for (const stop of stops) await stop();
     await database.close();

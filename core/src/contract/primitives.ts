@@ -39,6 +39,8 @@ export const AirportInput = z
 
 export const OffsetMin = z.int().describe('Minutes east of UTC at that place and instant');
 
+export const IdParams = z.object({ id: Id });
+
 export const Paging = z.object({
   limit: z.coerce.number().int().min(1).max(200).default(50),
   before: Id.optional().describe('The id of the last item of the page before'),

@@ -1,9 +1,11 @@
 import type { Database, Queries } from './database';
+import { createMessagingTables } from './migrations/messaging';
 import { createRosterTables } from './migrations/rosters';
 
 /** In the order they run. Once released, a migration is never edited, renamed or removed. */
 const MIGRATIONS: Record<string, (db: Queries) => Promise<void>> = {
   rosters: createRosterTables,
+  messaging: createMessagingTables,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

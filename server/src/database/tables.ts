@@ -1,9 +1,10 @@
 import type { ChangeStatus } from '@crewsched/core';
 import type { Generated } from 'kysely';
+import type { MessagingTables } from './messaging-tables';
 
 // Dates and instants are ISO text, `_ms` columns are epoch milliseconds, and flags are 0 or 1, on both databases.
 // A `json` column holds the API's own form of the row, so that a read passes it through unparsed.
-export interface Tables {
+export interface Tables extends MessagingTables {
   migrations: { name: string };
   settings: { name: string; value: string };
   counters: { name: string; value: number };

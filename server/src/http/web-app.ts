@@ -16,6 +16,8 @@ export async function addWebApp(app: FastifyInstance, webRoot: string, secured: 
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'"],
+        // The PDF viewer decodes scanned pages in WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         // React Native for Web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'blob:', 'data:'],
