@@ -1,7 +1,7 @@
 // Reads the cells of a roster file, and gathers its rows into duties. Times are still as they were written.
 import { foldForSearch, normalizeIdentifier, type CodeDefinition, type CrewRecord } from '@crewsched/core';
 import { JobInput, DayInput } from '@crewsched/core/contract';
-import { accountFinder } from '../office-cli/accounts';
+import { accountFinder } from './accounts';
 import type { AirportZones } from '../zones/airports';
 import { cellReader, readAirport, readWith, readYesNo, tidy } from './cells';
 import { ACCOUNT_HEADINGS } from './crew-list';

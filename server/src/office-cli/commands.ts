@@ -42,7 +42,7 @@ export function addOfficeCommands(program: Command): void {
     .option('--desk <name>', 'the desk that takes questions about them')
     .option('--reason <text>', 'shown with them')
     .option('--respond-by <instant>', 'their deadline, such as 2030-02-01T18:00+09:00')
-    .action(connected(async () => (await import('../import/import-roster')).importRoster));
+    .action(connected(async () => (await import('./import-roster')).importRoster));
 
   const crew = program.command('crew').description('load a crew list, issue activation codes, or deactivate somebody');
   officeCommand(crew, 'load <file>', 'add or update the people in a CSV or xlsx file')

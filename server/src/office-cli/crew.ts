@@ -2,7 +2,7 @@ import type { CrewRecord, IssuedActivationCode } from '@crewsched/core';
 import { CREW_TABLE, readCrewList } from '../import/crew-list';
 import { Refusal, quote } from '../import/problems';
 import { loadAirportZones } from '../zones/airports';
-import { accountFinder } from './accounts';
+import { accountFinder } from '../import/accounts';
 import { ServerRefusal, crewPath, type Client } from './client';
 import { counted, csvRow, forEachWithProgress, print, remark } from './output';
 import { readTableFile } from './table-file';

@@ -13,8 +13,8 @@ import {
   type RosterPreview,
   type ZoneMode,
 } from '@crewsched/core';
-import { counted } from '../office-cli/output';
-import type { TimeBasis } from './read-roster';
+import { counted } from './output';
+import type { TimeBasis } from '../import/read-roster';
 
 export const ZONE_MODE: Record<TimeBasis, ZoneMode> = { local: 'LCL', utc: 'UTC', jst: 'JST' };
 

@@ -10,16 +10,16 @@ import {
   type RosterPreview,
 } from '@crewsched/core';
 import { RosterInput as RosterSchema } from '@crewsched/core/contract';
-import { crewPath, readSentRoster, type Client } from '../office-cli/client';
-import { counted, forEachWithProgress, print, remark } from '../office-cli/output';
-import { readTableFile } from '../office-cli/table-file';
+import { crewPath, readSentRoster, type Client } from './client';
+import { counted, forEachWithProgress, print, remark } from './output';
+import { readTableFile } from './table-file';
 import { loadAirportZones } from '../zones/airports';
-import { withoutEdge, type PersonRoster } from './person-roster';
+import { withoutEdge, type PersonRoster } from '../import/person-roster';
 import { ZONE_MODE, describePreview } from './preview';
-import { Problems, Refusal } from './problems';
-import { splitRange } from './ranges';
-import { readRosters, type RosterFileOptions, type TimeBasis } from './read-roster';
-import { ROSTER_TABLE } from './roster-rows';
+import { Problems, Refusal } from '../import/problems';
+import { splitRange } from '../import/ranges';
+import { readRosters, type RosterFileOptions, type TimeBasis } from '../import/read-roster';
+import { ROSTER_TABLE } from '../import/roster-rows';
 
 export interface ImportOptions
   extends RosterFileOptions, Pick<RosterInput, 'issuedBy' | 'desk' | 'reason' | 'respondBy'> {
