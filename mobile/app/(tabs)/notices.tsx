@@ -1,0 +1,3 @@
+import { deferred } from '@/components/navigation/deferred';
+
+export default deferred('NoticeListScreen');

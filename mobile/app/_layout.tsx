@@ -1,0 +1,1 @@
+export { RootStack as default } from '@/components/navigation/RootStack';

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { ZoneSelector } from '@/components/schedule/ZoneSelector';
+import { BackHeader, Button, Card, Page, PageScroll, SectionTitle, Sheet, Text, layout } from '@/components/ui';
+import { routes } from '@/constants/routes';
+import { useText } from '@/hooks/useText';
+import { joinFacts } from '@/lib/format';
+import { signOut } from '@/services/session';
+import { useZoneMode } from '@/stores/preferences';
+import { useRoster } from '@/stores/roster';
+import { LanguageSelector } from './LanguageSelector';
+
+export function SettingsScreen() {
+  const t = useText();
+  const mode = useZoneMode();
+  const me = useRoster((state) => state.me?.data);
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <Page>
+      <BackHeader title={t('settings.title')} parent={routes.schedule} />
+      <PageScroll>
+        {me && (
+          <Card>
+            <Text kind="heading">{me.displayName}</Text>
+            <Text tone="muted">
+              {joinFacts([
+                me.id,
+                t('settings.employeeNo', { value: me.employeeNo }),
+                t('settings.base', { airport: me.baseAirport }),
+              ])}
+            </Text>
+          </Card>
+        )}
+        <Card>
+          <SectionTitle>{t('settings.defaultZone')}</SectionTitle>
+          <View style={layout.row}>
+            <ZoneSelector />
+          </View>
+          <Text kind="small" tone="muted">
+            {t(`settings.zone${mode}`)}
+          </Text>
+        </Card>
+        <AlertSettings />
+        <Card>
+          <SectionTitle>{t('settings.language')}</SectionTitle>
+          <View style={layout.row}>
+            <LanguageSelector />
+          </View>
+        </Card>
+        <Button kind="secondary" label={t('settings.signOut')} onPress={() => setConfirming(true)} />
+      </PageScroll>
+      {confirming && (
+        <Sheet title={t('settings.leaveTitle')} onClose={() => setConfirming(false)}>
+          <Text>{t('settings.leaveWarning')}</Text>
+          <View style={[layout.wrap, layout.stack]}>
+            <Button
+              kind="secondary"
+              label={t('common.cancel')}
+              onPress={() => setConfirming(false)}
+              style={layout.grow}
+            />
+            <Button label={t('settings.signOut')} onPress={() => void signOut()} style={layout.grow} />
+          </View>
+        </Sheet>
+      )}
+    </Page>
+  );
+}

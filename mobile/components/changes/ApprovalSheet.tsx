@@ -1,0 +1,90 @@
+import { APPROVAL_TRIES, firstNewDuty, hoursAndMinutes, type ScheduleChange } from '@crewsched/core';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Banner, Button, Field, Sheet, Text, layout } from '@/components/ui';
+import { useApproval } from '@/hooks/useApproval';
+import { useText } from '@/hooks/useText';
+import { failureText } from '@/lib/apiError';
+import { momentLabel, rangeLabel } from '@/lib/format';
+import { useNow, useToday } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
+import { useRoster } from '@/stores/roster';
+import { selectContext } from '@/stores/rosterViews';
+import { showToast } from '@/stores/toast';
+
+export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onClose(): void }) {
+  const t = useText();
+  const [now, today, mode, context] = [useNow(), useToday(), useZoneMode(), useRoster(selectContext)];
+  const { approve, busy, outcome, triesLeft, lockedForSec } = useApproval(change.id);
+  const [password, setPassword] = useState('');
+  const [leftEmpty, setLeftEmpty] = useState(false);
+  const first = firstNewDuty(change, now, context);
+
+  async function confirm() {
+    setLeftEmpty(!password);
+    if (!password) return;
+    const kind = (await approve(password))?.kind;
+    if (kind === 'approved') showToast(t('approval.done'));
+    if (kind === 'wrongPassword' || kind === 'locked') setPassword('');
+  }
+
+  function fieldError() {
+    if (lockedForSec) return undefined;
+    if (leftEmpty) return t('approval.passwordRequired');
+    if (triesLeft === APPROVAL_TRIES) return undefined;
+    return t(outcome?.kind === 'wrongPassword' ? 'approval.wrong' : 'approval.triesLeft', { count: triesLeft });
+  }
+
+  const trouble =
+    outcome?.kind === 'failed'
+      ? [failureText(outcome.error), t('approval.stillPending')]
+      : outcome?.kind === 'unknown'
+        ? [t('failure.unreachable'), t('approval.unknown')]
+        : outcome?.kind === 'superseded' && [t('changes.replaced'), t('approval.stillPending')];
+
+  return (
+    <Sheet title={t('approval.title', { range: rangeLabel(change.fromDate, change.toDate, today) })} onClose={onClose}>
+      <Text kind="strong">
+        {first
+          ? t(first.day.reportUtc ? 'approval.firstReport' : 'approval.firstJob', {
+              time: momentLabel(first.start, mode),
+              airport: first.start.airport ?? context.baseAirport,
+            })
+          : t('approval.noReport')}
+      </Text>
+      <Field
+        secret
+        autoFocus
+        label={t('approval.password')}
+        // The password must be typed each time, so no password manager is invited to keep it.
+        autoComplete="off"
+        textContentType="none"
+        importantForAutofill="no"
+        returnKeyType="done"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={confirm}
+        error={fieldError()}
+      />
+      {lockedForSec > 0 && (
+        <View style={layout.tightStack}>
+          <Banner urgent tone="danger" icon="locked" text={t('approval.locked')} />
+          {/* Seconds and minutes divide as minutes and hours do. */}
+          <Text kind="small">{t('approval.lockedFor', { time: hoursAndMinutes(lockedForSec) })}</Text>
+        </View>
+      )}
+      {trouble && (
+        <View style={layout.tightStack}>
+          <Banner urgent tone="danger" icon="warning" text={trouble[0] ?? ''} />
+          <Text kind="small">{trouble[1]}</Text>
+        </View>
+      )}
+      <View style={[layout.wrap, layout.stack]}>
+        <Button kind="secondary" label={t('common.cancel')} onPress={onClose} style={layout.grow} />
+        <Button label={t('approval.confirm')} busy={busy} onPress={confirm} style={layout.grow} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { isOverdue, type ScheduleChange } from '@crewsched/core';
+import { View } from 'react-native';
+import { Tag, Text, layout } from '@/components/ui';
+import { joinFacts, officeTimeLabel } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { useNow } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
+import { useRoster } from '@/stores/roster';
+import { selectContext } from '@/stores/rosterViews';
+
+const TONES = { pending: 'warning', approved: 'good', replaced: 'muted', withdrawn: 'muted' } as const;
+
+function standingOf({ status, supersededBy }: ScheduleChange): keyof typeof TONES {
+  if (status === 'SUPERSEDED') return supersededBy ? 'replaced' : 'withdrawn';
+  return status === 'PENDING' ? 'pending' : 'approved';
+}
+
+/** A change's status, with the time that goes with it and who issued it. */
+export function ChangeStanding({ change }: { change: ScheduleChange }) {
+  const [now, mode, context] = [useNow(), useZoneMode(), useRoster(selectContext)];
+  const standing = standingOf(change);
+  const when = change.approvedAt
+    ? officeTimeLabel(change.approvedAt, mode)
+    : standing === 'pending' &&
+      change.respondBy &&
+      t('changes.answerBy', { time: officeTimeLabel(change.respondBy, mode) });
+  return (
+    <View style={layout.tightStack}>
+      <View style={[layout.wrap, layout.tightStack]}>
+        <Tag
+          label={t(`changes.${standing}`)}
+          tone={TONES[standing]}
+          icon={standing === 'approved' ? 'done' : undefined}
+        />
+        {isOverdue(change, now, context) && <Tag label={t('changes.overdue')} tone="danger" icon="warning" />}
+        {when ? <Text kind="small">{when}</Text> : null}
+      </View>
+      <Text kind="small" tone="muted">
+        {joinFacts([
+          change.issuedBy,
+          change.desk !== change.issuedBy && change.desk,
+          t('changes.issued', { time: officeTimeLabel(change.issuedAt, mode) }),
+        ])}
+      </Text>
+    </View>
+  );
+}

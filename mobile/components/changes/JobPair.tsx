@@ -1,0 +1,117 @@
+import {
+  clockText,
+  jobEnd,
+  jobStart,
+  readClock,
+  type DatedJob,
+  type JobField,
+  type JobRow,
+  type Moment,
+  type ZoneMode,
+} from '@crewsched/core';
+import { StyleSheet, View } from 'react-native';
+import { CodeChip } from '@/components/schedule/CodeChip';
+import { FlightLink } from '@/components/schedule/FlightLink';
+import { Text, layout } from '@/components/ui';
+import { fullDate, zonesOfJob } from '@/lib/format';
+import { t } from '@/lib/i18n';
+import { asSentences, spokenJob } from '@/lib/speech';
+import { Cell, Pair, SIDES, Value, marks, type Side } from './cells';
+
+const TONES = { same: 'muted', changed: 'warning', added: 'good', removed: 'danger', moved: 'info' } as const;
+
+const styles = StyleSheet.create({
+  job: { justifyContent: 'center' },
+});
+
+/** Fields that have a line only when they differ and nothing else on the row accounts for it. */
+function extraLines({ job }: DatedJob, differs: (field: JobField) => boolean): string[] {
+  const orNone = (value: string | null) => value ?? t('compare.none');
+  return [
+    differs('aircraftType') && t('compare.aircraft', { value: orNone(job.aircraftType) }),
+    differs('deadhead') && t(job.deadhead ? 'duty.deadhead' : 'compare.operating'),
+    differs('flightId') && !differs('flightNo') && t('compare.flightRecord', { value: orNone(job.flightId) }),
+    differs('depTz') && !differs('depAirport') && `${job.depAirport}: ${job.depTz}`,
+    differs('arrTz') && !differs('arrAirport') && `${job.arrAirport}: ${job.arrTz}`,
+  ].filter((line) => line !== false);
+}
+
+interface SideProps {
+  row: JobRow;
+  side: Side;
+  date: string;
+  mode: ZoneMode;
+}
+
+function JobSide({ row, side, date, mode }: SideProps) {
+  const item = row[side];
+  if (!item) return <Cell />;
+  const { job } = item;
+  const tone = TONES[row.kind];
+  const differs = (field: JobField) => row.fields.includes(field);
+  const value = (field: JobField, text: string) => (
+    <Value side={side} differs={differs(field)}>
+      {text}
+    </Value>
+  );
+  const time = (moment: Moment) => clockText(readClock(moment, mode, item.date)).replace(' ', '\u00a0');
+  const isElsewhere = item.date !== date;
+  const verdict = isElsewhere
+    ? t(side === 'after' ? 'compare.movedTo' : 'compare.movedFrom', { date: fullDate(item.date) })
+    : (row.kind === 'removed' || row.kind === 'added' || (row.kind === 'changed' && side === 'after')) &&
+      t(`compare.${row.kind}`);
+  const extras = extraLines(item, differs);
+  const label = asSentences([t(`compare.${side}`), verdict, spokenJob(job, mode, item.date), ...extras]);
+  return (
+    <Cell tone={isElsewhere ? undefined : tone}>
+      <FlightLink job={job} label={label} style={[layout.tall, styles.job]}>
+        <Text kind="smallStrong" style={row.kind === 'removed' && marks.before}>
+          {(job.flightNo !== null || differs('flightNo')) && (
+            <>{value('flightNo', job.flightNo ?? t('compare.none'))} </>
+          )}
+          {value('depAirport', job.depAirport)}
+          {(job.arrAirport !== job.depAirport || differs('arrAirport')) && (
+            <>
+              {'\u00a0→\u00a0'}
+              {value('arrAirport', job.arrAirport)}
+            </>
+          )}
+        </Text>
+        <Text kind="small" style={row.kind === 'removed' && marks.before}>
+          {value('startUtc', time(jobStart(job)))} – {value('endUtc', time(jobEnd(job)))}
+        </Text>
+        {mode === 'LCL' && (
+          <Text kind="tiny" tone="muted">
+            {zonesOfJob(job)}
+          </Text>
+        )}
+        {job.deadhead && !differs('deadhead') && <Text kind="small">{t('duty.deadhead')}</Text>}
+        {extras.map((line) => (
+          <Text key={line} kind="small">
+            <Value side={side} differs>
+              {line}
+            </Value>
+          </Text>
+        ))}
+      </FlightLink>
+      <View style={[layout.wrap, layout.spread]}>
+        <CodeChip kind="JOB" code={job.jobCode} textStyle={differs('jobCode') ? marks[side] : undefined} />
+        {verdict ? (
+          <Text kind="tag" tone={tone}>
+            {verdict}
+          </Text>
+        ) : null}
+      </View>
+    </Cell>
+  );
+}
+
+export function JobPair(props: Omit<SideProps, 'side'>) {
+  return (
+    <Pair testID={`job-${props.row.kind}`}>
+      {SIDES.map((side) => (
+        <JobSide key={side} side={side} {...props} />
+      ))}
+    </Pair>
+  );
+}

@@ -1,0 +1,51 @@
+import { limitLevel } from '@crewsched/core';
+import { View } from 'react-native';
+import { Tag, Text, layout } from '@/components/ui';
+import { t } from '@/lib/i18n';
+import { corner, space, themedSheet, usePalette } from '@/theme';
+
+const TONES = { none: 'muted', normal: 'accent', warning: 'warning', over: 'danger' } as const;
+
+const useSheet = themedSheet((palette) => ({
+  track: { height: space.sm, borderRadius: corner.pill, backgroundColor: palette.line, overflow: 'hidden' },
+}));
+
+interface Props {
+  name: 'dutyTime' | 'landings';
+  planned: number;
+  maximum: number;
+  show(value: number): string;
+}
+
+export function LimitBar({ name, planned, maximum, show }: Props) {
+  const [sheet, palette] = [useSheet(), usePalette()];
+  const level = limitLevel(planned, maximum);
+  const tone = TONES[level];
+  const isHigh = level === 'warning' || level === 'over';
+  const verdict = level === 'over' ? 'over' : planned === maximum ? 'at' : 'near';
+  return (
+    <View accessible testID={`limit-${name}`} style={layout.tightStack}>
+      <View style={[layout.wrap, layout.spread]}>
+        <Text>{t(`flight.${name}`)}</Text>
+        <Text kind="strong" tone={isHigh ? tone : undefined}>
+          {level === 'none' ? t('flight.noMaximum', { planned: show(planned) }) : `${show(planned)} / ${show(maximum)}`}
+        </Text>
+      </View>
+      {level !== 'none' && (
+        <View style={sheet.track}>
+          <View
+            style={[
+              layout.fill,
+              { width: `${Math.min(planned / maximum, 1) * 100}%`, backgroundColor: palette[tone].ink },
+            ]}
+          />
+        </View>
+      )}
+      {isHigh && (
+        <View style={layout.row}>
+          <Tag tone={tone} icon="warning" label={t(`flight.${verdict}Limit`)} />
+        </View>
+      )}
+    </View>
+  );
+}

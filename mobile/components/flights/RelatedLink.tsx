@@ -1,0 +1,17 @@
+import { Icon, Text, Touchable, layout } from '@/components/ui';
+import { useLinkBrowser } from './useLinkBrowser';
+
+export function RelatedLink({ label, url }: { label: string; url: string }) {
+  const { open, browser } = useLinkBrowser(url);
+  return (
+    <>
+      <Touchable role="link" onPress={open} style={[layout.row, layout.spread, layout.tall]}>
+        <Text kind="strong" tone="accent">
+          {label}
+        </Text>
+        <Icon name="link" tone="accent" />
+      </Touchable>
+      {browser}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { Job } from '@crewsched/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Touchable } from '@/components/ui';
+import { routes } from '@/constants/routes';
+
+interface Props {
+  job: Job;
+  label: string;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Opens Flight Detail for a job that is a flight. Either way, a screen reader hears the job as one phrase. */
+export function FlightLink({ job: { flightId }, label, ...rest }: Props) {
+  return flightId ? (
+    <Touchable aria-label={label} onPress={() => router.push(routes.flight(flightId))} {...rest} />
+  ) : (
+    <View accessible role="group" aria-label={label} {...rest} />
+  );
+}

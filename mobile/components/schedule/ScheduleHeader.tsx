@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, Segmented, TabHeader, Tag, Text, Touchable, layout } from '@/components/ui';
+import { routes } from '@/constants/routes';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useText } from '@/hooks/useText';
+import { monthLabel } from '@/lib/format';
+import { useToday } from '@/stores/clock';
+import { usePreferences } from '@/stores/preferences';
+import { useRoster } from '@/stores/roster';
+import { selectPending } from '@/stores/rosterViews';
+import { space } from '@/theme';
+import { MonthPicker } from './MonthPicker';
+import { NextReport } from './NextReport';
+import { SyncBanners } from './SyncBanners';
+import { ZoneSelector } from './ZoneSelector';
+
+const VIEWS = ['LIST', 'CALENDAR'] as const;
+
+const styles = StyleSheet.create({
+  // With very large text the header scrolls, and so leaves room for the days.
+  header: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  title: { gap: 0, flexShrink: 1 },
+  controls: { gap: space.sm, paddingBottom: space.sm, paddingTop: space.xs },
+  selectors: { rowGap: space.sm, columnGap: 0 },
+});
+
+function PendingButton() {
+  const t = useText();
+  const pending = useRoster(selectPending);
+  const [first] = pending;
+  if (!first) return null;
+  const open = () => (pending.length === 1 ? router.push(routes.change(first.id)) : router.navigate(routes.changes));
+  return (
+    <Touchable testID="badge-header" onPress={open} style={layout.target}>
+      <Tag tone="warning" label={t('schedule.changeCount', { count: pending.length })} />
+    </Touchable>
+  );
+}
+
+export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDate(date: string): void }) {
+  const t = useText();
+  const today = useToday();
+  const view = usePreferences((preferences) => preferences.view);
+  const [picking, setPicking] = useState(false);
+  const title = (
+    <Touchable
+      testID="month-in-view"
+      accessibilityHint={t('schedule.pickMonth')}
+      onPress={() => setPicking(true)}
+      style={[layout.row, layout.tall, styles.title]}
+    >
+      <Text kind="title" maxScale={1.5}>
+        {monthLabel(month)}
+      </Text>
+      <Icon name="down" />
+    </Touchable>
+  );
+  return (
+    <>
+      {/* The list's top is years away, so the header can be pulled too. */}
+      <ScrollView
+        style={styles.header}
+        refreshControl={<RefreshControl {...usePullToRefresh()} style={styles.header} />}
+      >
+        <TabHeader title={title}>
+          <PendingButton />
+          <Touchable onPress={() => onShowDate(today)} style={layout.target}>
+            <Tag label={t('schedule.today')} />
+          </Touchable>
+        </TabHeader>
+        <View style={[layout.gutter, styles.controls]}>
+          <View style={[layout.wrap, layout.spread, styles.selectors]}>
+            <Segmented
+              label={t('schedule.view')}
+              options={VIEWS}
+              labelOf={(option) => t(`schedule.${option}`)}
+              value={view}
+              onChange={(chosen) => usePreferences.setState({ view: chosen })}
+            />
+            <ZoneSelector />
+          </View>
+          <SyncBanners />
+          <NextReport onShowDate={onShowDate} />
+        </View>
+      </ScrollView>
+      {picking && (
+        <MonthPicker
+          month={month}
+          onClose={() => setPicking(false)}
+          onPick={(picked) => {
+            setPicking(false);
+            onShowDate(`${picked}-01`);
+          }}
+        />
+      )}
+    </>
+  );
+}

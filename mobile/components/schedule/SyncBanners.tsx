@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '@crewsched/core';
+import { Banner } from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useText } from '@/hooks/useText';
+import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
+import { durationLabel } from '@/lib/format';
+import { usePreferences } from '@/stores/preferences';
+import { useSync } from '@/stores/roster';
+
+const CLOCK_WARNING_MS = 5 * MINUTE_MS;
+
+/** Says so whenever what is on screen may be out of date. */
+export function SyncBanners() {
+  const t = useText();
+  const failure = useSync((sync) => sync.failure);
+  const saveFailed = useSync((sync) => sync.saveFailed);
+  const skewMs = usePreferences((preferences) => preferences.clockSkewMs);
+  const updated = useUpdatedLabel();
+  const { refreshing, onRefresh } = usePullToRefresh();
+  return (
+    <>
+      {failure && (
+        <Banner
+          urgent
+          tone="warning"
+          icon="offline"
+          text={t(updated ? 'sync.lastUpdated' : 'sync.incomplete', { cause: t(`sync.${failure}`), time: updated })}
+          actionLabel={t(refreshing ? 'common.loading' : 'common.retry')}
+          onPress={onRefresh}
+        />
+      )}
+      {saveFailed && <Banner tone="danger" icon="warning" text={t('sync.saveFailed')} />}
+      {Math.abs(skewMs) > CLOCK_WARNING_MS && (
+        <Banner
+          tone="warning"
+          icon="time"
+          text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', {
+            length: durationLabel(Math.round(Math.abs(skewMs) / MINUTE_MS)),
+          })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/icons/Icon';
+import type { IconName } from '@/components/icons/meanings';
+import { corner, size, space, usePalette, type ToneName } from '@/theme';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  text: string;
+  tone: ToneName;
+  icon: IconName;
+  /** Makes the whole banner a button, with a chevron unless `actionLabel` names what it does. */
+  onPress?(): void;
+  actionLabel?: string;
+  /** Has a screen reader announce it as it appears. */
+  urgent?: boolean;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: size.target,
+    borderRadius: corner.input,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+});
+
+export function Banner({ text, tone, icon, onPress, actionLabel, urgent = false }: Props) {
+  const style = [layout.row, styles.banner, { backgroundColor: usePalette()[tone].tint }];
+  const content = (
+    <>
+      <Icon name={icon} tone={tone} size={size.iconSmall} />
+      <View style={[layout.fill, layout.wrap, layout.spread]}>
+        <Text
+          kind="smallStrong"
+          tone={tone}
+          role={urgent ? 'alert' : undefined}
+          aria-live={urgent ? 'assertive' : undefined}
+        >
+          {text}
+        </Text>
+        {actionLabel ? (
+          <Text kind="smallStrong" tone="accent">
+            {actionLabel}
+          </Text>
+        ) : null}
+      </View>
+      {onPress && !actionLabel && <Icon name="forward" tone={tone} size={size.iconSmall} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useText } from '@/hooks/useText';
+import { corner, size, space, themedSheet, usePalette } from '@/theme';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Text, textStyle } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  error?: string;
+  secret?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+const useSheet = themedSheet((palette) => ({
+  input: {
+    minHeight: size.control,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: corner.input,
+    borderColor: palette.outline,
+    backgroundColor: palette.muted.tint,
+    color: palette.text,
+    outlineColor: palette.accent.ink,
+  },
+  invalid: { borderColor: palette.danger.ink },
+  withButton: { paddingRight: size.control },
+  button: { position: 'absolute', right: space.xs, top: 0, bottom: 0, justifyContent: 'center' },
+}));
+
+/** The box of a field, for inputs that are not a Field. */
+export const useInputStyle = () => useSheet().input;
+
+/** An input with its label above and its error below. */
+export function Labelled({ label, error, children }: Pick<Props, 'label' | 'error'> & { children: ReactNode }) {
+  return (
+    <View style={layout.tightStack}>
+      <Text kind="smallStrong">{label}</Text>
+      {children}
+      {error ? (
+        <Text kind="small" tone="danger" role="alert" aria-live="assertive">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function Field({ label, error, secret = false, ...input }: Props) {
+  const t = useText();
+  const sheet = useSheet();
+  const [revealed, setRevealed] = useState(false);
+  return (
+    <Labelled label={label} error={error}>
+      <View>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          secureTextEntry={secret && !revealed}
+          placeholderTextColor={usePalette().muted.ink}
+          style={[textStyle('body'), sheet.input, secret && sheet.withButton, Boolean(error) && sheet.invalid]}
+          {...input}
+        />
+        {secret && (
+          <View style={sheet.button}>
+            <IconButton
+              icon={revealed ? 'conceal' : 'reveal'}
+              label={t(revealed ? 'common.conceal' : 'common.reveal')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          </View>
+        )}
+      </View>
+    </Labelled>
+  );
+}

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { routes } from '@/constants/routes';
+import { useText } from '@/hooks/useText';
+import { space, themedSheet } from '@/theme';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Text } from './Text';
+
+const useSheet = themedSheet((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  header: { paddingVertical: space.sm, paddingRight: space.lg },
+  tabHeader: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: palette.line },
+  title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, flexGrow: 1 },
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: space.xs,
+    marginLeft: 'auto',
+  },
+}));
+
+/** The ground of every screen: clear of the status bar, and no wider than reads well on a tablet. */
+export function Page({ children }: { children: ReactNode }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View role="main" style={[useSheet().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={[layout.fill, layout.column]}>{children}</View>
+    </View>
+  );
+}
+
+export function PageScroll({ contentContainerStyle, ...rest }: ScrollViewProps) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[layout.gutter, layout.stack, { paddingBottom: bottom + space.xl }, contentContainerStyle]}
+      {...rest}
+    />
+  );
+}
+
+/** A screen's main actions, kept in view under its content. */
+export function PageFooter({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  return <View style={[layout.gutter, useSheet().footer, { paddingBottom: bottom + space.md }]}>{children}</View>;
+}
+
+interface BackHeaderProps {
+  title: string;
+  /** Where Back leads when the screen was opened by a link or a notification. */
+  parent: string;
+  children?: ReactNode;
+}
+
+export function BackHeader({ title, parent, children }: BackHeaderProps) {
+  const t = useText();
+  const sheet = useSheet();
+  const goBack = () => (router.canGoBack() ? router.back() : router.replace(parent));
+  return (
+    <View style={[layout.wrap, sheet.header]}>
+      <View style={sheet.title}>
+        <IconButton icon="back" tone="accent" label={t('common.back')} onPress={goBack} />
+        <Text kind="heading" role="heading" maxScale={1.5}>
+          {title}
+        </Text>
+      </View>
+      <View style={sheet.tools}>{children}</View>
+    </View>
+  );
+}
+
+export function TabHeader({ title, children }: { title: ReactNode; children?: ReactNode }) {
+  const t = useText();
+  const sheet = useSheet();
+  return (
+    <View style={[layout.wrap, sheet.tabHeader]}>
+      {typeof title === 'string' ? (
+        <Text kind="title" role="heading" maxScale={1.5}>
+          {title}
+        </Text>
+      ) : (
+        title
+      )}
+      <View style={sheet.tools}>
+        {children}
+        <IconButton icon="account" label={t('settings.title')} onPress={() => router.push(routes.settings)} />
+      </View>
+    </View>
+  );
+}
+
+export const SectionTitle = ({ children }: { children: string }) => (
+  <Text kind="smallStrong" tone="muted" role="heading" aria-level={2}>
+    {children}
+  </Text>
+);

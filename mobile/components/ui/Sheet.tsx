@@ -1,0 +1,57 @@
+import { useEffect, type ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMotion } from '@/hooks/useMotion';
+import { useText } from '@/hooks/useText';
+import { corner, space, themedSheet } from '@/theme';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Text } from './Text';
+
+const useSheet = themedSheet((palette) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.backdrop },
+  panel: {
+    flexShrink: 1,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+  },
+  head: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md, paddingBottom: space.xs },
+}));
+
+/** A bottom sheet. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }) {
+  const t = useText();
+  const sheet = useSheet();
+  const insets = useSafeAreaInsets();
+  const [offset, moveTo] = useMotion(space.huge);
+  useEffect(() => moveTo(0), [moveTo]);
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={sheet.backdrop}>
+        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View
+          accessibilityViewIsModal
+          style={[
+            layout.column,
+            sheet.panel,
+            { marginTop: insets.top + space.xl, transform: [{ translateY: offset }] },
+          ]}
+        >
+          <View style={[layout.row, sheet.head]}>
+            <Text kind="heading" role="heading" style={layout.fill}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.gutter, layout.stack, { paddingBottom: insets.bottom + space.xl }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

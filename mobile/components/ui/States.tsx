@@ -1,0 +1,55 @@
+// What a screen shows in place of its content.
+import { ActivityIndicator, View } from 'react-native';
+import { Icon } from '@/components/icons/Icon';
+import type { IconName } from '@/components/icons/meanings';
+import { useText } from '@/hooks/useText';
+import { failureText } from '@/lib/apiError';
+import { corner, size, space, themedSheet, usePalette } from '@/theme';
+import { Button } from './Button';
+import { layout } from './layout';
+import { Text } from './Text';
+
+const useSheet = themedSheet((palette) => ({
+  block: { alignItems: 'center', gap: space.sm, paddingVertical: space.xxl, paddingHorizontal: space.lg },
+  skeleton: { height: size.control, borderRadius: corner.card, backgroundColor: palette.muted.tint },
+}));
+
+interface EmptyProps {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Empty({ icon, title, hint, action }: EmptyProps) {
+  return (
+    <View style={useSheet().block}>
+      <Icon name={icon} size={space.xxl} />
+      <Text kind="subheading" style={layout.centered}>
+        {title}
+      </Text>
+      {hint ? (
+        <Text kind="small" tone="muted" style={layout.centered}>
+          {hint}
+        </Text>
+      ) : null}
+      {action && <Button kind="quiet" {...action} />}
+    </View>
+  );
+}
+
+export function Failed({ error, onRetry }: { error: unknown; onRetry(): void }) {
+  const t = useText();
+  return <Empty icon="offline" title={failureText(error)} action={{ label: t('common.retry'), onPress: onRetry }} />;
+}
+
+export function Loading() {
+  const t = useText();
+  return (
+    <View style={useSheet().block}>
+      <ActivityIndicator aria-label={t('common.loading')} color={usePalette().accent.ink} />
+    </View>
+  );
+}
+
+export const Skeleton = () => <View testID="skeleton" style={useSheet().skeleton} />;

@@ -1,0 +1,56 @@
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import { Icon } from '@/components/icons/Icon';
+import type { IconName } from '@/components/icons/meanings';
+import { corner, size, space, usePalette, type ToneName } from '@/theme';
+import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    maxWidth: '100%',
+    gap: space.xs,
+    borderRadius: corner.card,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+  },
+  count: {
+    minWidth: size.icon,
+    borderRadius: corner.pill,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.hair,
+    alignItems: 'center',
+  },
+});
+
+interface TagProps {
+  label: string;
+  tone?: ToneName;
+  icon?: IconName;
+  textStyle?: TextStyle;
+}
+
+export function Tag({ label, tone = 'muted', icon, textStyle }: TagProps) {
+  return (
+    <View style={[styles.tag, { backgroundColor: usePalette()[tone].tint }]}>
+      {icon && <Icon name={icon} tone={tone} size={size.iconSmall} />}
+      <Text kind="tag" tone={tone} style={textStyle}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** A number in a red disc, or nothing at 0. */
+export function CountBadge({ count, testID }: { count: number; testID?: string }) {
+  const palette = usePalette();
+  if (count === 0) return null;
+  return (
+    <View testID={testID} style={[styles.count, { backgroundColor: palette.danger.ink }]}>
+      <Text kind="tag" tone="onAccent" maxScale={1.3}>
+        {count}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { manualTextScale, themedSheet, typeScale, type TextKind, type ToneName } from '@/theme';
+
+interface Props extends TextProps {
+  /** `inherit` is for a span inside other text. */
+  kind?: TextKind | 'inherit';
+  tone?: ToneName | 'onAccent';
+  /** Caps the system's text size, for labels in a grid of fixed width whose facts are also shown in full elsewhere. */
+  maxScale?: number;
+}
+
+const kinds = StyleSheet.create(typeScale);
+
+const useInks = themedSheet(({ text, onAccent, muted, accent, warning, danger, good, info, calm }) => ({
+  base: { color: text, fontVariant: ['tabular-nums'], flexShrink: 1 },
+  onAccent: { color: onAccent },
+  muted: { color: muted.ink },
+  accent: { color: accent.ink },
+  warning: { color: warning.ink },
+  danger: { color: danger.ink },
+  good: { color: good.ink },
+  info: { color: info.ink },
+  calm: { color: calm.ink },
+}));
+
+export function textStyle(kind: TextKind, maxScale = Infinity) {
+  if (manualTextScale === 1) return kinds[kind];
+  const scale = Math.min(manualTextScale, maxScale);
+  return {
+    ...typeScale[kind],
+    fontSize: typeScale[kind].fontSize * scale,
+    lineHeight: typeScale[kind].lineHeight * scale,
+  };
+}
+
+export function Text({ kind = 'body', tone, maxScale, style, ...rest }: Props) {
+  const inks = useInks();
+  const own = kind === 'inherit' ? null : [inks.base, textStyle(kind, maxScale)];
+  return <NativeText maxFontSizeMultiplier={maxScale} style={[own, tone && inks[tone], style]} {...rest} />;
+}

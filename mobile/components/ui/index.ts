@@ -1,0 +1,14 @@
+export { Icon } from '@/components/icons/Icon';
+export * from './Banner';
+export * from './Button';
+export * from './Card';
+export * from './Field';
+export * from './layout';
+export * from './Page';
+export * from './Segmented';
+export * from './Sheet';
+export * from './States';
+export * from './Tag';
+export * from './Text';
+export * from './ToastHost';
+export * from './Touchable';

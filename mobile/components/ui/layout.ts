@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { size, space } from '@/theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  /** Takes the spare width, and moves to a line of its own before it gets too narrow to read. */
+  grow: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', flexWrap: 'wrap', columnGap: space.sm },
+  spread: { justifyContent: 'space-between' },
+  stack: { gap: space.md },
+  tightStack: { gap: space.xs },
+  gutter: { paddingHorizontal: space.lg },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  target: { minWidth: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
+  tall: { minHeight: size.target },
+  centered: { textAlign: 'center' },
+});

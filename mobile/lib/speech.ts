@@ -1,0 +1,45 @@
+// What a screen reader says. Markers such as "−1" and arrows become words.
+import {
+  jobEnd,
+  jobStart,
+  readClock,
+  releaseOf,
+  reportOf,
+  type DutyDay,
+  type Job,
+  type Moment,
+  type ZoneMode,
+} from '@crewsched/core';
+import { joinFacts, zoneLabel } from './format';
+import { t } from './i18n';
+
+export function spokenTime(moment: Moment, mode: ZoneMode, dutyDate: string): string {
+  const { time, dayShift } = readClock(moment, mode, dutyDate);
+  const shift =
+    dayShift !== 0 && t(dayShift < 0 ? 'time.daysEarlier' : 'time.daysLater', { count: Math.abs(dayShift) });
+  return joinFacts([time, zoneLabel(moment, mode), shift], ' ');
+}
+
+export const spokenJob = (job: Job, mode: ZoneMode, dutyDate: string) =>
+  t(job.depAirport === job.arrAirport ? 'speech.groundJob' : 'speech.flight', {
+    name: joinFacts([job.flightNo ?? job.jobCode, job.deadhead && t('duty.deadhead')], ' '),
+    from: job.depAirport,
+    to: job.arrAirport,
+    start: spokenTime(jobStart(job), mode, dutyDate),
+    end: spokenTime(jobEnd(job), mode, dutyDate),
+  });
+
+export function spokenDuty(day: DutyDay, mode: ZoneMode): string {
+  const [report, release] = [reportOf(day), releaseOf(day)];
+  return asSentences([
+    day.dutyCode,
+    report && t('duty.reportAt', { time: spokenTime(report, mode, day.date) }),
+    ...day.jobs.map((job) => spokenJob(job, mode, day.date)),
+    release && t('duty.releaseAt', { time: spokenTime(release, mode, day.date) }),
+    day.passportRequired && t('duty.passport'),
+    day.mealProvided && t('duty.meal'),
+    day.hasMemo && t('duty.memo'),
+  ]);
+}
+
+export const asSentences = (parts: Parameters<typeof joinFacts>[0]) => joinFacts(parts, t('speech.separator'));

@@ -1,0 +1,6 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { buildPdfViewer } = require('./pdf-viewer/build');
+
+buildPdfViewer();
+
+module.exports = getDefaultConfig(__dirname);

@@ -1,0 +1,6 @@
+// Browsers have no keychain.
+const KEY = 'crewsched.secrets';
+
+export const readVault = async () => localStorage.getItem(KEY);
+
+export const writeVault = async (secrets: string) => localStorage.setItem(KEY, secrets);

@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useTabBar = create(() => ({ shrunk: false, unreadMessages: 0 }));

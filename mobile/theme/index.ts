@@ -1,0 +1,5 @@
+export * from './groups';
+export * from './palette';
+export * from './textPlatform';
+export * from './tokens';
+export * from './typography';

@@ -1,0 +1,7 @@
+export const fontStack = (family: string) => family;
+
+/** Phones enlarge text themselves, by the system's setting. */
+export const manualTextScale: number = 1;
+
+/** A phone's multiline input does so by itself. */
+export const growsWithText = {};

@@ -1,0 +1,7 @@
+export const fontStack = (family: string) =>
+  `${family}, system-ui, "Hiragino Sans", "Noto Sans CJK JP", "Yu Gothic UI", sans-serif`;
+
+/** React Native Web sets sizes in pixels, which would ignore the browser's text size setting. */
+export const manualTextScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
+export const growsWithText = { fieldSizing: 'content' };
