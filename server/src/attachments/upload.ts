@@ -37,6 +37,15 @@ function tidyName(sent: string): string {
   return [...visible].slice(0, MAX_NAME_LENGTH).join('') || 'file';
 }
 
+/** What the form parser throws is the sender's fault, such as a phone that lost its signal halfway. */
+async function* fromSender<Item>(parsed: AsyncIterable<Item>): AsyncGenerator<Item> {
+  try {
+    yield* parsed;
+  } catch (error) {
+    throw error instanceof ApiError ? error : invalidField('file', 'must be the one file of a complete form');
+  }
+}
+
 async function* inChunks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   let pieces: Buffer[] = [];
   let length = 0;
@@ -56,7 +65,7 @@ async function storeContent(db: Queries, id: string, { file }: MultipartFile) {
   file.once('limit', () => file.destroy(tooLarge()));
   let type: AttachmentType | undefined;
   let position = 0;
-  for await (const bytes of inChunks(file)) {
+  for await (const bytes of inChunks(fromSender(file))) {
     if (position === 0) type = await sniff(bytes);
     if (type) await db.insertInto('attachment_chunks').values({ attachment_id: id, position, bytes }).execute();
     position += bytes.length;
@@ -70,7 +79,7 @@ async function readForm(db: Queries, id: string, request: FastifyRequest) {
   let content: Awaited<ReturnType<typeof storeContent>> | undefined;
   let partName = '';
   let givenName = '';
-  for await (const part of request.parts()) {
+  for await (const part of fromSender(request.parts())) {
     if (part.type === 'field') {
       if (part.fieldname === 'name') givenName = String(part.value);
     } else if (part.fieldname === 'file') {
