@@ -69,6 +69,7 @@ export async function buildCommand() {
   }
 
   return {
+    entry,
     serve,
     run: (args: string[], env: Environment = {}) =>
       spawnSync(process.execPath, [entry, ...args], { env: environment(env), encoding: 'utf8', timeout: 50_000 }),
