@@ -5,14 +5,14 @@ export const ALERT_CHANNEL_ID = 'alerts';
 
 const WORDING = {
   en: {
-    schedule_change: { title: 'Schedule change', body: 'Open the app to review it.' },
+    schedule_change: { title: 'Schedule change', body: 'Tap to review it.' },
     schedule_published: { title: 'Schedule published', body: 'New dates are on your schedule.' },
     flight_memo: { title: 'Flight memo', body: 'One of your flights has a new memo.' },
     chat: { title: 'New message', body: 'Staff sent you a message.' },
     notice: { title: 'New notice', body: 'Staff published a notice.' },
   },
   ja: {
-    schedule_change: { title: '勤務変更', body: 'アプリで内容を確認してください。' },
+    schedule_change: { title: '勤務変更', body: 'タップして確認してください。' },
     schedule_published: { title: 'スケジュール公開', body: '新しい日程が公開されました。' },
     flight_memo: { title: 'フライトメモ', body: '乗務便に新しいメモがあります。' },
     chat: { title: '新着メッセージ', body: '担当者からメッセージが届きました。' },

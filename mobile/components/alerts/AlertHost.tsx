@@ -20,21 +20,21 @@ const ICONS: Record<Alert['type'], IconName> = {
 };
 
 const useSheet = themedSheet((palette) => ({
-  anchor: { position: 'absolute', left: space.sm, right: space.sm, pointerEvents: 'box-none' },
+  anchor: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   banner: {
     paddingRight: space.xs,
-    borderRadius: corner.card,
-    borderWidth: 1,
-    borderColor: palette.accent.ink,
-    backgroundColor: palette.card,
+    borderBottomLeftRadius: corner.card,
+    borderBottomRightRadius: corner.card,
+    backgroundColor: palette.accent.tint,
     boxShadow: depth.floating,
   },
-  opener: { padding: space.md, gap: space.md },
+  opener: { padding: space.lg, gap: space.md },
 }));
 
 function AlertBanner({ alert }: { alert: Alert }) {
   const t = useText();
   const sheet = useSheet();
+  const { top } = useSafeAreaInsets();
   const { title, body } = lockScreenText(alert, useLanguage());
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -42,7 +42,7 @@ function AlertBanner({ alert }: { alert: Alert }) {
     return () => clearTimeout(timer);
   }, [alert, title]);
   return (
-    <View testID="alert-banner" style={[layout.column, layout.row, sheet.banner]}>
+    <View testID="alert-banner" style={[layout.column, layout.row, sheet.banner, { paddingTop: top }]}>
       <Touchable onPress={() => openAlert(alert)} style={[layout.fill, layout.row, sheet.opener]}>
         <Icon name={ICONS[alert.type]} tone="accent" size={size.iconLarge} />
         <View style={layout.fill}>
@@ -60,10 +60,9 @@ function AlertBanner({ alert }: { alert: Alert }) {
 /** Runs messaging, and shows a banner over any screen when an alert comes. */
 export function AlertHost() {
   useMessaging();
-  const { top } = useSafeAreaInsets();
   const alert = useAlerts(({ banner }) => banner);
   return (
-    <View role="log" style={[useSheet().anchor, { top: top + space.xs }]}>
+    <View role="log" style={useSheet().anchor}>
       {alert && <AlertBanner alert={alert} />}
     </View>
   );

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { Modal, View } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -12,7 +13,7 @@ function Browser({ url, onClose }: { url: string; onClose(): void }) {
   const [host, setHost] = useState(new URL(url).host);
   const [failed, setFailed] = useState(false);
   return (
-    <Modal statusBarTranslucent onRequestClose={onClose}>
+    <Modal visible={useIsFocused()} statusBarTranslucent onRequestClose={onClose}>
       <Page>
         <View style={[layout.row, layout.gutter]}>
           <Text kind="strong" style={layout.fill}>

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,8 +27,17 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
   const insets = useSafeAreaInsets();
   const [offset, moveTo] = useMotion(space.huge);
   useEffect(() => moveTo(0), [moveTo]);
+  // A tapped notification can put another screen in front, and the sheet would cover it.
+  const isInFront = useIsFocused();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={isInFront}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={sheet.backdrop}>
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View

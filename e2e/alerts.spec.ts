@@ -1,0 +1,81 @@
+import { button, expect, flightDetails, flyingDay, ok, test } from './support';
+import { composer, publishNotice, push, scriptPush, socketReady, startChat } from './support/messaging';
+import { signOut, storedText } from './support/steps';
+
+test('each of the four events shows a banner that opens its target', async ({ page, server, crew, desk, launch }) => {
+  await desk.send([flyingDay('2027-02-10')]);
+  const chat = await startChat(server, crew);
+  await Promise.all([socketReady(page), launch('/notices')]);
+  await expect(page.getByText('No notices found')).toBeVisible();
+  const follow = (title: string) => page.getByTestId('alert-banner').getByText(title, { exact: true }).click();
+
+  await publishNotice(server, 'N1', { body: 'Wear a coat' });
+  await expect(page.getByTestId('notice-N1')).toBeVisible();
+  await follow('New notice');
+  await expect(page.getByText('Wear a coat')).toBeVisible();
+
+  await ok(server.office.put('/flights/CS053-20270210-HND', flightDetails('2027-02-10', { memo: 'VIP on board' })));
+  await follow('Flight memo');
+  await expect(page.getByText('VIP on board')).toBeVisible();
+
+  await chat.reply('Call us');
+  await follow('New message');
+  await expect(page.getByText('Call us')).toBeVisible();
+
+  await desk.send([flyingDay('2027-02-10', '08:30')]);
+  await follow('Schedule change');
+  await expect(page.getByTestId('impact')).toContainText('1 h 30 min earlier');
+});
+
+test('a tap whose target is missing opens the list', async ({ page, launch }) => {
+  await launch('/settings');
+  for (const targetId of ['gone', null]) {
+    for (const [type, tab] of [
+      ['notice', 'Notices'],
+      ['schedule_change', targetId ? 'Changes' : 'Schedule'],
+      ['chat', 'Chat'],
+      ['flight_memo', 'Schedule'],
+    ]) {
+      await push(page, 'tap', { type, targetId });
+      await expect(page.getByRole('tab', { name: tab, selected: true })).toBeVisible();
+    }
+  }
+});
+
+test('a tap is not hidden by an open sheet', async ({ page, server, desk, launch }) => {
+  await desk.send([flyingDay('2027-02-10')]);
+  const { changeId } = await desk.send([flyingDay('2027-02-10', '08:30')]);
+  await publishNotice(server, 'N1');
+  await launch(`/changes/${changeId}`);
+  await button(page, 'Approve').click();
+  await push(page, 'tap', { type: 'notice', targetId: 'N1' });
+  await expect(button(page, 'Inquire')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('denied permission reads "Alerts off", with a way to system settings', async ({ page, launch }) => {
+  await scriptPush(page, { status: 'off' });
+  await launch('/settings');
+  await expect(page.getByText('Alerts off')).toBeVisible();
+  await expect(button(page, 'Open system settings')).toBeVisible();
+});
+
+test('signing out offline clears chat now, and the device token once online', async ({
+  page,
+  server,
+  crew,
+  launch,
+}) => {
+  await scriptPush(page, { status: 'on', token: 'phone-1' });
+  await launch((await startChat(server, crew)).route);
+  await expect.poll(async () => (await ok(crew.get('/me'))).pushToken).toBe('phone-1');
+  await composer(page).fill('A private draft');
+  await expect.poll(() => storedText(page)).toContain('A private draft');
+  await button(page, 'Back').click();
+
+  await page.context().setOffline(true);
+  await signOut(page);
+  await expect.poll(() => storedText(page)).not.toContain('A private draft');
+  await page.context().setOffline(false);
+  await expect.poll(async () => (await crew.get('/me')).status).toBe(401);
+});

@@ -1,0 +1,122 @@
+import type { Message } from '@crewsched/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Icon, Text, layout } from '@/components/ui';
+import { AttachmentButton } from '@/components/viewer/AttachmentButton';
+import { FileLabel } from '@/components/viewer/FileLabel';
+import { useText } from '@/hooks/useText';
+import { joinFacts } from '@/lib/format';
+import { retrySending } from '@/services/chat/sending';
+import { removeUnsent, type Unsent } from '@/stores/chat';
+import { corner, size, space, themedSheet } from '@/theme';
+
+const useSheet = themedSheet((palette) => ({
+  row: { paddingVertical: space.xs, gap: space.hair, alignItems: 'flex-start' },
+  ownRow: { alignItems: 'flex-end' },
+  bubble: {
+    maxWidth: '85%',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corner.card,
+    borderWidth: 1,
+  },
+  staff: { backgroundColor: palette.card, borderColor: palette.line, borderBottomLeftRadius: space.xs },
+  own: { backgroundColor: palette.accent.tint, borderColor: palette.accent.tint, borderBottomRightRadius: space.xs },
+  failed: { backgroundColor: palette.danger.tint, borderColor: palette.danger.ink, borderBottomRightRadius: space.xs },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  track: { height: space.xs, borderRadius: corner.pill, backgroundColor: palette.line, overflow: 'hidden' },
+  progress: { height: '100%', backgroundColor: palette.accent.ink },
+}));
+
+interface BubbleProps {
+  kind: 'staff' | 'own' | 'failed';
+  file: ReactNode;
+  text: string | null | undefined;
+  /** What goes under the bubble. */
+  children: ReactNode;
+}
+
+function Bubble({ kind, file, text, children }: BubbleProps) {
+  const sheet = useSheet();
+  return (
+    <View testID="message" style={[sheet.row, kind !== 'staff' && sheet.ownRow]}>
+      <View style={[sheet.bubble, sheet[kind]]}>
+        {file}
+        {text ? <Text selectable>{text}</Text> : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+export function MessageBubble({ message, time }: { message: Message; time: string }) {
+  const t = useText();
+  const sheet = useSheet();
+  const { fromCrew, senderId, text, attachment, readByPeer } = message;
+  const tone = readByPeer ? 'accent' : 'muted';
+  return (
+    <Bubble
+      kind={fromCrew ? 'own' : 'staff'}
+      file={attachment && <AttachmentButton key={attachment.id} attachment={attachment} />}
+      text={text}
+    >
+      <View style={sheet.caption}>
+        <Text kind="tiny" tone="muted">
+          {joinFacts([!fromCrew && senderId, time])}
+        </Text>
+        {fromCrew && (
+          <>
+            <Icon name={readByPeer ? 'done' : 'tick'} tone={tone} size={size.iconSmall} />
+            <Text kind="tiny" tone={tone}>
+              {t(readByPeer ? 'chat.read' : 'chat.sent')}
+            </Text>
+          </>
+        )}
+      </View>
+    </Bubble>
+  );
+}
+
+export function UnsentBubble({ entry: { clientId, text, file, progress = 0, failure } }: { entry: Unsent }) {
+  const t = useText();
+  const sheet = useSheet();
+  const percent = Math.round(progress * 100);
+  const upload = file && (
+    <>
+      <FileLabel {...file} />
+      {!failure && (
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('chat.sending')}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          style={sheet.track}
+        >
+          <View style={[sheet.progress, { width: `${percent}%` }]} />
+        </View>
+      )}
+    </>
+  );
+  return (
+    <Bubble kind={failure ? 'failed' : 'own'} file={upload} text={text}>
+      {failure ? (
+        <>
+          <Text kind="smallStrong" tone="danger" role="alert" aria-live="assertive">
+            {joinFacts([t('chat.notSent'), failure])}
+          </Text>
+          <View style={layout.row}>
+            <Button kind="quiet" label={t('chat.discard')} onPress={() => removeUnsent(clientId)} />
+            <Button kind="quiet" icon="refresh" label={t('common.retry')} onPress={() => void retrySending(clientId)} />
+          </View>
+        </>
+      ) : (
+        <Text kind="tiny" tone="muted">
+          {t('chat.sending')}
+        </Text>
+      )}
+    </Bubble>
+  );
+}

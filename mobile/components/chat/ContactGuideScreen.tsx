@@ -1,0 +1,64 @@
+import type { ContactCategory } from '@crewsched/core';
+import { useQuery } from '@tanstack/react-query';
+import { ActivityIndicator, View } from 'react-native';
+import { BackHeader, Card, Empty, Failed, Icon, Loading, Page, PageScroll, Text, layout } from '@/components/ui';
+import { routes } from '@/constants/routes';
+import { useOpenChat } from '@/hooks/useOpenChat';
+import { useText } from '@/hooks/useText';
+import { request } from '@/services/api';
+import { queryClient } from '@/services/queryClient';
+import { size, usePalette } from '@/theme';
+
+function Categories({ categories }: { categories: ContactCategory[] }) {
+  const t = useText();
+  const palette = usePalette();
+  // The conversation takes the guide's place, so Back leads to the list.
+  const { open, opening } = useOpenChat('replace');
+  if (categories.length === 0) return <Empty icon="chat" title={t('contacts.none')} hint={t('contacts.noneHint')} />;
+  return (
+    <PageScroll>
+      <Text tone="muted">{t('contacts.intro')}</Text>
+      {categories.map(({ id, label, desk, hours }) => (
+        <Card key={id} onPress={() => open({ categoryId: id })} style={layout.row}>
+          <View style={[layout.fill, layout.tightStack]}>
+            <Text kind="subheading">{label}</Text>
+            <Text>{desk}</Text>
+            {hours ? (
+              <View style={layout.row}>
+                <Icon name="time" size={size.iconSmall} />
+                <Text kind="small" tone="muted">
+                  {hours}
+                </Text>
+              </View>
+            ) : null}
+          </View>
+          {opening?.categoryId === id ? (
+            <ActivityIndicator aria-label={t('common.loading')} color={palette.accent.ink} />
+          ) : (
+            <Icon name="forward" />
+          )}
+        </Card>
+      ))}
+    </PageScroll>
+  );
+}
+
+export function ContactGuideScreen() {
+  const t = useText();
+  const { data, error, refetch } = useQuery(
+    { queryKey: ['contacts'], queryFn: () => request<ContactCategory[]>('/contact-categories') },
+    queryClient,
+  );
+  return (
+    <Page>
+      <BackHeader title={t('contacts.title')} parent={routes.chat} />
+      {data ? (
+        <Categories categories={data} />
+      ) : error ? (
+        <Failed error={error} onRetry={() => void refetch()} />
+      ) : (
+        <Loading />
+      )}
+    </Page>
+  );
+}

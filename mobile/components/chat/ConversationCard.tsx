@@ -1,0 +1,48 @@
+import { jstDate, toInstant, type Conversation } from '@crewsched/core';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Card, CountBadge, Tag, Text, layout } from '@/components/ui';
+import { routes } from '@/constants/routes';
+import { useText } from '@/hooks/useText';
+import { briefStamp, topicLabel } from '@/lib/chatText';
+import { useChat } from '@/stores/chat';
+import { useNow } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
+
+export function ConversationCard({ item: conversation }: { item: Conversation }) {
+  const t = useText();
+  const [now, mode] = [useNow(), useZoneMode()];
+  const { id, contactDesk, lastMessage, lastMessageAt, unreadCount } = conversation;
+  const hasFailure = useChat(({ unsent }) => unsent.some((entry) => entry.conversationId === id && entry.failure));
+  const topic = topicLabel(conversation, jstDate(now));
+  const stamp = briefStamp(lastMessageAt, mode, toInstant(now));
+  const latest = lastMessage?.text ?? lastMessage?.attachment?.name ?? t('chat.nothingYet');
+  return (
+    <Card testID={`conversation-${id}`} onPress={() => router.push(routes.conversation(id))} style={layout.tightStack}>
+      <View style={layout.row}>
+        <Text kind="subheading" numberOfLines={2} style={layout.fill}>
+          {contactDesk}
+        </Text>
+        <Text kind="small" tone="muted">
+          {stamp}
+        </Text>
+      </View>
+      {topic ? (
+        <Text kind="smallStrong" tone="accent" numberOfLines={1}>
+          {topic}
+        </Text>
+      ) : null}
+      <View style={layout.row}>
+        <Text kind="small" tone={unreadCount ? undefined : 'muted'} numberOfLines={2} style={layout.fill}>
+          {latest}
+        </Text>
+        {hasFailure && <Tag tone="danger" icon="warning" label={t('chat.notSent')} />}
+        {unreadCount > 0 && (
+          <View accessible role="img" aria-label={t('chat.unread', { value: unreadCount })}>
+            <CountBadge count={unreadCount} />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StaleBanner } from '@/components/inbox/StaleBanner';
+import { BackHeader, Empty, Failed, IconButton, Loading, Page, layout } from '@/components/ui';
+import { routes } from '@/constants/routes';
+import { useConversation } from '@/hooks/useConversation';
+import { useText } from '@/hooks/useText';
+import { hasStatus } from '@/lib/apiError';
+import { loadOlderMessages, readThread } from '@/services/chat/threads';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { MessageSearch } from './MessageSearch';
+import { TopicQuote } from './TopicQuote';
+
+export function ConversationScreen() {
+  const t = useText();
+  const { bottom } = useSafeAreaInsets();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { conversation, messages, unsent, loaded, error } = useConversation(id);
+  const [isSearching, setSearching] = useState(false);
+  const reload = () => void readThread(id);
+  if (hasStatus(error, 404)) return <Redirect href={routes.chat} />;
+
+  const hasRows = messages.length + unsent.length > 0;
+  const history = hasRows ? (
+    <MessageList messages={messages} unsent={unsent} onReachOldest={() => void loadOlderMessages(id)} />
+  ) : error ? (
+    <Failed error={error} onRetry={reload} />
+  ) : loaded ? (
+    <Empty icon="chat" title={t('chat.nothingYet')} hint={t('chat.nothingYetHint')} />
+  ) : (
+    <Loading />
+  );
+
+  return (
+    // The keyboard covers the home bar, for which the composer has already left room.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
+      <Page>
+        <BackHeader title={conversation?.contactDesk ?? t('tabs.chat')} parent={routes.chat}>
+          <IconButton
+            icon={isSearching ? 'close' : 'search'}
+            label={t(isSearching ? 'chat.closeSearch' : 'chat.search')}
+            onPress={() => setSearching(!isSearching)}
+          />
+        </BackHeader>
+        {isSearching ? (
+          <MessageSearch conversationId={id} />
+        ) : (
+          <>
+            <View style={[layout.gutter, layout.tightStack]}>
+              {conversation && <TopicQuote conversation={conversation} />}
+              {hasRows && <StaleBanner error={error} onRetry={reload} />}
+            </View>
+            <View key={id} style={layout.fill}>
+              {history}
+            </View>
+            <Composer conversationId={id} />
+          </>
+        )}
+      </Page>
+    </KeyboardAvoidingView>
+  );
+}

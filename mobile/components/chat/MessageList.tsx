@@ -1,0 +1,71 @@
+import type { Message } from '@crewsched/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text, layout } from '@/components/ui';
+import { dateWithYear, officeClock } from '@/lib/format';
+import type { Unsent } from '@/stores/chat';
+import { useZoneMode } from '@/stores/preferences';
+import { space } from '@/theme';
+import { MessageBubble, UnsentBubble } from './Bubbles';
+
+interface Props {
+  /** Oldest first. */
+  messages: Message[];
+  unsent?: Unsent[];
+  onReachOldest(): void;
+}
+
+/** The view follows new messages unless the person has scrolled back by this share of its height. */
+const FROM_BOTTOM = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.3,
+  animateAutoScrollToBottom: false,
+};
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  date: { paddingTop: space.md, paddingBottom: space.xs },
+});
+
+export function MessageList({ messages, unsent, onReachOldest }: Props) {
+  const mode = useZoneMode();
+  const list = useRef<FlashListRef<Message | Unsent>>(null);
+  const rows = useMemo(() => [...messages, ...(unsent ?? [])], [messages, unsent]);
+
+  const justSent = unsent?.at(-1)?.clientId;
+  useEffect(() => void (justSent && list.current?.scrollToEnd({ animated: false })), [justSent]);
+
+  function renderItem({ item, index }: { item: Message | Unsent; index: number }) {
+    if (!('seq' in item)) return <UnsentBubble entry={item} />;
+    const { date, time, zone } = officeClock(item.sentAt, mode);
+    const previous = messages[index - 1];
+    return (
+      <>
+        {(!previous || officeClock(previous.sentAt, mode).date !== date) && (
+          <Text kind="tag" tone="muted" style={[layout.centered, styles.date]}>
+            {dateWithYear(date)}
+          </Text>
+        )}
+        <MessageBubble message={item} time={`${time} ${zone}`} />
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      testID="messages"
+      tabIndex={0}
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={(row) => ('seq' in row ? row.id : row.clientId)}
+      maintainVisibleContentPosition={FROM_BOTTOM}
+      onStartReached={onReachOldest}
+      onStartReachedThreshold={1}
+      keyboardDismissMode="interactive"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}

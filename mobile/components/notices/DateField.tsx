@@ -1,0 +1,69 @@
+import { dateAt } from '@crewsched/core';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useCallback, useState } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
+import { Icon, IconButton, Labelled, Text, Touchable, layout, useInputStyle } from '@/components/ui';
+import { useLanguage, useText } from '@/hooks/useText';
+import { dateWithYear } from '@/lib/format';
+import { useToday } from '@/stores/clock';
+import { usePalette } from '@/theme';
+import type { DateFieldProps } from './dateFieldProps';
+
+export function DateField({ label, value, error, onChange }: DateFieldProps) {
+  const t = useText();
+  const [language, palette, today] = [useLanguage(), usePalette(), useToday()];
+  const [isPicking, setPicking] = useState(false);
+  const shown = value ? dateWithYear(value) : t('notices.anyDate');
+
+  // Android's dialog goes back to its first date whenever one of these changes.
+  const close = useCallback(() => setPicking(false), []);
+  const choose = useCallback(
+    (_event: unknown, date: Date) => {
+      if (Platform.OS === 'android') close();
+      onChange(dateAt(date.getTime(), 0));
+    },
+    [close, onChange],
+  );
+
+  function toggle() {
+    Keyboard.dismiss();
+    // iOS reports no choice of the date that it opened on.
+    if (Platform.OS === 'ios' && !value) onChange(today);
+    setPicking(!isPicking);
+  }
+
+  function clear() {
+    close();
+    onChange('');
+  }
+
+  return (
+    <Labelled label={label} error={error}>
+      <View style={layout.row}>
+        <Touchable
+          aria-label={label}
+          aria-valuetext={shown}
+          aria-expanded={isPicking}
+          onPress={toggle}
+          style={[useInputStyle(), layout.fill, layout.row, layout.spread]}
+        >
+          <Text tone={value ? undefined : 'muted'}>{shown}</Text>
+          <Icon name="schedule" />
+        </Touchable>
+        {value ? <IconButton icon="close" label={t('notices.clearDate', { label })} onPress={clear} /> : null}
+      </View>
+      {isPicking && (
+        <DateTimePicker
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          // A date, not an instant: in UTC both ways, the phone's zone cannot move it.
+          value={new Date(value || today)}
+          timeZoneName="UTC"
+          locale={language}
+          accentColor={palette.accent.ink}
+          onValueChange={choose}
+          onDismiss={close}
+        />
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Notice } from '@crewsched/core';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { AskButton } from '@/components/chat/AskButton';
+import {
+  BackHeader,
+  Card,
+  Failed,
+  Loading,
+  Page,
+  PageFooter,
+  PageScroll,
+  SectionTitle,
+  Text,
+  layout,
+} from '@/components/ui';
+import { AttachmentButton } from '@/components/viewer/AttachmentButton';
+import { routes } from '@/constants/routes';
+import { useNotice } from '@/hooks/useNotice';
+import { useText } from '@/hooks/useText';
+import { hasStatus } from '@/lib/apiError';
+import { stampLabel } from '@/lib/chatText';
+import { joinFacts } from '@/lib/format';
+import { useZoneMode } from '@/stores/preferences';
+
+function Article({ notice: { id, title, senderName, publishedAt, body, attachments } }: { notice: Notice }) {
+  const t = useText();
+  const mode = useZoneMode();
+  return (
+    <>
+      <PageScroll>
+        <View style={layout.tightStack}>
+          <Text kind="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text kind="small" tone="muted">
+            {joinFacts([senderName, stampLabel(publishedAt, mode)])}
+          </Text>
+        </View>
+        <Text selectable>{body}</Text>
+        {attachments.length > 0 && (
+          <Card>
+            <SectionTitle>{t('notices.attachments')}</SectionTitle>
+            {attachments.map((attachment) => (
+              <AttachmentButton key={attachment.id} attachment={attachment} />
+            ))}
+          </Card>
+        )}
+      </PageScroll>
+      <PageFooter>
+        <AskButton label={t('notices.inquire')} desk={senderName} topicRef={id} />
+      </PageFooter>
+    </>
+  );
+}
+
+export function NoticeScreen() {
+  const t = useText();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { notice, error, retry } = useNotice(id);
+  if (hasStatus(error, 404)) return <Redirect href={routes.notices} />;
+  return (
+    <Page>
+      <BackHeader title={t('notices.one')} parent={routes.notices} />
+      {notice ? <Article notice={notice} /> : error ? <Failed error={error} onRetry={retry} /> : <Loading />}
+    </Page>
+  );
+}

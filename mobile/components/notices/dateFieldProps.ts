@@ -1,0 +1,7 @@
+export interface DateFieldProps {
+  label: string;
+  /** YYYY-MM-DD, or empty for none. */
+  value: string;
+  error?: string;
+  onChange(date: string): void;
+}

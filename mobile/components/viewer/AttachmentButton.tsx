@@ -1,0 +1,47 @@
+import type { Attachment } from '@crewsched/core';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { Touchable } from '@/components/ui';
+import { useLocalCopy } from '@/hooks/useLocalCopy';
+import { isImage } from '@/lib/files';
+import { corner, size, themedSheet } from '@/theme';
+import { FileLabel } from './FileLabel';
+import { FileViewer } from './FileViewer';
+
+/** Larger images wait for a tap, since crew are often on roaming data. */
+const PREVIEW_MAX_BYTES = 5 * 1024 * 1024;
+
+const useSheet = themedSheet((palette) => ({
+  preview: {
+    width: size.column / 3,
+    maxWidth: '100%',
+    aspectRatio: 4 / 3,
+    borderRadius: corner.input,
+    backgroundColor: palette.line,
+  },
+}));
+
+/** A file in a message or a notice. Give it the attachment's id as its key, since lists reuse their rows. */
+export function AttachmentButton({ attachment }: { attachment: Attachment }) {
+  const sheet = useSheet();
+  const [isOpen, setOpen] = useState(false);
+  const [hasPreview, setHasPreview] = useState(isImage(attachment) && attachment.sizeBytes <= PREVIEW_MAX_BYTES);
+  const { file, error } = useLocalCopy(attachment, hasPreview);
+  return (
+    <>
+      <Touchable onPress={() => setOpen(true)}>
+        {hasPreview && !error && (
+          <Image
+            source={file?.uri}
+            accessibilityLabel=""
+            cachePolicy="memory"
+            onError={() => setHasPreview(false)}
+            style={sheet.preview}
+          />
+        )}
+        <FileLabel {...attachment} />
+      </Touchable>
+      {isOpen && <FileViewer attachment={attachment} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

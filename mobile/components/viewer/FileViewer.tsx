@@ -1,0 +1,70 @@
+import type { Attachment } from '@crewsched/core';
+import { Image } from 'expo-image';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Empty, Failed, IconButton, Loading, Page, Text, layout } from '@/components/ui';
+import { useLocalCopy } from '@/hooks/useLocalCopy';
+import { useText } from '@/hooks/useText';
+import { isImage } from '@/lib/files';
+import { space, themedSheet } from '@/theme';
+import { PdfView } from './PdfView';
+
+const MAX_ZOOM = 5;
+
+const useSheet = themedSheet((palette) => ({
+  head: { paddingLeft: space.lg, padding: space.sm, borderBottomWidth: 1, borderColor: palette.line },
+}));
+
+function Content({ attachment }: { attachment: Attachment }) {
+  const t = useText();
+  const { file, error, retry } = useLocalCopy(attachment);
+  const [isUnreadable, setUnreadable] = useState(false);
+  const onFailure = useCallback(() => setUnreadable(true), []);
+
+  if (!file) return error ? <Failed error={error} onRetry={retry} /> : <Loading />;
+  if (isUnreadable) return <Empty icon="warning" title={t('files.unreadable')} hint={t('files.unreadableHint')} />;
+  if (!isImage(attachment)) return <PdfView file={file} label={attachment.name} onFailure={onFailure} />;
+  return (
+    <ScrollView maximumZoomScale={MAX_ZOOM} contentContainerStyle={layout.fill}>
+      <Image
+        source={file.uri}
+        accessibilityLabel={attachment.name}
+        contentFit="contain"
+        cachePolicy="none"
+        allowDownscaling={false}
+        onError={onFailure}
+        style={layout.fill}
+      />
+    </ScrollView>
+  );
+}
+
+export function FileViewer({ attachment, onClose }: { attachment: Attachment; onClose(): void }) {
+  const t = useText();
+  const { bottom } = useSafeAreaInsets();
+  const isInFront = useIsFocused();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      // A tapped notification can put another screen in front, and a modal would cover it.
+      visible={isInFront}
+      aria-label={attachment.name}
+      onRequestClose={onClose}
+    >
+      <Page>
+        <View style={[layout.row, useSheet().head]}>
+          <Text kind="subheading" role="heading" numberOfLines={2} style={layout.fill}>
+            {attachment.name}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        <View style={[layout.fill, { paddingBottom: bottom }]}>
+          <Content attachment={attachment} />
+        </View>
+      </Page>
+    </Modal>
+  );
+}

@@ -1,0 +1,7 @@
+import type { LocalFile } from '@/lib/files';
+
+export interface PdfViewProps {
+  file: LocalFile;
+  label: string;
+  onFailure(): void;
+}
