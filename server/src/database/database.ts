@@ -21,7 +21,7 @@ export type Trx = Transaction<Tables> & {
 };
 
 export interface Database {
-  /** Never use this inside `transact`: on SQLite it would wait for that very transaction. */
+  /** Never use this inside `transact`: it cannot see that transaction's work, and may wait for it to end. */
   db: Queries;
   transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
   /** For a one-row read that most requests make. Arguments take the place of the query's values, in order. */

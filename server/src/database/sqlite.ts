@@ -1,9 +1,11 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type CompiledQuery } from 'kysely';
+import { Kysely, type CompiledQuery } from 'kysely';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import type { BroadcastListener, Engine } from './engine';
 import { refuseNewerRelease } from './migrate';
+import { sqliteDialect } from './sqlite-dialect';
+import { startWriter } from './sqlite-writer';
 import type { Tables } from './tables';
 
 export const databaseFile = (dataDir: string) => join(dataDir, 'crewsched.db');
@@ -32,21 +34,29 @@ export function appliedMigrations(connection: Sqlite.Database): string[] {
   return connection.prepare<[], string>('select name from migrations').pluck().all();
 }
 
+export function withConnection<Result>(connection: Sqlite.Database, work: (db: Sqlite.Database) => Result): Result {
+  try {
+    return work(connection);
+  } finally {
+    connection.close();
+  }
+}
+
 export function openSqlite(dataDir: string, listener: BroadcastListener): Engine {
   const release = claimDataDir(dataDir);
-  const writer = openPrivately(databaseFile(dataDir));
+  const file = databaseFile(dataDir);
   try {
-    // Before the journal mode is set, since that writes to the file.
-    refuseNewerRelease(appliedMigrations(writer));
-    writer.exec('pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on');
+    withConnection(openPrivately(file), (connection) => {
+      // Before the journal mode is set, since that writes to the file.
+      refuseNewerRelease(appliedMigrations(connection));
+      connection.pragma('journal_mode = wal');
+    });
   } catch (error) {
-    writer.close();
     release();
     throw error;
   }
-  // Prepared reads have their own connection, so they neither wait for a transaction nor see its unfinished work.
-  const reader = new Sqlite(databaseFile(dataDir), { readonly: true });
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: writer }) });
+  const reader = new Sqlite(file, { readonly: true });
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(reader, startWriter(file)) });
 
   return {
     db,
@@ -63,7 +73,6 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
     },
     isListening: () => true,
     async close() {
-      reader.close();
       await db.destroy();
       release();
     },

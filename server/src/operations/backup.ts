@@ -2,15 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { refuseNewerRelease } from '../database/migrate';
-import { appliedMigrations, claimDataDir, databaseFile } from '../database/sqlite';
-
-function withConnection<Result>(connection: Sqlite.Database, work: (connection: Sqlite.Database) => Result): Result {
-  try {
-    return work(connection);
-  } finally {
-    connection.close();
-  }
-}
+import { appliedMigrations, claimDataDir, databaseFile, withConnection } from '../database/sqlite';
 
 function flush(path: string): void {
   const descriptor = openSync(path, 'r');
