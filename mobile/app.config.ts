@@ -28,7 +28,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     // The system's photo picker needs no access to the library, and the app uses no camera or microphone.
     ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
-    ['expo-notifications', { icon: './assets/mark.png', color: '#7132F5', defaultChannel: 'alerts' }],
+    ['expo-notifications', { icon: './assets/mark.png', color: '#7132F5' }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
   ],
   extra: { serverUrl: process.env.CREWSCHED_SERVER_URL },

@@ -71,7 +71,6 @@ async function show(data: ArrayBuffer) {
     sheet.style.aspectRatio = `${firstPage.width} / ${firstPage.height}`;
     observer.observe(sheet);
   }
-  report('shown');
 }
 
 const parts: BlobPart[] = [];

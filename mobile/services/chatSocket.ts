@@ -9,7 +9,6 @@ export interface ChatSocket {
   close(): void;
   /** Reconnects at once if down, and checks the line if not. For when the network or the app has just come back. */
   nudge(): void;
-  isReady(): boolean;
   /** False when the frame was not sent. */
   send(frame: ClientFrame): boolean;
   subscribe(listener: (event: SocketEvent) => void): () => void;
@@ -89,7 +88,6 @@ export function createChatSocket(): ChatSocket {
       if (ready) ping();
       else if (token) connect();
     },
-    isReady: () => ready,
     send(frame) {
       if (ready) socket?.send(JSON.stringify(frame));
       return ready;

@@ -8,10 +8,10 @@ interface AlertState {
   banner: Alert | null;
   /** Undefined until the system has been asked. */
   pushStatus?: PushStatus;
-  /** Whether the server could not be given this phone's token. */
-  registrationFailed?: boolean;
+  /** Whether the server has taken this phone's token since launch. */
+  isRegistered: boolean;
 }
 
-export const useAlerts = create<AlertState>(() => ({ banner: null }));
+export const useAlerts = create<AlertState>(() => ({ banner: null, isRegistered: false }));
 
 export const dismissBanner = () => useAlerts.setState({ banner: null });

@@ -1,3 +1,7 @@
+import { PixelRatio } from 'react-native';
+
+export const textScale = PixelRatio.getFontScale();
+
 export const fontStack = (family: string) => family;
 
 /** Phones enlarge text themselves, by the system's setting. */

@@ -1,7 +1,9 @@
 export const fontStack = (family: string) =>
   `${family}, system-ui, "Hiragino Sans", "Noto Sans CJK JP", "Yu Gothic UI", sans-serif`;
 
+export const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+
 /** React Native Web sets sizes in pixels, which would ignore the browser's text size setting. */
-export const manualTextScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+export const manualTextScale = textScale;
 
 export const growsWithText = { fieldSizing: 'content' };

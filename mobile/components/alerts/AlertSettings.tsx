@@ -13,8 +13,8 @@ const LOOKS = {
 
 export function AlertSettings() {
   const t = useText();
-  const status = useAlerts(({ pushStatus, registrationFailed }) =>
-    pushStatus === 'on' && registrationFailed ? 'unconfirmed' : pushStatus,
+  const status = useAlerts(({ pushStatus, isRegistered }) =>
+    pushStatus === 'on' && !isRegistered ? 'unconfirmed' : pushStatus,
   );
   if (!status) return null;
   return (

@@ -3,6 +3,8 @@ import type { PdfViewProps } from './types';
 
 /** iOS draws PDFs itself. The view may read this one file, run no script and follow no link. */
 export function PdfView({ file, label, onFailure }: PdfViewProps) {
+  // iOS may report the folder by another of its paths.
+  const fileName = file.uri.slice(file.uri.lastIndexOf('/'));
   return (
     <WebView
       accessibilityLabel={label}
@@ -10,7 +12,7 @@ export function PdfView({ file, label, onFailure }: PdfViewProps) {
       allowingReadAccessToURL={file.uri}
       // A URL outside this list would be handed to the system, so all are let through to the check below.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={({ url }) => url === file.uri}
+      onShouldStartLoadWithRequest={({ url }) => url.startsWith('file:///') && url.endsWith(fileName)}
       javaScriptEnabled={false}
       allowsLinkPreview={false}
       incognito

@@ -2,6 +2,7 @@ import type { ClientFrame } from '@crewsched/core';
 import { ApiError, failureText } from '@/lib/apiError';
 import { t } from '@/lib/i18n';
 import { removeUnsent, updateUnsent, useChat, type Unsent } from '@/stores/chat';
+import { showToast } from '@/stores/toast';
 import { chatSocket } from '../chatSocket';
 import { uploadAttachment } from '../files/transfers';
 
@@ -57,6 +58,7 @@ async function deliver({ clientId, conversationId, text, file, attachmentId }: U
     // The server drops an upload that waits too long for its message, so after a refusal the file goes up again.
     const isRefusal = error instanceof ApiError && error.kind === 'refused';
     updateUnsent(clientId, { failure: explain(error), ...(isRefusal && { attachmentId: undefined }) });
+    if (unsentWith(clientId) && useChat.getState().onScreenId !== conversationId) showToast(t('chat.failedElsewhere'));
   }
 }
 

@@ -4,16 +4,21 @@ import { useChat } from '@/stores/chat';
 import { chatSocket, type SocketEvent } from '../chatSocket';
 import { cacheFolderOf, readRow, writeRow } from '../disk';
 import { refreshConversations } from './conversations';
-import { markOnScreenRead, noteStaffRead, receiveMessage, readThread } from './threads';
+import { noteStaffRead, receiveMessage, readThread } from './threads';
 
 type Typed = Pick<ReturnType<typeof useChat.getState>, 'drafts' | 'unsent'>;
 
-function follow(event: SocketEvent) {
+function catchUp() {
   const { onScreenId } = useChat.getState();
-  if (event.type === 'ready' && onScreenId) void readThread(onScreenId);
+  if (onScreenId) void readThread(onScreenId);
+  void refreshConversations();
+}
+
+function follow(event: SocketEvent) {
+  if (event.type === 'ready') catchUp();
   if (event.type === 'message' || event.type === 'ack') receiveMessage(event.message);
   if (event.type === 'read_receipt') noteStaffRead(event.conversationId, event.upToSeq);
-  if (['ready', 'message', 'ack', 'unread_count'].includes(event.type)) void refreshConversations();
+  if (['message', 'ack', 'unread_count'].includes(event.type)) void refreshConversations();
 }
 
 /** Drafts and unsent messages outlive the app being closed. Returns the way to stop saving them. */
@@ -52,9 +57,10 @@ function keepTypedText(userId: string): () => void {
 export function startChatSync(userId: string): () => void {
   const stopSaving = keepTypedText(userId);
   const stopFollowing = chatSocket.subscribe(follow);
-  const foreground = AppState.addEventListener('change', markOnScreenRead);
+  // A socket that died in the background can take a while to notice.
+  const foreground = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
   // The socket may have become ready before this code had loaded.
-  void refreshConversations();
+  catchUp();
   return () => {
     stopSaving();
     stopFollowing();

@@ -19,7 +19,7 @@ export const noteStaffRead = (id: string, seq: number) =>
   updateThread(id, ({ staffReadSeq }) => ({ staffReadSeq: Math.max(staffReadSeq, seq) }));
 
 /** Staff get a read tick only for what was really in front of the person. */
-export function markOnScreenRead() {
+function markOnScreenRead() {
   const { onScreenId: conversationId } = useChat.getState();
   if (!conversationId || AppState.currentState === 'background') return;
   const newest = threadOf(conversationId)?.messages.findLast(({ fromCrew }) => !fromCrew);

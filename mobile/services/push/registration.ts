@@ -26,13 +26,10 @@ export function startPushRegistration(): () => void {
     if (isStopped || JSON.stringify(body) === sent) return;
     await request('/me/device', { method: 'PUT', body });
     sent = JSON.stringify(body);
+    useAlerts.setState({ isRegistered: token !== null });
   }
   // With no network there is neither a token nor a server. The next of the events below tries again.
-  const tryToRegister = () =>
-    void register().then(
-      () => useAlerts.setState({ registrationFailed: false }),
-      () => useAlerts.setState({ registrationFailed: sent === undefined }),
-    );
+  const tryToRegister = () => void register().catch(() => undefined);
 
   // The permission, and the token too, can change while the app is in the background.
   const foreground = AppState.addEventListener('change', (state) => state === 'active' && tryToRegister());
@@ -42,6 +39,7 @@ export function startPushRegistration(): () => void {
 
   return () => {
     isStopped = true;
+    useAlerts.setState({ isRegistered: false });
     foreground.remove();
     stopSocketEvents();
     i18n.off('languageChanged', tryToRegister);

@@ -1,0 +1,102 @@
+// Stands in for the native modules behind files and push, written from their types. Uploads reach the real server.
+
+jest.mock('expo-file-system', () => {
+  const disk = new Map<string, Buffer>();
+  const join = (parts: string[]) => parts.join('/');
+  class File {
+    uri: string;
+    constructor(...parts: string[]) {
+      this.uri = join(parts);
+    }
+    get exists() {
+      return disk.has(this.uri);
+    }
+    get size() {
+      return disk.get(this.uri)?.length ?? 0;
+    }
+    create() {
+      disk.set(this.uri, Buffer.alloc(0));
+    }
+    write(content: Uint8Array) {
+      disk.set(this.uri, Buffer.from(content));
+    }
+    async base64() {
+      return disk.get(this.uri)!.toString('base64');
+    }
+    /** As the real one, it names the part after the cache file, and resolves whatever the status. */
+    async upload(url: string, { fieldName, parameters, headers, signal, onProgress }: any) {
+      const part = (disposition: string) => `--x\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`;
+      const fields = Object.entries(parameters).map(([name, value]) => `${part(`name="${name}"`)}${value}\r\n`);
+      const head = fields.join('') + part(`name="${fieldName}"; filename="${this.uri.split('/').at(-1)}"`);
+      const body = Buffer.concat([Buffer.from(head), disk.get(this.uri)!, Buffer.from('\r\n--x--\r\n')]);
+      onProgress({ bytesSent: body.length, totalBytes: body.length });
+      const type = { 'Content-Type': 'multipart/form-data; boundary=x' };
+      const reply = await fetch(url, { method: 'POST', headers: { ...headers, ...type }, body, signal });
+      return { status: reply.status, body: await reply.text() };
+    }
+  }
+  class Directory {
+    inside: string[];
+    constructor(...parts: string[]) {
+      this.inside = [...disk.keys()].filter((uri) => uri.startsWith(`${join(parts)}/`));
+    }
+    get exists() {
+      return this.inside.length > 0;
+    }
+    delete() {
+      this.inside.forEach((uri) => disk.delete(uri));
+    }
+  }
+  return { disk, File, Directory, Paths: { cache: 'file:///cache' }, UploadType: { MULTIPART: 1 } };
+});
+
+jest.mock('expo-image', () => ({
+  Image: Object.assign((props: object) => require('react').createElement('ExpoImage', props), {
+    clearDiskCache: jest.fn(),
+    clearMemoryCache: jest.fn(),
+  }),
+}));
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+jest.mock('expo-notifications', () => {
+  const system = {
+    permission: { granted: false, canAskAgain: false },
+    lastResponse: null,
+    receivers: new Set(),
+    tapListeners: new Set(),
+  };
+  const subscribeTo = (listeners: Set<unknown>) => (listener: unknown) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  };
+  return {
+    system,
+    AndroidImportance: { NONE: 2, HIGH: 6 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    getNotificationChannelAsync: jest.fn(async () => ({ importance: 6 })),
+    getPermissionsAsync: async () => system.permission,
+    requestPermissionsAsync: jest.fn(async () => system.permission),
+    getDevicePushTokenAsync: jest.fn(async () => ({ data: `token-${process.pid}` })),
+    addNotificationReceivedListener: subscribeTo(system.receivers),
+    addNotificationResponseReceivedListener: subscribeTo(system.tapListeners),
+    getLastNotificationResponse: () => system.lastResponse,
+    clearLastNotificationResponse: () => void (system.lastResponse = null),
+    dismissAllNotificationsAsync: jest.fn(),
+    unregisterForNotificationsAsync: jest.fn(),
+  };
+});
+
+// The preset mocks every native module, Expo Go's own among them. These tests are of a real build.
+jest.mock('expo/src/environment/ExpoGo', () => ({
+  isRunningInExpoGo: () => false,
+  getExpoGoProjectConfig: () => null,
+}));
