@@ -3,4 +3,12 @@ const { buildPdfViewer } = require('./pdf-viewer/build');
 
 buildPdfViewer();
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// date-fns-tz takes one function from the index of date-fns, and would bring all the others with it.
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isIndexForOneFunction = name === 'date-fns' && context.originModulePath.includes('tzIntlTimeZoneName');
+  return context.resolveRequest(context, isIndexForOneFunction ? 'date-fns/getDefaultOptions' : name, platform);
+};
+
+module.exports = config;

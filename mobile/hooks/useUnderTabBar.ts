@@ -4,22 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBar } from '@/stores/tabBar';
 import { size, space } from '@/theme';
 
-/** Steps outside this range are a resting finger, or the list moving itself to a date. */
-const FINGER_STEP = { min: 6, max: 400 };
+/** A finger sends a stream of steps. A lone one is the list keeping its own place. */
+const STREAM = { steps: 3, gapMs: 100 };
 
 /** Props for a tab's list: its end clears the floating bar, and the bar shrinks while it scrolls down. */
 export function useUnderTabBar() {
   const { bottom } = useSafeAreaInsets();
-  const lastOffset = useRef(0);
+  const last = useRef({ offset: 0, atMs: 0, down: false, steps: 0 });
   return useMemo(
     () => ({
       contentContainerStyle: { paddingHorizontal: space.lg, paddingBottom: bottom + size.tabBar + space.xxl },
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-        const step = nativeEvent.contentOffset.y - lastOffset.current;
-        lastOffset.current = nativeEvent.contentOffset.y;
-        const isFinger = Math.abs(step) > FINGER_STEP.min && Math.abs(step) < FINGER_STEP.max;
-        if (isFinger) useTabBar.setState({ shrunk: step > 0 && lastOffset.current > 0 });
+        const [offset, atMs, before] = [nativeEvent.contentOffset.y, Date.now(), last.current];
+        const down = offset > before.offset;
+        const steps = down === before.down && atMs - before.atMs < STREAM.gapMs ? before.steps + 1 : 1;
+        last.current = { offset, atMs, down, steps };
+        if (steps >= STREAM.steps) useTabBar.setState({ shrunk: down && offset > 0 });
       },
     }),
     [bottom],

@@ -10,8 +10,6 @@ import {
 } from '@crewsched/core';
 import { t } from './i18n';
 
-const MINUTES_PER_DAY = 24 * 60;
-
 const nameAt = (list: 'weekdays' | 'weekdaysLong' | 'months' | 'monthsLong', index: number) =>
   t(`date.${list}`).split(' ')[index] ?? '';
 
@@ -58,16 +56,21 @@ export function rangeLabel(from: string, to: string, today: string): string {
   return t('date.daysOfMonth', { ...partsOf(from), lastDay: Number(to.slice(8)) });
 }
 
-export function durationLabel(totalMinutes: number): string {
-  const sign = totalMinutes < 0 ? '−' : '';
-  const length = Math.abs(totalMinutes);
-  // Crew think of rest in hours up to a couple of days.
-  const days = length >= 2 * MINUTES_PER_DAY ? Math.floor(length / MINUTES_PER_DAY) : 0;
-  const parts = { days, hours: Math.floor(length / 60) - days * 24, minutes: length % 60 };
-  const shown = (['days', 'hours', 'minutes'] as const).filter(
-    (unit) => parts[unit] || (!length && unit === 'minutes'),
-  );
-  return sign + shown.map((unit) => t(`duration.${unit}`, { value: parts[unit] })).join(t('duration.separator'));
+function unitsLabel(parts: Partial<Record<'days' | 'hours' | 'minutes', number>>): string {
+  const shown = (['days', 'hours', 'minutes'] as const).filter((unit) => parts[unit]);
+  const labels = shown.map((unit) => t(`duration.${unit}`, { value: parts[unit] }));
+  return labels.join(t('duration.separator')) || t('duration.minutes', { value: 0 });
+}
+
+export function durationLabel(minutes: number): string {
+  const length = Math.abs(minutes);
+  return (minutes < 0 ? '−' : '') + unitsLabel({ hours: Math.floor(length / 60), minutes: length % 60 });
+}
+
+/** Exact for up to two days. Beyond that, days and whole hours read faster. It never rounds up. */
+export function waitLabel(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  return hours < 48 ? durationLabel(minutes) : unitsLabel({ days: Math.floor(hours / 24), hours: hours % 24 });
 }
 
 /** Whose clock a time is on: JST, UTC, or an airport's. */

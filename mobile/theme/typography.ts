@@ -6,8 +6,8 @@ const heading = fontStack('Jakarta');
 
 export const typeScale = {
   title: { fontFamily: heading, fontSize: 26, lineHeight: 34 },
-  heading: { fontFamily: heading, fontSize: 19, lineHeight: 26 },
-  subheading: { fontFamily: heading, fontSize: 16, lineHeight: 22 },
+  heading: { fontFamily: heading, fontSize: 19, lineHeight: 26, letterSpacing: 0.2 },
+  subheading: { fontFamily: heading, fontSize: 16, lineHeight: 22, letterSpacing: 0.2 },
   strong: { fontFamily: medium, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
   smallStrong: { fontFamily: medium, fontSize: 13, lineHeight: 18 },

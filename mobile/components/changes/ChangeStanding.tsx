@@ -26,7 +26,7 @@ export function ChangeStanding({ change }: { change: ScheduleChange }) {
       t('changes.answerBy', { time: officeTimeLabel(change.respondBy, mode) });
   return (
     <View style={layout.tightStack}>
-      <View style={[layout.wrap, layout.tightStack]}>
+      <View style={layout.wrap}>
         <Tag
           label={t(`changes.${standing}`)}
           tone={TONES[standing]}
@@ -35,13 +35,14 @@ export function ChangeStanding({ change }: { change: ScheduleChange }) {
         {isOverdue(change, now, context) && <Tag label={t('changes.overdue')} tone="danger" icon="warning" />}
         {when ? <Text kind="small">{when}</Text> : null}
       </View>
-      <Text kind="small" tone="muted">
-        {joinFacts([
-          change.issuedBy,
-          change.desk !== change.issuedBy && change.desk,
-          t('changes.issued', { time: officeTimeLabel(change.issuedAt, mode) }),
-        ])}
-      </Text>
+      <View style={layout.wrap}>
+        <Text kind="small" tone="muted">
+          {joinFacts([change.issuedBy, change.desk !== change.issuedBy && change.desk])}
+        </Text>
+        <Text kind="small" tone="muted">
+          {t('changes.issued', { time: officeTimeLabel(change.issuedAt, mode) })}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -16,12 +16,18 @@ import { Text, layout } from '@/components/ui';
 import { fullDate, zonesOfJob } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { asSentences, spokenJob } from '@/lib/speech';
+import { space, textScale } from '@/theme';
 import { Cell, Pair, SIDES, Value, marks, type Side } from './cells';
 
 const TONES = { same: 'muted', changed: 'warning', added: 'good', removed: 'danger', moved: 'info' } as const;
 
+/** Of "10:00 – 11:35" at the usual text size. */
+const TIMES_WIDTH = 80;
+
 const styles = StyleSheet.create({
-  job: { justifyContent: 'center' },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -space.xs },
+  // With large text the job no longer fits beside its code, and moves below it.
+  job: { justifyContent: 'center', flexGrow: 1, flexShrink: 1, flexBasis: TIMES_WIDTH * textScale },
 });
 
 /** Fields that have a line only when they differ and nothing else on the row accounts for it. */
@@ -60,47 +66,52 @@ function JobSide({ row, side, date, mode }: SideProps) {
     ? t(side === 'after' ? 'compare.movedTo' : 'compare.movedFrom', { date: fullDate(item.date) })
     : (row.kind === 'removed' || row.kind === 'added' || (row.kind === 'changed' && side === 'after')) &&
       t(`compare.${row.kind}`);
+  const gone = row.kind === 'removed' && marks.before;
   const extras = extraLines(item, differs);
   const label = asSentences([t(`compare.${side}`), verdict, spokenJob(job, mode, item.date), ...extras]);
   return (
     <Cell tone={isElsewhere ? undefined : tone}>
-      <FlightLink job={job} label={label} style={[layout.tall, styles.job]}>
-        <Text kind="smallStrong" style={row.kind === 'removed' && marks.before}>
-          {(job.flightNo !== null || differs('flightNo')) && (
-            <>{value('flightNo', job.flightNo ?? t('compare.none'))} </>
-          )}
-          {value('depAirport', job.depAirport)}
-          {(job.arrAirport !== job.depAirport || differs('arrAirport')) && (
-            <>
-              {'\u00a0→\u00a0'}
-              {value('arrAirport', job.arrAirport)}
-            </>
-          )}
-        </Text>
-        <Text kind="small" style={row.kind === 'removed' && marks.before}>
-          {value('startUtc', time(jobStart(job)))} – {value('endUtc', time(jobEnd(job)))}
-        </Text>
-        {mode === 'LCL' && (
-          <Text kind="tiny" tone="muted">
-            {zonesOfJob(job)}
-          </Text>
-        )}
-        {job.deadhead && !differs('deadhead') && <Text kind="small">{t('duty.deadhead')}</Text>}
-        {extras.map((line) => (
-          <Text key={line} kind="small">
-            <Value side={side} differs>
-              {line}
-            </Value>
-          </Text>
-        ))}
-      </FlightLink>
-      <View style={[layout.wrap, layout.spread]}>
+      <View style={styles.columns}>
         <CodeChip kind="JOB" code={job.jobCode} textStyle={differs('jobCode') ? marks[side] : undefined} />
-        {verdict ? (
-          <Text kind="tag" tone={tone}>
-            {verdict}
+        <FlightLink job={job} label={label} style={[layout.tall, styles.job]}>
+          <View style={[layout.wrap, layout.spread]}>
+            {(job.flightNo !== null || differs('flightNo')) && (
+              <Text kind="smallStrong" style={gone}>
+                {value('flightNo', job.flightNo ?? t('compare.none'))}
+              </Text>
+            )}
+            {verdict ? (
+              <Text kind="tiny" tone={tone}>
+                {verdict}
+              </Text>
+            ) : null}
+          </View>
+          <Text kind="small" style={gone}>
+            {value('depAirport', job.depAirport)}
+            {(job.arrAirport !== job.depAirport || differs('arrAirport')) && (
+              <>
+                {'\u00a0→\u00a0'}
+                {value('arrAirport', job.arrAirport)}
+              </>
+            )}
           </Text>
-        ) : null}
+          <Text kind="smallStrong" style={gone}>
+            {value('startUtc', time(jobStart(job)))} – {value('endUtc', time(jobEnd(job)))}
+          </Text>
+          {mode === 'LCL' && (
+            <Text kind="tiny" tone="muted">
+              {zonesOfJob(job)}
+            </Text>
+          )}
+          {job.deadhead && !differs('deadhead') && <Text kind="small">{t('duty.deadhead')}</Text>}
+          {extras.map((line) => (
+            <Text key={line} kind="small">
+              <Value side={side} differs>
+                {line}
+              </Value>
+            </Text>
+          ))}
+        </FlightLink>
       </View>
     </Cell>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton, Text, layout } from '@/components/ui';
 import { useDate } from '@/hooks/useDate';
 import { useText } from '@/hooks/useText';
-import { durationLabel } from '@/lib/format';
+import { waitLabel } from '@/lib/format';
 import { useToday } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 import { space } from '@/theme';
@@ -22,7 +22,7 @@ export const DateRow = memo(function DateRow({ date }: { date: string }) {
     <View style={styles.row}>
       {rest && (
         <Text kind="tag" tone="muted" style={layout.centered}>
-          {t(rest.exact ? 'duty.rest' : 'duty.betweenJobs', { length: durationLabel(rest.minutes) })}
+          {t(rest.exact ? 'duty.rest' : 'duty.betweenJobs', { length: waitLabel(rest.minutes) })}
         </Text>
       )}
       {view.coverage === 'loading' ? <Skeleton /> : <DayCard date={date} view={view} mode={mode} isToday={isToday} />}

@@ -31,7 +31,7 @@ export function JobLine({ job, date, mode }: { job: Job; date: string; mode: Zon
           )}
         </View>
         <View style={styles.times}>
-          <Text>
+          <Text style={layout.figures}>
             <ClockTime moment={jobStart(job)} mode={mode} date={date} />
             {' – '}
             <ClockTime moment={jobEnd(job)} mode={mode} date={date} />

@@ -6,7 +6,7 @@ import { routes } from '@/constants/routes';
 import { useOutlook } from '@/hooks/useOutlook';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useText } from '@/hooks/useText';
-import { durationLabel, joinFacts, momentLabel, routeLabel } from '@/lib/format';
+import { waitLabel, joinFacts, momentLabel, routeLabel } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
@@ -54,8 +54,7 @@ export function NextReport({ onShowDate }: { onShowDate(date: string): void }) {
   const { refreshing, onRefresh } = usePullToRefresh();
   const { approved, proposed } = outlook ?? {};
   const step = approved && nextStep(approved, now);
-  const countdown =
-    step && t('next.in', { length: durationLabel(Math.ceil((Date.parse(step.at.utc) - now) / MINUTE_MS)) });
+  const countdown = step && t('next.in', { length: waitLabel(Math.ceil((Date.parse(step.at.utc) - now) / MINUTE_MS)) });
   return (
     <View testID="next-report" style={sheet.panel}>
       <View style={[layout.row, sheet.top]}>

@@ -20,7 +20,7 @@ const VIEWS = ['LIST', 'CALENDAR'] as const;
 
 const styles = StyleSheet.create({
   // With very large text the header scrolls, and so leaves room for the days.
-  header: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  header: { maxHeight: '55%' },
   title: { gap: 0, flexShrink: 1 },
   controls: { gap: space.sm, paddingBottom: space.sm, paddingTop: space.xs },
   selectors: { rowGap: space.sm, columnGap: 0 },
@@ -58,12 +58,9 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
     </Touchable>
   );
   return (
-    <>
+    <View style={styles.header}>
       {/* The list's top is years away, so the header can be pulled too. */}
-      <ScrollView
-        style={styles.header}
-        refreshControl={<RefreshControl {...usePullToRefresh()} style={styles.header} />}
-      >
+      <ScrollView style={layout.grow} refreshControl={<RefreshControl {...usePullToRefresh()} />}>
         <TabHeader title={title}>
           <PendingButton />
           <Touchable onPress={() => onShowDate(today)} style={layout.target}>
@@ -95,6 +92,6 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
           }}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { Banner } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useText } from '@/hooks/useText';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
-import { durationLabel } from '@/lib/format';
+import { waitLabel } from '@/lib/format';
 import { usePreferences } from '@/stores/preferences';
 import { useSync } from '@/stores/roster';
 
@@ -35,7 +35,7 @@ export function SyncBanners() {
           tone="warning"
           icon="time"
           text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', {
-            length: durationLabel(Math.round(Math.abs(skewMs) / MINUTE_MS)),
+            length: waitLabel(Math.round(Math.abs(skewMs) / MINUTE_MS)),
           })}
         />
       )}

@@ -20,7 +20,16 @@ const useSheet = themedSheet((palette) => ({
     borderRadius: corner.sheet,
     backgroundColor: palette.muted.tint,
   },
-  option: { paddingHorizontal: space.md, borderRadius: corner.sheet, borderWidth: 1, borderColor: 'transparent' },
+  option: { padding: space.hair, alignItems: 'stretch' },
+  pill: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.md - space.hair,
+    borderRadius: corner.sheet,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   chosen: { backgroundColor: palette.accent.tint, borderColor: palette.accent.ink },
 }));
 
@@ -35,11 +44,13 @@ export function Segmented<Value extends string>({ label, options, labelOf, value
           aria-pressed={option === value}
           accessibilityState={{ selected: option === value }}
           onPress={() => onChange(option)}
-          style={[layout.target, sheet.option, option === value && sheet.chosen]}
+          style={[layout.target, sheet.option]}
         >
-          <Text kind="smallStrong" tone={option === value ? 'accent' : 'muted'}>
-            {labelOf(option)}
-          </Text>
+          <View style={[sheet.pill, option === value && sheet.chosen]}>
+            <Text kind="smallStrong" tone={option === value ? 'accent' : 'muted'}>
+              {labelOf(option)}
+            </Text>
+          </View>
         </Touchable>
       ))}
     </View>

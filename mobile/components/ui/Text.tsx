@@ -12,7 +12,7 @@ interface Props extends TextProps {
 const kinds = StyleSheet.create(typeScale);
 
 const useInks = themedSheet(({ text, onAccent, muted, accent, warning, danger, good, info, calm }) => ({
-  base: { color: text, fontVariant: ['tabular-nums'], flexShrink: 1 },
+  base: { color: text, flexShrink: 1 },
   onAccent: { color: onAccent },
   muted: { color: muted.ink },
   accent: { color: accent.ink },

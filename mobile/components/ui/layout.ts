@@ -14,5 +14,7 @@ export const layout = StyleSheet.create({
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   target: { minWidth: size.target, minHeight: size.target, alignItems: 'center', justifyContent: 'center' },
   tall: { minHeight: size.target },
+  /** For times in a column. Inter's tabular set also widens hyphens, so words do without it. */
+  figures: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });
