@@ -13,4 +13,4 @@ export * from './outlook';
 export * from './timeline';
 export * from './totals';
 export type * from './contract';
-export type { DatedJob } from './pairing';
+export { SAME_FLIGHT_WITHIN_MS, type DatedJob } from './pairing';

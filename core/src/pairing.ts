@@ -20,10 +20,13 @@ interface PairingRule {
   maxGapMs: number;
 }
 
+/** How far a flight number's start may move before it is another day's flight. */
+export const SAME_FLIGHT_WITHIN_MS = 12 * HOUR_MS;
+
 /** From the surest sign that two jobs are the same one to the weakest. */
 const RULES: PairingRule[] = [
   { key: ({ job }) => job.flightId, maxGapMs: Infinity },
-  { key: ({ job }) => job.flightNo && `${job.flightNo} ${job.depAirport}`, maxGapMs: 12 * HOUR_MS },
+  { key: ({ job }) => job.flightNo && `${job.flightNo} ${job.depAirport}`, maxGapMs: SAME_FLIGHT_WITHIN_MS },
   { key: ({ job, date }) => `${date} ${job.depAirport} ${job.arrAirport} ${job.jobCode}`, maxGapMs: Infinity },
 ];
 

@@ -1,4 +1,4 @@
-import { ApprovalRequest, Id, OfficeChangeQuery, Paging, ScheduleChange } from '@crewsched/core/contract';
+import { ApprovalRequest, IdParams, OfficeChangeQuery, Paging, ScheduleChange } from '@crewsched/core/contract';
 import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { sendJson, sendVersioned } from '../http/replies';
@@ -7,7 +7,6 @@ import { createApprover } from './approval';
 import { listAllChanges, listOwnChanges } from './lists';
 import { getChangeRow } from './store';
 
-const ChangeParams = z.object({ id: Id });
 const Changes = z.array(ScheduleChange);
 
 export const changes: Resource = {
@@ -30,7 +29,7 @@ export const changes: Resource = {
 
     api.get(
       '/changes/:id',
-      { schema: { summary: 'One change', params: ChangeParams, response: { 200: ScheduleChange } } },
+      { schema: { summary: 'One change', params: IdParams, response: { 200: ScheduleChange } } },
       async ({ session, params }, reply) =>
         sendJson(reply, (await getChangeRow(db, session.accountId, params.id)).json),
     );
@@ -41,7 +40,7 @@ export const changes: Resource = {
         schema: {
           summary: 'Approve a change with the crew-system password',
           description: '403 for a wrong password, 409 for a superseded change, and 423 during a lockout.',
-          params: ChangeParams,
+          params: IdParams,
           body: ApprovalRequest,
           response: { 200: ScheduleChange },
         },

@@ -2,6 +2,7 @@ import type { CompiledQuery, Kysely, Transaction } from 'kysely';
 import type { Broadcast } from '../realtime/broadcasts';
 import type { Tables } from './tables';
 
+export type EngineName = 'sqlite' | 'postgres';
 export type LockMode = 'shared' | 'exclusive';
 
 export interface BroadcastListener {
@@ -12,6 +13,7 @@ export interface BroadcastListener {
 
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
+  name: EngineName;
   db: Kysely<Tables>;
   /** Runs `work` in a transaction. What it adds to `broadcasts` reaches every server's listener once that commits. */
   transact<Result>(broadcasts: Broadcast[], work: (trx: Transaction<Tables>) => Promise<Result>): Promise<Result>;

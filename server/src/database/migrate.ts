@@ -1,9 +1,10 @@
 import type { Database, Queries } from './database';
+import type { EngineName } from './engine';
 import { createMessagingTables } from './migrations/messaging';
 import { createRosterTables } from './migrations/rosters';
 
 /** In the order they run. Once released, a migration is never edited, renamed or removed. */
-const MIGRATIONS: Record<string, (db: Queries) => Promise<void>> = {
+const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<void>> = {
   rosters: createRosterTables,
   messaging: createMessagingTables,
 };
@@ -28,7 +29,7 @@ export function migrate(database: Database): Promise<void> {
     refuseNewerRelease(applied);
     for (const [name, apply] of Object.entries(MIGRATIONS)) {
       if (applied.includes(name)) continue;
-      await apply(trx);
+      await apply(trx, database.engine);
       await trx.insertInto('migrations').values({ name }).execute();
     }
   });

@@ -21,6 +21,7 @@ export async function openPostgres(url: string, listener: BroadcastListener, log
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
   return {
+    name: 'postgres',
     db,
     async transact(broadcasts, work) {
       const committed = await db.transaction().execute(async (trx) => {

@@ -8,6 +8,9 @@ import { sqliteDialect } from './sqlite-dialect';
 import { startWriter } from './sqlite-writer';
 import type { Tables } from './tables';
 
+/** Each page is read with a call of its own, and one of this size holds about three weeks of a roster. */
+const PAGE_BYTES = 16 * 1024;
+
 export const databaseFile = (dataDir: string) => join(dataDir, 'crewsched.db');
 
 /** SQLite gives its side files the mode of the main one. Closing a file lifts its locks, so only a new one is touched. */
@@ -49,7 +52,7 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
     withConnection(openPrivately(file), (connection) => {
       // Before the journal mode is set, since that writes to the file.
       refuseNewerRelease(appliedMigrations(connection));
-      connection.pragma('journal_mode = wal');
+      connection.exec(`pragma page_size = ${PAGE_BYTES}; pragma journal_mode = wal`);
     });
   } catch (error) {
     release();
@@ -59,6 +62,7 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
   const db = new Kysely<Tables>({ dialect: sqliteDialect(reader, startWriter(file)) });
 
   return {
+    name: 'sqlite',
     db,
     async transact(broadcasts, work) {
       const result = await db.transaction().execute(work);

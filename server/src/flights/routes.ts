@@ -1,4 +1,4 @@
-import { DateRange, Flight, FlightInput, Id } from '@crewsched/core/contract';
+import { DateRange, Flight, FlightInput, IdParams } from '@crewsched/core/contract';
 import { z } from 'zod';
 import { notFound } from '../errors';
 import { jsonList, sendJson, sendVersioned } from '../http/replies';
@@ -7,8 +7,6 @@ import { checkRange } from '../rosters/ranges';
 import { loadAirportZones } from '../zones/airports';
 import { currentLinks } from './links';
 import { readFlight, saveFlight } from './store';
-
-const FlightParams = z.object({ id: Id });
 
 export const flights: Resource = {
   crew(api, { database: { db } }) {
@@ -38,7 +36,7 @@ export const flights: Resource = {
     api.get(
       '/flights/:id',
       {
-        schema: { summary: 'A flight on the roster or in any change', params: FlightParams, response: { 200: Flight } },
+        schema: { summary: 'A flight on the roster or in any change', params: IdParams, response: { 200: Flight } },
       },
       async ({ session, params }, reply) => {
         const flight = await db
@@ -61,7 +59,7 @@ export const flights: Resource = {
       {
         schema: {
           summary: "Add or replace a flight's details. A new or altered memo alerts its crew",
-          params: FlightParams,
+          params: IdParams,
           body: FlightInput,
           response: { 200: Flight },
         },

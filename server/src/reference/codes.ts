@@ -27,8 +27,9 @@ export const codes: Resource = {
       async ({ body }) => {
         const seen = new Set<string>();
         for (const [index, { kind, code }] of body.entries()) {
-          if (seen.has(`${kind} ${code}`))
+          if (seen.has(`${kind} ${code}`)) {
             throw invalidField(`[${index}].code`, `${code} appears twice as a ${kind} code`);
+          }
           seen.add(`${kind} ${code}`);
         }
         await writeSetting(db, 'codes', JSON.stringify(body));

@@ -1,10 +1,12 @@
 // Decides what a roster from the office does to a person's schedule. Pure: it reads and stores nothing.
 import {
-  HOUR_MS,
+  SAME_FLIGHT_WITHIN_MS,
+  changeCovers,
   datesIn,
   dayContent,
   inRange,
   jstDate,
+  withChanges,
   type DateRange,
   type DutyDay,
   type Job,
@@ -36,19 +38,14 @@ export interface RosterPlan {
   onlyCarries: boolean;
 }
 
-const SAME_FLIGHT_WITHIN_MS = 12 * HOUR_MS;
-
 export const rangeOf = ({ fromDate, toDate }: ChangeContent): DateRange => ({ from: fromDate, to: toDate });
 
 const byDate = (days: DutyDay[]): DaysByDate => new Map(days.map((day) => [day.date, day]));
-const present = (days: Iterable<Day>) => [...days].filter((day) => day !== undefined);
-const differs = (a: Day, b: Day) => (a && b ? dayContent(a) !== dayContent(b) : a !== b);
+export const present = (days: Iterable<Day>) => [...days].filter((day) => day !== undefined);
+const differs = (a: Day, b: Day) => a !== b && dayContent(a) !== dayContent(b);
 
 /** The approved roster with every pending change applied, which is what the office last sent. */
-export function lastSentDays({ approved, pending }: Omit<RosterState, 'published'>): DutyDay[] {
-  const untouched = approved.filter(({ date }) => !pending.some((change) => inRange(date, rangeOf(change))));
-  return [...untouched, ...pending.flatMap(({ after }) => after)].sort((a, b) => (a.date < b.date ? -1 : 1));
-}
+export const lastSentDays = ({ approved, pending }: RosterState) => withChanges(approved, pending);
 
 function isOver(date: string, versions: Day[], now: number): boolean {
   const times = present(versions).flatMap((day) => [day.reportUtc, day.releaseUtc, ...day.jobs.map((j) => j.endUtc)]);
@@ -159,7 +156,7 @@ export function planRoster(state: RosterState, range: DateRange, days: DutyDay[]
     const stale = [...standing].find(
       ([change, proposed]) =>
         (span && overlaps(span, rangeOf(change))) ||
-        touched.some((date) => inRange(date, rangeOf(change))) ||
+        touched.some((date) => changeCovers(change, date)) ||
         [...versions.tripsOn(proposed)].some((trip) => touchedTrips.has(trip)),
     );
     if (!stale) break;

@@ -16,12 +16,10 @@ import { sendFrame } from '../realtime/broadcasts';
 import { loadAirportZones } from '../zones/airports';
 import { noteOffsetsWritten } from '../zones/version';
 import { readRoster, toUtc } from './intake';
-import { lastSentDays, planRoster, type ChangeContent, type RosterPlan, type RosterState } from './plan';
+import { lastSentDays, planRoster, present, type ChangeContent, type RosterPlan, type RosterState } from './plan';
 import { addRange, spanOf } from './ranges';
 import { deriveDays } from './refresh';
 import { lockRoster, readDays, replaceDays, replaceRevision } from './store';
-
-const dutiesOf = (days: Map<string, DutyDay | undefined>) => [...days.values()].filter((day) => day !== undefined);
 
 async function readState(trx: Trx, person: Person, range: DateRange): Promise<RosterState> {
   const pending = await readPending(trx, person.id);
@@ -37,7 +35,7 @@ async function makePlan(trx: Trx, accountId: string, roster: RosterInput) {
 }
 
 const summarize = ({ firstPublished, corrected, superseded }: RosterPlan) => ({
-  published: dutiesOf(firstPublished).length + corrected.size,
+  published: present(firstPublished.values()).length + corrected.size,
   superseded: superseded.map(({ id }) => id),
 });
 
@@ -79,7 +77,7 @@ export async function publishRoster(trx: Trx, accountId: string, roster: RosterI
   if (direct.size === 0 && plan.superseded.length === 0 && !plan.change) return { ...summarize(plan), changeId: null };
 
   await noteOffsetsWritten(trx);
-  await replaceDays(trx, person.id, [...plan.corrected.keys()], dutiesOf(direct));
+  await replaceDays(trx, person.id, [...plan.corrected.keys()], present(direct.values()));
   await replaceRevision(trx, person.id, addRange(state.published, roster));
   const change = plan.change && draftChange(plan.change, plan, roster, person.id, trx.now);
   const changeId = change?.id ?? null;
@@ -94,7 +92,7 @@ export async function previewRoster(trx: Trx, accountId: string, roster: RosterI
   return {
     ...summarize(plan),
     changeId: null,
-    publishedDays: dutiesOf(plan.firstPublished),
+    publishedDays: present(plan.firstPublished.values()),
     corrections: [...plan.corrected].map(([date, after = null]) => ({
       date,
       before: state.approved.find((day) => day.date === date) ?? null,

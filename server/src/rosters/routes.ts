@@ -1,32 +1,24 @@
 import { DateRange, DutyDay, RosterInput, RosterOutcome, RosterPreview } from '@crewsched/core/contract';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { AccountParams } from '../accounts/routes';
 import { sendVersioned } from '../http/replies';
 import type { Resource } from '../resource';
 import { previewRoster, publishRoster, readLastSent } from './publish';
 import { checkRange } from './ranges';
-import { selectDays } from './store';
+import { prepareScheduleRead } from './store';
 
 const Days = z.array(DutyDay);
 
 export const rosters: Resource = {
   crew(api, { database }) {
-    const { db } = database;
-    const readSchedule = database.prepare(
-      db
-        .selectFrom(selectDays(db, '', { from: '', to: '' }).as('days'))
-        .select(sql<string>`'[' || coalesce(string_agg(json, ','), '') || ']'`.as('json')),
-    );
+    const readSchedule = prepareScheduleRead(database);
 
     api.get(
       '/schedule',
       { schema: { summary: 'The approved roster, by date', querystring: DateRange, response: { 200: Days } } },
       ({ session, query }, reply) => {
         checkRange(query);
-        return sendVersioned(reply, session.revision, async () => {
-          return (await readSchedule(session.accountId, query.from, query.to))?.json ?? '[]';
-        });
+        return sendVersioned(reply, session.revision, () => readSchedule(session.accountId, query));
       },
     );
   },

@@ -1,6 +1,7 @@
 import type { DateRange, DutyDay } from '@crewsched/core';
+import { sql } from 'kysely';
 import { lockPerson, newRevision, type Person } from '../accounts/crew';
-import type { Queries, Trx } from '../database/database';
+import type { Database, Queries, Trx } from '../database/database';
 import { inBatches } from '../database/batches';
 import { APPROVED_ROSTER, linkFlights } from '../flights/links';
 
@@ -22,7 +23,7 @@ export async function replaceRevision(trx: Trx, accountId: string, published?: D
     .execute();
 }
 
-export const selectDays = (db: Queries, accountId: string, { from, to }: DateRange) =>
+const selectDays = (db: Queries, accountId: string, { from, to }: DateRange) =>
   db
     .selectFrom('days')
     .select('json')
@@ -33,6 +34,14 @@ export const selectDays = (db: Queries, accountId: string, { from, to }: DateRan
 
 export async function readDays(db: Queries, accountId: string, range: DateRange): Promise<DutyDay[]> {
   return (await selectDays(db, accountId, range).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
+}
+
+/** The database joins the days into the reply. SQLite can hand that over as bytes, which saves decoding it. */
+export function prepareScheduleRead({ db, engine, prepare }: Database) {
+  const type = sql.raw(engine === 'sqlite' ? 'blob' : 'text');
+  const list = sql<string | Buffer>`cast(concat('[', string_agg(json, ','), ']') as ${type})`;
+  const read = prepare(db.selectFrom(selectDays(db, '', { from: '', to: '' }).as('days')).select(list.as('json')));
+  return async (accountId: string, { from, to }: DateRange) => (await read(accountId, from, to))?.json ?? '[]';
 }
 
 /** Empties the dates, then stores the days. */

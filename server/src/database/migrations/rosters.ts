@@ -1,11 +1,17 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type Kysely } from 'kysely';
+import type { EngineName } from '../engine';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const primary = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
 const unique = (column: ColumnDefinitionBuilder) => column.notNull().unique();
 const person = (column: ColumnDefinitionBuilder) => column.notNull().references('crew.id');
 
-export async function createRosterTables({ schema }: Pick<Kysely<unknown>, 'schema'>): Promise<void> {
+export async function createRosterTables(
+  { schema }: Pick<Kysely<unknown>, 'schema'>,
+  engine: EngineName,
+): Promise<void> {
+  // Keeps a person's rows side by side in the file, in whatever order they were written.
+  const inKeyOrder = sql.raw(engine === 'sqlite' ? 'without rowid' : '');
   const statements = [
     schema.createTable('settings').addColumn('name', 'text', primary).addColumn('value', 'text', required),
     schema.createTable('counters').addColumn('name', 'text', primary).addColumn('value', 'bigint', required),
@@ -46,7 +52,8 @@ export async function createRosterTables({ schema }: Pick<Kysely<unknown>, 'sche
       .addColumn('account_id', 'text', person)
       .addColumn('date', 'text', required)
       .addColumn('json', 'text', required)
-      .addPrimaryKeyConstraint('days_key', ['account_id', 'date']),
+      .addPrimaryKeyConstraint('days_key', ['account_id', 'date'])
+      .modifyEnd(inKeyOrder),
     schema
       .createTable('changes')
       .addColumn('id', 'text', primary)
@@ -68,7 +75,8 @@ export async function createRosterTables({ schema }: Pick<Kysely<unknown>, 'sche
       .addColumn('date', 'text', required)
       .addColumn('change_id', 'text', required)
       .addColumn('flight_id', 'text', required)
-      .addPrimaryKeyConstraint('flight_links_key', ['account_id', 'date', 'change_id', 'flight_id']),
+      .addPrimaryKeyConstraint('flight_links_key', ['account_id', 'date', 'change_id', 'flight_id'])
+      .modifyEnd(inKeyOrder),
     schema.createIndex('flight_links_by_flight').on('flight_links').columns(['flight_id', 'account_id']),
     schema.createTable('events').addColumn('seq', 'bigint', primary).addColumn('json', 'text', required),
   ];
