@@ -90,7 +90,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = await openDatabase(options, now, app.log);
   const hub = new SocketHub();
   database.subscribe(hub);
-  const services: Services = { options, database, hub, sessions: createSessions(database, now), log: app.log, now };
+  const sessions = createSessions(database, now, app.log);
+  const services: Services = { options, database, hub, sessions, log: app.log, now };
 
   const stops: (() => void | Promise<void>)[] = [];
   async function shutDown() {

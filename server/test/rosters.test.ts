@@ -330,6 +330,14 @@ describe('what the server fills in', () => {
     ]);
   });
 
+  test("a report with no job is at the base's local time, and follows a move to another base", async () => {
+    await desk.send([{ date: feb(10), dutyCode: 'MED', reportUtc: jst(feb(10), '18:00'), jobs: [] }]);
+    const [before, etag] = [await desk.schedule(), await desk.etag()];
+    await server.putCrew(crew.id, { baseAirport: 'BKK' });
+    expect([before, await desk.schedule()]).toMatchObject([[{ reportOffsetMin: 540 }], [{ reportOffsetMin: 420 }]]);
+    expect(await desk.etag()).not.toBe(etag);
+  });
+
   test('a zone that is given stands in for an airport that the server does not know', async () => {
     await desk.send([
       { date: feb(10), dutyCode: 'DOM', jobs: [leg(feb(10), '10:00', { arrAirport: 'ZZZ', arrTz: 'asia/kathmandu' })] },

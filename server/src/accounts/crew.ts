@@ -1,13 +1,9 @@
-import { normalizeIdentifier, type CrewInput, type CrewRecord, type CrewUser, type DateRange } from '@crewsched/core';
+import { normalizeIdentifier, type CrewRecord, type CrewUser, type DateRange } from '@crewsched/core';
 import type { Selectable } from 'kysely';
 import type { Queries, Trx } from '../database/database';
 import type { Tables } from '../database/tables';
-import { ApiError, invalidField, notFound } from '../errors';
-import type { Services } from '../resource';
+import { ApiError, notFound } from '../errors';
 import { randomToken } from '../secrets';
-import { loadAirportZones, zoneOfAirport } from '../zones/airports';
-import { hashPassword } from './passwords';
-import { endSessions } from './sessions';
 
 export type Person = Selectable<Tables['crew']>;
 
@@ -68,35 +64,4 @@ export async function readCrewUser(db: Queries, sessionId: string): Promise<Crew
     publishedThrough: ranges.at(-1)?.to ?? null,
     publishedRanges: ranges,
   };
-}
-
-/** A password or `active` that is left out keeps its stored value. */
-export async function savePerson({ database, options }: Services, accountId: string, input: CrewInput) {
-  zoneOfAirport(await loadAirportZones(), input.baseAirport, 'baseAirport');
-  if (options.crewSystem && (input.password ?? input.crewPassword)) {
-    throw invalidField(input.password ? 'password' : 'crewPassword', 'is not kept, since the crew system checks it');
-  }
-  const values = {
-    employee_no: input.employeeNo,
-    display_name: input.displayName,
-    base_airport: input.baseAirport,
-    active: input.active === undefined ? undefined : Number(input.active),
-    password_hash: input.password && (await hashPassword(input.password)),
-    crew_password_hash: input.crewPassword && (await hashPassword(input.crewPassword)),
-  };
-  return database.transact(async (trx) => {
-    // With two unique columns, PostgreSQL's upsert can fail when two requests add the same person at once.
-    await trx.lock(`account ${normalizeIdentifier(accountId)}`, 'exclusive');
-    const person = await trx
-      .insertInto('crew')
-      .values({ id: accountId, folded_id: normalizeIdentifier(accountId), revision: newRevision(), ...values })
-      .onConflict((conflict) => conflict.column('folded_id').doUpdateSet(values))
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    if (!person.active) {
-      await trx.deleteFrom('activation_codes').where('account_id', '=', person.id).execute();
-      await endSessions(trx, (eb) => eb('account_id', '=', person.id));
-    }
-    return toCrewRecord(person);
-  });
 }

@@ -1,17 +1,15 @@
 import { hash, verify } from '@node-rs/argon2';
-import type { Selectable } from 'kysely';
 import { z } from 'zod';
-import type { Tables } from '../database/tables';
 import { ApiError } from '../errors';
 import type { CrewSystemOptions } from '../options';
 import type { Services } from '../resource';
+import type { Person } from './crew';
 
 /** Shorter than the app's own wait, so that the app hears why. */
 const CREW_SYSTEM_TIMEOUT_MS = 10_000;
 const Verdict = z.object({ valid: z.boolean() });
 
 type Purpose = 'activation' | 'approval';
-type Person = Pick<Selectable<Tables['crew']>, 'id' | 'password_hash' | 'crew_password_hash'>;
 
 /** Argon2id, at the library's default of 19 MiB and two passes. */
 export const hashPassword = (password: string) => hash(password);

@@ -17,7 +17,8 @@ import { sendTagged } from '../http/replies';
 import { repeat } from '../repeat';
 import type { Resource } from '../resource';
 import { activate, hashCode, issueCode } from './activation';
-import { getPerson, readCrewUser, savePerson, toCrewRecord } from './crew';
+import { getPerson, readCrewUser, toCrewRecord } from './crew';
+import { savePerson } from './save-person';
 import { endSessions } from './sessions';
 
 const ACTIVATION_FAILURES = { max: 10, timeWindow: 15 * MINUTE_MS };

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@crewsched/core';
+import type { FastifyBaseLogger } from 'fastify';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database, Trx } from '../database/database';
@@ -36,7 +37,7 @@ export async function endSessions(trx: Trx, which: ExpressionOrFactory<Tables, '
   for (const { id, account_id } of ended) trx.broadcasts.push({ to: { accountId: account_id }, endedSession: id });
 }
 
-export function createSessions(database: Database, now: () => number) {
+export function createSessions(database: Database, now: () => number, log: FastifyBaseLogger) {
   const findByHash = database.prepare(
     database.db
       .selectFrom('sessions')
@@ -51,7 +52,9 @@ export function createSessions(database: Database, now: () => number) {
       if (!session || session.expires_ms <= now()) return undefined;
       const renewed = now() + IDLE_LIMIT_MS;
       if (renewed - session.expires_ms >= RENEW_AFTER_MS) {
-        await database.db.updateTable('sessions').set({ expires_ms: renewed }).where('id', '=', session.id).execute();
+        const renewal = database.db.updateTable('sessions').set({ expires_ms: renewed }).where('id', '=', session.id);
+        // Crew can still read their schedule on a server whose disk is full.
+        await renewal.execute().catch((err: unknown) => log.error({ err }, 'a session could not be renewed'));
       }
       return session;
     },

@@ -9,7 +9,7 @@ export type PlainDay = Omit<DutyDay, 'reportOffsetMin' | 'releaseOffsetMin' | 'h
 
 export const flightIdsOf = ({ jobs }: PlainDay) => [...new Set(jobs.flatMap(({ flightId }) => flightId ?? []))];
 
-export function derive(day: PlainDay, baseZone: string, flightsWithMemo: ReadonlySet<string>): DutyDay {
+export function derive(day: PlainDay, baseZone: () => string, flightsWithMemo: ReadonlySet<string>): DutyDay {
   const { jobs, reportUtc, releaseUtc } = day;
   return {
     ...day,
@@ -18,8 +18,8 @@ export function derive(day: PlainDay, baseZone: string, flightsWithMemo: Readonl
       startOffsetMin: offsetAt(job.depTz, job.startUtc),
       endOffsetMin: offsetAt(job.arrTz, job.endUtc),
     })),
-    reportOffsetMin: reportUtc ? offsetAt(jobs.at(0)?.depTz ?? baseZone, reportUtc) : null,
-    releaseOffsetMin: releaseUtc ? offsetAt(jobs.at(-1)?.arrTz ?? baseZone, releaseUtc) : null,
+    reportOffsetMin: reportUtc ? offsetAt(jobs.at(0)?.depTz ?? baseZone(), reportUtc) : null,
+    releaseOffsetMin: releaseUtc ? offsetAt(jobs.at(-1)?.arrTz ?? baseZone(), releaseUtc) : null,
     hasMemo: jobs.some(({ flightId }) => flightId !== null && flightsWithMemo.has(flightId)),
   };
 }

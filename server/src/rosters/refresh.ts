@@ -4,12 +4,15 @@ import type { Person } from '../accounts/crew';
 import { readPending, updateChange } from '../changes/store';
 import type { Trx } from '../database/database';
 import { flightsWithMemo } from '../flights/links';
+import { sendFrame } from '../realtime/broadcasts';
 import { loadAirportZones, zoneOfAirport } from '../zones/airports';
 import { derive, type PlainDay } from './derived';
-import { readDays, replaceDays } from './store';
+import { readDays, replaceDays, replaceRevision } from './store';
 
 export async function deriveDays(trx: Trx, person: Person, days: PlainDay[]): Promise<DutyDay[]> {
-  const baseZone = zoneOfAirport(await loadAirportZones(), person.base_airport, 'baseAirport');
+  const airports = await loadAirportZones();
+  // Looked up only if a day needs it: a base that has closed leaves the data set.
+  const baseZone = () => zoneOfAirport(airports, person.base_airport, 'baseAirport');
   const memos = await flightsWithMemo(trx, days);
   return days.map((day) => derive(day, baseZone, memos));
 }
@@ -30,4 +33,11 @@ export async function refreshDerived(trx: Trx, person: Person, range: DateRange)
     differed = true;
   }
   return differed;
+}
+
+/** Works out the offsets again from a date on, and tells the person's phones if any differed. */
+export async function refreshOffsets(trx: Trx, person: Person, from = '0000-01-01'): Promise<void> {
+  if (!(await refreshDerived(trx, person, { from, to: '9999-12-31' }))) return;
+  await replaceRevision(trx, person.id);
+  sendFrame(trx, { accountId: person.id }, { type: 'roster_updated' });
 }

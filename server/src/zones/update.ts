@@ -2,10 +2,9 @@
 import { DAY_MS, jstDate, toInstant } from '@crewsched/core';
 import { inBatches } from '../database/batches';
 import { lockFlights, parseFlight, readFlight, saveFlight } from '../flights/store';
-import { sendFrame } from '../realtime/broadcasts';
 import type { Resource, Services } from '../resource';
-import { refreshDerived } from '../rosters/refresh';
-import { lockRoster, replaceRevision } from '../rosters/store';
+import { refreshOffsets } from '../rosters/refresh';
+import { lockRoster } from '../rosters/store';
 import { loadAirportZones } from './airports';
 import { TZ_VERSION } from './offsets';
 import { markOffsetsCurrent, offsetsAreCurrent } from './version';
@@ -16,11 +15,7 @@ const LOOK_BACK_MS = 31 * DAY_MS;
 async function updateOffsets({ database, now }: Services): Promise<void> {
   const since = now() - LOOK_BACK_MS;
   for (const { id } of await database.db.selectFrom('crew').select('id').execute()) {
-    await database.transact(async (trx) => {
-      if (!(await refreshDerived(trx, await lockRoster(trx, id), { from: jstDate(since), to: '9999-12-31' }))) return;
-      await replaceRevision(trx, id);
-      sendFrame(trx, { accountId: id }, { type: 'roster_updated' });
-    });
+    await database.transact(async (trx) => refreshOffsets(trx, await lockRoster(trx, id), jstDate(since)));
   }
 
   const coming = database.db.selectFrom('flights').select('id').where('arrives_at', '>=', toInstant(since));
