@@ -16,13 +16,13 @@ function filesUnder(path, skipped) {
     .flatMap((name) => filesUnder(join(path, name), skipped));
 }
 
-async function bundleServer() {
+export async function bundleServer(outdir = fromRoot('dist')) {
   const { build } = await import('esbuild');
-  for (const name of readdirSync(fromRoot('dist'))) if (/\.(js|txt)$/.test(name)) rmSync(fromRoot('dist', name));
+  for (const name of readdirSync(outdir)) if (/\.(js|txt)$/.test(name)) rmSync(join(outdir, name));
   await build({
     absWorkingDir: ROOT,
     entryPoints: { crewsched: 'server/src/cli.ts' },
-    outdir: 'dist',
+    outdir,
     bundle: true,
     // Each import() becomes a file of its own, so that a command loads only what it uses.
     splitting: true,

@@ -1,11 +1,11 @@
 // The `crewsched` command as a process of its own, for what cannot be tried inside the test's: signals and memory.
-import { build } from 'esbuild';
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { bundleServer } from '../../../scripts/lib/build.mjs';
 import { OFFICE_KEY, clientsFor } from './clients';
 import type { Storage } from './storage';
 
@@ -22,25 +22,15 @@ const environment = (extra: Environment) => ({
   ...extra,
 });
 
-/** Bundles the command once, so that each of many starts is quick. */
+/** The command as it ships, but built from the present sources, and with no web app. */
 export async function buildCommand() {
   // Under node_modules, where the bundle finds its packages.
   const cache = join(ROOT, 'node_modules/.cache');
   mkdirSync(cache, { recursive: true });
   const outdir = mkdtempSync(join(cache, 'crewsched-'));
-  await build({
-    absWorkingDir: ROOT,
-    entryPoints: ['server/src/cli.ts'],
-    outdir,
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    packages: 'external',
-    alias: { '@crewsched/core': './core/src' },
-  });
-  const entry = join(outdir, 'cli.mjs');
+  writeFileSync(join(outdir, 'package.json'), '{ "type": "module" }');
+  await bundleServer(outdir);
+  const entry = join(outdir, 'crewsched.js');
 
   async function serve(
     { dataDir, databaseUrl }: Omit<Storage, 'remove'>,
