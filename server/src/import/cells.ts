@@ -12,7 +12,7 @@ export const withPlainSpaces = (text: string) =>
 
 /** One spelling for what looks the same on screen: character width, dashes, spaces and invisible marks. */
 export const tidy = (text: string) =>
-  /^[!-~]*$/.test(text) && !/^['=]/.test(text)
+  text === '' || /^(?!['=])[!-~]+$/.test(text)
     ? text
     : withPlainSpaces(text.normalize('NFKC'))
         .replace(/[\p{Pd}−]/gu, '-')
@@ -50,10 +50,13 @@ export const cellReader =
     return text && !isPlaceholder(text) ? inCell(row.line, column, text, read) : undefined;
   };
 
-export function required<Value>(column: string, value: Value | undefined): Value {
-  if (value === undefined) throw new Refusal(`${column} is blank`);
-  return value;
-}
+export const requiredCellReader =
+  <Column extends string>(row: TableRow<Column>) =>
+  <Value>(column: Column, read: (tidied: string) => Value): Value => {
+    const value = cellReader(row)(column, read);
+    if (value === undefined) throw new Refusal(`${column} is blank`);
+    return value;
+  };
 
 export function readAirport(tidied: string, zones: AirportZones): string {
   const code = AirportInput.safeParse(tidied).data;

@@ -1,6 +1,6 @@
 import type { CodeDefinition } from '@crewsched/core';
 import { CodeDefinition as CodeSchema } from '@crewsched/core/contract';
-import { cellReader, readWith, required } from './cells';
+import { cellReader, readWith, requiredCellReader } from './cells';
 import { Problems, Refusal, quote } from './problems';
 import type { Table, TableRow, TableShape } from './table';
 
@@ -35,19 +35,13 @@ const oneOf =
   };
 
 function readDefinition(row: TableRow<CodeColumn>): CodeDefinition {
-  const read = cellReader(row);
+  const need = requiredCellReader(row);
   const { code, kind, description, group } = CodeSchema.shape;
   return {
-    code: required(
-      'code',
-      read('code', (text) => readWith(code, text)),
-    ),
-    kind: required('kind', read('kind', oneOf(kind.options))),
-    description: required(
-      'description',
-      read('description', () => readWith(description, row.cell('description').trim())),
-    ),
-    group: read('group', oneOf(group.unwrap().options)) ?? 'OTHER',
+    code: need('code', (text) => readWith(code, text)),
+    kind: need('kind', oneOf(kind.options)),
+    description: need('description', () => readWith(description, row.cell('description').trim())),
+    group: cellReader(row)('group', oneOf(group.unwrap().options)) ?? 'OTHER',
   };
 }
 

@@ -1,7 +1,7 @@
 import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
 import { CrewInput as CrewSchema, Id, Password } from '@crewsched/core/contract';
 import type { AirportZones } from '../zones/airports';
-import { cellReader, readAirport, readWith, readYesNo, required, withPlainSpaces } from './cells';
+import { cellReader, readAirport, readWith, readYesNo, requiredCellReader, withPlainSpaces } from './cells';
 import { Problems, Refusal, quote } from './problems';
 import type { Table, TableRow, TableShape } from './table';
 
@@ -38,32 +38,28 @@ function readPassword(row: TableRow<CrewColumn>, column: CrewColumn): string | u
   return text;
 }
 
+/** Shift_JIS saves a character that it lacks as "?", and reads the é of a Western file as a kanji. */
+const GARBLED = /[?\uFFFD\p{Cc}]|[a-z][\p{Script=Han}\uFF61-\uFF9F]|[\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
+
+/** Takes the cell as it was saved, since tidying would turn the old forms of kanji into common ones. */
+function readName(saved: string): string {
+  const name = withPlainSpaces(saved);
+  if (GARBLED.test(name)) throw new Refusal('lost characters when it was saved. Save the file as .xlsx or CSV UTF-8');
+  return readWith(CrewSchema.shape.displayName, name);
+}
+
 function readEntry(row: TableRow<CrewColumn>, zones: AirportZones): CrewEntry {
-  const read = cellReader(row);
-  const { employeeNo, displayName } = CrewSchema.shape;
+  const need = requiredCellReader(row);
   return {
     line: row.line,
-    accountId: required(
-      'account',
-      read('account', (text) => readWith(Id, text)),
-    ),
+    accountId: need('account', (text) => readWith(Id, text)),
     input: {
-      employeeNo: required(
-        'employee_no',
-        read('employee_no', (text) => readWith(employeeNo, text)),
-      ),
-      // Tidying would also turn the old forms of kanji in a name into common ones.
-      displayName: required(
-        'name',
-        read('name', () => readWith(displayName, withPlainSpaces(row.cell('name')))),
-      ),
-      baseAirport: required(
-        'base',
-        read('base', (text) => readAirport(text, zones)),
-      ),
+      employeeNo: need('employee_no', (text) => readWith(CrewSchema.shape.employeeNo, text)),
+      displayName: need('name', () => readName(row.cell('name'))),
+      baseAirport: need('base', (text) => readAirport(text, zones)),
       password: readPassword(row, 'password'),
       crewPassword: readPassword(row, 'crew_password'),
-      active: read('active', readYesNo),
+      active: cellReader(row)('active', readYesNo),
     },
   };
 }

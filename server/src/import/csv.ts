@@ -27,7 +27,9 @@ function checkSize(text: string, separator: string) {
 }
 
 export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boolean): GridRow[] {
-  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
+  // Left to choose among all that it knows, the library takes half-width katakana for EUC-JP.
+  const from = Encoding.detect(bytes, ['UTF16', 'UTF8', 'SJIS']) || undefined;
+  const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
   const delimiter = separatorOf(text.split('\n', LINES_SEARCHED_FOR_HEADER), isColumnName);
   checkSize(text, delimiter);
 

@@ -2,8 +2,8 @@
 import {
   DAY_MS,
   HOUR_MS,
+  JST_OFFSET_MIN,
   MINUTE_MS,
-  addDays,
   dateAt,
   hoursAndMinutes,
   jstDate,
@@ -11,7 +11,7 @@ import {
   type DayInput,
   type JobInput,
 } from '@crewsched/core';
-import { MAX_JOBS_PER_DAY } from '@crewsched/core';
+import type { AirportZones } from '../zones/airports';
 import { offsetAt } from '../zones/offsets';
 import { LineRefusal, quote } from './problems';
 import type { TimeCell, WrittenDuty } from './roster-rows';
@@ -19,10 +19,15 @@ import type { TimeCell, WrittenDuty } from './roster-rows';
 const MAX_INFERRED_WAIT_FOR_FIRST_JOB_MS = 6 * HOUR_MS;
 /** A time that is a little before the one above it would otherwise slip to the next day unnoticed. */
 const MAX_INFERRED_OVERNIGHT_WAIT_MS = 12 * HOUR_MS;
+/** A longer wait that ends on another JST date is a night's rest, and the next job is the next day's duty. */
+const MAX_INFERRED_BREAK_MS = 8 * HOUR_MS;
 const MAX_LEG_MS = 20 * HOUR_MS;
 
-/** The zone whose clock the file uses at an airport. */
-export type ZoneAt = (airport: string) => string;
+export interface FileClock {
+  zones: AirportZones;
+  /** Where the file keeps to one clock everywhere. */
+  fixedOffsetMin?: number;
+}
 
 interface Placed {
   cell: TimeCell;
@@ -41,21 +46,27 @@ const duration = (ms: number) => `${hoursAndMinutes(ms / MINUTE_MS).replace(':',
 const offsetText = (offsetMin: number) =>
   `${offsetMin < 0 ? '-' : '+'}${hoursAndMinutes(Math.abs(offsetMin)).padStart(5, '0')}`;
 
-function place(cell: TimeCell, airport: string, zone: string, rowDate: string, previous?: Placed): Placed {
-  const offsetOf = (epochMs: number) => cell.offsetMin ?? offsetAt(zone, epochMs);
-  const statedDate = cell.date ?? (cell.dayShift === undefined ? undefined : addDays(rowDate, cell.dayShift));
+function place(cell: TimeCell, airport: string, clock: FileClock, rowDate: string, previous?: Placed): Placed {
+  const { minutes, dayShift, date, offsetMin, isLocal } = cell.time;
+  const localOffset = (epochMs: number) => offsetAt(clock.zones.get(airport) ?? '', epochMs);
+  const fixedOffset = offsetMin ?? (isLocal ? undefined : clock.fixedOffsetMin);
+  const offsetOf = (epochMs: number) => fixedOffset ?? localOffset(epochMs);
+  const isStated = date !== undefined || dayShift !== undefined;
   const earliest = previous?.epochMs ?? -Infinity;
-  const firstDate = statedDate ?? (previous ? dateAt(earliest, offsetOf(earliest)) : rowDate);
+  const firstMidnight =
+    previous && !isStated
+      ? Math.floor((earliest + offsetOf(earliest) * MINUTE_MS) / DAY_MS) * DAY_MS
+      : Date.parse(date ?? rowDate) + (dayShift ?? 0) * DAY_MS;
 
   for (let days = 0; ; days++) {
-    const wall = Date.parse(firstDate) + days * DAY_MS + cell.minutes * MINUTE_MS;
+    const wall = firstMidnight + days * DAY_MS + minutes * MINUTE_MS;
     // The offsets a day either side cover any clock change that bears on this time.
     const candidates = [...new Set([offsetOf(wall - DAY_MS), offsetOf(wall + DAY_MS)])].map(
       (offset) => wall - offset * MINUTE_MS,
     );
     const instants = candidates.filter((epochMs) => epochMs + offsetOf(epochMs) * MINUTE_MS === wall);
     if ((instants.length > 0 ? instants : candidates).every((epochMs) => epochMs < earliest)) {
-      if (!statedDate) continue;
+      if (!isStated) continue;
       throw refuse(
         cell,
         `is before the ${previous?.cell.column} time on line ${previous?.cell.line}. Days such as +1 count from the row's date`,
@@ -63,34 +74,46 @@ function place(cell: TimeCell, airport: string, zone: string, rowDate: string, p
     }
 
     const [epochMs, twin] = instants;
-    const where = `at ${airport} on ${dateAt(wall, 0)}`;
+    const where = () => `at ${airport} on ${dateAt(wall, 0)}`;
     if (epochMs === undefined)
-      throw refuse(cell, `does not exist ${where}: the clocks go forward over it for daylight saving`);
+      throw refuse(cell, `does not exist ${where()}: the clocks go forward over it for daylight saving`);
     if (twin !== undefined) {
       const choices = instants.map((instant) => toInstant(wall).slice(11, 16) + offsetText(offsetOf(instant)));
       throw refuse(
         cell,
-        `occurs twice ${where}, when the clocks go back. Write ${choices.join(' for the first, or ')} for the second`,
+        `occurs twice ${where()}, when the clocks go back. Write ${choices.join(' for the first, or ')} for the second`,
       );
     }
-    return { cell, epochMs, isInferred: !statedDate, rolledOver: days > 0 };
+    // A span of hours such as 09:00-10:00 looks like a time with an offset.
+    if (![0, JST_OFFSET_MIN, localOffset(epochMs)].includes(offsetOf(epochMs))) {
+      throw refuse(cell, `has a UTC offset that is not in use ${where()}. Give one time in each cell`);
+    }
+    return { cell, epochMs, isInferred: !isStated, rolledOver: days > 0 };
   }
 }
 
-function checkPlausible(time: Placed, previous: Placed, isFlight: boolean) {
+function checkPlausible(time: Placed, previous: Placed, first: Placed, isFlight: boolean) {
   const elapsed = time.epochMs - previous.epochMs;
-  const after = `would be ${duration(elapsed)} after ${previous.cell.column} ${quote(previous.cell.text)}, which looks like a typo`;
+  const after = () =>
+    `would be ${duration(elapsed)} after ${previous.cell.column} ${quote(previous.cell.text)}, which looks like a typo`;
   const advice = 'If it is right, add its day, such as +0 or +1';
   if (time.cell.column === 'end') {
-    if (elapsed > MAX_LEG_MS && isFlight) throw refuse(time.cell, `${after}: no leg is over 20 hours`);
-    if (elapsed > MAX_LEG_MS && time.isInferred) throw refuse(time.cell, `${after}. ${advice}`);
+    if (elapsed > MAX_LEG_MS && isFlight) throw refuse(time.cell, `${after()}: no leg is over 20 hours`);
+    if (elapsed > MAX_LEG_MS && time.isInferred) throw refuse(time.cell, `${after()}. ${advice}`);
     if (elapsed === 0) throw refuse(time.cell, 'is the same moment as the start. For a whole day, add +1');
   } else if (!time.isInferred) {
     return;
   } else if (previous.cell.column === 'report' && time.cell.column === 'start') {
-    if (elapsed > MAX_INFERRED_WAIT_FOR_FIRST_JOB_MS) throw refuse(time.cell, `${after}. ${advice}`);
+    if (elapsed > MAX_INFERRED_WAIT_FOR_FIRST_JOB_MS) throw refuse(time.cell, `${after()}. ${advice}`);
   } else if (time.rolledOver && elapsed > MAX_INFERRED_OVERNIGHT_WAIT_MS) {
-    throw refuse(time.cell, `${after}, a repeated row, or rows out of order. ${advice}`);
+    throw refuse(time.cell, `${after()}, or rows out of order. ${advice}`);
+  } else if (time.cell.column === 'start' && elapsed > MAX_INFERRED_BREAK_MS && !time.rolledOver) {
+    const date = jstDate(time.epochMs);
+    if (date === jstDate(first.epochMs)) return;
+    throw refuse(
+      time.cell,
+      `is on ${date} in Japan, ${duration(elapsed)} after the job before. If it starts a new duty, give it a report time, or date its row ${date} and add -1. If not, add +0`,
+    );
   }
 }
 
@@ -100,21 +123,21 @@ export interface Whereabouts {
   lastAirport: string;
 }
 
-export function resolveDuty(duty: WrittenDuty, { base, lastAirport }: Whereabouts, zoneAt: ZoneAt): DayInput {
-  if (duty.jobs.length > MAX_JOBS_PER_DAY)
-    throw new LineRefusal(duty.line, `the duty has over ${MAX_JOBS_PER_DAY} jobs`);
-  let previous: Placed | undefined;
+export function resolveDuty(duty: WrittenDuty, { base, lastAirport }: Whereabouts, clock: FileClock): DayInput {
+  const placed: Placed[] = [];
   function instantOf(cell: TimeCell, airport: string, isFlight = false): string {
-    const time = place(cell, airport, zoneAt(airport), duty.rowDate, previous);
-    if (previous) checkPlausible(time, previous, isFlight);
-    previous = time;
+    const [earliest, previous] = [placed[0], placed.at(-1)];
+    const time = place(cell, airport, clock, duty.rowDate, previous);
+    if (earliest && previous) checkPlausible(time, previous, earliest, isFlight);
+    placed.push(time);
     return toInstant(time.epochMs);
   }
 
   const [first] = duty.jobs;
-  let airport = (first ? (first.from ?? first.to) : duty.airport) ?? base;
+  const statedAirport = first ? (first.from ?? first.to) : duty.airport;
+  let airport = statedAirport ?? base;
   const isTimed = first ?? duty.report ?? duty.release;
-  if (isTimed && !(first ? (first.from ?? first.to) : duty.airport) && lastAirport !== base) {
+  if (isTimed && !statedAirport && lastAirport !== base) {
     throw new LineRefusal(
       duty.line,
       `"from" is needed: the job before ended at ${lastAirport}, not at the base ${base}`,

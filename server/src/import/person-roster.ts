@@ -1,7 +1,7 @@
 // Puts one person's duties on JST dates, and works out the range of dates that the file speaks for.
-import { addDays, daysBetween, inRange, type CrewRecord, type DateRange, type DayInput } from '@crewsched/core';
+import { daysBetween, inRange, type CrewRecord, type DateRange, type DayInput } from '@crewsched/core';
 import { spanOf } from '../rosters/ranges';
-import { resolveDuty, type ZoneAt } from './instants';
+import { resolveDuty, type FileClock } from './instants';
 import type { Problems } from './problems';
 import type { WrittenDuty } from './roster-rows';
 
@@ -15,6 +15,8 @@ export interface PersonRoster extends DateRange {
   lines: Map<string, number>;
   /** The row dates that the file speaks for. Abroad, they can differ from the JST range. */
   rowRange: DateRange;
+  /** Some duty starts on the day before its row's date, so a row's date does not tell when its duty starts. */
+  countsBack: boolean;
 }
 
 interface DatedDuty {
@@ -25,12 +27,12 @@ interface DatedDuty {
 
 const byDate = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 
-function resolveAll(duties: WrittenDuty[], base: string, zoneAt: ZoneAt, problems: Problems): DatedDuty[] {
+function resolveAll(duties: WrittenDuty[], base: string, clock: FileClock, problems: Problems): DatedDuty[] {
   let lastAirport = base;
   return duties
     .toSorted((a, b) => byDate(a.rowDate, b.rowDate))
     .flatMap((duty) => {
-      const day = problems.attempt(duty.line, () => resolveDuty(duty, { base, lastAirport }, zoneAt));
+      const day = problems.attempt(duty.line, () => resolveDuty(duty, { base, lastAirport }, clock));
       lastAirport = day?.jobs.at(-1)?.arrAirport ?? lastAirport;
       return day ? [{ day, line: duty.line, rowDate: duty.rowDate }] : [];
     });
@@ -47,7 +49,7 @@ function onePerDate(duties: DatedDuty[], problems: Problems): DatedDuty[] {
     else if (!displaces(other, duty)) {
       problems.add(
         duty.line,
-        `this duty and the one on line ${other.line} both fall on ${duty.day.date} in Japan time. A date holds one duty, with one code and one report`,
+        `this duty and the one on line ${other.line} both fall on ${duty.day.date} in Japan time. A date holds one duty, with one code, one release, and one report on its first row`,
       );
     }
   }
@@ -78,10 +80,10 @@ export function toPersonRoster(
   person: CrewRecord,
   written: WrittenDuty[],
   wanted: Partial<DateRange>,
-  zoneAt: ZoneAt,
+  clock: FileClock,
   problems: Problems,
-): PersonRoster | undefined {
-  const all = resolveAll(written, person.baseAirport, zoneAt, problems);
+): Omit<PersonRoster, 'countsBack'> | undefined {
+  const all = resolveAll(written, person.baseAirport, clock, problems);
   const limits = { from: wanted.from ?? '0', to: wanted.to ?? '9' };
   const duties = onePerDate(all, problems).filter(
     ({ day, rowDate }) => inRange(day.date, limits) || inRange(rowDate, limits),
@@ -99,10 +101,4 @@ export function toPersonRoster(
     lines: new Map(duties.map(({ day, line }) => [day.date, line])),
     rowRange,
   };
-}
-
-/** Leaves one end of the range to whatever the server already holds for it. */
-export function withoutEdge(roster: PersonRoster, date: string): PersonRoster {
-  const narrowed = date === roster.from ? { from: addDays(date, 1) } : { to: addDays(date, -1) };
-  return { ...roster, ...narrowed, days: roster.days.filter((day) => day.date !== date) };
 }

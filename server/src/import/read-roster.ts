@@ -1,4 +1,5 @@
-import type { DateRange } from '@crewsched/core';
+import { JST_OFFSET_MIN, type DateRange } from '@crewsched/core';
+import { tidy } from './cells';
 import type { DateOrder } from './dates';
 import { toPersonRoster, type PersonRoster } from './person-roster';
 import { Problems, Refusal, quote } from './problems';
@@ -12,22 +13,35 @@ export interface RosterFileOptions extends Partial<DateRange> {
   dateOrder?: DateOrder;
 }
 
-const FIXED_ZONES = { local: undefined, utc: 'UTC', jst: 'Asia/Tokyo' };
+export const FIXED_OFFSETS = { local: undefined, utc: 0, jst: JST_OFFSET_MIN };
+
 const BASIS_WORDS: Record<TimeBasis, RegExp> = {
   utc: /utc|gmt|zulu|\(z\)|世界時/i,
-  jst: /jst|japan|日本時/i,
+  jst: /jst|japan (standard )?time|日本時/i,
   local: /local|lcl|\(l\)|現地/i,
 };
+/** In "Printed 10:00 JST", the zone is that of the printing. */
+const STAMP = /\d:\d\d ?\(?(utc|gmt|jst)/gi;
 
-/** A heading such as "Start (UTC)" must not be read as local time. */
-function checkHeadings({ headings, headerLine }: Table<RosterColumn>, times: TimeBasis, problems: Problems) {
-  for (const heading of TIME_COLUMNS.map((column) => headings[column] ?? '')) {
-    const [stated] = Object.entries(BASIS_WORDS).find(([, words]) => words.test(heading)) ?? [times];
-    if (stated !== times)
-      problems.add(
-        headerLine,
-        `the heading ${quote(heading)} needs --times ${stated}, but times are being read as ${times}`,
-      );
+/** A file that says it is in UTC, in its title, a heading or a zone column, must not be read as local time. */
+function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems: Problems) {
+  function check(line: number, written: string) {
+    const text = tidy(written);
+    const stated = Object.entries(BASIS_WORDS).flatMap(([basis, words]) =>
+      words.test(text.replace(STAMP, '')) ? basis : [],
+    );
+    if (stated.length > 0 && !stated.includes(times)) {
+      problems.add(line, `${quote(text)} needs --times ${stated[0]}, but times are being read as ${times}`);
+    }
+  }
+  for (const { line, cells } of table.preamble) check(line, cells.join(' '));
+  for (const column of TIME_COLUMNS) check(table.headerLine, table.headings[column] ?? '');
+  for (const { line, cell } of table.headings.zone ? table.rows : []) {
+    const zone = tidy(cell('zone'));
+    if (zone && !BASIS_WORDS[times].test(zone)) {
+      problems.add(line, `zone ${quote(zone)} is not ${times}. Set --times to local, utc or jst for the whole file`);
+      break;
+    }
   }
   problems.throwIfAny();
 }
@@ -35,14 +49,18 @@ function checkHeadings({ headings, headerLine }: Table<RosterColumn>, times: Tim
 /** Every person's roster, or a refusal that lists every problem in the file. */
 export function readRosters(table: Table<RosterColumn>, options: RosterFileOptions, airline: Airline): PersonRoster[] {
   const problems = new Problems();
-  checkHeadings(table, options.times, problems);
-  const rowOptions = { ...airline, dateOrder: options.dateOrder };
-  const zoneAt = (airport: string) => FIXED_ZONES[options.times] ?? airline.zones.get(airport) ?? '';
-  const rosters = readDuties(table, rowOptions, problems).flatMap(
-    ({ person, duties }) => toPersonRoster(person, duties, options, zoneAt, problems) ?? [],
+  checkStatedBasis(table, options.times, problems);
+  const written = readDuties(table, airline, options.dateOrder, problems);
+  const clock = { zones: airline.zones, fixedOffsetMin: FIXED_OFFSETS[options.times] };
+  const rosters = written.flatMap(
+    ({ person, duties }) => toPersonRoster(person, duties, options, clock, problems) ?? [],
   );
   problems.throwIfAny();
-  if (!rosters.some(({ days }) => days.length > 0))
+  if (!rosters.some(({ days }) => days.length > 0)) {
     throw new Refusal('The file has no duties between --from and --to.');
-  return rosters;
+  }
+  const countsBack = written.some(({ duties }) =>
+    duties.some(({ report, jobs }) => (report ?? jobs[0]?.start)?.time.dayShift === -1),
+  );
+  return rosters.map((roster) => ({ ...roster, countsBack }));
 }

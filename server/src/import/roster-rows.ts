@@ -1,5 +1,11 @@
 // Reads the cells of a roster file, and gathers its rows into duties. Times are still as they were written.
-import { foldForSearch, normalizeIdentifier, type CodeDefinition, type CrewRecord } from '@crewsched/core';
+import {
+  MAX_JOBS_PER_DAY,
+  foldForSearch,
+  normalizeIdentifier,
+  type CodeDefinition,
+  type CrewRecord,
+} from '@crewsched/core';
 import { JobInput, DayInput } from '@crewsched/core/contract';
 import { accountFinder } from './accounts';
 import type { AirportZones } from '../zones/airports';
@@ -8,33 +14,61 @@ import { ACCOUNT_HEADINGS } from './crew-list';
 import { readDate, settleDateOrder, type DateOrder } from './dates';
 import { Refusal, inCell, quote, type Problems } from './problems';
 import type { Table, TableRow, TableShape } from './table';
-import { isBareDigits, readTime, type WrittenTime } from './times';
+import { hasDroppedZeros, readTime, type WrittenTime } from './times';
 
 const COLUMNS = {
   account: ACCOUNT_HEADINGS,
   date: ['duty date', '日付', '年月日', '勤務日'],
   duty: ['duty code', '勤務', '勤務コード', '勤務区分'],
   trip: ['trip id', 'trip no', 'pairing', 'トリップ', 'パターン', 'パターン番号'],
-  report: ['report time', 'show up', '出頭', '出頭時刻', '出頭時間', '出社', '出社時刻', 'ショーアップ'],
+  report: [
+    'report time',
+    'rpt',
+    'show up',
+    'check in',
+    'sign on',
+    '出頭',
+    '出頭時刻',
+    '出頭時間',
+    '出社',
+    '出社時刻',
+    'ショーアップ',
+  ],
   job: ['job code', '業務', '業務コード', 'ジョブ', 'ジョブコード'],
-  flight: ['flight no', 'flight number', '便', '便名', '便番号'],
+  flight: ['flight no', 'flight number', 'flt', 'flt no', '便', '便名', '便番号'],
   aircraft: ['aircraft type', '機種', '機材'],
   from: ['origin', 'dep airport', 'departure airport', '出発地', '出発空港', '発地'],
   start: ['start time', 'std', 'dep time', 'departure time', '開始', '開始時刻', '出発時刻', '出発時間'],
   to: ['destination', 'arr airport', 'arrival airport', '到着地', '到着空港', '着地'],
   end: ['end time', 'sta', 'arr time', 'arrival time', '終了', '終了時刻', '到着時刻', '到着時間'],
-  release: ['release time', '解放', '解放時刻', '退勤', '退勤時刻', '退社', '退社時刻', '勤務終了'],
+  release: [
+    'release time',
+    'rls',
+    'check out',
+    'sign off',
+    '解放',
+    '解放時刻',
+    '退勤',
+    '退勤時刻',
+    '退社',
+    '退社時刻',
+    '勤務終了',
+  ],
   deadhead: ['dh', '便乗', 'デッドヘッド'],
   passport: ['passport required', 'パスポート', '旅券'],
   meal: ['meal provided', 'meals', '食事', 'ミール', '機内食'],
+  zone: ['tz', 'time zone', 'タイムゾーン'],
 };
 export type RosterColumn = keyof typeof COLUMNS;
 export const ROSTER_TABLE: TableShape<RosterColumn> = { columns: COLUMNS, required: ['account', 'date', 'duty'] };
 
 export const TIME_COLUMNS = ['report', 'start', 'end', 'release'] as const;
+const FLIGHT_JOB_CODE = 'FLT';
+const DEADHEAD = /^(dhd?|d\/h|便乗)$/i;
 const DITTO = /^(〃|′′|同上|")$/;
 
-export interface TimeCell extends WrittenTime {
+export interface TimeCell {
+  time: WrittenTime;
   line: number;
   column: string;
   text: string;
@@ -73,26 +107,37 @@ export interface Airline {
   zones: AirportZones;
 }
 
-type RowOptions = Airline & { dateOrder?: DateOrder };
-
 /** A month's file repeats the same few dates, times and codes many thousands of times. */
 function remembered<Result>(read: (text: string) => Result) {
   const results = new Map<string, Result>();
   return (text: string) => results.get(text) ?? (results.set(text, read(text)).get(text) as Result);
 }
 
-function createReaders({ rows }: Table<RosterColumn>, options: RowOptions, problems: Problems) {
+function readFlightNo(tidied: string): string {
+  const flightNo = normalizeIdentifier(tidied).replace(/ |便$/g, '');
+  if (!/^[A-Z0-9-]*\d[A-Z0-9-]*$/.test(flightNo)) throw new Refusal('is not one flight number, such as CS053');
+  return readWith(JobInput.shape.flightNo.unwrap().unwrap(), flightNo);
+}
+
+function createReaders(
+  { rows }: Table<RosterColumn>,
+  airline: Airline,
+  dateOrder: DateOrder | undefined,
+  problems: Problems,
+) {
   const firstLines = new Map<string, number>();
+  const writtenTimes = new Set<string>();
   for (const row of rows) {
+    for (const column of TIME_COLUMNS) writtenTimes.add(row.cell(column));
     const text = tidy(row.cell('date'));
     if (text && !DITTO.test(text) && !firstLines.has(text)) firstLines.set(text, row.line);
   }
-  const order = options.dateOrder ?? settleDateOrder(firstLines, problems);
+  const order = dateOrder ?? settleDateOrder(firstLines, problems);
   const date = remembered((text) => readDate(text, order));
-  const dropsZeros = rows.some((row) => TIME_COLUMNS.some((column) => isBareDigits(tidy(row.cell(column)))));
-  const findPerson = accountFinder(options.crew);
-  const definedCodes = new Map(options.codes.map(({ code }) => [foldForSearch(code), code]));
-  const exactCodes = new Set(options.codes.map(({ code }) => code));
+  const dropsZeros = hasDroppedZeros([...writtenTimes].map(tidy));
+  const findPerson = accountFinder(airline.crew);
+  const definedCodes = new Map(airline.codes.map(({ code }) => [foldForSearch(code), code]));
+  const exactCodes = new Set(airline.codes.map(({ code }) => code));
 
   return {
     date,
@@ -107,11 +152,9 @@ function createReaders({ rows }: Table<RosterColumn>, options: RowOptions, probl
         (exactCodes.has(text) ? text : definedCodes.get(foldForSearch(text))) ?? readWith(JobInput.shape.jobCode, text),
     ),
     trip: remembered((text) => readWith(DayInput.shape.tripId.unwrap().unwrap(), text)),
-    flight: remembered((text) =>
-      readWith(JobInput.shape.flightNo.unwrap().unwrap(), normalizeIdentifier(text).replaceAll(' ', '')),
-    ),
+    flight: remembered(readFlightNo),
     aircraft: remembered((text) => readWith(JobInput.shape.aircraftType.unwrap().unwrap(), text)),
-    airport: remembered((text) => readAirport(text, options.zones)),
+    airport: remembered((text) => readAirport(text, airline.zones)),
   };
 }
 type Readers = ReturnType<typeof createReaders>;
@@ -121,23 +164,25 @@ function readRow(row: TableRow<RosterColumn>, readers: Readers, rowDate: string,
   const { line } = row;
   const read = cellReader(row);
   const time = (column: RosterColumn) =>
-    read(column, (text): TimeCell => ({ ...readers.time(text), line, column, text }));
+    read(column, (text): TimeCell => ({ time: readers.time(text), line, column, text }));
   const [from, to] = [read('from', readers.airport), read('to', readers.airport)];
   const [start, end] = [time('start'), time('end')];
   const flightNo = read('flight', readers.flight);
-  const jobCode = read('job', readers.code) ?? (flightNo ? 'FLT' : dutyCode);
+  const jobCode = read('job', readers.code) ?? (flightNo ? FLIGHT_JOB_CODE : dutyCode);
   const aircraftType = read('aircraft', readers.aircraft);
-  const deadhead = read('deadhead', (text) => /^(dhd?|d\/h|便乗)$/i.test(text) || readYesNo(text)) ?? false;
+  const deadhead = read('deadhead', (text) => DEADHEAD.test(text) || readYesNo(text)) ?? DEADHEAD.test(jobCode);
 
-  const jobs: WrittenJob[] = [];
+  if (jobCode === FLIGHT_JOB_CODE && !flightNo && to !== from) throw new Refusal(`job ${jobCode} has no "flight"`);
+
+  let jobs: WrittenJob[] = [];
   if (flightNo || start || end || deadhead || jobCode !== dutyCode || (to && to !== from)) {
-    const missing = Object.entries({ ...(flightNo && { from, to }), start, end }).filter(([, value]) => !value);
-    if (!start || !end || missing.length > 0) {
+    if (!start || !end || (flightNo && !(from && to))) {
+      const missing = Object.entries({ ...(flightNo && { from, to }), start, end }).filter(([, value]) => !value);
       throw new Refusal(
         `${flightNo ? `flight ${flightNo}` : `job ${jobCode}`} has no ${missing.map(([name]) => `"${name}"`).join(' or ')}`,
       );
     }
-    jobs.push({ line, jobCode, flightNo, aircraftType, from, to, start, end, deadhead });
+    jobs = [{ line, jobCode, flightNo, aircraftType, from, to, start, end, deadhead }];
   }
   return {
     line,
@@ -153,11 +198,18 @@ function readRow(row: TableRow<RosterColumn>, readers: Readers, rowDate: string,
   };
 }
 
-const differ = (a?: TimeCell, b?: TimeCell) => a && b && a.minutes !== b.minutes;
+const differ = (a?: TimeCell, b?: TimeCell) =>
+  a !== undefined && b !== undefined && (a.time.minutes !== b.time.minutes || a.time.dayShift !== b.time.dayShift);
 
-/** Abroad, two duties can share a local date and still fall on two JST dates. A new report or code starts the second. */
-const continues = (duty: WrittenDuty, row: WrittenDuty) =>
-  duty.dutyCode === row.dutyCode && !differ(duty.report, row.report);
+/** Two duties can share a local or UTC date, and fall on two JST dates. A new code, report or release starts the second. */
+function continues(duty: WrittenDuty, row: WrittenDuty): boolean {
+  const reportsAfterJobs = row.report && !duty.report && duty.jobs.length > 0;
+  const hasOwnTimes = differ(duty.report, row.report) || differ(duty.release, row.release) || reportsAfterJobs;
+  return duty.dutyCode === row.dutyCode && !hasOwnTimes;
+}
+
+const isRepeat = (a: WrittenJob, b: WrittenJob) =>
+  a.start.text === b.start.text && a.from === b.from && a.flightNo === b.flightNo && a.jobCode === b.jobCode;
 
 function extend(duty: WrittenDuty, row: WrittenDuty) {
   if (duty.tripId && row.tripId && duty.tripId !== row.tripId) {
@@ -165,15 +217,18 @@ function extend(duty: WrittenDuty, row: WrittenDuty) {
       `trip ${quote(row.tripId)} differs from ${quote(duty.tripId)}, given for the same duty on line ${duty.line}`,
     );
   }
-  if (differ(duty.release, row.release)) {
-    throw new Refusal(`release differs from the one given for the same duty on line ${duty.release?.line}`);
+  const twin = duty.jobs.find((job) => row.jobs.some((added) => isRepeat(job, added)));
+  // After a long flight, the same clock times on the next day would pass for a second one.
+  if (twin) throw new Refusal(`repeats the job on line ${twin.line}`);
+  if (duty.jobs.length + row.jobs.length > MAX_JOBS_PER_DAY) {
+    throw new Refusal(`the duty that starts on line ${duty.line} has over ${MAX_JOBS_PER_DAY} jobs`);
   }
   duty.tripId ??= row.tripId;
   duty.report ??= row.report;
   duty.release ??= row.release;
   duty.passportRequired ||= row.passportRequired;
   duty.mealProvided ||= row.mealProvided;
-  duty.jobs.push(...row.jobs);
+  duty.jobs = duty.jobs.concat(row.jobs);
 }
 
 /** Reads a column in which a blank continues the row above. It gives undefined while the cell above stands refused. */
@@ -187,8 +242,13 @@ function continuing<Value>(column: RosterColumn, read: (text: string) => Value, 
   };
 }
 
-export function readDuties(table: Table<RosterColumn>, options: RowOptions, problems: Problems) {
-  const readers = createReaders(table, options, problems);
+export function readDuties(
+  table: Table<RosterColumn>,
+  airline: Airline,
+  dateOrder: DateOrder | undefined,
+  problems: Problems,
+) {
+  const readers = createReaders(table, airline, dateOrder, problems);
   const personOf = continuing('account', readers.person, problems);
   const dateOf = continuing('date', readers.date, problems);
   const dutyCodeOf = continuing('duty', readers.code, problems);

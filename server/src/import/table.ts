@@ -16,6 +16,8 @@ export interface TableRow<Column extends string> {
 }
 
 export interface Table<Column extends string> {
+  /** Any title and notes above the header. */
+  preamble: GridRow[];
   headerLine: number;
   headings: Partial<Record<Column, string>>;
   ignoredHeadings: string[];
@@ -66,7 +68,8 @@ function toTable<Column extends string>(grid: GridRow[], shape: TableShape<Colum
   const problems = new Problems();
   const { line: headerLine, cells: headingCells } = header.row;
   const positions: Partial<Record<Column, number>> = {};
-  const table: Table<Column> = { headerLine, headings: {}, ignoredHeadings: [], rows: [] };
+  const preamble = grid.slice(0, grid.indexOf(header.row));
+  const table: Table<Column> = { preamble, headerLine, headings: {}, ignoredHeadings: [], rows: [] };
   for (const column of header.missing) problems.add(headerLine, `the header has no "${column}" column`);
   for (const [position, heading] of headingCells.map(tidy).entries()) {
     const column = header.columns[position];

@@ -11,31 +11,39 @@ export interface WrittenTime {
   date?: string;
   /** Where the cell gives its own UTC offset. */
   offsetMin?: number;
+  /** The cell says that it is local time, whatever the rest of the file uses. */
+  isLocal: boolean;
 }
 
 export interface TimeStyle {
   readDate(tidied: string): string;
-  /** The file writes times as HHMM, so a spreadsheet has turned 0045 into 45. */
   dropsZeros: boolean;
 }
 
 const MAX_HOURS = 72;
+const DAY_SHIFTS = { least: -1, most: 3 };
 const DAY_WORDS: Record<string, number> = { 前: -1, 翌: 1, 翌々: 2 };
 
 const WITH_DATE = /^(.{6,}?)(?: |(?<=\d)t)((?:午[前後] ?)?\d{1,2}:\d\d.*)$/;
 const DAY_WORD = /^\(?(前|翌々|翌)日?\)? ?/;
 const DAY_SHIFT = / ?\(?([+-]) ?(\d)(?: ?(?:d|days?|日))?\)?$/;
-const ZONE = / ?(?:(z|utc|gmt)|(jst)|([+-])(0\d|1[0-4]):?([0-5]\d)|l|lt|lcl)$/;
+const ZONE = / ?(?:(z|utc|gmt)|(jst)|([+-])(0\d|1[0-4]):?([0-5]\d)|(l|lt|lcl))$/;
 const HALF_DAY = /^(午前|午後) ?| ?([ap])\.?m?\.?$/;
 
-export const isBareDigits = (tidied: string) => /^\d{3,4}$/.test(tidied);
+/**
+ * Whether times typed as HHMM have all been turned into numbers, so that 5 can only be what is left of 0005.
+ * Beside 0640 or 6:40, it may as well mean five o'clock.
+ */
+export function hasDroppedZeros(times: string[]): boolean {
+  return times.some((time) => /^\d{3,4}$/.test(time)) && !times.some((time) => /^0\d+$|\d[:.h時]/i.test(time));
+}
 
 function readClock(text: string, dropsZeros: boolean, isHalfDay: boolean): [hours: number, minutes: number] {
   if (/^0\.\d+$|^\d\.\d{3,}$/.test(text))
     throw new Refusal('is a spreadsheet number. Format the column as times, and save again');
   if (/^\d{1,2}$/.test(text)) {
     if (isHalfDay) return [Number(text), 0];
-    if (dropsZeros) return [0, Number(text)];
+    if (dropsZeros || text === '0') return [0, Number(text)];
     throw new Refusal('could be hours or minutes. Write it as HH:MM');
   }
   const [, hours, minutes = '0', seconds = '0'] =
@@ -45,6 +53,12 @@ function readClock(text: string, dropsZeros: boolean, isHalfDay: boolean): [hour
   if (hours === undefined) throw new Refusal('is not a time. Write it as HH:MM');
   if (Number(seconds) !== 0) throw new Refusal('has seconds. Write it as HH:MM');
   return [Number(hours), Number(minutes)];
+}
+
+function toDayHours(hours: number, half: string): number {
+  if (half === '午前' && hours === 12) throw new Refusal('can mean midnight or noon. Write 00 or 12 with no 午前');
+  if (hours > 12) throw new Refusal('is not a time on a 12-hour clock');
+  return (hours % 12) + (half === 'p' || half === '午後' ? 12 : 0);
 }
 
 export function readTime(tidied: string, style: TimeStyle): WrittenTime {
@@ -60,16 +74,12 @@ export function readTime(tidied: string, style: TimeStyle): WrittenTime {
   text = clockText ?? text;
   const [, dayWord] = take(DAY_WORD);
   const [, shiftSign, shiftDays] = take(DAY_SHIFT);
-  const [, utc, jst, offsetSign, offsetHours, offsetMinutes] = take(ZONE);
+  const [, utc, jst, offsetSign, offsetHours, offsetMinutes, local] = take(ZONE);
   const [, japaneseHalf, englishHalf] = take(HALF_DAY);
   const half = japaneseHalf ?? englishHalf;
 
-  let [hours, minutes] = readClock(text, style.dropsZeros, half !== undefined);
-  if (half) {
-    if (half === '午前' && hours === 12) throw new Refusal('can mean midnight or noon. Write 00 or 12 with no 午前');
-    if (hours > 12) throw new Refusal('is not a time on a 12-hour clock');
-    hours = (hours % 12) + (half === 'p' || half === '午後' ? 12 : 0);
-  }
+  const [writtenHours, minutes] = readClock(text, style.dropsZeros, half !== undefined);
+  const hours = half ? toDayHours(writtenHours, half) : writtenHours;
   if (minutes > 59 || hours >= MAX_HOURS) throw new Refusal('is not a time. Write it as HH:MM');
 
   const dayShifts = [
@@ -78,11 +88,17 @@ export function readTime(tidied: string, style: TimeStyle): WrittenTime {
     hours >= 24 ? Math.floor(hours / 24) : undefined,
   ].filter((shift) => shift !== undefined);
   if (dayShifts.length + (dateText ? 1 : 0) > 1) throw new Refusal('gives its day in two ways. Keep one');
+  const [dayShift] = dayShifts;
+  // Anything further is more likely to be meant as a UTC offset, as in 10:00+9.
+  if (dayShift !== undefined && (dayShift < DAY_SHIFTS.least || dayShift > DAY_SHIFTS.most)) {
+    throw new Refusal('is too far from its row. Days run from -1 to +3, and a UTC offset is written as +09:00');
+  }
 
   const ownOffset = offsetSign && Number(`${offsetSign}1`) * (Number(offsetHours) * 60 + Number(offsetMinutes));
   return {
     minutes: (hours % 24) * 60 + minutes,
-    dayShift: dayShifts[0],
+    dayShift,
+    isLocal: local !== undefined,
     date: dateText ? style.readDate(dateText) : undefined,
     offsetMin: utc ? 0 : jst ? JST_OFFSET_MIN : typeof ownOffset === 'number' ? ownOffset : undefined,
   };

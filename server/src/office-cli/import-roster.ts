@@ -1,8 +1,5 @@
 import {
-  dateAt,
   inRange,
-  jobStart,
-  reportOf,
   type CodeDefinition,
   type CrewRecord,
   type RosterInput,
@@ -10,16 +7,17 @@ import {
   type RosterPreview,
 } from '@crewsched/core';
 import { RosterInput as RosterSchema } from '@crewsched/core/contract';
-import { crewPath, readSentRoster, type Client } from './client';
-import { counted, forEachWithProgress, print, remark } from './output';
-import { readTableFile } from './table-file';
-import { loadAirportZones } from '../zones/airports';
-import { withoutEdge, type PersonRoster } from '../import/person-roster';
-import { ZONE_MODE, describePreview } from './preview';
+import type { PersonRoster } from '../import/person-roster';
 import { Problems, Refusal } from '../import/problems';
 import { splitRange } from '../import/ranges';
-import { readRosters, type RosterFileOptions, type TimeBasis } from '../import/read-roster';
+import { readRosters, type RosterFileOptions } from '../import/read-roster';
 import { ROSTER_TABLE } from '../import/roster-rows';
+import { loadAirportZones } from '../zones/airports';
+import { crewPath, type Client } from './client';
+import { counted, forEachWithProgress, print } from './output';
+import { ZONE_MODE, describePreview } from './preview';
+import { settleEdges } from './range-edges';
+import { readTableFile } from './table-file';
 
 export interface ImportOptions
   extends RosterFileOptions, Pick<RosterInput, 'issuedBy' | 'desk' | 'reason' | 'respondBy'> {
@@ -27,37 +25,15 @@ export interface ImportOptions
   dryRun?: boolean;
 }
 
-/** A duty abroad can fall on a JST date beyond its own file's rows. The file for those dates must not wipe it out. */
-async function keepNeighbours(office: Client, roster: PersonRoster, times: TimeBasis): Promise<PersonRoster> {
-  if (times === 'jst') return roster;
-  let kept = roster;
-  for (const date of new Set([roster.from, roster.to])) {
-    if (roster.days.some((day) => day.date === date && day.jobs.length > 0)) continue;
-    const [stored] = await readSentRoster(office, roster.person.id, { from: date, to: date });
-    const [firstJob] = stored?.jobs ?? [];
-    if (!stored || !firstJob) continue;
-    const begins = reportOf(stored) ?? jobStart(firstJob);
-    const localDate = dateAt(Date.parse(begins.utc), begins.offsetMin);
-    if (localDate === date || inRange(localDate, roster.rowRange)) continue;
-    remark(
-      `${roster.person.id} keeps the duty on ${date}, which starts at ${firstJob.depAirport} on ${localDate}. To replace it, include ${localDate} in the file.`,
-    );
-    kept = withoutEdge(kept, date);
-  }
-  return kept;
-}
-
 const requestsFor = (roster: PersonRoster, { issuedBy, desk, reason, respondBy }: ImportOptions): RosterInput[] =>
-  splitRange(roster).map((range) => {
-    return {
-      ...range,
-      days: roster.days.filter(({ date }) => inRange(date, range)),
-      issuedBy,
-      desk,
-      reason,
-      respondBy,
-    };
-  });
+  splitRange(roster).map((range) => ({
+    ...range,
+    days: roster.days.filter(({ date }) => inRange(date, range)),
+    issuedBy,
+    desk,
+    reason,
+    respondBy,
+  }));
 
 /** The API's own rules have the last word, so that it never refuses one person after others were sent. */
 function checkRequests(rosters: PersonRoster[], options: ImportOptions) {
@@ -99,7 +75,7 @@ export async function importRoster(office: Client, file: string, options: Import
     const { id, displayName } = roster.person;
     const path = `${crewPath(id)}/roster`;
     const lines = [];
-    for (const request of requestsFor(await keepNeighbours(office, roster, options.times), options)) {
+    for (const request of requestsFor(await settleEdges(office, roster, options.times), options)) {
       const preview = options.dryRun ? await office.put<RosterPreview>(`${path}?dryRun=true`, request) : undefined;
       const { published, changeId, superseded } = preview ?? (await office.put<RosterOutcome>(path, request));
       totals.published += published;

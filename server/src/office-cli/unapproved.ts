@@ -11,14 +11,31 @@ import {
 import type { Client } from './client';
 import { counted, csvRow, print, remark } from './output';
 
+const PAGE_SIZE = 200;
+
 function inJst(instant: string): string {
   const { date, time } = readClock(inJapan(instant), 'JST');
   return `${date} ${time}`;
 }
 
+/** A change can hold a month twice over, and its urgency needs only the first day of each side. */
+async function readPending(office: Client): Promise<ScheduleChange[]> {
+  const changes: ScheduleChange[] = [];
+  for (;;) {
+    const last = changes.at(-1);
+    const page = await office.get<ScheduleChange[]>(
+      `/changes?status=PENDING&limit=${PAGE_SIZE}${last ? `&before=${last.id}` : ''}`,
+    );
+    changes.push(
+      ...page.map((change) => ({ ...change, before: change.before.slice(0, 1), after: change.after.slice(0, 1) })),
+    );
+    if (page.length < PAGE_SIZE) return changes;
+  }
+}
+
 export async function listUnapproved(office: Client) {
   const [changes, crew, codes] = await Promise.all([
-    office.get<ScheduleChange[]>('/changes?status=PENDING'),
+    readPending(office),
     office.get<CrewRecord[]>('/crew'),
     office.get<CodeDefinition[]>('/codes'),
   ]);
