@@ -12,7 +12,7 @@ const server = {
 };
 const core = { name: 'core', include: ['core/test/**/*.test.ts'], isolate: false };
 // The demo is always on SQLite, and the office's commands see only the API.
-const office = { name: 'office', include: ['server/test/office/**/*.test.ts'] };
+const office = { name: 'office', include: ['server/test/office/**/*.test.ts'], isolate: false };
 
 export default defineConfig({
   test: {

@@ -1,0 +1,262 @@
+import Encoding from 'encoding-japanese';
+import { once } from 'node:events';
+import { readFileSync, readdirSync } from 'node:fs';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { connectOffice } from '../../src/office-cli/client';
+import { ok, rosterDesk, startTestServer, type TestServer } from '../support';
+import { crewsched, sample, saved } from './support';
+
+const EXPECTED = JSON.parse(readFileSync(sample('expected.json'), 'utf8'));
+const SPRING = { from: '2030-02-01', to: '2030-03-31' };
+const HEADER = 'account,date,duty,report,flight,from,start,to,end';
+const file = (...rows: string[]) => saved([HEADER, ...rows].join('\n'));
+
+let server: TestServer;
+beforeEach(async () => void (server = await startTestServer()));
+afterEach(() => server.close());
+
+const run = (...args: string[]) => crewsched([...args, '--url', server.url]);
+
+async function standIn(listener: RequestListener): Promise<string> {
+  const http = createServer(listener).listen(0, '127.0.0.1');
+  onTestFinished(() => void http.close().closeAllConnections());
+  await once(http, 'listening');
+  return `http://127.0.0.1:${(http.address() as AddressInfo).port}`;
+}
+
+describe('import', () => {
+  let desk: ReturnType<typeof rosterDesk>;
+  beforeEach(async () => void (desk = rosterDesk(server.office, await server.addCrew('C1001'))));
+  const dutiesSent = async () =>
+    (await desk.lastSent(SPRING)).map(({ date, dutyCode }: Record<string, string>) => `${date} ${dutyCode}`);
+
+  test('each sample gives the same roster, so one after another makes no change', async () => {
+    const names = readdirSync(sample('')).filter((name) => /^(?!bad-).*\.(csv|xlsx)$/.test(name));
+    expect(names).toHaveLength(5);
+    for (const [index, name] of names.entries()) {
+      const { out } = await run('import', sample(name));
+      expect(out, name).toBe(`1 person: ${index === 0 ? 4 : 0} days published, 0 changes to approve, 0 superseded.`);
+      expect(await desk.schedule(SPRING)).toMatchObject(EXPECTED);
+    }
+  });
+
+  test.each([
+    ['bad-airport.csv', /line 3: to "LA" is not a known airport/],
+    ['bad-ambiguous-date.csv', /line 2: date "04\/02\/2030" is ambiguous.*--date-order dmy/],
+    ['bad-missing-hour.csv', /line 2: start "02:30" does not exist at LAX on 2030-03-10/],
+  ])('%s is refused, and stores nothing', async (name, cause) => {
+    expect((await run('import', sample(name))).error).toMatch(cause);
+    expect(await dutiesSent()).toEqual([]);
+  });
+
+  test('a dry run shows the change, and the real run issues it', async () => {
+    await run('import', file('C1001,2030-02-04,DOM,09:00,CS053,HND,10:00,CTS,11:35'));
+    const earlier = file('C1001,2030-02-04,DOM,07:30,CS051,HND,08:30,CTS,10:05', 'C1001,2030-02-05,OFF');
+
+    const { out } = await run('import', earlier, '--dry-run');
+    expect(out).toContain('Published at once:\n    2030-02-05  OFF');
+    expect(out).toMatch(
+      /was {2}DOM \| report 09:00 .*\n +now {2}DOM \| report 07:30 \| FLT CS051 HND 08:30 → CTS 10:05/,
+    );
+    expect(await dutiesSent()).toEqual(['2030-02-04 DOM']);
+    expect(await desk.pending()).toEqual([]);
+
+    await run('import', earlier, '--issued-by', 'Tanaka', '--reason', 'Swap', '--respond-by', '2030-02-01T18:00+09:00');
+    expect(await desk.pending()).toMatchObject([
+      { issuedBy: 'Tanaka', reason: 'Swap', respondBy: '2030-02-01T09:00:00Z', fromDate: '2030-02-04' },
+    ]);
+  });
+
+  test('--from and --to blank the dates in range that the file leaves out', async () => {
+    await run('import', file('C1001,2030-02-04,OFF', ',2030-02-05,OFF'));
+    await run('import', file('C1001,2030-02-04,OFF'), '--from', '2030-02-01', '--to', '2030-02-28');
+    expect(await desk.pending()).toMatchObject([{ fromDate: '2030-02-05', toDate: '2030-02-05', after: [] }]);
+  });
+
+  test('more than a year goes in whole', async () => {
+    await run('import', file('C1001,2029-01-01,OFF', ',2029-08-01,OFF', ',2030-02-04,AL'));
+    expect(await desk.lastSent({ from: '2029-01-01', to: '2029-12-31' })).toHaveLength(2);
+    expect(await dutiesSent()).toEqual(['2030-02-04 AL']);
+  });
+
+  describe("a duty that falls beyond its file's rows", () => {
+    const homeward = (report: string, start: string, end: string) =>
+      `C1001,2030-02-28,INT,${report},CS105,LAX,${start},HND,${end}`;
+    const [morning, evening] = [homeward('06:00', '07:30', '12:00'), homeward('20:00', '21:30', '02:00')];
+    const march = () => file('C1001,2030-03-01,OFF', ',2030-03-02,OFF');
+
+    test("survives the next month's file, in either order and when run again", async () => {
+      for (const path of [march(), file(evening), march(), file(evening)]) await run('import', path);
+      expect(await dutiesSent()).toEqual(['2030-03-01 INT', '2030-03-02 OFF']);
+      expect(await desk.pending()).toHaveLength(1);
+    });
+
+    test("survives it on the UTC clock too, where Japan's mornings are the day before", async () => {
+      await run('import', file('C1001,2030-02-28,DOM,22:00,CS051,HND,23:00,CTS,00:35'), '--times', 'utc');
+      await run('import', march(), '--times', 'utc');
+      expect(await dutiesSent()).toEqual(['2030-03-01 DOM', '2030-03-02 OFF']);
+    });
+
+    test.each([
+      ['dropped', evening, 'C1001,2030-02-28,OFF', '2030-02-28 OFF'],
+      ['moved earlier', evening, morning, '2030-02-28 INT'],
+      ['moved later', morning, evening, '2030-03-01 INT'],
+    ])('is not left behind when it is %s', async (_, before, after, left) => {
+      await run('import', file(before));
+      await run('import', file(after));
+      expect(await dutiesSent()).toEqual([left]);
+    });
+
+    test('is not mistaken for the outbound flight of the same local date', async () => {
+      await run('import', file('C1001,2030-02-28,INT,08:00,CS106,HND,09:30,LAX,02:30'));
+      await run('import', file(evening));
+      expect(await dutiesSent()).toEqual(['2030-02-28 INT', '2030-03-01 INT']);
+    });
+
+    test('stays with its own row where rows are dated by -1', async () => {
+      const early = (date: string) => file(`C1001,${date},DOM,22:00-1,CS051,HND,23:00-1,CTS,00:35`);
+      await run('import', early('2030-03-01'), '--times', 'utc');
+      await run('import', early('2030-02-27'), '--times', 'utc', '--to', '2030-02-28');
+      expect(await dutiesSent()).toEqual(['2030-02-27 DOM', '2030-03-01 DOM']);
+    });
+  });
+
+  test('a run whose replies are lost part-way can be run again, and changes nothing twice', async () => {
+    const ids = ['C1001', ...Array.from({ length: 9 }, (_, index) => `C200${index}`)];
+    for (const id of ids.slice(1)) await server.putCrew(id, { password: undefined });
+    await run('import', file(...ids.map((id) => `${id},2030-02-04,OFF`)));
+
+    let writes = 0;
+    const unreliable = await standIn(async (request, response) => {
+      const body = request.method === 'PUT' ? JSON.parse(Buffer.concat(await request.toArray()).toString()) : undefined;
+      const reply = await server.office.call(request.method!, request.url!.replace('/api/office', ''), body);
+      if (body && ++writes > 2) response.destroy();
+      else response.end(JSON.stringify(reply.body));
+    });
+    const leave = file(...ids.map((id) => `${id},2030-02-04,AL`));
+    const { error } = await crewsched(['import', leave, '--url', unreliable]);
+    expect(error).toMatch(/Stopped after 2 of 10 people. It is safe to run the same command again/);
+
+    await run('import', leave);
+    const changes = await ok(server.office.get('/changes'));
+    expect(changes.map(({ status }: { status: string }) => status)).toEqual(ids.map(() => 'PENDING'));
+  });
+
+  test.each([
+    [['--from', '1 Feb'], /--from: must be a date as YYYY-MM-DD/],
+    [['--from', '2030-03-01', '--to', '2030-02-01'], /--to is before --from/],
+    [['--from', '2031-01-01'], /no duties between --from and --to/],
+    [['--respond-by', '2030-02-01T18:00'], /--respond-by: .*with Z or an offset/],
+  ])('%j is refused', async (flags, cause) => {
+    expect((await run('import', sample('clean.csv'), ...flags)).error).toMatch(cause);
+  });
+
+  test('unapproved lists the most urgent first, as text that a spreadsheet will not run', async () => {
+    await server.putCrew('C1002', { displayName: '=Ono, Hiroshi' });
+    const [soon, late] = ['C1002,2030-02-04,', 'C1001,2030-03-04,'];
+    await run('import', file(`${soon}OFF`, `${late}OFF`));
+    for (const row of [soon, late]) await run('import', file(`${row}SBY`));
+
+    const [, ...rows] = (await run('unapproved')).out.split('\n');
+    expect(rows).toEqual([
+      expect.stringMatching(/^C1002,"'=Ono, Hiroshi",[\w-]+,2030-02-04,2030-02-04,2027-01-20 12:00,Crew Scheduling,,/),
+      expect.stringMatching(/^C1001,/),
+    ]);
+    await ok(desk.approve((await desk.pending())[0].id));
+    expect((await run('unapproved')).out).not.toContain('C1001');
+  });
+
+  test('unapproved reads past its first page', async () => {
+    const days = Array.from({ length: 205 }, (_, index) =>
+      new Date(Date.UTC(2030, 0, index + 1)).toJSON().slice(0, 10),
+    );
+    await desk.send(days.map((date) => ({ date, dutyCode: 'OFF', jobs: [] })));
+    for (const date of days) await desk.send([{ date, dutyCode: 'AL', jobs: [] }]);
+    const [, ...rows] = (await run('unapproved')).out.split('\n');
+    expect(rows.map((row) => row.split(',')[3])).toEqual(days);
+  });
+});
+
+describe('crew', () => {
+  const list = (...rows: string[]) => ['account,employee_no,name,base,password', ...rows].join('\n');
+  const shiftJis = (text: string) => Buffer.from(Encoding.convert(text, { to: 'SJIS', type: 'array' }));
+  const everybody = () => ok(server.office.get('/crew'));
+
+  test('a loaded person signs in with an issued code, until they are deactivated', async () => {
+    await run('crew', 'load', saved(list('C1001,004582,佐藤 結衣,hnd,ｓｅｃｒｅｔ-1', 'C1002,2,Ono,NRT,other')));
+    const { out } = await run('crew', 'activation-codes', 'c1001');
+    const code = out.split('\n')[1]?.split(',')[2];
+    const { token, user } = await ok(
+      server.anonymous.post('/auth/activate', { accountId: 'C1001', password: 'ｓｅｃｒｅｔ-1', code }),
+    );
+    expect(user).toMatchObject({ employeeNo: '004582', displayName: '佐藤 結衣', baseAirport: 'HND' });
+    expect((await run('crew', 'activation-codes', '--not-activated')).out).toMatch(/expires\nC1002,Ono,\w{8},[^\n]+$/);
+
+    await run('crew', 'deactivate', 'C1001');
+    await run('crew', 'load', saved(list('C1001,004582,佐藤 結衣,HND,')));
+    expect((await server.anonymous.get('/me', { authorization: `Bearer ${token}` })).status).toBe(401);
+    expect(await everybody()).toMatchObject([{ active: false }, { active: true }]);
+    expect((await run('crew', 'activation-codes', 'C1001')).error).toMatch(/C1001 is deactivated/);
+  });
+
+  test('one mistyped account stops the whole command', async () => {
+    await server.putCrew('C1001');
+    expect((await run('crew', 'deactivate', 'C1001', 'C1010')).error).toMatch(/no account "C1010"/);
+    expect(await everybody()).toMatchObject([{ active: true }]);
+  });
+
+  test.each(['ｻﾄｳﾕｲｺ', '髙橋 﨑子'])('%s keeps its characters in Shift_JIS', async (name) => {
+    await run('crew', 'load', saved(shiftJis(list(`C1001,1,${name},HND,`))));
+    expect(await everybody()).toMatchObject([{ displayName: name }]);
+  });
+
+  test('a dry run prints no password, and stores nothing', async () => {
+    const { out } = await run('crew', 'load', saved(list('C1001,1,Sato,HND,hunter22')), '--dry-run');
+    expect(out).toMatch(/^C1001 \| 1 \| Sato \| HND \| password\n/);
+    expect(await everybody()).toEqual([]);
+  });
+
+  test.each([
+    [list('C1001,1,Sato,HND,', 'ｃ１００１,2,Ono,HND,'), /line 3: account "c1001" is also on line 2/],
+    [list('C1001,1,Sato,HND,', 'C1002,2,Ono,Haneda,'), /line 3: base "Haneda" is not a known airport/],
+    [list('C1001,1,Sato,HND,hunter22 '), /line 2: password starts or ends with a space(?!.*hunter)/],
+    [Buffer.from(list('C1001,1,Renée Roy,HND,'), 'latin1'), /line 2: name .* lost characters/],
+  ])('a faulty list stores nobody (%#)', async (content, cause) => {
+    expect((await run('crew', 'load', saved(content))).error).toMatch(cause);
+    expect(await everybody()).toEqual([]);
+  });
+});
+
+test("loaded codes explain a roster's codes, whatever case it types them in", async () => {
+  const desk = rosterDesk(server.office, await server.addCrew('C1001'));
+  await run('codes', 'load', saved('コード,種別,説明,分類\nOFF,勤務,"公休。\n予定なし",休日\nFLT,job,A flight,'));
+  expect(await ok(server.office.get('/codes'))).toEqual(
+    expect.arrayContaining([
+      { code: 'OFF', kind: 'DUTY', description: '公休。\n予定なし', group: 'OFF' },
+      { code: 'FLT', kind: 'JOB', description: 'A flight', group: 'OTHER' },
+    ]),
+  );
+  await run('import', file('C1001,2030-02-04,off'));
+  expect(await desk.schedule(SPRING)).toMatchObject([{ dutyCode: 'OFF' }]);
+});
+
+describe('reaching the server', () => {
+  test('a missing or wrong key, a missing file and a stopped server are each named', async () => {
+    const args = ['unapproved', '--url', server.url];
+    expect((await crewsched(args, '')).error).toMatch(/Set CREWSCHED_OFFICE_KEY/);
+    expect((await crewsched(args, 'wrong')).error).toMatch(/did not accept the key/);
+    expect((await run('import', sample('none.csv'))).error).toMatch(/no such file/);
+    await server.stop();
+    expect((await crewsched(args)).error).toMatch(/No answer from http:\/\/127.0.0.1/);
+  });
+
+  test('the key follows no redirect, and needs https away from this machine', async () => {
+    const url = await standIn((request, response) =>
+      response.writeHead(307, { location: server.url + request.url }).end(),
+    );
+    expect((await crewsched(['unapproved', '--url', url])).error).toMatch(/did not answer as a crewsched server/);
+    expect(() => connectOffice('http://crew.example', 'key')).toThrow(/must start with https/);
+  });
+});

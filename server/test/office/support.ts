@@ -1,0 +1,104 @@
+import { Command } from 'commander';
+import { strToU8, zipSync } from 'fflate';
+import { rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { onTestFinished, vi } from 'vitest';
+import { addDemoCommands } from '../../src/demo/commands';
+import { readRosters, type RosterFileOptions } from '../../src/import/read-roster';
+import { ROSTER_TABLE } from '../../src/import/roster-rows';
+import { parseTable } from '../../src/import/table';
+import { addOfficeCommands } from '../../src/office-cli/commands';
+import { loadAirportZones } from '../../src/zones/airports';
+import { OFFICE_KEY, temporaryDir } from '../support';
+
+export const sample = (name: string) => join(import.meta.dirname, 'rosters', name);
+
+export function saved(content: string | Uint8Array): string {
+  const folder = temporaryDir();
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const path = join(folder, 'file');
+  writeFileSync(path, content);
+  return path;
+}
+
+/** Runs a command in this process. `error` is the message that it would have failed with. */
+export async function crewsched(args: string[], key = OFFICE_KEY) {
+  const [out, remarks]: [string[], string[]] = [[], []];
+  vi.spyOn(console, 'log').mockImplementation((text) => void out.push(text));
+  vi.spyOn(console, 'error').mockImplementation((text) => void remarks.push(text));
+  vi.stubEnv('CREWSCHED_OFFICE_KEY', key);
+  const program = new Command().exitOverride();
+  addOfficeCommands(program);
+  addDemoCommands(program);
+  const error = await program.parseAsync(args, { from: 'user' }).then(
+    () => undefined,
+    ({ message }: Error) => message,
+  );
+  vi.restoreAllMocks();
+  vi.unstubAllEnvs();
+  return { out: out.join('\n'), remarks: remarks.join('\n'), error };
+}
+
+const CREW = ['C1001', 'C1002'].map((id) => ({
+  id,
+  employeeNo: id,
+  displayName: id,
+  baseAirport: 'HND',
+  active: true,
+  activatedAt: null,
+}));
+
+/** What would be sent for a file, with no server. */
+export async function rostersIn(
+  content: string | Uint8Array,
+  options: Partial<RosterFileOptions> = {},
+  sheet?: string,
+) {
+  const table = await parseTable(Buffer.from(content), ROSTER_TABLE, sheet);
+  return readRosters(table, { times: 'local', ...options }, { crew: CREW, codes: [], zones: await loadAirportZones() });
+}
+
+export const daysIn = async (...args: Parameters<typeof rostersIn>) =>
+  (await rostersIn(...args)).flatMap(({ days }) => days);
+
+/** Text, a plain number, a number shown as a date or time, or a cell's attributes and content as XML. */
+export type SheetCell = string | number | { serial: number } | { xml: string };
+
+function cellXml(cell: SheetCell, address: string): string {
+  if (typeof cell === 'string') return cell && `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
+  if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
+  return 'serial' in cell ? `<c r="${address}" s="1"><v>${cell.serial}</v></c>` : `<c r="${address}"${cell.xml}</c>`;
+}
+
+export const sheetXml = (rows: SheetCell[][]) =>
+  rows
+    .map((cells, index) => {
+      const content = cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (index + 1)));
+      return `<row r="${index + 1}">${content.join('')}</row>`;
+    })
+    .join('');
+
+/** A workbook, from the XML of each sheet's rows. */
+export function workbook(sheets: Record<string, string>): Uint8Array {
+  const names = Object.keys(sheets);
+  const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+  const main = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
+  const relation = (id: string, type: string, target: string) =>
+    `<Relationship Id="${id}" Type="${relations}/${type}" Target="${target}"/>`;
+  const parts = {
+    'xl/workbook.xml': `<workbook ${main} xmlns:r="${relations}"><sheets>${names
+      .map((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="s${index}"/>`)
+      .join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${relation('styles', 'styles', 'styles.xml')}${names
+      .map((_, index) => relation(`s${index}`, 'worksheet', `worksheets/s${index}.xml`))
+      .join('')}</Relationships>`,
+    'xl/styles.xml': `<styleSheet ${main}><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>`,
+    ...Object.fromEntries(
+      Object.values(sheets).map((rows, index) => [
+        `xl/worksheets/s${index}.xml`,
+        `<worksheet ${main}><sheetData>${rows}</sheetData></worksheet>`,
+      ]),
+    ),
+  };
+  return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
+}
