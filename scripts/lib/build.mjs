@@ -6,6 +6,8 @@ import { ensureInstalled } from './install.mjs';
 import { ROOT, announce, fromRoot, npm, readJson } from './run.mjs';
 
 const NOT_SOURCE = /^(node_modules|dist|\.expo|ios|android|test|__tests__|expo-env\.d\.ts)$|\.tsbuildinfo$/;
+/** The web build writes it among the app's sources. */
+const GENERATED = fromRoot('mobile/public/pdf-viewer');
 const COMPRESSIBLE = /\.(html|js|mjs|css|json|svg|ttf|otf|wasm)$/;
 
 function filesUnder(path, skipped) {
@@ -18,7 +20,7 @@ function filesUnder(path, skipped) {
 
 export async function bundleServer(outdir = fromRoot('dist')) {
   const { build } = await import('esbuild');
-  for (const name of readdirSync(outdir)) if (/\.(js|txt)$/.test(name)) rmSync(join(outdir, name));
+  for (const name of readdirSync(outdir)) if (name.endsWith('.js')) rmSync(join(outdir, name));
   await build({
     absWorkingDir: ROOT,
     entryPoints: { crewsched: 'server/src/cli.ts' },
@@ -49,19 +51,27 @@ function exportWebApp() {
   }
 }
 
-const SHARED_INPUTS = ['package.json', 'package-lock.json', 'scripts/lib/build.mjs', 'core'];
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs', 'core'];
+/** Expo writes these into the app. */
+const APP_VARIABLES = /^(EXPO_PUBLIC_|CREWSCHED_APP_|CREWSCHED_SERVER_URL$)/;
 const TARGETS = [
   { name: 'server', title: 'the server', source: 'server', output: 'dist/crewsched.js', build: bundleServer },
-  { name: 'web', title: 'the web app', source: 'mobile', output: 'dist/web/index.html', build: exportWebApp },
+  {
+    name: 'web',
+    title: 'the web app',
+    source: 'mobile',
+    variables: APP_VARIABLES,
+    output: 'dist/web/index.html',
+    build: exportWebApp,
+  },
 ];
 
-function fingerprint(source) {
+function fingerprint({ source, variables }) {
   const hash = createHash('sha256');
   for (const file of [...SHARED_INPUTS, source].flatMap((path) => filesUnder(fromRoot(path), NOT_SOURCE))) {
-    hash.update(file).update(readFileSync(file));
+    if (!file.startsWith(GENERATED)) hash.update(file).update(readFileSync(file));
   }
-  // Expo writes these variables into the app.
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const settings = Object.entries(process.env).filter(([name]) => variables?.test(name));
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
@@ -71,7 +81,7 @@ export async function ensureBuilt(names = TARGETS.map((target) => target.name)) 
   mkdirSync(fromRoot('dist'), { recursive: true });
   for (const target of TARGETS.filter(({ name }) => names.includes(name))) {
     const stamp = fromRoot('dist', `.${target.name}-sources`);
-    const sources = fingerprint(target.source);
+    const sources = fingerprint(target);
     if ([stamp, fromRoot(target.output)].every(existsSync) && readFileSync(stamp, 'utf8') === sources) continue;
     announce(`Building ${target.title}`);
     rmSync(stamp, { force: true });
