@@ -1,5 +1,5 @@
 import { addDays, datesIn, type DayInput } from '@crewsched/core';
-import { FEBRUARY, dayOff, flyingDay, jst, leg } from '../../server/test/support';
+import { FEBRUARY, dayOff, flightDetails, flyingDay, jst, leg } from '../../server/test/support';
 
 export const CODES = [
   { code: 'DOM', kind: 'DUTY', group: 'FLIGHT', description: 'Domestic flying duty.' },
@@ -51,4 +51,17 @@ export const mixedDays = (from: string, to: string): DayInput[] =>
       : turn === 2
         ? flyingDay(date, '13:00', { jobs: [leg(date, '13:00')] })
         : dayOff(date);
+  });
+
+/** Every part of a flight's record, with its duty time over the limit. */
+export const fullFlight = (date: string) =>
+  flightDetails(date, {
+    crew: [{ name: 'Kenji Suzuki', position: 'Captain', qualifications: ['B787 type rating', 'CAT III'] }],
+    jumpSeat: [{ name: 'Rin Mori', affiliation: 'Flight Standards' }],
+    memo: '<b>Snow</b> at Chitose.',
+    links: [{ label: 'Airport guide', url: 'https://guide.example/cts' }],
+    plannedFdpMin: 781,
+    maxFdpMin: 780,
+    plannedLandings: 2,
+    maxLandings: 4,
   });

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { PASSWORD, button } from '.';
+import { PASSWORD, button, type TestServer } from '.';
 
 export async function activate(page: Page, accountId: string, code: string) {
   await page.getByLabel('Account ID').fill(accountId);
@@ -29,3 +29,53 @@ export async function signOut(page: Page) {
 
 export const storedText = (page: Page) =>
   page.evaluate(() => JSON.stringify([localStorage, sessionStorage, document.cookie]));
+
+/** Follows a link to a date with no reload. */
+export const showDate = (page: Page, date: string) =>
+  page.evaluate((path) => {
+    history.pushState(null, '', path);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, `/?date=${date}`);
+
+/** The app goes to the background, and comes back this much later on both clocks. */
+export async function returnAfter(page: Page, server: TestServer, minutes: number) {
+  const show = (state: string) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await show('hidden');
+  server.clock.advance(minutes * 60_000);
+  await page.clock.setSystemTime(server.clock.now());
+  await show('visible');
+}
+
+/** As on a network that lets no socket through. Call it before launching. */
+export const blockSockets = (page: Page) => page.routeWebSocket(/socket/, (socket) => void socket.close());
+
+/** Holds the replies to matching requests. The server has answered by then, so they are as old as the request. */
+export async function holdReplies(page: Page, url: RegExp) {
+  const { promise: released, resolve } = withResolvers();
+  const { promise: answered, resolve: noteAnswer } = withResolvers();
+  let holding = true;
+  await page.route(url, async (route) => {
+    if (!holding) return route.fallback();
+    const response = await route.fetch();
+    noteAnswer();
+    await released;
+    await route.fulfill({ response });
+  });
+  return {
+    answered,
+    letNewOnesPass: () => void (holding = false),
+    release() {
+      holding = false;
+      resolve();
+    },
+  };
+}
+
+function withResolvers() {
+  let resolve!: () => void;
+  return { promise: new Promise<void>((done) => (resolve = done)), resolve };
+}
