@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../src/server';
 import { startFcm } from './push/vendors';
@@ -110,4 +112,38 @@ test('both recover when PostgreSQL restarts, and nobody is signed out meanwhile'
   const newer = await desk.send([flyingDay('2027-02-10', '12:00')]);
   expect((await reconnected.next('alert')).alert.targetId).toBe(newer.changeId);
   expect((await desk.approve(newer.changeId)).status).toBe(200);
+});
+
+/** A way to the cluster whose open connections can be made to fall silent, with no reset. */
+async function startRelay() {
+  const url = new URL(cluster.url);
+  const [port, pipes] = [Number(url.port), []];
+  const relay = createServer((near) => {
+    const far = connect(port, url.hostname);
+    near.pipe(far).pipe(near);
+    for (const end of [near, far]) pipes.push(end.on('error', () => {}));
+  });
+  await once(relay.listen(0, '127.0.0.1'), 'listening');
+  url.port = relay.address().port;
+  return {
+    url: url.href,
+    fallSilent: () => pipes.forEach((end) => end.unpipe()),
+    close() {
+      relay.close();
+      pipes.forEach((end) => end.destroy());
+    },
+  };
+}
+
+test('a server whose database connections fall silent gives them up, and opens new ones', async () => {
+  const relay = await startRelay();
+  const server = await start({ databaseUrl: relay.url });
+  onTestFinished(() => server.close().finally(relay.close));
+  const phone = crewClient(server.url, crewOnA.id, crewOnA.token);
+  const socket = await phone.connect();
+
+  relay.fallSilent();
+  expect([(await phone.get('/me')).status, await socket.closed]).toEqual([500, 1013]);
+  await vi.waitFor(() => ok(server.anonymous.get('/health')), PATIENTLY);
+  expect((await rosterDesk(server.office, phone).approve(changeId)).status).toBe(200);
 });

@@ -8,7 +8,7 @@ import type { Tables } from './tables';
 
 const CHANNEL = 'crewsched';
 const CHECK_EVERY_MS = 1000;
-const CHECK_TIMEOUT_MS = 10_000;
+const CHECK_TIMEOUT_MS = 5000;
 
 // A payload must stay under 8,000 bytes, so broadcasts travel in parts. PostgreSQL delivers a transaction's
 // notifications together and in order, but drops repeats: hence the count of parts left in front of each.

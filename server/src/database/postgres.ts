@@ -6,18 +6,30 @@ import type { BroadcastListener, Engine } from './engine';
 import { listenForBroadcasts, notify } from './postgres-broadcasts';
 import type { Tables } from './tables';
 
+/** A server that vanishes in a transaction would otherwise keep its locks from the others for hours. */
+const ABANDONED_AFTER_MS = 60_000;
+
 export async function openPostgres(url: string, listener: BroadcastListener, log: FastifyBaseLogger): Promise<Engine> {
   // Counts and millisecond columns are 64-bit, which the driver would hand over as strings.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const config = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true, types };
 
-  const subscription = await listenForBroadcasts(config, listener, log);
-  const pool = new pg.Pool(config);
+  const pool = new pg.Pool({ ...config, idle_in_transaction_session_timeout: ABANDONED_AFTER_MS });
+  const clients = new Set<pg.PoolClient>();
   // Unheard, a dropped connection's error would end the process. The pool opens another when one is next needed.
-  const noteDrop = ({ message }: Error) => log.warn(`a database connection dropped: ${message}`);
   pool.on('error', () => {});
-  pool.on('connect', (client) => client.on('error', noteDrop));
+  pool.on('connect', (client) => {
+    clients.add(client);
+    client.on('error', ({ message }) => log.warn(`a database connection dropped: ${message}`));
+    client.on('end', () => clients.delete(client));
+  });
+  function interrupted() {
+    // After a failover the old address may just fall silent, and queries would wait on it for many minutes.
+    for (const client of clients) client.connection.stream.destroy();
+    listener.interrupted?.();
+  }
+  const subscription = await listenForBroadcasts(config, { ...listener, interrupted }, log);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
   return {
