@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { PanResponder, type PanResponderGestureState } from 'react-native';
 import { useMotion } from './useMotion';
 
@@ -11,11 +11,14 @@ const isSideways = (_: unknown, { dx, dy }: PanResponderGestureState) =>
 /** Content follows a sideways drag. `onTurn` gets 1 for a swipe to the left, and −1 for one to the right. */
 export function useSwipe(onTurn: (step: 1 | -1) => void) {
   const [offset, moveTo] = useMotion(0);
+  const [dragging, setDragging] = useState(false);
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
         onMoveShouldSetPanResponderCapture: isSideways,
         onPanResponderTerminationRequest: () => false,
+        onPanResponderGrant: () => setDragging(true),
+        onPanResponderEnd: () => setDragging(false),
         onPanResponderMove: (_, { dx }) => offset.setValue(dx),
         onPanResponderTerminate: () => moveTo(0),
         onPanResponderRelease(_, { dx }) {
@@ -28,5 +31,5 @@ export function useSwipe(onTurn: (step: 1 | -1) => void) {
       }),
     [offset, moveTo, onTurn],
   );
-  return { panHandlers, offset };
+  return { panHandlers, offset, dragging };
 }

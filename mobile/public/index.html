@@ -22,6 +22,12 @@
       #root div {
         overflow-anchor: none;
       }
+      /* A screen behind another keeps its layout, as on a phone, or its list would lose its place. */
+      #root [aria-hidden='true'][style*='display: none'],
+      #root [style*='z-index: -1'] > [aria-hidden='true'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -25,7 +25,10 @@ function addOfflineShell() {
     .filter((path) => /^\/(index\.html|favicon\.ico|_expo\/.+\.(js|css)|assets\/.+\.ttf)$/.test(path))
     .sort();
   // Every other name holds a hash of its file.
-  const id = createHash('sha256').update(files.join()).update(readFileSync(join(output, 'index.html'))).digest('hex');
+  const id = createHash('sha256')
+    .update(files.join())
+    .update(readFileSync(join(output, 'index.html')))
+    .digest('hex');
   const worker = readFileSync(join(app, 'scripts/offline-shell.js'), 'utf8');
   writeFileSync(join(output, 'sw.js'), `const BUILD = ${JSON.stringify({ id, files })};\n${worker}`);
 }

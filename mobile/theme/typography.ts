@@ -16,4 +16,7 @@ export const typeScale = {
   tiny: { fontFamily: medium, fontSize: 11, lineHeight: 14 },
 };
 
+/** How far text grows in the parts that stay on screen, so that they leave room for the page under them. */
+export const PINNED_TEXT_SCALE = 1.4;
+
 export type TextKind = keyof typeof typeScale;

@@ -25,8 +25,8 @@ export function ActivationScreen() {
   const expired = useAccount((account) => account.expired);
   const { control, setFocus, submit, busy, failure } = useActivationForm();
   return (
-    <Page>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <Page>
         <PageScroll contentContainerStyle={sheet.content}>
           <View style={[layout.target, sheet.mark]}>
             <Icon name="flight" tone="accent" size={space.xxl} />
@@ -67,7 +67,7 @@ export function ActivationScreen() {
             <LanguageSelector />
           </View>
         </PageScroll>
-      </KeyboardAvoidingView>
-    </Page>
+      </Page>
+    </KeyboardAvoidingView>
   );
 }

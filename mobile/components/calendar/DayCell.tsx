@@ -5,7 +5,9 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useDate } from '@/hooks/useDate';
 import { useText } from '@/hooks/useText';
 import { carriedJob, dateSentence } from '@/lib/dateText';
+import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { asSentences } from '@/lib/speech';
 import { isBlank, type DateView } from '@/stores/rosterViews';
 import { corner, groupTones, size, space, themedSheet, usePalette } from '@/theme';
 
@@ -64,10 +66,13 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
   const source = day ?? facts?.carriedOver;
   const tone = groupTones[source ? dutyGroup(source, context) : facts?.stayAt ? 'FLIGHT' : 'OTHER'];
   const [code, time] = linesOf(date, view, mode);
+  const dayOfMonth = Number(date.slice(8));
+  const sentence = dateSentence(date, view, mode, isToday, isBlank(view) ? t(`blank.${coverage}`) : undefined);
   return (
     <Touchable
       testID={`cell-${date}`}
-      aria-label={dateSentence(date, view, mode, isToday, isBlank(view) ? t(`blank.${coverage}`) : undefined)}
+      // What is drawn comes first, so that a month is quick to hear and a cell can be named to voice control.
+      aria-label={asSentences([joinFacts([String(dayOfMonth), code, time], ' '), sentence])}
       onPress={() => onPress(date)}
       style={sheet.cell}
     >
@@ -78,7 +83,7 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
           tone={isToday ? 'onAccent' : holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
           style={[sheet.number, isToday && sheet.today, holiday && sheet.holiday]}
         >
-          {Number(date.slice(8))}
+          {dayOfMonth}
         </Text>
         {proposal && <Icon name="change" tone="warning" size={size.iconSmall} />}
       </View>

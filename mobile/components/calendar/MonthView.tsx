@@ -21,6 +21,8 @@ import { MonthSummary } from './MonthSummary';
 const styles = StyleSheet.create({
   // Wider than the page's gutter, so that each cell is 44 px across on a 320 px phone.
   grid: { marginHorizontal: -space.md, marginBottom: space.sm },
+  // The cell under a mouse follows it, and would otherwise be clicked when the drag ends.
+  dragged: { pointerEvents: 'none' },
 });
 
 // A browser would otherwise take a sideways drag for itself, or select the cells' text.
@@ -54,7 +56,7 @@ export function MonthView({ month, onMonth }: { month: string; onMonth(month: st
   const isFocused = useIsFocused();
   const gap = useRoster((state) => gapOfMonth(state, month));
   const turn = useCallback((step: number) => onMonth(addMonths(month, step)), [month, onMonth]);
-  const { panHandlers, offset } = useSwipe(turn);
+  const { panHandlers, offset, dragging } = useSwipe(turn);
   return (
     <>
       <ScrollView refreshControl={<RefreshControl {...usePullToRefresh()} />} {...useUnderTabBar()}>
@@ -67,7 +69,7 @@ export function MonthView({ month, onMonth }: { month: string; onMonth(month: st
         </View>
         <Animated.View
           testID="month-grid"
-          style={[styles.grid, SWIPE_ON_WEB, { transform: [{ translateX: offset }] }]}
+          style={[styles.grid, SWIPE_ON_WEB, dragging && styles.dragged, { transform: [{ translateX: offset }] }]}
           {...panHandlers}
         >
           <MonthGrid month={month} onPickDate={setPicked} />

@@ -25,9 +25,10 @@ const TONES = { same: 'muted', changed: 'warning', added: 'good', removed: 'dang
 const TIMES_WIDTH = 80;
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginLeft: -space.xs },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -space.xs },
   // With large text the job no longer fits beside its code, and moves below it.
   job: { justifyContent: 'center', flexGrow: 1, flexShrink: 1, flexBasis: TIMES_WIDTH * textScale },
+  times: { letterSpacing: -0.3 },
 });
 
 /** Fields that have a line only when they differ and nothing else on the row accounts for it. */
@@ -90,12 +91,12 @@ function JobSide({ row, side, date, mode }: SideProps) {
             {value('depAirport', job.depAirport)}
             {(job.arrAirport !== job.depAirport || differs('arrAirport')) && (
               <>
-                {'\u00a0→\u00a0'}
+                {'\u00a0→ '}
                 {value('arrAirport', job.arrAirport)}
               </>
             )}
           </Text>
-          <Text kind="smallStrong" style={gone}>
+          <Text kind="smallStrong" style={[styles.times, gone]}>
             {value('startUtc', time(jobStart(job)))} – {value('endUtc', time(jobEnd(job)))}
           </Text>
           {mode === 'LCL' && (

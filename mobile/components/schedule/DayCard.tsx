@@ -15,7 +15,6 @@ const useSheet = themedSheet((palette) => ({
   card: { paddingVertical: space.xs, paddingHorizontal: space.md, gap: 0 },
   blank: { backgroundColor: palette.page, boxShadow: 'none', borderStyle: 'dashed' },
   today: { borderColor: palette.accent.ink, borderStyle: 'solid' },
-  icons: { marginLeft: 'auto' },
   line: { paddingBottom: space.xs },
   pending: { paddingBottom: space.sm, paddingTop: space.xs },
 }));
@@ -66,28 +65,26 @@ export function DayCard({ date, view, mode, isToday }: Props) {
       aria-label={IS_WEB ? sentence : undefined}
       style={[sheet.card, blankText !== undefined && sheet.blank, isToday && sheet.today]}
     >
-      <View style={[layout.wrap, layout.tall]}>
-        <Text
-          kind="subheading"
-          role="heading"
-          aria-level={2}
-          aria-label={IS_WEB ? undefined : sentence}
-          tone={holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
-        >
-          {dayLabel(date)}
-        </Text>
-        {day && <CodeChip kind="DUTY" code={day.dutyCode} />}
-        {facts?.stayAt ? <Tag icon="rest" label={t('duty.stayAt', { airport: facts.stayAt })} /> : null}
-        {notes ? (
-          <Text kind="small" tone={isToday ? 'accent' : 'muted'}>
-            {notes}
+      <View style={layout.row}>
+        <View style={[layout.wrap, layout.tall, layout.fill]}>
+          <Text
+            kind="subheading"
+            role="heading"
+            aria-level={2}
+            aria-label={IS_WEB ? undefined : sentence}
+            tone={holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
+          >
+            {dayLabel(date)}
           </Text>
-        ) : null}
-        {day && (
-          <View style={[layout.row, sheet.icons]}>
-            {FLAGS.map(([field, name]) => day[field] && <Icon key={name} name={name} label={t(`duty.${name}`)} />)}
-          </View>
-        )}
+          {day && <CodeChip kind="DUTY" code={day.dutyCode} />}
+          {facts?.stayAt ? <Tag icon="rest" label={t('duty.stayAt', { airport: facts.stayAt })} /> : null}
+          {notes ? (
+            <Text kind="small" tone={isToday ? 'accent' : 'muted'}>
+              {notes}
+            </Text>
+          ) : null}
+        </View>
+        {FLAGS.map(([field, name]) => day?.[field] && <Icon key={name} name={name} label={t(`duty.${name}`)} />)}
       </View>
       {arrival ? (
         <Text kind="small" tone="muted" style={sheet.line}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { spokenAs } from '@/lib/spokenAs';
 
 interface Props {
   job: Job;
@@ -15,7 +16,7 @@ interface Props {
 /** Opens Flight Detail for a job that is a flight. Either way, a screen reader hears the job as one phrase. */
 export function FlightLink({ job: { flightId }, label, ...rest }: Props) {
   return flightId ? (
-    <Touchable aria-label={label} onPress={() => router.push(routes.flight(flightId))} {...rest} />
+    <Touchable {...spokenAs(label)} onPress={() => router.push(routes.flight(flightId))} {...rest} />
   ) : (
     <View accessible role="group" aria-label={label} {...rest} />
   );

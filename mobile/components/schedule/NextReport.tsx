@@ -11,7 +11,7 @@ import { t } from '@/lib/i18n';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 import { useRoster, useSync } from '@/stores/roster';
-import { corner, space, themedSheet } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, space, themedSheet } from '@/theme';
 
 const useSheet = themedSheet((palette) => ({
   panel: { borderRadius: corner.card, backgroundColor: palette.accent.tint },
@@ -60,20 +60,26 @@ export function NextReport({ onShowDate }: { onShowDate(date: string): void }) {
       <View style={[layout.row, sheet.top]}>
         {approved && step ? (
           <Touchable onPress={() => onShowDate(approved.day.date)} style={sheet.summary}>
-            <Text kind="tag" tone="accent">
+            <Text kind="tag" maxScale={PINNED_TEXT_SCALE} tone="accent">
               {joinFacts([approved.onDuty && t('next.onDuty'), step.name, countdown])}
             </Text>
             <View style={[layout.wrap, layout.spread]}>
-              <Text kind="subheading">{momentLabel(step.at, mode)}</Text>
-              <Text kind="strong">{step.place ?? base}</Text>
+              <Text kind="subheading" maxScale={PINNED_TEXT_SCALE}>
+                {momentLabel(step.at, mode)}
+              </Text>
+              <Text kind="strong" maxScale={PINNED_TEXT_SCALE}>
+                {step.place ?? base}
+              </Text>
             </View>
           </Touchable>
         ) : (
           <View style={sheet.summary}>
-            <Text kind="tag" tone="accent">
+            <Text kind="tag" maxScale={PINNED_TEXT_SCALE} tone="accent">
               {t('next.report')}
             </Text>
-            <Text kind="subheading">{t(outlook ? 'next.none' : failed ? 'next.unknown' : 'common.loading')}</Text>
+            <Text kind="subheading" maxScale={PINNED_TEXT_SCALE}>
+              {t(outlook ? 'next.none' : failed ? 'next.unknown' : 'common.loading')}
+            </Text>
           </View>
         )}
         <IconButton

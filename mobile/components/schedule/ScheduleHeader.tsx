@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon, Segmented, TabHeader, Tag, Text, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -10,7 +10,7 @@ import { useToday } from '@/stores/clock';
 import { usePreferences } from '@/stores/preferences';
 import { useRoster } from '@/stores/roster';
 import { selectPending } from '@/stores/rosterViews';
-import { space } from '@/theme';
+import { PINNED_TEXT_SCALE, space, textScale } from '@/theme';
 import { MonthPicker } from './MonthPicker';
 import { NextReport } from './NextReport';
 import { SyncBanners } from './SyncBanners';
@@ -18,9 +18,12 @@ import { ZoneSelector } from './ZoneSelector';
 
 const VIEWS = ['LIST', 'CALENDAR'] as const;
 
+/** On a narrower screen the badge gives only its number, so that the header stays one line. */
+const ROOM_FOR_WORDS = 360;
+
 const styles = StyleSheet.create({
   // With very large text the header scrolls, and so leaves room for the days.
-  header: { maxHeight: '55%' },
+  header: { maxHeight: '60%' },
   title: { gap: 0, flexShrink: 1 },
   controls: { gap: space.sm, paddingBottom: space.sm, paddingTop: space.xs },
   selectors: { rowGap: space.sm, columnGap: 0 },
@@ -29,12 +32,18 @@ const styles = StyleSheet.create({
 function PendingButton() {
   const t = useText();
   const pending = useRoster(selectPending);
+  const isNarrow = useWindowDimensions().width < ROOM_FOR_WORDS * textScale;
   const [first] = pending;
   if (!first) return null;
   const open = () => (pending.length === 1 ? router.push(routes.change(first.id)) : router.navigate(routes.changes));
+  const label = t('schedule.changeCount', { count: pending.length });
   return (
-    <Touchable testID="badge-header" onPress={open} style={layout.target}>
-      <Tag tone="warning" label={t('schedule.changeCount', { count: pending.length })} />
+    <Touchable testID="badge-header" aria-label={label} onPress={open} style={layout.target}>
+      <Tag
+        tone="warning"
+        maxScale={PINNED_TEXT_SCALE}
+        {...(isNarrow ? { icon: 'change', label: String(pending.length) } : { label })}
+      />
     </Touchable>
   );
 }
@@ -51,7 +60,7 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
       onPress={() => setPicking(true)}
       style={[layout.row, layout.tall, styles.title]}
     >
-      <Text kind="title" maxScale={1.5}>
+      <Text kind="title" maxScale={PINNED_TEXT_SCALE}>
         {monthLabel(month)}
       </Text>
       <Icon name="down" />
@@ -64,7 +73,7 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
         <TabHeader title={title}>
           <PendingButton />
           <Touchable onPress={() => onShowDate(today)} style={layout.target}>
-            <Tag label={t('schedule.today')} />
+            <Tag label={t('schedule.today')} maxScale={PINNED_TEXT_SCALE} />
           </Touchable>
         </TabHeader>
         <View style={[layout.gutter, styles.controls]}>

@@ -1,10 +1,10 @@
 import { monthOf } from '@crewsched/core';
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { memo, useRef, useState } from 'react';
-import { useListRows } from '@/hooks/useListRows';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { memo } from 'react';
+import { useListPlace } from '@/hooks/useListPlace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
-import { firstDateOf, lastDateOf, type ScheduleRow } from '@/stores/listRows';
+import { firstDateOf, type ScheduleRow } from '@/stores/listRows';
 import { DateRow } from './DateRow';
 import { GapMessage } from './GapMessage';
 
@@ -20,26 +20,11 @@ interface Props {
 }
 
 export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }: Props) {
-  const rows = useListRows();
+  const { list, rows, start, dateInView } = useListPlace(openAt);
   const underTabBar = useUnderTabBar();
-  const list = useRef<FlashListRef<ScheduleRow>>(null);
-  const [openingIndex] = useState(() => {
-    const index = rows.findIndex((row) => lastDateOf(row) >= openAt);
-    return index < 0 ? rows.length - 1 : index;
-  });
-
-  function reportMonth() {
-    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
-    // The top row may be only a sliver, so the one after it speaks for the view.
-    const row = rows[Math.min(startIndex + 1, endIndex)];
-    const showsOpeningRow = startIndex <= openingIndex && openingIndex <= endIndex;
-    const holdsPlace = showsOpeningRow && (openingIndex <= startIndex + 1 || endIndex === rows.length - 1);
-    if (holdsPlace) onMonthInView(monthOf(openAt));
-    else if (row) onMonthInView(monthOf(firstDateOf(row)));
-  }
-
   return (
     <FlashList
+      key={start.count}
       ref={list}
       testID="schedule-list"
       tabIndex={0}
@@ -47,13 +32,14 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
       renderItem={renderRow}
       keyExtractor={firstDateOf}
       getItemType={typeOfRow}
-      initialScrollIndex={openingIndex}
+      initialScrollIndex={start.index}
+      initialScrollIndexParams={{ viewOffset: start.offset }}
       showsVerticalScrollIndicator={false}
       {...usePullToRefresh()}
       {...underTabBar}
       onScroll={(event) => {
         underTabBar.onScroll(event);
-        reportMonth();
+        onMonthInView(monthOf(dateInView()));
       }}
     />
   );

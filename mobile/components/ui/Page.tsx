@@ -4,7 +4,7 @@ import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { routes } from '@/constants/routes';
 import { useText } from '@/hooks/useText';
-import { space, themedSheet } from '@/theme';
+import { PINNED_TEXT_SCALE, space, themedSheet } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -68,7 +68,7 @@ export function BackHeader({ title, parent, children }: BackHeaderProps) {
     <View style={[layout.wrap, sheet.header]}>
       <View style={sheet.title}>
         <IconButton icon="back" tone="accent" label={t('common.back')} onPress={goBack} />
-        <Text kind="heading" role="heading" maxScale={1.5}>
+        <Text kind="heading" role="heading" maxScale={PINNED_TEXT_SCALE}>
           {title}
         </Text>
       </View>
@@ -83,7 +83,7 @@ export function TabHeader({ title, children }: { title: ReactNode; children?: Re
   return (
     <View style={[layout.wrap, sheet.tabHeader]}>
       {typeof title === 'string' ? (
-        <Text kind="title" role="heading" maxScale={1.5}>
+        <Text kind="title" role="heading" maxScale={PINNED_TEXT_SCALE}>
           {title}
         </Text>
       ) : (

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { corner, space, themedSheet } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, space, themedSheet } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,7 +47,7 @@ export function Segmented<Value extends string>({ label, options, labelOf, value
           style={[layout.target, sheet.option]}
         >
           <View style={[sheet.pill, option === value && sheet.chosen]}>
-            <Text kind="smallStrong" tone={option === value ? 'accent' : 'muted'}>
+            <Text kind="smallStrong" maxScale={PINNED_TEXT_SCALE} tone={option === value ? 'accent' : 'muted'}>
               {labelOf(option)}
             </Text>
           </View>

@@ -11,7 +11,8 @@ import { Text } from './Text';
 
 const useSheet = themedSheet((palette) => ({
   block: { alignItems: 'center', gap: space.sm, paddingVertical: space.xxl, paddingHorizontal: space.lg },
-  skeleton: { height: size.control, borderRadius: corner.card, backgroundColor: palette.muted.tint },
+  // About as tall as a day's card: a list keeps its place only while the rows above it change by less than a screen.
+  skeleton: { height: 3 * size.control, borderRadius: corner.card, backgroundColor: palette.muted.tint },
 }));
 
 interface EmptyProps {

@@ -29,13 +29,14 @@ interface TagProps {
   tone?: ToneName;
   icon?: IconName;
   textStyle?: TextStyle;
+  maxScale?: number;
 }
 
-export function Tag({ label, tone = 'muted', icon, textStyle }: TagProps) {
+export function Tag({ label, tone = 'muted', icon, textStyle, maxScale }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: usePalette()[tone].tint }]}>
       {icon && <Icon name={icon} tone={tone} size={size.iconSmall} />}
-      <Text kind="tag" tone={tone} style={textStyle}>
+      <Text kind="tag" tone={tone} maxScale={maxScale} style={textStyle}>
         {label}
       </Text>
     </View>

@@ -1,0 +1,254 @@
+import type { Page } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import {
+  FEBRUARY,
+  button,
+  dayOff,
+  expect,
+  february,
+  flightDetails,
+  flyingDay,
+  jst,
+  leg,
+  losAngelesTrip,
+  mixedDays,
+  ok,
+  test,
+} from './support';
+import { holdReplies, returnAfter } from './support/steps';
+
+const day = (page: Page, date: string) => page.getByTestId(`day-2027-${date}`);
+
+/** Scrolls in steps, and returns each distance by which a card moved other than with the scroll. */
+async function jumpsWhileScrolling(page: Page, stepPx: number, steps: number) {
+  // FlashList holds on to its opening row for its first 100 ms.
+  await page.clock.runFor(200);
+  return page.getByTestId('schedule-list').evaluate(
+    async (list, [stepPx, steps]) => {
+      const frame = () => new Promise(requestAnimationFrame);
+      const { top, bottom } = list.getBoundingClientRect();
+      const inView = () =>
+        new Map(
+          [...list.querySelectorAll<HTMLElement>('[data-testid^=day-]')]
+            .map((card) => [card.dataset.testid, card.getBoundingClientRect().top] as const)
+            .filter(([, y]) => y > top && y < bottom),
+        );
+      const jumps = [];
+      for (let step = 0; step < steps; step++) {
+        const before = inView();
+        list.scrollTop += stepPx;
+        for (let wait = 0; wait < 3; wait++) await frame();
+        const moves = [...inView()].filter(([id]) => before.has(id)).map(([id, y]) => y - before.get(id) + stepPx);
+        if (moves.length === 0) jumps.push('lost its place');
+        jumps.push(...moves.filter((move) => Math.abs(move) > 1));
+      }
+      return jumps;
+    },
+    [stepPx, steps],
+  );
+}
+
+test('the list opens at today, and goes through ten years without a jump', async ({ page, launch, desk }) => {
+  for (let year = 2017; year < 2027; year++) await desk.send(mixedDays(`${year}-01-01`, `${year}-12-31`));
+  await desk.send(mixedDays('2027-01-01', '2027-04-30'));
+  await launch();
+  await expect(day(page, '02-08')).toBeInViewport({ ratio: 1 });
+  await expect(day(page, '02-07')).not.toBeInViewport({ ratio: 0.1 });
+  await expect(day(page, '02-08')).toContainText('Today');
+
+  expect(await jumpsWhileScrolling(page, -160, 30)).toEqual([]);
+  await expect(page.getByTestId('month-in-view')).toHaveText(/Dec 2026|Jan 2027/);
+
+  await page.getByTestId('month-in-view').click();
+  for (let year = 2027; year > 2017; year--) await button(page, 'Previous year').click();
+  await button(page, 'Mar 2017').click();
+  await expect(page.getByTestId('day-2017-03-01')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('month-in-view')).toHaveText('Mar 2017');
+  expect(await jumpsWhileScrolling(page, -160, 15)).toEqual([]);
+  expect(await jumpsWhileScrolling(page, 160, 20)).toEqual([]);
+
+  await button(page, 'Today').click();
+  await expect(day(page, '02-08')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('month-in-view')).toHaveText('Feb 2027');
+});
+
+test('older months arriving above do not move the day in view', async ({ page, launch, desk }) => {
+  await desk.send(mixedDays('2026-06-01', '2027-02-28'));
+  const older = await holdReplies(page, /schedule\?from=2025/);
+  await launch('/?date=2026-11-01');
+  const top = () => page.getByTestId('day-2026-11-01').evaluate((card) => card.getBoundingClientRect().top);
+  await expect(page.getByTestId('day-2026-11-01')).toBeInViewport();
+  await page.clock.runFor(200);
+  const before = await top();
+  older.release();
+  await expect(page.getByTestId('day-2026-10-31')).toBeAttached();
+  // Its rest line can appear only now, since the duty before it is in October.
+  await page.clock.runFor(200);
+  await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(30);
+});
+
+test('the list is where it was after a visit to a flight or another tab', async ({ page, launch, desk }) => {
+  await desk.send(mixedDays('2026-06-01', '2027-04-30'));
+  await launch('/?date=2027-03-01');
+  await page
+    .getByTestId(/^day-2027-03-0[12]/)
+    .getByText('CS053')
+    .first()
+    .click();
+  await button(page, 'LCL').click();
+  await button(page, 'Back').click();
+  await page.getByRole('tab', { name: 'Changes' }).click();
+  await expect(day(page, '03-01')).toBeHidden();
+  await page.getByRole('tab', { name: 'Schedule' }).click();
+  await expect(day(page, '03-01')).toBeInViewport({ ratio: 0.5 });
+  await expect(page.getByTestId('month-in-view')).toHaveText('Mar 2027');
+});
+
+test('a card holds the whole duty, and reads aloud as a sentence', async ({ page, launch, desk, server }) => {
+  const jobs = [
+    leg('2027-02-08', '18:00'),
+    leg('2027-02-08', '20:30', {
+      jobCode: 'DH',
+      flightNo: 'CS082',
+      depAirport: 'CTS',
+      arrAirport: 'HND',
+      deadhead: true,
+    }),
+  ];
+  await desk.send([
+    flyingDay('2027-02-08', '18:00', { jobs, mealProvided: true, passportRequired: true }),
+    flyingDay('2027-02-09'),
+  ]);
+  await ok(server.office.put('/flights/CS053-20270208-HND', flightDetails('2027-02-08', { memo: 'Snow' })));
+  await launch();
+  const card = day(page, '02-08');
+  await expect(card).toContainText(
+    /DOM.*Report 17:00.*Release 22:30.*HND → CTS.*CS053.*18:00 – 19:35.*CS082 · Deadhead/,
+  );
+  for (const name of ['Passport needed', 'Meal provided', 'Flight memo'])
+    await expect(card.getByRole('img', { name })).toBeVisible();
+  await expect(day(page, '02-09').getByRole('img')).toHaveCount(0);
+  await expect(page.getByText('Rest 10 h 30 min')).toBeVisible();
+  await expect(card).toHaveAccessibleName(
+    /^Monday 8 February\. Today\. DOM\. Report 17:00 JST\. CS053 from HND at 18:00 JST to CTS at 19:35 JST\. CS082 Deadhead from/,
+  );
+
+  await button(card, 'FLT').click();
+  await expect(page.getByRole('dialog')).toContainText(/Job code.*A flight that you operate/);
+  await button(page, 'Close').click();
+  await button(card, 'DH').click();
+  await expect(page.getByRole('dialog')).toContainText('No explanation available');
+});
+
+test('a trip reads day by day across a month end, and LCL says whose time it is', async ({ page, launch, desk }) => {
+  await desk.send(losAngelesTrip('2027-02-27'), { to: '2027-03-05' });
+  await launch('/?date=2027-02-27');
+  await expect(day(page, '02-27')).toContainText(/Day 1 of 4.*22:55 – 08:55\s\+1/);
+  await expect(day(page, '02-28')).toContainText(/Stay LAX.*Day 2 of 4/);
+  await expect(day(page, '03-02')).toContainText(/Day 4 of 4.*CS105 arrives HND 05:20/);
+  await button(page, 'LCL').click();
+  await expect(day(page, '02-27')).toContainText('22:55 – 15:55HND time – LAX time');
+  await expect(day(page, '03-01')).toContainText('Report 22:50 −1 LAX time');
+  await expect(day(page, '03-01')).toHaveAccessibleName(/Report 22:50 LAX time previous day/);
+});
+
+test('the next report counts down, follows the duty, and shows a pending time too', async ({
+  page,
+  launch,
+  desk,
+  server,
+}) => {
+  await desk.send(february(), FEBRUARY);
+  await launch();
+  const next = page.getByTestId('next-report');
+  await expect(next).toContainText('Next report · in 20 hTue 9 Feb, 09:00 JSTHND');
+  await expect(next).toBeInViewport({ ratio: 1 });
+
+  await returnAfter(page, server, 21.5 * 60);
+  await expect(next).toContainText('On duty · CS053 ends · in 1 h 5 min');
+  await returnAfter(page, server, 75);
+  await expect(next).toContainText('On duty · CS058 starts · in 40 min');
+  await returnAfter(page, server, 240);
+  await desk.send([flyingDay('2027-02-10', '08:30')]);
+  await expect(next).toContainText(/Wed 10 Feb, 09:00 JST.*If approved · Next report Wed 10 Feb, 07:30 JST HND/);
+});
+
+test('the calendar shows codes, times, trips, holidays and totals, and swipes', async ({ page, launch, desk }) => {
+  await desk.send(february(), FEBRUARY);
+  await desk.send([flyingDay('2027-02-11')]);
+  await launch();
+  await button(page, 'Calendar').click();
+  const cell = (date) => page.getByTestId(`cell-2027-${date}`);
+  const block = (date) => cell(date).locator('> div').last();
+  await expect(cell('02-09')).toHaveText('9DOM 09:00');
+  await expect(cell('02-11')).toHaveAccessibleName(/National Foundation Day.*Change pending · report would be 09:00/);
+  await expect(block('02-09')).toHaveCSS('background-color', 'rgb(241, 235, 254)');
+  await expect(block('02-08')).toHaveCSS('background-color', 'rgb(228, 246, 236)');
+  const [first, second] = [await block('02-12').boundingBox(), await block('02-13').boundingBox()];
+  expect(first.x + first.width).toBeCloseTo(second.x, 0);
+  await expect(page.getByTestId('totals')).toHaveText('28:20Flight time37:10Duty time6Landings22Days off3Nights away');
+
+  const { y } = await cell('02-17').boundingBox();
+  await page.mouse.move(320, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(80, y + 24, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByTestId('month-in-view')).toHaveText('Mar 2027');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('no duties, not published and not downloaded are three messages', async ({ page, launch, desk }) => {
+  await desk.send([dayOff('2026-06-01'), dayOff('2027-02-08')], { to: '2027-03-31' });
+  await page.route(/schedule\?from=2025/, (route) => route.abort());
+  const messages = page.getByText(/^(No duties in this period|Not published yet|Not downloaded)$/);
+  await launch('/?date=2027-03-01');
+  await expect(messages.last()).toHaveText('Not published yet');
+  await expect(page.getByText('No duties in this period').last()).toBeInViewport();
+
+  await button(page, 'Calendar').click();
+  await expect(messages).toHaveText(['No duties in this period']);
+  await button(page, 'Next month').click();
+  await expect(messages).toHaveText(['Not published yet']);
+  await page.goto('/?date=2026-06-01');
+  await expect(messages).toHaveText(['Not downloaded']);
+  await page.unrouteAll();
+  await button(page, 'Refresh').click();
+  await expect(page.getByTestId('cell-2026-06-01')).toContainText('OFF');
+});
+
+test('a first roster appears on an open, empty schedule', async ({ page, launch, desk }) => {
+  await launch();
+  await expect(page.getByText('No duties in this period')).toBeVisible();
+  await desk.send(mixedDays('2026-12-01', '2027-02-28'));
+  await expect(day(page, '02-08')).toBeInViewport();
+});
+
+test('a month exports as a calendar whose event ids survive a change', async ({ page, launch, desk }) => {
+  await desk.send([flyingDay('2027-02-09', '10:00', { dutyCode: 'A;B,\\C' }), dayOff('2027-02-10')]);
+  await launch();
+  await button(page, 'Calendar').click();
+  async function exported() {
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export month (.ics)').click()]);
+    expect(download.suggestedFilename()).toBe('roster-2027-02.ics');
+    return readFileSync(await download.path(), 'utf8').split('\r\n');
+  }
+  const ids = (lines) => lines.filter((line) => line.startsWith('UID:'));
+  const first = await exported();
+  expect(first).toEqual(
+    expect.arrayContaining([
+      'DTSTART:20270209T000000Z',
+      'DTEND:20270209T053000Z',
+      'SUMMARY:A\\;B\\,\\\\C HND–CTS–HND',
+      'DTSTART;VALUE=DATE:20270210',
+    ]),
+  );
+
+  await desk.approve(
+    (await desk.send([flyingDay('2027-02-09', '12:00', { reportUtc: jst('2027-02-09', '11:00') })])).changeId,
+  );
+  await expect(page.getByTestId('cell-2027-02-09')).toContainText('11:00');
+  const second = await exported();
+  expect(second).toContain('DTSTART:20270209T020000Z');
+  expect(ids(second)).toEqual(ids(first));
+  expect(new Set(ids(first)).size).toBe(2);
+});
