@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Compilable, Kysely, Transaction } from 'kysely';
 import type { ServerOptions } from '../options';
 import type { Broadcast } from '../realtime/broadcasts';
-import type { BroadcastListener, EngineName, LockMode } from './engine';
+import type { BroadcastListener, LockMode } from './engine';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
@@ -23,7 +23,6 @@ export type Trx = Transaction<Tables> & {
 export interface Database {
   /** Never use this inside `transact`: it cannot see that transaction's work, and may wait for it to end. */
   db: Queries;
-  engine: EngineName;
   transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
   /** For a one-row read that most requests make. Arguments take the place of the query's values, in order. */
   prepare<Row>(query: Compilable<Row>): (...values: string[]) => Promise<Row | undefined>;
@@ -47,7 +46,6 @@ export async function openDatabase(
 
   const database: Database = {
     db: engine.db,
-    engine: engine.name,
     transact(work) {
       const broadcasts: Broadcast[] = [];
       return engine.transact(broadcasts, (trx) => {
@@ -64,7 +62,7 @@ export async function openDatabase(
     close: engine.close,
   };
   try {
-    await migrate(database);
+    await migrate(database, engine.name);
   } catch (error) {
     await database.close();
     throw error;

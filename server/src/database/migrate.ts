@@ -17,7 +17,7 @@ export function refuseNewerRelease(applied: string[]): void {
 }
 
 /** One transaction, so a crash leaves the old schema whole. Kysely's own migrator uses none on SQLite. */
-export function migrate(database: Database): Promise<void> {
+export function migrate(database: Database, engine: EngineName): Promise<void> {
   return database.transact(async (trx) => {
     await trx.lock('schema', 'exclusive');
     await trx.schema
@@ -29,7 +29,7 @@ export function migrate(database: Database): Promise<void> {
     refuseNewerRelease(applied);
     for (const [name, apply] of Object.entries(MIGRATIONS)) {
       if (applied.includes(name)) continue;
-      await apply(trx, database.engine);
+      await apply(trx, engine);
       await trx.insertInto('migrations').values({ name }).execute();
     }
   });

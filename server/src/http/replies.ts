@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { Readable } from 'node:stream';
 import { digest } from '../secrets';
 
-type Json = string | Buffer | Readable;
+type Json = string | Readable;
 
 export const jsonList = (rows: { json: string }[]) => `[${rows.map(({ json }) => json).join()}]`;
 

@@ -36,10 +36,9 @@ export async function readDays(db: Queries, accountId: string, range: DateRange)
   return (await selectDays(db, accountId, range).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
 }
 
-/** The database joins the days into the reply. SQLite can hand that over as bytes, which saves decoding it. */
-export function prepareScheduleRead({ db, engine, prepare }: Database) {
-  const type = sql.raw(engine === 'sqlite' ? 'blob' : 'text');
-  const list = sql<string | Buffer>`cast(concat('[', string_agg(json, ','), ']') as ${type})`;
+/** The database joins the days into the reply, so none is parsed. */
+export function prepareScheduleRead({ db, prepare }: Database) {
+  const list = sql<string>`concat('[', string_agg(json, ','), ']')`;
   const read = prepare(db.selectFrom(selectDays(db, '', { from: '', to: '' }).as('days')).select(list.as('json')));
   return async (accountId: string, { from, to }: DateRange) => (await read(accountId, from, to))?.json ?? '[]';
 }
