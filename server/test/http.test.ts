@@ -122,6 +122,9 @@ describe('the API', () => {
     expect(paths['/api/schedule'].get.responses[200].content['application/json'].schema.items.required).toContain(
       'reportUtc',
     );
+    const upload = paths['/api/office/attachments'].post.requestBody.content['multipart/form-data'];
+    expect(upload.schema.required).toEqual(['file']);
+    expect(paths['/api/office/attachments/{id}'].get.responses[200].content).toHaveProperty(['application/pdf']);
   });
 });
 

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@crewsched/core';
+import { ATTACHMENT_TYPES, HOUR_MS } from '@crewsched/core';
 import { Attachment, IdParams } from '@crewsched/core/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
@@ -33,7 +33,7 @@ const routesFor = (callerOf: (request: FastifyRequest) => string | null) => asyn
 
   api.get(
     '/attachments/:id',
-    { schema: { summary: "A file's content", params: IdParams }, compress: false },
+    { schema: { summary: "A file's content", params: IdParams, produces: ATTACHMENT_TYPES }, compress: false },
     async (request, reply) => {
       const attachment = await getAttachment(db, request.params.id, callerOf(request));
       reply.type(attachment.mimeType).headers({
