@@ -90,8 +90,6 @@ export async function openSocket(origin: string) {
   };
 }
 
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>;
-
 export function crewClient(origin: string, id: string, token: string) {
   return {
     ...createClient(`${origin}/api`, token),

@@ -17,7 +17,7 @@ function programPath(name: string) {
 
 /** PostgreSQL will not run as root. */
 function clusterOwner() {
-  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'postgres']));
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return process.getuid?.() === 0 ? { uid: idOf('-u'), gid: idOf('-g') } : undefined;
 }
 

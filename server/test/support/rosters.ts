@@ -54,7 +54,7 @@ export const flightDetails = (date: string, fields: Partial<FlightInput> = {}): 
 });
 
 /** The range runs from the first day to the last, unless `fields` gives one. */
-export const rosterOf = (days: DayInput[], fields: object = {}) => ({
+const rosterOf = (days: DayInput[], fields: object = {}) => ({
   from: days.at(0)?.date,
   to: days.at(-1)?.date,
   days,
