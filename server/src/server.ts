@@ -20,6 +20,7 @@ import { codes } from './reference/codes';
 import { holidays } from './reference/holidays';
 import type { Api, Resource, Services } from './resource';
 import { rosters } from './rosters/routes';
+import { loadAirportZones } from './zones/airports';
 import { zoneUpdates } from './zones/update';
 
 export type { ServerOptions };
@@ -85,6 +86,8 @@ function createApp({ log = false, tls, behindTlsProxy }: ServerOptions): Fastify
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   checkOptions(options);
+  // Begun now, so that the first roster does not hold up every other write while it waits for them.
+  void loadAirportZones();
   const { now = Date.now, webRoot } = options;
   const app = createApp(options);
   const database = await openDatabase(options, now, app.log);
