@@ -91,7 +91,7 @@ test('the list is where it was after a visit to a flight or another tab', async 
   await desk.send(mixedDays('2026-06-01', '2027-04-30'));
   await launch('/?date=2027-03-01');
   await page
-    .getByTestId(/^day-2027-03-0[12]/)
+    .getByTestId(/^day-2027-03-0/)
     .getByText('CS053')
     .first()
     .click();

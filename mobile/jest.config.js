@@ -10,7 +10,11 @@ const project = (platform) => ({
     '<rootDir>/test/support/phone.ts',
     '<rootDir>/test/support/filesAndPush.ts',
   ],
-  moduleNameMapper: { '\\.html$': '<rootDir>/test/support/bundledAsset.js', '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '\\.html$': '<rootDir>/test/support/bundledAsset.js',
+    '^react-native-svg$': '<rootDir>/components/icons/svg.js',
+    '^@/(.*)$': '<rootDir>/$1',
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/node_modules/@react-native/babel-preset/'],
 });
 

@@ -17,14 +17,17 @@ function unbrokenMonthsFrom({ months }: RosterState, today: string): DutyDay[][]
   return justBefore && run.length ? [justBefore.data, ...run] : run;
 }
 
-/** Undefined until this month has been downloaded. */
+/** Undefined while the months that would answer are missing. */
 export function useOutlook() {
   const now = useNow();
   const months = useRoster(useShallow((state) => unbrokenMonthsFrom(state, jstDate(now))));
   const pending = useRoster(selectPending);
   const context = useRoster(selectContext);
-  return useMemo(
-    () => (months.length ? outlookAt(now, months.flat(), pending, context) : undefined),
-    [now, months, pending, context],
+  const isWhole = useRoster(
+    ({ me }) => addMonths(monthOf(jstDate(now)), months.length) > (me?.data.publishedThrough ?? ''),
   );
+  return useMemo(() => {
+    const outlook = months.length ? outlookAt(now, months.flat(), pending, context) : undefined;
+    return outlook?.approved || isWhole ? outlook : undefined;
+  }, [now, months, pending, context, isWhole]);
 }

@@ -8,6 +8,9 @@ import { refreshRoster } from './rosterSync';
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
 
+/** Long enough for the cached roster to be drawn before the network's work begins. */
+const CACHE_FIRST_MS = 150;
+
 const isStale = () =>
   useSync.getState().failure !== null || Math.abs(trueNow() - (useRoster.getState().updatedAt ?? 0)) > STALE_AFTER_MS;
 
@@ -48,10 +51,16 @@ export function startLiveUpdates(token: string): () => void {
 
   tickClock();
   scheduleMinute();
-  void refreshRoster();
-  chatSocket.open(token);
+  const launchTimer = setTimeout(
+    () => {
+      void refreshRoster();
+      chatSocket.open(token);
+    },
+    useRoster.getState().updatedAt ? CACHE_FIRST_MS : 0,
+  );
 
   return () => {
+    clearTimeout(launchTimer);
     clearTimeout(minuteTimer);
     stopSocketEvents();
     stopNetworkEvents();

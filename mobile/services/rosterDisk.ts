@@ -1,4 +1,4 @@
-import { addMonths, jstDate, monthOf, monthsIn, type DutyDay } from '@crewsched/core';
+import { addMonths, jstDate, monthOf, type DutyDay } from '@crewsched/core';
 import { blockRange } from '@/lib/blocks';
 import { trueNow } from '@/stores/clock';
 import { useRoster, useSync, type Documents, type Months, type Tagged } from '@/stores/roster';
@@ -38,10 +38,13 @@ export async function readMonths(userId: string, months: string[]): Promise<Mont
   return Object.fromEntries(rows.filter(([, row]) => row));
 }
 
-/** Reads only the year around today, so that launch costs the same however long the roster is. */
+/** Reads only the months around today, so that launch costs the same however long the roster is. */
 export async function restoreRoster(userId: string): Promise<void> {
   const [months, documents] = await Promise.all([
-    readMonths(userId, monthsIn(blockRange(0, jstDate(trueNow())))),
+    readMonths(
+      userId,
+      [-1, 0, 1].map((offset) => addMonths(monthOf(jstDate(trueNow())), offset)),
+    ),
     Promise.all(DOCUMENT_NAMES.map(async (name) => [name, await readTracked(cacheFolderOf(userId) + name)])),
   ]);
   useRoster.setState({ ...(Object.fromEntries(documents) as Documents), months });

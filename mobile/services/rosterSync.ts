@@ -57,9 +57,9 @@ function heldEtag(range: DateRange) {
   return etags.size === 1 ? [...etags][0] : undefined;
 }
 
-async function restoreMonths(range: DateRange) {
+async function restoreMonths(wanted: string[]) {
   const session = currentSession();
-  const missing = monthsIn(range).filter((month) => !useRoster.getState().months[month]);
+  const missing = wanted.filter((month) => !useRoster.getState().months[month]);
   if (!session || !missing.length) return;
   const stored = await readMonths(session.userId, missing);
   if (currentSession() !== session || !Object.keys(stored).length) return;
@@ -79,6 +79,7 @@ async function fetchMonths(range: DateRange): Promise<{ etag?: string | null; mo
 }
 
 async function fetchEverything(today: string) {
+  await restoreMonths(monthsIn(blockRange(0, today)));
   const held = useRoster.getState();
   const flightsFrom = addDays(today, -FLIGHT_DAYS_BACK);
   const [me, codes, holidays, changes, flights, near] = await Promise.all([
@@ -98,7 +99,7 @@ async function fetchEverything(today: string) {
   const blocks = Array.from({ length: Math.max(lastBlock, 0) + 1 }, (_, block) => blockRange(block, today));
   const rest = await Promise.all(
     blocks.slice(agree ? 1 : 0).map(async (range) => {
-      await restoreMonths(range);
+      await restoreMonths(monthsIn(range));
       return fetchMonths(range);
     }),
   );
@@ -140,20 +141,20 @@ export async function refreshRoster(): Promise<void> {
   }
 }
 
-async function loadBlock(range: DateRange, isKept: boolean) {
+async function loadKeptMonths(months: string[]) {
+  await restoreMonths(months);
+  if (useSync.getState().failure) markFailed(months);
+}
+
+async function loadPastBlock(range: DateRange): Promise<void> {
   const session = currentSession();
-  await restoreMonths(range);
-  if (isKept) {
-    if (useSync.getState().failure) markFailed(monthsIn(range));
-    return;
-  }
+  await restoreMonths(monthsIn(range));
   const revision = useRoster.getState().changes?.etag;
   if (revision && heldEtag(range) === revision) return;
   const applied = lastApplied;
   try {
     const { months } = await fetchMonths(range);
-    if (lastApplied !== applied && useRoster.getState().changes?.etag !== revision)
-      return await loadBlock(range, isKept);
+    if (lastApplied !== applied && useRoster.getState().changes?.etag !== revision) return await loadPastBlock(range);
     useRoster.setState(withMonths(months));
     void saveRoster();
   } catch {
@@ -164,11 +165,12 @@ async function loadBlock(range: DateRange, isKept: boolean) {
 /** Makes months readable, from the disk first. Past ones are fetched here; `refreshRoster` fetches the rest. */
 export function loadMonths(months: string[]): void {
   const today = jstDate(trueNow());
+  void loadKeptMonths(months.filter((month) => blockOf(month, today) >= 0));
   for (const block of new Set(months.map((month) => blockOf(month, today)))) {
     const range = blockRange(block, today);
-    if (blocksInFlight.has(range.from)) continue;
+    if (block >= 0 || blocksInFlight.has(range.from)) continue;
     blocksInFlight.add(range.from);
-    void loadBlock(range, block >= 0).finally(() => blocksInFlight.delete(range.from));
+    void loadPastBlock(range).finally(() => blocksInFlight.delete(range.from));
   }
 }
 

@@ -20,7 +20,11 @@ let clearing = Promise.resolve();
 const cleaners = new Set<() => unknown>();
 
 /** Registers something of the person's that must go when their session ends. */
-export const onSessionEnd = (clean: () => unknown) => void cleaners.add(clean);
+export function onSessionEnd(clean: () => unknown): void {
+  cleaners.add(clean);
+  // A 401 at launch can end the session before the code that registers this has loaded.
+  if (useAccount.getState().expired) clean();
+}
 
 const saveSecrets = (session: Session | null) => writeVault(JSON.stringify({ session, toRevoke } satisfies Secrets));
 

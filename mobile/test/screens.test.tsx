@@ -115,8 +115,10 @@ test('pulling down refreshes, and sign-out returns to Activation', async () => {
   await screen.findByTestId(`day-${tomorrow}`);
   const requests = jest.spyOn(globalThis, 'fetch');
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
-  expect(requests).toHaveBeenCalledWith(expect.stringContaining('/api/schedule?'), expect.anything());
   expect(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.refreshing).toBe(true);
+  await waitFor(() =>
+    expect(requests).toHaveBeenCalledWith(expect.stringContaining('/api/schedule?'), expect.anything()),
+  );
   requests.mockRestore();
 
   await press('Settings');

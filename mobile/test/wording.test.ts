@@ -1,4 +1,4 @@
-import { t } from '@/lib/i18n';
+import { i18n, t } from '@/lib/i18n';
 import en from '@/locales/en.json';
 import ja from '@/locales/ja.json';
 
@@ -34,7 +34,10 @@ test.each(FIXED_WORDING)('"%s" is there word for word, and in Japanese', (wordin
 });
 
 test('so is the offline banner', () => {
-  const banner = (lng: string) => t('sync.lastUpdated', { lng, cause: t('sync.unreachable', { lng }), time: '13:18' });
+  function banner(language: string) {
+    void i18n.changeLanguage(language);
+    return t('sync.lastUpdated', { cause: t('sync.unreachable'), time: '13:18' });
+  }
   expect(banner('en')).toBe('Offline – last updated 13:18');
   expect(banner('ja')).toMatch(/^オフライン.*13:18/);
 });

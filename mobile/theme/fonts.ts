@@ -2,9 +2,13 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { PlusJakartaSans_600SemiBold } from '@expo-google-fonts/plus-jakarta-sans/600SemiBold';
+import { FontDisplay } from 'expo-font';
+
+/** A browser shows text in another font until this one arrives. */
+const swapped = (uri: number) => ({ uri, display: FontDisplay.SWAP });
 
 export const fontFiles = {
-  Inter: Inter_400Regular,
-  InterMedium: Inter_500Medium,
-  Jakarta: PlusJakartaSans_600SemiBold,
+  Inter: swapped(Inter_400Regular),
+  InterMedium: swapped(Inter_500Medium),
+  Jakarta: swapped(PlusJakartaSans_600SemiBold),
 };

@@ -35,7 +35,7 @@ const dark: Palette = {
   backdrop: 'rgba(0,0,0,0.6)',
   frosted: 'rgba(31,28,39,0.8)',
   muted: { ink: '#A6A4B3', tint: '#17151D' },
-  accent: { ink: '#A678FF', tint: '#241A3D' },
+  accent: { ink: '#AB80FF', tint: '#241A3D' },
   warning: { ink: '#FFB84D', tint: '#3A2A10' },
   danger: { ink: '#FF7A7E', tint: '#3B1A1E' },
   good: { ink: '#2ED18C', tint: '#10301F' },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { size as sizes, usePalette, type ToneName } from '@/theme';
 import { Outline } from './Outline';
 import { glyphs, type IconName } from './meanings';
@@ -10,7 +11,7 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ name, size = sizes.icon, tone = 'muted', label }: Props) {
+export const Icon = memo(function Icon({ name, size = sizes.icon, tone = 'muted', label }: Props) {
   const path = / d="([^"]+)"/.exec(glyphs[name].body)?.[1] ?? '';
   return <Outline path={path} size={size} color={usePalette()[tone].ink} label={label} />;
-}
+});

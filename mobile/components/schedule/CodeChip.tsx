@@ -1,8 +1,8 @@
 import type { CodeDefinition } from '@crewsched/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Sheet, Tag, Text, Touchable, layout } from '@/components/ui';
-import { t } from '@/lib/i18n';
+import { useText } from '@/hooks/useText';
 import { useRoster } from '@/stores/roster';
 import { selectContext } from '@/stores/rosterViews';
 import { groupTones } from '@/theme';
@@ -14,7 +14,8 @@ interface Props extends Pick<CodeDefinition, 'code' | 'kind'> {
 const styles = StyleSheet.create({ chip: { maxWidth: '100%' } });
 
 /** A duty or job code. A tap opens its explanation. */
-export function CodeChip({ code, kind, textStyle }: Props) {
+export const CodeChip = memo(function CodeChip({ code, kind, textStyle }: Props) {
+  const t = useText();
   const [open, setOpen] = useState(false);
   const definition = useRoster((state) => selectContext(state).definitionOf(kind, code));
   const tone = groupTones[definition?.group ?? 'OTHER'];
@@ -39,4 +40,4 @@ export function CodeChip({ code, kind, textStyle }: Props) {
       )}
     </>
   );
-}
+});

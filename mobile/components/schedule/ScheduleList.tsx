@@ -13,6 +13,11 @@ const renderRow: ListRenderItem<ScheduleRow> = ({ item }) =>
 
 const typeOfRow = (row: ScheduleRow) => typeof row;
 
+const DRAW_DISTANCE = 250;
+
+/** A screenful in one pass, since each pass costs a layout. */
+const FIRST_DRAW = { initialDrawBatchSize: 5 };
+
 interface Props {
   /** Read once. To jump, give the list a new key: that is exact however far it goes. */
   openAt: string;
@@ -34,6 +39,8 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
       getItemType={typeOfRow}
       initialScrollIndex={start.index}
       initialScrollIndexParams={{ viewOffset: start.offset }}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_DRAW}
       showsVerticalScrollIndicator={false}
       {...usePullToRefresh()}
       {...underTabBar}

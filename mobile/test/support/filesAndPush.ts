@@ -2,7 +2,7 @@
 
 jest.mock('expo-file-system', () => {
   const disk = new Map<string, Buffer>();
-  const join = (parts: string[]) => parts.join('/');
+  const join = (parts: any[]) => parts.map((part) => part.uri ?? part).join('/');
   class File {
     uri: string;
     constructor(...parts: string[]) {
@@ -36,9 +36,11 @@ jest.mock('expo-file-system', () => {
     }
   }
   class Directory {
+    uri: string;
     inside: string[];
     constructor(...parts: string[]) {
-      this.inside = [...disk.keys()].filter((uri) => uri.startsWith(`${join(parts)}/`));
+      this.uri = join(parts);
+      this.inside = [...disk.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
     }
     get exists() {
       return this.inside.length > 0;

@@ -1,0 +1,192 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { addMonths, monthOf, monthRange } from '@crewsched/core';
+import { waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { addNetworkStateListener } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { execFileSync } from 'node:child_process';
+import { Platform } from 'react-native';
+import { apiUrl } from '@/lib/apiUrl';
+import { exportMonth } from '@/services/calendarExport';
+import { createChatSocket } from '@/services/chatSocket';
+import { startLiveUpdates } from '@/services/liveUpdates';
+import { saveRoster } from '@/services/rosterDisk';
+import { loadMonths, refreshRoster } from '@/services/rosterSync';
+import { restoreSession, revokeOldTokens, signOut } from '@/services/session';
+import { useRoster, useSync } from '@/stores/roster';
+import { currentSession, useAccount } from '@/stores/session';
+import { activateAs, crewClient, dayOff, flyingDay, newCrew, server, today } from './support';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const { disk } = jest.requireMock('expo-file-system');
+const eventually = (check) => waitFor(check, { timeout: 30_000 });
+const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+async function signedIn() {
+  const person = await newCrew();
+  await person.desk.send([flyingDay(today)]);
+  await activateAs(person.crew);
+  await refreshRoster();
+  await saveRoster();
+  return { ...person, token: currentSession()!.token };
+}
+
+afterEach(async () => {
+  jest.useRealTimers();
+  await signOut();
+});
+
+test('the token is only in the keychain, tied to this device, and a reinstall does not inherit it', async () => {
+  const { token } = await signedIn();
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), expect.stringContaining(token), {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  expect(await stored()).not.toContain(token);
+  await restoreSession();
+  expect(currentSession()?.token).toBe(token);
+
+  await AsyncStorage.clear();
+  await restoreSession();
+  expect(currentSession()).toBeNull();
+});
+
+test('a locked keychain is not a sign-out', async () => {
+  const { token } = await signedIn();
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('User interaction is not allowed'));
+  await expect(restoreSession()).rejects.toThrow();
+  expect(useAccount.getState().session?.token).toBe(token);
+  expect(await stored()).toContain('CS053');
+});
+
+test('sign-out works offline, and the server is told later', async () => {
+  const { crew, token } = await signedIn();
+  const thisPhone = crewClient(server.url, crew.id, token);
+  const network = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('offline'));
+  await signOut();
+  network.mockRestore();
+  expect(await stored()).not.toContain('CS053');
+  expect((await thisPhone.get('/me')).status).toBe(200);
+
+  await restoreSession();
+  await revokeOldTokens();
+  expect((await thisPhone.get('/me')).status).toBe(401);
+});
+
+test('on a full phone, old months make room for a new change', async () => {
+  const { desk } = await signedIn();
+  const oldMonth = addMonths(monthOf(today), -12);
+  await desk.send([dayOff(monthRange(oldMonth).from)]);
+  await refreshRoster();
+  loadMonths([oldMonth]);
+  await eventually(async () => expect(await stored()).toContain(`months/${oldMonth}`));
+  await saveRoster();
+
+  const { changeId } = await desk.send([
+    flyingDay(today, '10:00', { releaseUtc: new Date(Date.now() + 86_400_000).toISOString() }),
+  ]);
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  await refreshRoster();
+  await saveRoster();
+  expect(await stored()).toContain(changeId);
+  expect(await stored()).not.toContain(`months/${oldMonth}`);
+  expect(useSync.getState().saveFailed).toBe(false);
+});
+
+test('a change of network brings a refresh', async () => {
+  const { token } = await signedIn();
+  const stop = startLiveUpdates(token);
+  const before = useRoster.getState().updatedAt;
+  jest.mocked(addNetworkStateListener).mock.lastCall![0]({});
+  expect(useSync.getState().refreshing).toBe(true);
+  await eventually(() => expect(useRoster.getState().updatedAt).not.toBe(before));
+  stop();
+});
+
+test('a month goes to the share sheet as a calendar file, which sign-out removes', async () => {
+  await signedIn();
+  await exportMonth(monthOf(today));
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(options).toMatchObject({ mimeType: 'text/calendar' });
+  expect(String(disk.get(uri))).toContain(`DTSTART:${today.replaceAll('-', '')}T000000Z`);
+  await signOut();
+  expect(disk.has(uri)).toBe(false);
+});
+
+test('the socket backs off up to 30 s, and gives up on a line that has gone silent', () => {
+  jest.useFakeTimers();
+  const lines = [];
+  const { WebSocket } = globalThis;
+  globalThis.WebSocket = class {
+    send = jest.fn();
+    close = jest.fn();
+    openedAt = Date.now();
+    constructor() {
+      lines.push(this);
+    }
+  } as any;
+  const random = jest.spyOn(Math, 'random').mockReturnValue(1);
+  const socket = createChatSocket();
+  socket.open('token');
+  for (let failure = 0; failure < 8; failure++) {
+    lines.at(-1).onclose();
+    jest.advanceTimersToNextTimer();
+  }
+  expect(lines.slice(1).map((line, index) => (line.openedAt - lines[index].openedAt) / 1000)).toEqual([
+    0.5, 1, 2, 4, 8, 16, 30, 30,
+  ]);
+
+  lines.at(-1).onmessage({ data: '{"type":"ready"}' });
+  jest.advanceTimersByTime(25_000);
+  expect(lines.at(-1).send).toHaveBeenLastCalledWith('{"type":"ping"}');
+  jest.advanceTimersByTime(15_000);
+  expect(socket.send({ type: 'ping' })).toBe(false);
+  socket.close();
+  random.mockRestore();
+  globalThis.WebSocket = WebSocket;
+});
+
+test.each([
+  ['https://crew.example', true],
+  ['http://127.0.0.1:3000', true],
+  ['http://localhost:3000', true],
+  ['http://crew.example', false],
+  ['http://127.0.0.1.crew.example', false],
+  ['http://192.168.1.5', false],
+  [undefined, false],
+])('the server address %s is used: %s', (serverUrl, isUsed) => {
+  const setting = jest.replaceProperty(Constants.expoConfig!.extra!, 'serverUrl', serverUrl);
+  if (isUsed) expect(apiUrl('/me')).toBe(`${serverUrl}/api/me`);
+  else expect(() => apiUrl('/me')).toThrow('misconfigured');
+  setting.restore();
+});
+
+test('the build takes its name, id and server from settings, and asks for no permission that it does not use', () => {
+  const settings = {
+    CREWSCHED_APP_NAME: 'Sky Crew',
+    CREWSCHED_APP_ID: 'jp.sky.crew',
+    CREWSCHED_SERVER_URL: 'https://crew.example',
+  };
+  const config = JSON.parse(
+    execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'], {
+      env: { ...process.env, ...settings, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    }).toString(),
+  );
+  const { ios, android } = config._internal.modResults;
+  expect([config.name, config.ios.bundleIdentifier, config.android.package, config.extra.serverUrl]).toEqual([
+    'Sky Crew',
+    'jp.sky.crew',
+    'jp.sky.crew',
+    'https://crew.example',
+  ]);
+  if (Platform.OS === 'ios') {
+    expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsLocalNetworking: true });
+  } else {
+    const { 'uses-permission': permissions, application } = android.manifest.manifest;
+    const asked = permissions.filter(({ $ }) => $['tools:node'] !== 'remove').map(({ $ }) => $['android:name']);
+    expect(asked).toEqual(['android.permission.INTERNET', 'android.permission.VIBRATE']);
+    expect(application[0].$['android:allowBackup']).toBe('false');
+  }
+});
