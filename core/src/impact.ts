@@ -24,7 +24,8 @@ export type Impact =
   | { kind: 'reportPlace'; date: string; before: string; after: string }
   | { kind: 'dayOffLost' | 'dutyAdded' | 'dayOffGained' | 'dutyRemoved' | 'passportNeeded'; date: string }
   | { kind: 'restBefore' | 'restAfter'; date: string; before: number; after: number }
-  | { kind: 'nightsAway' | 'flightTime'; before: number; after: number };
+  | { kind: 'moreNightsAway' | 'fewerNightsAway'; count: number }
+  | { kind: 'flightTime'; before: number; after: number };
 
 const MOST_IMPORTANT_FIRST: Impact['kind'][] = [
   'reportEarlier',
@@ -35,7 +36,8 @@ const MOST_IMPORTANT_FIRST: Impact['kind'][] = [
   'dayOffGained',
   'dutyRemoved',
   'releaseLater',
-  'nightsAway',
+  'moreNightsAway',
+  'fewerNightsAway',
   'passportNeeded',
   'restBefore',
   'restAfter',
@@ -141,13 +143,9 @@ export function impactOf(
 
   const range = { from: change.fromDate, to: change.toDate };
   const around = { from: addDays(range.from, -NEIGHBOUR_DAYS), to: addDays(range.to, NEIGHBOUR_DAYS) };
-  const totals = [
-    ['flightTime', (days: DutyDay[]) => totalsFor(range, days, context).flightMin],
-    ['nightsAway', (days: DutyDay[]) => totalsFor(around, days, context).nightsAway],
-  ] as const;
-  for (const [kind, total] of totals) {
-    const [before, after] = [total(oldDays), total(newDays)];
-    if (before !== after) impacts.push({ kind, before, after });
-  }
+  const [before, after] = [totalsFor(range, oldDays, context).flightMin, totalsFor(range, newDays, context).flightMin];
+  if (before !== after) impacts.push({ kind: 'flightTime', before, after });
+  const nights = totalsFor(around, newDays, context).nightsAway - totalsFor(around, oldDays, context).nightsAway;
+  if (nights) impacts.push({ kind: nights > 0 ? 'moreNightsAway' : 'fewerNightsAway', count: Math.abs(nights) });
   return impacts.sort((a, b) => MOST_IMPORTANT_FIRST.indexOf(a.kind) - MOST_IMPORTANT_FIRST.indexOf(b.kind));
 }

@@ -14,9 +14,9 @@ export function impactText(impact: Impact, nameDate: (date: string) => string): 
   if ('minutes' in impact) {
     return t(`impact.${impact.kind}${impact.byJob ? 'ByJob' : ''}`, { date, length: durationLabel(impact.minutes) });
   }
+  if ('count' in impact) return t(`impact.${impact.kind}`, { value: impact.count });
   if (!('before' in impact)) return t(`impact.${impact.kind}`, { date });
-  const isRest = impact.kind === 'restBefore' || impact.kind === 'restAfter';
-  const show = isRest ? durationLabel : impact.kind === 'flightTime' ? hoursAndMinutes : String;
+  const show = impact.kind === 'flightTime' ? hoursAndMinutes : durationLabel;
   const [before, after] = [impact.before, impact.after].map((value) =>
     typeof value === 'string' ? value : show(value),
   );

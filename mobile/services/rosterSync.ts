@@ -176,10 +176,11 @@ export function loadMonths(months: string[]): void {
 
 /** Shows what the server has just said of a change, without waiting for a refresh that may never get through. */
 export async function applySettledChange(change: ScheduleChange): Promise<void> {
+  const touched = change.status === 'APPROVED' ? monthsIn({ from: change.fromDate, to: change.toDate }) : [];
+  await restoreMonths(touched);
   const { changes, months } = useRoster.getState();
   if (changes?.data.some(({ id, status }) => id === change.id && status === 'PENDING')) {
     lastApplied = ++lastIssued;
-    const touched = change.status === 'APPROVED' ? monthsIn({ from: change.fromDate, to: change.toDate }) : [];
     const rows = touched.flatMap((month) => {
       const days = months[month]?.data;
       return days

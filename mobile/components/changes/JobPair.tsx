@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -space.xs },
   // With large text the job no longer fits beside its code, and moves below it.
   job: { justifyContent: 'center', flexGrow: 1, flexShrink: 1, flexBasis: TIMES_WIDTH * textScale },
+  verdict: { marginRight: space.xs },
   times: { letterSpacing: -0.3 },
 });
 
@@ -82,7 +83,7 @@ function JobSide({ row, side, date, mode }: SideProps) {
               </Text>
             )}
             {verdict ? (
-              <Text kind="tiny" tone={tone}>
+              <Text kind="tiny" tone={tone} style={styles.verdict}>
                 {verdict}
               </Text>
             ) : null}
