@@ -38,9 +38,8 @@ export const weekdayOf = (date: string) => new Date(date).getUTCDay();
 export const monthOf = (date: string) => date.slice(0, 7);
 
 export function addMonths(month: string, months: number): string {
-  const first = new Date(`${month}-01`);
-  first.setUTCMonth(first.getUTCMonth() + months);
-  return first.toISOString().slice(0, 7);
+  const count = Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1 + months;
+  return `${Math.floor(count / 12)}-${String((count % 12) + 1).padStart(2, '0')}`;
 }
 
 export const monthRange = (month: string): DateRange => ({

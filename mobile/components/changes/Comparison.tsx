@@ -16,7 +16,7 @@ import { DayPairs } from './DayPairs';
 const STEPPER_FROM = 3;
 
 /** A week's change is drawn whole, so that find-in-page and screen readers reach all of it. */
-const DRAW_DISTANCE = 2400;
+const DRAWN_WHOLE = { days: 7, px: 2400 };
 
 const useSheet = themedSheet((palette) => ({
   fold: { paddingBottom: space.lg },
@@ -86,7 +86,7 @@ export function Comparison({ days, summary }: { days: DayComparison[]; summary: 
           renderItem={renderItem}
           keyExtractor={(item) => item.date}
           getItemType={(item) => ('hidden' in item ? 'fold' : 'day')}
-          drawDistance={DRAW_DISTANCE}
+          drawDistance={stops.length <= DRAWN_WHOLE.days ? DRAWN_WHOLE.px : undefined}
           contentContainerStyle={layout.gutter}
           onScroll={({ nativeEvent }) =>
             setPinned(nativeEvent.contentOffset.y > (list.current?.getFirstItemOffset() ?? 0) - space.xxl)
