@@ -21,8 +21,8 @@ const day = (page: Page, date: string) => page.getByTestId(`day-2027-${date}`);
 
 /** Scrolls in steps, and returns each distance by which a card moved other than with the scroll. */
 async function jumpsWhileScrolling(page: Page, stepPx: number, steps: number) {
-  // FlashList holds on to its opening row for its first 100 ms.
-  await page.clock.runFor(200);
+  // The list holds on to its opening row while it settles.
+  await page.clock.runFor(500);
   return page.getByTestId('schedule-list').evaluate(
     async (list, [stepPx, steps]) => {
       const frame = () => new Promise(requestAnimationFrame);
@@ -72,18 +72,35 @@ test('the list opens at today, and goes through ten years without a jump', async
   await expect(page.getByTestId('month-in-view')).toHaveText('Feb 2027');
 });
 
+test("a link opens with its date at the top, on a first launch and at a month's end too", async ({
+  page,
+  launch,
+  desk,
+}) => {
+  await desk.send(mixedDays('2026-06-01', '2027-04-30'));
+  for (const date of ['2027-02-27', '2026-12-31']) {
+    await launch(`/?date=${date}`);
+    const distanceFromTop = () =>
+      page.getByTestId(`day-${date}`).evaluate((card) => {
+        const list = card.closest('[data-testid=schedule-list]');
+        return Math.abs(card.parentElement.getBoundingClientRect().top - list.getBoundingClientRect().top);
+      });
+    await expect.poll(distanceFromTop).toBeLessThan(10);
+  }
+});
+
 test('older months arriving above do not move the day in view', async ({ page, launch, desk }) => {
   await desk.send(mixedDays('2026-06-01', '2027-02-28'));
   const older = await holdReplies(page, /schedule\?from=2025/);
   await launch('/?date=2026-11-01');
   const top = () => page.getByTestId('day-2026-11-01').evaluate((card) => card.getBoundingClientRect().top);
   await expect(page.getByTestId('day-2026-11-01')).toBeInViewport();
-  await page.clock.runFor(200);
+  await page.clock.runFor(500);
   const before = await top();
   older.release();
   await expect(page.getByTestId('day-2026-10-31')).toBeAttached();
   // Its rest line can appear only now, since the duty before it is in October.
-  await page.clock.runFor(200);
+  await page.clock.runFor(500);
   await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(30);
 });
 

@@ -1,7 +1,11 @@
+import { monthOf } from '@crewsched/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { firstDateOf, lastDateOf, type ScheduleRow } from '@/stores/listRows';
+import { useRoster } from '@/stores/roster';
 import { useListRows } from './useListRows';
+
+const SCREENFUL_OF_ROWS = 7;
 
 function indexOfDate(rows: ScheduleRow[], date: string) {
   const index = rows.findIndex((row) => lastDateOf(row) >= date);
@@ -9,14 +13,16 @@ function indexOfDate(rows: ScheduleRow[], date: string) {
 }
 
 /**
- * The list's rows, and where it opens. FlashList loses its place when rows above the view come or go, so then `start`
- * changes, and the list must be mounted again at the same date and pixel.
+ * The list's rows, and where it opens. FlashList loses its place when rows above the view come or go, or when all in
+ * view change height. Then `start` changes, and the list must be mounted again there.
  */
 export function useListPlace(openAt: string) {
   const latest = useListRows();
+  const isFilled = useRoster((state) => state.months[monthOf(openAt)] !== undefined);
   const list = useRef<FlashListRef<ScheduleRow>>(null);
   const [shown, setShown] = useState(() => ({
     rows: latest,
+    isFilled,
     start: { count: 0, date: openAt, index: indexOfDate(latest, openAt), offset: 0 },
   }));
 
@@ -24,22 +30,32 @@ export function useListPlace(openAt: string) {
     const { rows, start } = shown;
     if (!list.current?.getLayout(0)) return start;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
-    // The end of the list can keep its opening row from reaching the top.
-    if (endIndex === rows.length - 1 && startIndex <= start.index) return start;
     // The top row may be only a sliver, so the one after it speaks for the view.
-    const index = startIndex === start.index ? startIndex : Math.min(startIndex + 1, endIndex);
+    const index = Math.min(startIndex + 1, endIndex);
     const row = rows[index];
+    // The end of the list can keep its opening row from reaching the top.
+    const isAtStart = startIndex <= start.index && (start.index <= index || endIndex === rows.length - 1);
+    if (isAtStart || !row) return start;
     const offset = list.current.getAbsoluteLastScrollOffset() - (list.current.getLayout(index)?.y ?? 0);
-    return { date: index === start.index || !row ? start.date : firstDateOf(row), index, offset };
+    return { date: firstDateOf(row), index, offset };
   }, [shown]);
 
   useLayoutEffect(() => {
-    if (latest === shown.rows) return;
-    const place = placeInView();
+    if (latest === shown.rows && isFilled === shown.isFilled) return;
+    const hasJustFilled = isFilled && !shown.isFilled;
+    const inView = placeInView();
+    // Placeholders move as they are measured, so near its opening row the date that was asked for still stands.
+    const isFirstSight = hasJustFilled && Math.abs(inView.index - shown.start.index) <= SCREENFUL_OF_ROWS;
+    const place = isFirstSight ? shown.start : inView;
     const index = indexOfDate(latest, place.date);
-    const start = index === place.index ? shown.start : { ...place, index, count: shown.start.count + 1 };
-    setShown({ rows: latest, start });
-  }, [latest, shown, placeInView]);
+    const staysPut = index === place.index && !isFirstSight;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the place is read from the list as it was laid out.
+    setShown({
+      rows: latest,
+      isFilled,
+      start: staysPut ? shown.start : { ...place, index, count: shown.start.count + 1 },
+    });
+  }, [latest, isFilled, shown, placeInView]);
 
-  return { list, ...shown, dateInView: () => placeInView().date };
+  return { list, rows: shown.rows, start: shown.start, dateInView: () => placeInView().date };
 }

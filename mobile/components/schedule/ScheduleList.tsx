@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useListPlace } from '@/hooks/useListPlace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useSettledOpening } from '@/hooks/useSettledOpening';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
 import { firstDateOf, type ScheduleRow } from '@/stores/listRows';
 import { DateRow } from './DateRow';
@@ -10,8 +11,6 @@ import { GapMessage } from './GapMessage';
 
 const renderRow: ListRenderItem<ScheduleRow> = ({ item }) =>
   typeof item === 'string' ? <DateRow date={item} /> : <GapMessage {...item} />;
-
-const typeOfRow = (row: ScheduleRow) => typeof row;
 
 const DRAW_DISTANCE = 250;
 
@@ -36,12 +35,16 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
       data={rows}
       renderItem={renderRow}
       keyExtractor={firstDateOf}
-      getItemType={typeOfRow}
+      // FlashList guesses the height of unseen rows from the last few of their type, and each new guess would move the
+      // view by weeks. So every row is a type of its own, and none is kept to be recycled.
+      getItemType={firstDateOf}
+      maxItemsInRecyclePool={0}
       initialScrollIndex={start.index}
       initialScrollIndexParams={{ viewOffset: start.offset }}
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}
       showsVerticalScrollIndicator={false}
+      {...useSettledOpening(list, start)}
       {...usePullToRefresh()}
       {...underTabBar}
       onScroll={(event) => {
