@@ -107,11 +107,8 @@ test('older months arriving above do not move the day in view', async ({ page, l
 test('the list is where it was after a visit to a flight or another tab', async ({ page, launch, desk }) => {
   await desk.send(mixedDays('2026-06-01', '2027-04-30'));
   await launch('/?date=2027-03-01');
-  await page
-    .getByTestId(/^day-2027-03-0/)
-    .getByText('CS053')
-    .first()
-    .click();
+  // Playwright's own click may scroll the list first.
+  await day(page, '03-03').getByText('CS053').dispatchEvent('click');
   await button(page, 'LCL').click();
   await button(page, 'Back').click();
   await page.getByRole('tab', { name: 'Changes' }).click();

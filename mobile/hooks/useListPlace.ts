@@ -4,6 +4,7 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { firstDateOf, lastDateOf, type ScheduleRow } from '@/stores/listRows';
 import { useRoster } from '@/stores/roster';
 import { useListRows } from './useListRows';
+import { useSettledOpening } from './useSettledOpening';
 
 const SCREENFUL_OF_ROWS = 7;
 
@@ -26,9 +27,11 @@ export function useListPlace(openAt: string) {
     start: { count: 0, date: openAt, index: indexOfDate(latest, openAt), offset: 0 },
   }));
 
+  const { settled, props: settling } = useSettledOpening(list, shown.start);
+
   const placeInView = useCallback(() => {
     const { rows, start } = shown;
-    if (!list.current?.getLayout(0)) return start;
+    if (!list.current || settled.current !== start) return start;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     // The top row may be only a sliver, so the one after it speaks for the view.
     const index = Math.min(startIndex + 1, endIndex);
@@ -38,7 +41,7 @@ export function useListPlace(openAt: string) {
     if (isAtStart || !row) return start;
     const offset = list.current.getAbsoluteLastScrollOffset() - (list.current.getLayout(index)?.y ?? 0);
     return { date: firstDateOf(row), index, offset };
-  }, [shown]);
+  }, [shown, settled]);
 
   useLayoutEffect(() => {
     if (latest === shown.rows && isFilled === shown.isFilled) return;
@@ -57,5 +60,5 @@ export function useListPlace(openAt: string) {
     });
   }, [latest, isFilled, shown, placeInView]);
 
-  return { list, rows: shown.rows, start: shown.start, dateInView: () => placeInView().date };
+  return { list, settling, rows: shown.rows, start: shown.start, dateInView: () => placeInView().date };
 }

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
-import { durationMs } from '@/theme';
+import { MOTION_MS } from '@/theme';
 
 /** An animated value and the way to move it. It jumps when the person has asked for reduced motion. */
 export function useMotion(initial: number) {
@@ -10,7 +10,7 @@ export function useMotion(initial: number) {
       void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
         Animated.timing(value, {
           toValue,
-          duration: reduced ? 0 : durationMs.normal,
+          duration: reduced ? 0 : MOTION_MS,
           easing: Easing.out(Easing.cubic),
           useNativeDriver: Platform.OS !== 'web',
         }).start(),

@@ -4,30 +4,33 @@ import { useEffect, useRef, type RefObject } from 'react';
 const SETTLE_MS = 250;
 const LARGEST_SLIP_PX = 300;
 
-/**
- * Props for a list that opens at a row. On a busy device FlashList can lose one of the corrections that it makes while
- * it measures the rows above. This puts the row back, unless the person has begun to scroll.
- */
-export function useSettledOpening<Row>(
-  list: RefObject<FlashListRef<Row> | null>,
-  start: { index: number; offset: number },
-) {
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const cancel = () => clearTimeout(timer.current);
-  useEffect(() => cancel, [start]);
+interface Opening {
+  index: number;
+  offset: number;
+}
 
-  function settle() {
-    const row = list.current?.getLayout(start.index);
-    if (!list.current || !row) return;
-    const offset = row.y + start.offset;
+/**
+ * While FlashList measures the rows above its opening one, what it reports of its place is wrong, and on a busy device
+ * it can end a row out. `props` put it back, unless the person has begun to scroll. `settled` is then that opening.
+ */
+export function useSettledOpening<Row>(list: RefObject<FlashListRef<Row> | null>, opening: Opening) {
+  const settled = useRef<Opening>(undefined);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timer.current), [opening]);
+
+  function letGo() {
+    settled.current = opening;
+  }
+
+  function putBack() {
+    const row = list.current?.getLayout(opening.index);
+    if (settled.current === opening || !list.current || !row) return;
+    letGo();
+    const offset = row.y + opening.offset;
     if (Math.abs(list.current.getAbsoluteLastScrollOffset() - offset) < LARGEST_SLIP_PX)
       list.current.scrollToOffset({ offset });
   }
 
-  return {
-    onLoad: () => void (timer.current = setTimeout(settle, SETTLE_MS)),
-    onScrollBeginDrag: cancel,
-    onTouchMove: cancel,
-    onWheel: cancel,
-  };
+  const onLoad = () => void (timer.current = setTimeout(putBack, SETTLE_MS));
+  return { settled, props: { onLoad, onScrollBeginDrag: letGo, onTouchMove: letGo, onWheel: letGo } };
 }

@@ -61,4 +61,4 @@ export const size = {
 
 export const depth = { card: '0 4px 12px rgba(0,0,0,0.05)', floating: '0 8px 24px rgba(0,0,0,0.14)' } as const;
 
-export const durationMs = { quick: 120, normal: 200, slow: 320 } as const;
+export const MOTION_MS = 200;

@@ -3,7 +3,6 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useListPlace } from '@/hooks/useListPlace';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useSettledOpening } from '@/hooks/useSettledOpening';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
 import { firstDateOf, type ScheduleRow } from '@/stores/listRows';
 import { DateRow } from './DateRow';
@@ -24,7 +23,7 @@ interface Props {
 }
 
 export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }: Props) {
-  const { list, rows, start, dateInView } = useListPlace(openAt);
+  const { list, settling, rows, start, dateInView } = useListPlace(openAt);
   const underTabBar = useUnderTabBar();
   return (
     <FlashList
@@ -44,7 +43,7 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
       drawDistance={DRAW_DISTANCE}
       overrideProps={FIRST_DRAW}
       showsVerticalScrollIndicator={false}
-      {...useSettledOpening(list, start)}
+      {...settling}
       {...usePullToRefresh()}
       {...underTabBar}
       onScroll={(event) => {
