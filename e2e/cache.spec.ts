@@ -235,6 +235,17 @@ test('a wrong phone clock is corrected, offline too', async ({ page, launch, des
   }
 });
 
+test('duties beyond a gap of years name their month, and show offline', async ({ page, launch, desk }) => {
+  await desk.send([flyingDay('2030-02-04')]);
+  await launch();
+  await saved(page);
+  await page.route(/\/api\//, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByTestId('day-2030-02-04')).toBeInViewport();
+  await expect(page.getByText('February 2030', { exact: true })).toBeVisible();
+  await expect(page.getByTestId('next-report')).toContainText('Mon 4 Feb, 09:00 JST');
+});
+
 test('Activation checks its fields, and keeps them when the server cannot be reached', async ({ page, crew }) => {
   await page.goto('/');
   await button(page, 'Activate').click();

@@ -78,8 +78,16 @@ async function fetchMonths(range: DateRange): Promise<{ etag?: string | null; mo
   return { etag: reply.etag, months: Object.fromEntries(rows) };
 }
 
+/** From three months back to the end of what is published. */
+function keptBlocks(me: Tagged<CrewUser> | undefined, today: string): DateRange[] {
+  const lastBlock = blockOf(me?.data.publishedThrough ?? today, today);
+  return Array.from({ length: Math.max(lastBlock, 0) + 1 }, (_, block) => blockRange(block, today));
+}
+
+const keptMonths = (today: string) => keptBlocks(useRoster.getState().me, today).flatMap(monthsIn);
+
 async function fetchEverything(today: string) {
-  await restoreMonths(monthsIn(blockRange(0, today)));
+  await restoreMonths(keptMonths(today));
   const held = useRoster.getState();
   const flightsFrom = addDays(today, -FLIGHT_DAYS_BACK);
   const [me, codes, holidays, changes, flights, near] = await Promise.all([
@@ -95,13 +103,10 @@ async function fetchEverything(today: string) {
   ]);
   // Days older than the list of changes could show an old time with no "Change pending" beside it.
   const agree = near.etag === (changes ?? held.changes)?.etag;
-  const lastBlock = blockOf((me ?? held.me)?.data.publishedThrough ?? today, today);
-  const blocks = Array.from({ length: Math.max(lastBlock, 0) + 1 }, (_, block) => blockRange(block, today));
   const rest = await Promise.all(
-    blocks.slice(agree ? 1 : 0).map(async (range) => {
-      await restoreMonths(monthsIn(range));
-      return fetchMonths(range);
-    }),
+    keptBlocks(me ?? held.me, today)
+      .slice(agree ? 1 : 0)
+      .map(fetchMonths),
   );
   const months: Months = Object.assign({}, near.months, ...rest.map((block) => block.months));
   return { me, codes, holidays, changes, flights: flights && { ...flights, from: flightsFrom }, months };
@@ -135,7 +140,7 @@ export async function refreshRoster(): Promise<void> {
   } catch (error) {
     if (!isCurrent()) return;
     useSync.setState({ failure: failureKind(error) });
-    markFailed(monthsIn(blockRange(0, today)));
+    markFailed(keptMonths(today));
   } finally {
     if (ticket === lastIssued) useSync.setState({ refreshing: false });
   }
