@@ -86,6 +86,20 @@ test("an image shows, and the server's refusal shows on its bubble", async ({ pa
   await expect(refused).toBeHidden();
 });
 
+test('a file stays open while new messages push its bubble out of view', async ({ page, server, crew, launch }) => {
+  const chat = await startChat(server, crew);
+  await Promise.all([socketReady(page), launch(chat.route)]);
+  await attach(page, 'visa.png', pngFile());
+  await button(page, 'Send').click();
+  await bubble(page, 'visa.png').locator('img').click();
+  for (let number = 1; number <= 30; number += 1) {
+    await chat.reply(`Line ${number}`);
+    await expect(bubble(page, `Line ${number}`)).toBeAttached();
+  }
+  await expect(bubble(page, 'visa.png')).toHaveCount(0);
+  await expect(page.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 240);
+});
+
 test('history opens at its end and pages back, and search covers all of it', async ({ page, server, crew, launch }) => {
   const chat = await startChat(server, crew);
   await chat.reply('ﾊﾟｽﾎﾟｰﾄ');

@@ -7,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { PINNED_TEXT_SCALE, space, themedSheet } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
 const useSheet = themedSheet((palette) => ({
@@ -30,7 +31,9 @@ export function Page({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View role="main" style={[useSheet().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[layout.fill, layout.column]}>{children}</View>
+      <View style={[layout.fill, layout.column]}>
+        <OverlayHost>{children}</OverlayHost>
+      </View>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useText } from '@/hooks/useText';
 import { corner, space, themedSheet } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
+import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
 const useSheet = themedSheet((palette) => ({
@@ -58,7 +59,7 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.gutter, layout.stack, { paddingBottom: insets.bottom + space.xl }]}
           >
-            {children}
+            <OverlayHost>{children}</OverlayHost>
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -4,6 +4,7 @@ export * from './Button';
 export * from './Card';
 export * from './Field';
 export * from './layout';
+export * from './OverlayHost';
 export * from './Page';
 export * from './Segmented';
 export * from './Sheet';

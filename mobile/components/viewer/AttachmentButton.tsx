@@ -1,7 +1,7 @@
 import type { Attachment } from '@crewsched/core';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Touchable } from '@/components/ui';
+import { Touchable, useShowOverlay } from '@/components/ui';
 import { useLocalCopy } from '@/hooks/useLocalCopy';
 import { isImage } from '@/lib/files';
 import { corner, size, themedSheet } from '@/theme';
@@ -24,24 +24,21 @@ const useSheet = themedSheet((palette) => ({
 /** A file in a message or a notice. Give it the attachment's id as its key, since lists reuse their rows. */
 export function AttachmentButton({ attachment }: { attachment: Attachment }) {
   const sheet = useSheet();
-  const [isOpen, setOpen] = useState(false);
+  const showOverlay = useShowOverlay();
   const [hasPreview, setHasPreview] = useState(isImage(attachment) && attachment.sizeBytes <= PREVIEW_MAX_BYTES);
   const { file, error } = useLocalCopy(attachment, hasPreview);
   return (
-    <>
-      <Touchable onPress={() => setOpen(true)}>
-        {hasPreview && !error && (
-          <Image
-            source={file?.uri}
-            accessibilityLabel=""
-            cachePolicy="memory"
-            onError={() => setHasPreview(false)}
-            style={sheet.preview}
-          />
-        )}
-        <FileLabel {...attachment} />
-      </Touchable>
-      {isOpen && <FileViewer attachment={attachment} onClose={() => setOpen(false)} />}
-    </>
+    <Touchable onPress={() => showOverlay((close) => <FileViewer attachment={attachment} onClose={close} />)}>
+      {hasPreview && !error && (
+        <Image
+          source={file?.uri}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          onError={() => setHasPreview(false)}
+          style={sheet.preview}
+        />
+      )}
+      <FileLabel {...attachment} />
+    </Touchable>
   );
 }
