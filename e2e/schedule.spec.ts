@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import {
   FEBRUARY,
+  NOW,
   button,
   dayOff,
   expect,
@@ -15,6 +16,7 @@ import {
   ok,
   test,
 } from './support';
+import { socketReady } from './support/messaging';
 import { holdReplies, returnAfter } from './support/steps';
 
 const day = (page: Page, date: string) => page.getByTestId(`day-2027-${date}`);
@@ -87,6 +89,37 @@ test("a link opens with its date at the top, on a first launch and at a month's 
       });
     await expect.poll(distanceFromTop).toBeLessThan(10);
   }
+});
+
+test('the list stays at today on a phone so busy that its timers run late', async ({ page, launch, desk }) => {
+  await desk.send(february(), FEBRUARY);
+  await launch('/?date=2027-02-20');
+  await expect(day(page, '02-20')).toBeInViewport();
+  await page.clock.pauseAt(Date.parse(NOW) + 120_000);
+  await button(page, 'Today').click();
+  await expect(day(page, '02-08')).toBeInViewport({ ratio: 1 });
+  await expect(day(page, '02-07')).toBeAttached();
+  const tops = await day(page, '02-08').evaluateHandle((card) => {
+    const list = card.closest('[data-testid=schedule-list]');
+    const seen = new Set([card.getBoundingClientRect().top]);
+    list.scroll = (to) => {
+      Element.prototype.scroll.call(list, to);
+      seen.add(card.getBoundingClientRect().top);
+    };
+    return seen;
+  });
+  await page.clock.runFor(1000);
+  expect(await tops.evaluate((seen) => [...seen])).toHaveLength(1);
+});
+
+test('an explanation stays open while the list is redrawn under it', async ({ page, launch, desk }) => {
+  await desk.send(february(), FEBRUARY);
+  await Promise.all([socketReady(page), launch()]);
+  await button(day(page, '02-09'), 'DOM').click();
+  await desk.send(mixedDays('2027-01-01', '2027-01-31'));
+  await desk.send([flyingDay('2027-02-10', '08:30')]);
+  await expect(page.getByTestId('badge-header')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('Domestic flying duty.');
 });
 
 test('older months arriving above do not move the day in view', async ({ page, launch, desk }) => {

@@ -27,7 +27,7 @@ export function useListPlace(openAt: string) {
     start: { count: 0, date: openAt, index: indexOfDate(latest, openAt), offset: 0 },
   }));
 
-  const { settled, props: settling } = useSettledOpening(list, shown.start);
+  const { settled, ...hold } = useSettledOpening(list, shown.start);
 
   const placeInView = useCallback(() => {
     const { rows, start } = shown;
@@ -60,5 +60,5 @@ export function useListPlace(openAt: string) {
     });
   }, [latest, isFilled, shown, placeInView]);
 
-  return { list, settling, rows: shown.rows, start: shown.start, dateInView: () => placeInView().date };
+  return { list, ...hold, rows: shown.rows, start: shown.start, dateInView: () => placeInView().date };
 }

@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type RefObject } from 'react';
 
+/** FlashList goes on scrolling to its opening row for 100 ms. */
 const SETTLE_MS = 250;
-const LARGEST_SLIP_PX = 300;
 
 interface Opening {
   index: number;
@@ -10,8 +10,9 @@ interface Opening {
 }
 
 /**
- * While FlashList measures the rows above its opening one, what it reports of its place is wrong, and on a busy device
- * it can end a row out. `props` put it back, unless the person has begun to scroll. `settled` is then that opening.
+ * While FlashList measures the rows above its opening one, it scrolls from timers to places that it worked out earlier.
+ * On a busy device those are days out. `heldAt` gives the true place until the list is still or the person scrolls, and
+ * `settled` is then that opening.
  */
 export function useSettledOpening<Row>(list: RefObject<FlashListRef<Row> | null>, opening: Opening) {
   const settled = useRef<Opening>(undefined);
@@ -22,15 +23,13 @@ export function useSettledOpening<Row>(list: RefObject<FlashListRef<Row> | null>
     settled.current = opening;
   }
 
-  function putBack() {
+  function heldAt() {
     const row = list.current?.getLayout(opening.index);
-    if (settled.current === opening || !list.current || !row) return;
-    letGo();
-    const offset = row.y + opening.offset;
-    if (Math.abs(list.current.getAbsoluteLastScrollOffset() - offset) < LARGEST_SLIP_PX)
-      list.current.scrollToOffset({ offset });
+    if (settled.current === opening || !row) return undefined;
+    clearTimeout(timer.current);
+    timer.current = setTimeout(letGo, SETTLE_MS);
+    return row.y + opening.offset;
   }
 
-  const onLoad = () => void (timer.current = setTimeout(putBack, SETTLE_MS));
-  return { settled, props: { onLoad, onScrollBeginDrag: letGo, onTouchMove: letGo, onWheel: letGo } };
+  return { settled, heldAt, onUserScroll: { onScrollBeginDrag: letGo, onTouchMove: letGo, onWheel: letGo } };
 }

@@ -7,6 +7,7 @@ import { useUnderTabBar } from '@/hooks/useUnderTabBar';
 import { firstDateOf, type ScheduleRow } from '@/stores/listRows';
 import { DateRow } from './DateRow';
 import { GapMessage } from './GapMessage';
+import { HeldScrollView } from './HeldScrollView';
 
 const renderRow: ListRenderItem<ScheduleRow> = ({ item }) =>
   typeof item === 'string' ? <DateRow date={item} /> : <GapMessage {...item} />;
@@ -23,7 +24,7 @@ interface Props {
 }
 
 export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }: Props) {
-  const { list, settling, rows, start, dateInView } = useListPlace(openAt);
+  const { list, heldAt, onUserScroll, rows, start, dateInView } = useListPlace(openAt);
   const underTabBar = useUnderTabBar();
   return (
     <FlashList
@@ -41,9 +42,10 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
       initialScrollIndex={start.index}
       initialScrollIndexParams={{ viewOffset: start.offset }}
       drawDistance={DRAW_DISTANCE}
-      overrideProps={FIRST_DRAW}
+      renderScrollComponent={HeldScrollView}
+      overrideProps={{ ...FIRST_DRAW, heldAt }}
       showsVerticalScrollIndicator={false}
-      {...settling}
+      {...onUserScroll}
       {...usePullToRefresh()}
       {...underTabBar}
       onScroll={(event) => {
