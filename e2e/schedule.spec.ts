@@ -298,4 +298,25 @@ test('a month exports as a calendar whose event ids survive a change', async ({ 
   expect(second).toContain('DTSTART:20270209T020000Z');
   expect(ids(second)).toEqual(ids(first));
   expect(new Set(ids(first)).size).toBe(2);
+
+  await desk.approve((await desk.send([], { from: '2027-02-09', to: '2027-02-09' })).changeId);
+  await expect(page.getByTestId('cell-2027-02-09')).toHaveText('9');
+  await page.clock.fastForward(2000);
+  const blanked = await exported();
+  expect(ids(blanked)).toEqual(ids(first));
+  expect(blanked.filter((line) => /^(STATUS|SUMMARY)/.test(line))).toEqual([
+    'SUMMARY:No duty',
+    'STATUS:CANCELLED',
+    'SUMMARY:OFF',
+  ]);
+
+  await desk.approve((await desk.send([flyingDay('2027-02-09')])).changeId);
+  await expect(page.getByTestId('badge-changes')).toBeHidden();
+  await expect(page.getByTestId('cell-2027-02-09')).toContainText('09:00');
+  await page.clock.fastForward(2000);
+  const refilled = await exported();
+  const sequence = (lines) => Number(lines.find((line) => line.startsWith('SEQUENCE:')).slice(9));
+  expect(refilled).not.toContain('STATUS:CANCELLED');
+  expect(sequence(refilled)).toBeGreaterThan(sequence(blanked));
+  expect(sequence(blanked)).toBeGreaterThan(sequence(second));
 });
