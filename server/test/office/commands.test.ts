@@ -34,7 +34,7 @@ describe('import', () => {
 
   test('each sample gives the same roster, so one after another makes no change', async () => {
     const names = readdirSync(sample('')).filter((name) => /^(?!bad-).*\.(csv|xlsx)$/.test(name));
-    expect(names).toHaveLength(5);
+    expect(names).toHaveLength(6);
     for (const [index, name] of names.entries()) {
       const { out } = await run('import', sample(name));
       expect(out, name).toBe(`1 person: ${index === 0 ? 4 : 0} days published, 0 changes to approve, 0 superseded.`);
