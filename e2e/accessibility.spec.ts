@@ -54,6 +54,11 @@ for (const { name, words, use, axe, large } of PHONES as any) {
         'font-size',
         large ? '32px' : '16px',
       );
+      if (!large) {
+        // A second row of selectors would take a day's card off a small screen.
+        const topOf = async (label: string) => (await button(page, label).boundingBox())!.y;
+        expect(await topOf('LCL')).toBe(await topOf(words.schedule.LIST));
+      }
       await button(page, 'LCL').click();
       await page.goto('/?date=2027-02-12');
       await check('a trip', page.getByTestId('day-2027-02-12'));
