@@ -17,7 +17,7 @@ import {
   test,
 } from './support';
 import { socketReady } from './support/messaging';
-import { holdReplies, returnAfter } from './support/steps';
+import { holdReplies, returnAfter, showDate } from './support/steps';
 
 const day = (page: Page, date: string) => page.getByTestId(`day-2027-${date}`);
 
@@ -320,3 +320,32 @@ test('a month exports as a calendar whose event ids survive a change', async ({ 
   expect(sequence(refilled)).toBeGreaterThan(sequence(blanked));
   expect(sequence(blanked)).toBeGreaterThan(sequence(second));
 });
+
+for (const locale of ['en-US', 'ja-JP']) {
+  test.describe(() => {
+    test.use({ locale });
+
+    test(`the header keeps to one line in every month, so the list holds still: ${locale}`, async ({
+      page,
+      launch,
+      desk,
+    }) => {
+      await desk.send(february(), FEBRUARY);
+      await desk.send([flyingDay('2027-02-09', '08:30')]);
+      await launch();
+      await expect(page.getByTestId('badge-header')).toBeVisible();
+      await page.evaluate(() => document.fonts.ready.then(() => undefined));
+      const tops = new Set<number>();
+      for (const width of [320, 360, 375, 390]) {
+        await page.setViewportSize({ width, height: 700 });
+        // Among the narrowest and the widest names in each language.
+        for (const month of ['2027-01', '2028-07', '2026-05', '2030-10']) {
+          await showDate(page, `${month}-15`);
+          await expect(page.getByTestId('month-in-view')).toContainText(month.slice(0, 4));
+          tops.add((await button(page, 'LCL').boundingBox())!.y);
+        }
+      }
+      expect([...tops]).toHaveLength(1);
+    });
+  });
+}

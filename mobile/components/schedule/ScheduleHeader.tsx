@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Icon, Segmented, TabHeader, Tag, Text, Touchable, layout } from '@/components/ui';
+import { Segmented, TabHeader, Tag, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useText } from '@/hooks/useText';
-import { monthLabel } from '@/lib/format';
 import { useToday } from '@/stores/clock';
 import { usePreferences } from '@/stores/preferences';
 import { useRoster } from '@/stores/roster';
 import { selectPending } from '@/stores/rosterViews';
 import { PINNED_TEXT_SCALE, space, textScale } from '@/theme';
 import { MonthPicker } from './MonthPicker';
+import { MonthTitle } from './MonthTitle';
 import { NextReport } from './NextReport';
 import { SyncBanners } from './SyncBanners';
 import { ZoneSelector } from './ZoneSelector';
@@ -24,7 +24,6 @@ const ROOM_FOR_WORDS = 360;
 const styles = StyleSheet.create({
   // With very large text the header scrolls, and so leaves room for the days.
   header: { maxHeight: '60%' },
-  title: { gap: 0, flexShrink: 1 },
   controls: { gap: space.sm, paddingBottom: space.sm, paddingTop: space.xs },
   selectors: { rowGap: space.sm, columnGap: 0 },
 });
@@ -53,24 +52,11 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
   const today = useToday();
   const view = usePreferences((preferences) => preferences.view);
   const [picking, setPicking] = useState(false);
-  const title = (
-    <Touchable
-      testID="month-in-view"
-      accessibilityHint={t('schedule.pickMonth')}
-      onPress={() => setPicking(true)}
-      style={[layout.row, layout.tall, styles.title]}
-    >
-      <Text kind="title" maxScale={PINNED_TEXT_SCALE}>
-        {monthLabel(month)}
-      </Text>
-      <Icon name="down" />
-    </Touchable>
-  );
   return (
     <View style={styles.header}>
       {/* The list's top is years away, so the header can be pulled too. */}
       <ScrollView style={layout.grow} refreshControl={<RefreshControl {...usePullToRefresh()} />}>
-        <TabHeader title={title}>
+        <TabHeader title={<MonthTitle month={month} onPress={() => setPicking(true)} />}>
           <PendingButton />
           <Touchable onPress={() => onShowDate(today)} style={layout.target}>
             <Tag label={t('schedule.today')} maxScale={PINNED_TEXT_SCALE} />

@@ -1,0 +1,32 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Icon, Text, Touchable, layout } from '@/components/ui';
+import { useText } from '@/hooks/useText';
+import { monthLabel } from '@/lib/format';
+import { PINNED_TEXT_SCALE, size, textScale, typeScale } from '@/theme';
+
+/** On a narrower screen the title is smaller, so that the header stays one line. */
+const ROOM_FOR_LARGE_TITLE = 390;
+/** Such as 2030年10月. */
+const WIDEST_MONTH_EMS = 6;
+
+const styles = StyleSheet.create({ title: { gap: 0, flexShrink: 1 } });
+
+/** Takes the same room in every month. A header that wrapped in only some would shift the list as it scrolls. */
+export function MonthTitle({ month, onPress }: { month: string; onPress(): void }) {
+  const t = useText();
+  const kind = useWindowDimensions().width < ROOM_FOR_LARGE_TITLE ? 'heading' : 'title';
+  const minWidth = WIDEST_MONTH_EMS * typeScale[kind].fontSize * Math.min(textScale, PINNED_TEXT_SCALE) + size.icon;
+  return (
+    <Touchable
+      testID="month-in-view"
+      accessibilityHint={t('schedule.pickMonth')}
+      onPress={onPress}
+      style={[layout.row, layout.tall, styles.title, { minWidth }]}
+    >
+      <Text kind={kind} maxScale={PINNED_TEXT_SCALE}>
+        {monthLabel(month)}
+      </Text>
+      <Icon name="down" />
+    </Touchable>
+  );
+}
