@@ -10,6 +10,7 @@ import {
   expectNothingCutOff,
   february,
   flyingDay,
+  fontsLoaded,
   fullFlight,
   jst,
   ok,
@@ -38,7 +39,7 @@ for (const { name, words, use, axe, large } of PHONES as any) {
       const check = (screen: string, shown) =>
         test.step(screen, async () => {
           await expect(shown.first()).toBeVisible();
-          await page.evaluate(() => document.fonts.ready.then(() => undefined));
+          await fontsLoaded(page);
           await expectNothingCutOff(page);
           if (axe) await expectAccessible(page);
         });

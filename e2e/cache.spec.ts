@@ -7,6 +7,7 @@ import {
   expect,
   february,
   flyingDay,
+  fontsLoaded,
   fullFlight,
   mixedDays,
   ok,
@@ -102,7 +103,7 @@ test.describe('with February cached', () => {
   test('a refresh with nothing new gets only 304s, and redraws no row', async ({ page }) => {
     // Rows around the view are drawn after the first paint, and the launch's own refresh must be over.
     await expect(page.getByTestId('day-2027-02-07')).toBeAttached();
-    await page.evaluate(() => document.fonts.ready.then(() => undefined));
+    await fontsLoaded(page);
     await page.clock.runFor(1000);
     const changed = await page.getByTestId('schedule-list').evaluateHandle((list) => {
       const records = [];

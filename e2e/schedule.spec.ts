@@ -9,6 +9,7 @@ import {
   february,
   flightDetails,
   flyingDay,
+  fontsLoaded,
   jst,
   leg,
   losAngelesTrip,
@@ -334,7 +335,7 @@ for (const locale of ['en-US', 'ja-JP']) {
       await desk.send([flyingDay('2027-02-09', '08:30')]);
       await launch();
       await expect(page.getByTestId('badge-header')).toBeVisible();
-      await page.evaluate(() => document.fonts.ready.then(() => undefined));
+      await fontsLoaded(page);
       const tops = new Set<number>();
       for (const width of [320, 360, 375, 390]) {
         await page.setViewportSize({ width, height: 700 });

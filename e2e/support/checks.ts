@@ -49,3 +49,5 @@ export async function doubleTextSize(page: Page) {
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
 }
+
+export const fontsLoaded = (page: Page) => page.evaluate(() => document.fonts.ready.then(() => undefined));
