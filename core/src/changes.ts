@@ -1,47 +1,32 @@
-import { dayContent } from './content';
-import type { DutyDay, ScheduleChange } from './contract';
+import { contentDiffers } from './content';
+import type { RosterContext } from './context';
+import type { ScheduleChange } from './contract';
 import { datesIn, jstMidnight } from './dates';
-import { asDuty, type Duty, type RosterContext } from './duty';
+import { daysByDate, rangeOf, type ChangeContent } from './days';
+import { asDuty } from './duty';
 
-export interface Proposal {
-  changeId: string;
-  /** Absent when the date would become blank. */
-  after?: DutyDay;
-  /** False for a date that lies inside the change's range but stays as it is. */
-  differs: boolean;
+/** Leaves out the dates inside its range that stay as they are. */
+export function datesAlteredBy(change: ChangeContent): string[] {
+  const before = daysByDate(change.before);
+  const after = daysByDate(change.after);
+  return datesIn(rangeOf(change)).filter((date) => contentDiffers(before.get(date) ?? [], after.get(date) ?? []));
 }
-
-export function proposalsByDate(changes: ScheduleChange[]): Map<string, Proposal> {
-  return new Map(
-    changes.flatMap((change) => {
-      const befores = new Map(change.before.map((day) => [day.date, day]));
-      const afters = new Map(change.after.map((day) => [day.date, day]));
-      return datesIn({ from: change.fromDate, to: change.toDate }).map((date) => {
-        const after = afters.get(date);
-        return [date, { changeId: change.id, after, differs: dayContent(befores.get(date)) !== dayContent(after) }];
-      });
-    }),
-  );
-}
-
-/** The first duty that approval would alter or add, and that is not already over. */
-export const firstNewDuty = (change: ScheduleChange, now: number, context: RosterContext): Duty | undefined =>
-  [...proposalsByDate([change]).values()]
-    .flatMap(({ after, differs }) => (differs && asDuty(after, context)) || [])
-    .find(({ end }) => Date.parse(end.utc) > now);
 
 /** When an answer is needed: the deadline or the first duty that it touches, whichever is sooner. */
 function dueMs(change: ScheduleChange, context: RosterContext): number {
-  const starts = [change.before[0], change.after[0]].flatMap((day) => {
-    const duty = day?.date === change.fromDate ? asDuty(day, context) : undefined;
-    return duty ? Date.parse(duty.start.utc) : [];
-  });
-  const begins = starts.length ? Math.min(...starts) : jstMidnight(change.fromDate);
+  const readyTimes = [...change.before, ...change.after]
+    .filter(({ date }) => date === change.fromDate)
+    .filter((day, _index, days) => days.every((other) => other === day || contentDiffers([day], [other])))
+    .flatMap((day) => asDuty(day, context)?.ready.epochMs ?? []);
+  const begins = readyTimes.length ? Math.min(...readyTimes) : jstMidnight(change.fromDate);
   return Math.min(begins, change.respondBy ? Date.parse(change.respondBy) : Infinity);
 }
 
 export const mostUrgentFirst = (pending: ScheduleChange[], context: RosterContext) =>
-  [...pending].sort((a, b) => dueMs(a, context) - dueMs(b, context));
+  pending
+    .map((change) => ({ change, due: dueMs(change, context) }))
+    .sort((a, b) => a.due - b.due)
+    .map(({ change }) => change);
 
 export const isOverdue = (change: ScheduleChange, now: number, context: RosterContext) =>
   change.status === 'PENDING' && dueMs(change, context) < now;

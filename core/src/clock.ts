@@ -1,5 +1,5 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
-import type { DutyDay, Job } from './contract';
+import type { Job } from './contract';
 import { JST_OFFSET_MIN, MINUTE_MS, daysBetween } from './dates';
 
 export const ZONE_MODES = ['JST', 'UTC', 'LCL'] as const;
@@ -26,7 +26,12 @@ function zoneOffsetMin(utc: string, zone: string): number {
   return offset.startsWith('-') ? -minutes : minutes;
 }
 
-const momentAt = (utc: string, offsetMin: number | null, zone: string | undefined, airport: string | null): Moment => ({
+export const momentAt = (
+  utc: string,
+  offsetMin: number | null,
+  zone: string | undefined,
+  airport: string | null,
+): Moment => ({
   utc,
   offsetMin: offsetMin ?? (zone ? zoneOffsetMin(utc, zone) : JST_OFFSET_MIN),
   airport,
@@ -35,16 +40,6 @@ const momentAt = (utc: string, offsetMin: number | null, zone: string | undefine
 export const jobStart = (job: Job) => momentAt(job.startUtc, job.startOffsetMin, job.depTz, job.depAirport);
 
 export const jobEnd = (job: Job) => momentAt(job.endUtc, job.endOffsetMin, job.arrTz, job.arrAirport);
-
-export function reportOf(day: DutyDay): Moment | null {
-  const first = day.jobs[0];
-  return day.reportUtc ? momentAt(day.reportUtc, day.reportOffsetMin, first?.depTz, first?.depAirport ?? null) : null;
-}
-
-export function releaseOf(day: DutyDay): Moment | null {
-  const last = day.jobs.at(-1);
-  return day.releaseUtc ? momentAt(day.releaseUtc, day.releaseOffsetMin, last?.arrTz, last?.arrAirport ?? null) : null;
-}
 
 export const inJapan = (utc: string): Moment => ({ utc, offsetMin: JST_OFFSET_MIN, airport: null });
 

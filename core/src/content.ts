@@ -1,45 +1,108 @@
-import type { DutyDay, Job } from './contract';
+// Answers "is this different?" for the server and for the comparison alike.
+import type { DayInput, DutyDay, Job, JobInput, Lodging } from './contract';
+import { flightNumberKey, givenFlightId } from './jobs';
 
-/** What staff decide about a job or a day. Ids, versions, offsets, job order and hasMemo are not content. */
-export const JOB_FIELDS = [
-  'startUtc',
-  'endUtc',
-  'jobCode',
-  'flightNo',
-  'flightId',
-  'aircraftType',
-  'depAirport',
-  'arrAirport',
-  'deadhead',
-  'depTz',
-  'arrTz',
-] as const satisfies (keyof Job)[];
-export type JobField = (typeof JOB_FIELDS)[number];
+/**
+ * Content needs approval. Information goes straight in when nothing else differs. The server works out the rest.
+ * A field that is added to the contract does not compile until it has a class here.
+ */
+type FieldClass = 'content' | 'information' | 'derived';
 
-export const DAY_FIELDS = [
-  'dutyCode',
-  'tripId',
-  'reportUtc',
-  'releaseUtc',
-  'passportRequired',
-  'mealProvided',
-] as const satisfies (keyof DutyDay)[];
-export type DayField = (typeof DAY_FIELDS)[number];
+const JOB_CLASSES = {
+  startUtc: 'content',
+  endUtc: 'content',
+  jobCode: 'content',
+  flightNo: 'content',
+  flightId: 'content',
+  aircraftType: 'content',
+  depAirport: 'content',
+  arrAirport: 'content',
+  place: 'content',
+  deadhead: 'content',
+  depTz: 'content',
+  arrTz: 'content',
+  id: 'derived',
+  startOffsetMin: 'derived',
+  endOffsetMin: 'derived',
+} as const satisfies Record<keyof Job | keyof JobInput, Exclude<FieldClass, 'information'>>;
 
-const INSTANT_FIELDS = new Set<string>(['startUtc', 'endUtc', 'reportUtc', 'releaseUtc']);
+const DAY_CLASSES = {
+  date: 'content',
+  jobs: 'content',
+  dutyCode: 'content',
+  tripId: 'content',
+  pickupUtc: 'content',
+  reportUtc: 'content',
+  releaseUtc: 'content',
+  passportRequired: 'content',
+  mealProvided: 'content',
+  stay: 'information',
+  note: 'information',
+  id: 'derived',
+  userId: 'derived',
+  pickupOffsetMin: 'derived',
+  reportOffsetMin: 'derived',
+  releaseOffsetMin: 'derived',
+  hasMemo: 'derived',
+  version: 'derived',
+} as const satisfies Record<keyof DutyDay | keyof DayInput, FieldClass>;
 
-function contentValue<Item>(item: Item, field: keyof Item & string): unknown {
-  const value = item[field];
-  return typeof value === 'string' && INSTANT_FIELDS.has(field) ? Date.parse(value) : value;
+type Decided<Classes> = { [Field in keyof Classes]: Classes[Field] extends 'derived' ? never : Field }[keyof Classes];
+
+export type JobField = Decided<typeof JOB_CLASSES>;
+/** Days are compared date by date, and their jobs one by one. */
+export type DayField = Exclude<Decided<typeof DAY_CLASSES>, 'date' | 'jobs'>;
+
+const fieldsClassed = <Field extends string>(classes: Record<Field, FieldClass>, wanted: FieldClass) =>
+  (Object.keys(classes) as Field[]).filter((field) => classes[field] === wanted && !['date', 'jobs'].includes(field));
+
+export const JOB_FIELDS = fieldsClassed<JobField>(JOB_CLASSES, 'content');
+const DAY_CONTENT = fieldsClassed<DayField>(DAY_CLASSES, 'content');
+export const DAY_FIELDS = [...DAY_CONTENT, ...fieldsClassed<DayField>(DAY_CLASSES, 'information')];
+
+/** A value with its spelling taken out. */
+type Meaning = string | number | boolean | null;
+
+function jobMeaning(job: Job, field: JobField): Meaning {
+  if (field === 'startUtc' || field === 'endUtc') return Date.parse(job[field]);
+  if (field === 'flightNo') return job.flightNo && flightNumberKey(job.flightNo);
+  if (field === 'flightId') return givenFlightId(job);
+  // Two names for one clock are no difference.
+  if (field === 'depTz') return job.startOffsetMin;
+  if (field === 'arrTz') return job.endOffsetMin;
+  return job[field];
 }
 
-export const differingFields = <Item, Field extends keyof Item & string>(fields: readonly Field[], a: Item, b: Item) =>
-  fields.filter((field) => contentValue(a, field) !== contentValue(b, field));
+const lodgingMeaning = ({ hotel, phone, address }: Lodging) =>
+  JSON.stringify({ hotel, phone, address } satisfies Required<Lodging>);
 
-export const jobContent = (job: Job) => JSON.stringify(JOB_FIELDS.map((field) => contentValue(job, field)));
+function dayMeaning(day: DutyDay, field: DayField): Meaning {
+  if (field === 'stay') return day.stay && lodgingMeaning(day.stay);
+  const value = day[field];
+  return typeof value === 'string' && field.endsWith('Utc') ? Date.parse(value) : value;
+}
 
-/** Equal for two days exactly when their content is equal. A blank date has the empty string. */
-export const dayContent = (day: DutyDay | undefined) =>
-  day
-    ? JSON.stringify(DAY_FIELDS.map((field) => contentValue(day, field))) + day.jobs.map(jobContent).sort().join()
-    : '';
+export const differingJobFields = (a: Job, b: Job) =>
+  JOB_FIELDS.filter((field) => a[field] !== b[field] && jobMeaning(a, field) !== jobMeaning(b, field));
+
+/** Against a side that lacks the day, every field that is set differs. */
+export const differingDayFields = (a: DutyDay | undefined, b: DutyDay | undefined) =>
+  DAY_FIELDS.filter((field) => (a && b ? dayMeaning(a, field) !== dayMeaning(b, field) : (a ?? b)?.[field]));
+
+export const jobContent = (job: Job) => JSON.stringify(JOB_FIELDS.map((field) => jobMeaning(job, field)));
+
+const fingerprint = (days: DutyDay[], fields: DayField[]) =>
+  days
+    .map(
+      (day) => JSON.stringify(fields.map((field) => dayMeaning(day, field))) + day.jobs.map(jobContent).sort().join(),
+    )
+    .sort()
+    .join();
+
+/** Whether two versions of one date differ in anything that needs approval. A blank date has no days. */
+export const contentDiffers = (a: DutyDay[], b: DutyDay[]) =>
+  a !== b && fingerprint(a, DAY_CONTENT) !== fingerprint(b, DAY_CONTENT);
+
+/** Whether they differ in content or in information. */
+export const anythingDiffers = (a: DutyDay[], b: DutyDay[]) =>
+  a !== b && fingerprint(a, DAY_FIELDS) !== fingerprint(b, DAY_FIELDS);

@@ -1,59 +1,110 @@
-import { jobEnd, jobStart, releaseOf, reportOf, type Moment } from './clock';
-import type { CodeDefinition, CodeGroup, DutyDay, Job, ScheduleChange } from './contract';
-import { inRange, minutesBetween } from './dates';
+// A duty's start, end and be-ready time. Nothing else works these out.
+import { jobEnd, jobStart, momentAt, type Moment } from './clock';
+import { hasFreeCode, type RosterContext } from './context';
+import type { DutyDay, Job } from './contract';
+import { minutesBetween } from './dates';
+import { goesElsewhere, travels } from './jobs';
+import { leastBy } from './lists';
 
-/** What the rules need to know besides the days themselves. */
-export interface RosterContext {
-  baseAirport: string;
-  definitionOf(kind: CodeDefinition['kind'], code: string): CodeDefinition | undefined;
+/** Something that happens in a duty, at a time and a place. */
+export interface Step extends Moment {
+  kind: 'pickup' | 'report' | 'jobStart' | 'jobEnd' | 'release';
+  epochMs: number;
+  job?: Job;
 }
-
-export function rosterContext(baseAirport: string, codes: CodeDefinition[]): RosterContext {
-  const byKindAndCode = new Map(codes.map((definition) => [definition.kind + definition.code, definition]));
-  return { baseAirport, definitionOf: (kind, code) => byKindAndCode.get(kind + code) };
-}
-
-export const dutyGroup = (day: DutyDay, context: RosterContext): CodeGroup =>
-  context.definitionOf('DUTY', day.dutyCode)?.group ?? 'OTHER';
-
-export const isFreeDay = (day: DutyDay | undefined, context: RosterContext) =>
-  day !== undefined && ['OFF', 'LEAVE'].includes(dutyGroup(day, context));
 
 export interface Duty {
   day: DutyDay;
-  /** The report, or the first job's start where the office gave none. */
-  start: Moment;
-  /** The release, or the last job's end where the office gave none. */
-  end: Moment;
+  /** In order of time. */
+  steps: Step[];
+  /** The pick-up, else the start. Where standby comes before the pick-up, the standby. */
+  ready: Step;
+  /** The earliest of the report and the jobs. */
+  start: Step;
+  /** The latest of the release and the jobs. */
+  end: Step;
 }
+
+type Span = Pick<Job, 'startUtc' | 'endUtc'>;
+type Leg = Omit<Job, 'startOffsetMin' | 'endOffsetMin'>;
+
+/** Takes a day as it is sent or as it is stored. One with no report and no job has no times. */
+export function boundsOf(day: { reportUtc?: string | null; releaseUtc?: string | null; jobs: Span[] }) {
+  const epochs = (instants: (string | null | undefined)[]) => instants.flatMap((utc) => (utc ? Date.parse(utc) : []));
+  const starts = epochs([day.reportUtc, ...day.jobs.map((job) => job.startUtc)]);
+  const ends = epochs([day.reportUtc, day.releaseUtc, ...day.jobs.map((job) => job.endUtc)]);
+  return starts.length ? { startMs: Math.min(...starts), endMs: Math.max(...ends) } : undefined;
+}
+
+/** The job that leaves the person where the duty ends. Standby left running under a flight does not bring them back. */
+export function closingJob<Item extends Leg>(jobs: Item[]): Item | undefined {
+  const endingLast = (items: Item[]) => leastBy([...items].reverse(), (job) => -Date.parse(job.endUtc));
+  const lastMove = endingLast(jobs.filter(goesElsewhere));
+  if (!lastMove) return endingLast(jobs);
+  return endingLast(jobs.filter((job) => Date.parse(job.startUtc) >= Date.parse(lastMove.endUtc))) ?? lastMove;
+}
+
+export type DayStepKind = 'pickup' | 'report' | 'release';
+
+/** A pick-up or report is where the next job begins. With none to come, and for a release, where the jobs left off. */
+export function placeOfStep(kind: DayStepKind, utc: string, jobs: Leg[]) {
+  const next = kind === 'release' ? undefined : jobs.find(({ startUtc }) => Date.parse(startUtc) >= Date.parse(utc));
+  if (next) return { airport: next.depAirport, zone: next.depTz };
+  const last = closingJob(jobs);
+  return last && { airport: last.arrAirport, zone: last.arrTz };
+}
+
+const toStep = (kind: Step['kind'], moment: Moment, job?: Job): Step => ({
+  ...moment,
+  kind,
+  epochMs: Date.parse(moment.utc),
+  job,
+});
+
+/** A time that the office left out is never guessed. */
+export function stepOf(day: DutyDay, kind: DayStepKind): Step | undefined {
+  const utc = day[`${kind}Utc`];
+  if (!utc) return undefined;
+  const place = placeOfStep(kind, utc, day.jobs);
+  return toStep(kind, momentAt(utc, day[`${kind}OffsetMin`], place?.zone, place?.airport ?? null));
+}
+
+/** In order of time. At one instant, they are in the order listed here. */
+export const stepsOf = (day: DutyDay): Step[] =>
+  [
+    stepOf(day, 'pickup'),
+    stepOf(day, 'report'),
+    ...day.jobs.map((job) => toStep('jobStart', jobStart(job), job)),
+    ...day.jobs.map((job) => toStep('jobEnd', jobEnd(job), job)),
+    stepOf(day, 'release'),
+  ]
+    .filter((step) => step !== undefined)
+    .sort((a, b) => a.epochMs - b.epochMs);
 
 /** A day is a duty when it has a time to turn up for. Some offices give days off a job, which is not one. */
 export function asDuty(day: DutyDay | undefined, context: RosterContext): Duty | undefined {
-  if (!day || (isFreeDay(day, context) && !day.reportUtc && !day.jobs.some((job) => job.flightId))) return undefined;
-  const [first, last] = [day.jobs[0], day.jobs.at(-1)];
-  const start = reportOf(day) ?? (first && jobStart(first));
-  return start && { day, start, end: releaseOf(day) ?? (last ? jobEnd(last) : start) };
+  if (!day || (hasFreeCode(day, context) && !day.reportUtc && !day.pickupUtc && !day.jobs.some(travels))) {
+    return undefined;
+  }
+  const bounds = boundsOf(day);
+  const steps = stepsOf(day);
+  const [ready] = steps;
+  const start = steps.find(({ kind, epochMs }) => kind !== 'pickup' && epochMs === bounds?.startMs);
+  const end = steps.findLast(({ epochMs }) => epochMs === bounds?.endMs);
+  return ready && start && end && { day, steps, ready, start, end };
 }
 
-export const dutiesIn = (days: DutyDay[], context: RosterContext) => days.flatMap((day) => asDuty(day, context) ?? []);
+/** In order of start, which is not always that of their dates: standby can begin the evening before its report. */
+export const dutiesIn = (days: DutyDay[], context: RosterContext) =>
+  days.flatMap((day) => asDuty(day, context) ?? []).sort((a, b) => a.start.epochMs - b.start.epochMs);
 
+/** What makes a date a day off or leave, unless it has a duty too. */
+export const freeDayAmong = (daysOfDate: DutyDay[], context: RosterContext) =>
+  daysOfDate.some((day) => asDuty(day, context)) ? undefined : daysOfDate.find((day) => hasFreeCode(day, context));
+
+/** The times at which the person must present themselves. */
+export const callsOf = ({ steps, ready }: Duty) =>
+  steps.filter((step) => step === ready || step.kind === 'pickup' || step.kind === 'report');
+
+/** Negative where they overlap. */
 export const restBetween = (earlier: Duty, later: Duty) => minutesBetween(earlier.end.utc, later.start.utc);
-
-export const travels = (job: Job) => job.flightId !== null || job.depAirport !== job.arrAirport;
-
-export function isOperatedLeg(job: Job, context: RosterContext): boolean {
-  const group = context.definitionOf('JOB', job.jobCode)?.group ?? 'OTHER';
-  return !job.deadhead && (group === 'FLIGHT' || (group === 'OTHER' && job.flightId !== null));
-}
-
-export const byDate = (a: DutyDay, b: DutyDay) => (a.date < b.date ? -1 : 1);
-
-export const changeCovers = (change: Pick<ScheduleChange, 'fromDate' | 'toDate'>, date: string) =>
-  inRange(date, { from: change.fromDate, to: change.toDate });
-
-/** The roster as it would be with these changes approved. */
-export const withChanges = (days: DutyDay[], changes: Pick<ScheduleChange, 'fromDate' | 'toDate' | 'after'>[]) =>
-  days
-    .filter((day) => !changes.some((change) => changeCovers(change, day.date)))
-    .concat(changes.flatMap((change) => change.after))
-    .sort(byDate);

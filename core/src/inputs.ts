@@ -1,6 +1,7 @@
 // Input rules that the app's forms and the server share. They are free of zod 4, which is too large for the app.
 
 export const MAX_RANGE_DAYS = 366;
+export const MAX_DUTIES_PER_DATE = 8;
 export const MAX_JOBS_PER_DAY = 24;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_SEARCH_LENGTH = 200;

@@ -1,11 +1,21 @@
+// Answers "what do I do next, when and where?"
 import { jobContent } from './content';
-import type { DutyDay, Job, ScheduleChange } from './contract';
-import { asDuty, changeCovers, withChanges, type Duty, type RosterContext } from './duty';
+import type { RosterContext } from './context';
+import type { DutyDay, ScheduleChange } from './contract';
+import { addDays, jstDate } from './dates';
+import { withChanges } from './days';
+import { asDuty, callsOf, type Duty, type Step } from './duty';
+import { isWaiting } from './standby';
 
-export interface Upcoming extends Duty {
+/** No duty runs longer, so none reaches further from its date. */
+export const LONGEST_DUTY_DAYS = 3;
+
+export interface Upcoming {
+  duty: Duty;
+  step: Step;
+  /** The pick-up and report that are still to come after `step`. */
+  laterCalls: Step[];
   onDuty: boolean;
-  /** On duty, the job in hand or the next one. Absent once only the release is left. */
-  job?: Job;
 }
 
 export interface Outlook {
@@ -14,29 +24,60 @@ export interface Outlook {
   proposed?: { changeId: string; upcoming?: Upcoming };
 }
 
-function firstUnfinished(days: DutyDay[], now: number, context: RosterContext): Upcoming | undefined {
+/** The earliest of the steps that `pick` takes, one from each unfinished duty. */
+function earliest(now: number, days: DutyDay[], context: RosterContext, pick: (duty: Duty) => Step | undefined) {
+  let found: Upcoming | undefined;
   for (const day of days) {
+    if (found && day.date > addDays(jstDate(found.step.epochMs), LONGEST_DUTY_DAYS)) break;
     const duty = asDuty(day, context);
-    if (!duty || Date.parse(duty.end.utc) <= now) continue;
-    const onDuty = Date.parse(duty.start.utc) <= now;
-    return { ...duty, onDuty, job: onDuty ? day.jobs.find((job) => Date.parse(job.endUtc) > now) : undefined };
+    const step = duty && duty.end.epochMs > now ? pick(duty) : undefined;
+    if (!duty || !step || (found && found.step.epochMs <= step.epochMs)) continue;
+    const laterCalls = callsOf(duty).filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(step));
+    found = { duty, step, laterCalls, onDuty: duty.start.epochMs <= now && step.epochMs > now };
   }
-  return undefined;
+  return found;
 }
 
-function whatToDo(upcoming: Upcoming | undefined): string {
-  if (!upcoming) return '';
-  if (!upcoming.onDuty) return `report ${upcoming.start.utc} ${upcoming.start.airport}`;
-  return upcoming.job ? jobContent(upcoming.job) : `release ${upcoming.end.utc}`;
+const ahead = (now: number) => (step: Step) => step.epochMs > now;
+
+/** A proposed call that has already passed is still the time to show to someone who has not turned up. */
+function missedCall(now: number, proposed: Duty, approvedDays: DutyDay[], context: RosterContext): Step | undefined {
+  if (proposed.ready.epochMs > now) return undefined;
+  const begun = approvedDays
+    .flatMap((day) => (day.date <= addDays(jstDate(now), LONGEST_DUTY_DAYS) && asDuty(day, context)) || [])
+    .filter(({ ready, end }) => ready.epochMs <= now && end.epochMs >= proposed.ready.epochMs);
+  const answered = begun.flatMap(callsOf).filter(({ epochMs }) => epochMs <= now);
+  const isAtWork = begun.some((duty) => !isWaiting(duty, context) && !callsOf(duty).some(ahead(now)));
+  return callsOf(proposed).find(
+    ({ epochMs }) => !isAtWork && epochMs <= now && !answered.some((call) => call.epochMs === epochMs),
+  );
 }
 
-/** Answers "when do I next report, and where?", both as approved and as staff propose. */
+const stepContent = ({ kind, epochMs, airport, job }: Step) => [kind, epochMs, airport, job && jobContent(job)].join();
+
+const whatToDo = (upcoming?: Upcoming) => upcoming && [upcoming.step, ...upcoming.laterCalls].map(stepContent).join();
+
+/** The next step, both as approved and as staff propose. `days` are in date order. */
 export function outlookAt(now: number, days: DutyDay[], pending: ScheduleChange[], context: RosterContext): Outlook {
-  const approved = firstUnfinished(days, now, context);
-  const upcoming = firstUnfinished(withChanges(days, pending), now, context);
+  const approved = earliest(now, days, context, ({ steps }) => steps.find(ahead(now)));
+  const nextWith = (changes: ScheduleChange[]) =>
+    earliest(
+      now,
+      withChanges(days, changes),
+      context,
+      (duty) => missedCall(now, duty, days, context) ?? duty.steps.find(ahead(now)),
+    );
+  const upcoming = pending.length ? nextWith(pending) : approved;
   if (whatToDo(approved) === whatToDo(upcoming)) return { approved };
-  const change = [approved?.day.date, upcoming?.day.date]
-    .sort()
-    .flatMap((date) => pending.filter((candidate) => date && changeCovers(candidate, date)))[0];
+  const change = pending.find((candidate) => whatToDo(nextWith([candidate])) !== whatToDo(approved));
   return { approved, proposed: change && { changeId: change.id, upcoming } };
 }
+
+/** When the person must next present themselves, once these changes are approved. */
+export const nextCallWith = (changes: ScheduleChange[], now: number, days: DutyDay[], context: RosterContext) =>
+  earliest(
+    now,
+    withChanges(days, changes),
+    context,
+    (duty) => missedCall(now, duty, days, context) ?? callsOf(duty).find(ahead(now)),
+  );

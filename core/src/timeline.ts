@@ -1,100 +1,124 @@
-import type { DutyDay } from './contract';
-import { datesIn, daysBetween, jstDate } from './dates';
-import { dutiesIn, isFreeDay, restBetween, type Duty, type RosterContext } from './duty';
+import type { DateRange } from './contract';
+import { addDays, datesIn, daysBetween, jstDate } from './dates';
+import { restBetween, type Duty, type Step } from './duty';
+import type { Stay, Whereabouts } from './whereabouts';
+
+/** `day` is null while the trip's start is unknown, and `length` while either end is. */
+export interface TripDay {
+  day: number | null;
+  length: number | null;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** What a duty means, given the days around it. */
+export interface DutyFacts {
+  trip?: TripDay;
+  /** `exact` is false when a leg has no release after it or no report before it, so that the gap runs between jobs. */
+  restBefore?: { minutes: number; exact: boolean };
+  stayAfter?: Stay;
+}
 
 /** What a date means, given the days around it. */
 export interface DateFacts {
-  /** `day` is null while the trip's start is unknown, and `length` while either end is. */
-  trip?: { day: number | null; length: number | null; isFirst: boolean; isLast: boolean };
-  /** The airport of a layover, on a date inside a trip that has no duty of its own. */
-  stayAt?: string;
-  /** An earlier date's duty whose last job ends on this one. */
-  carriedOver?: DutyDay;
-  /** `exact` is false when a release or report is missing, so that the gap runs between jobs. */
-  restBefore?: { minutes: number; exact: boolean };
-  nightAway?: boolean;
+  /** Where one trip ends and another begins on a date, the later one. */
+  trip?: TripDay;
+  /** A stay that follows an earlier date's duty. */
+  stay?: Stay;
+  /** An earlier date's duty that runs into this one. */
+  carriedOver?: Duty;
+  /** A later date's duty, whose pick-up or standby is on this one. */
+  beginsEarly?: Duty;
+  /** By the id of each of the date's own duties. */
+  duties?: Record<string, DutyFacts>;
 }
 
-/** Crew based at one of a city's airports go home from the others too. */
-const SHARED_CITIES = [
-  ['HND', 'NRT'],
-  ['ITM', 'KIX', 'UKB'],
-];
+export type Timeline = Map<string, DateFacts>;
 
-/** Without a trip id, a longer wait at an outstation is more likely a hole in the data than a layover. */
-const LONGEST_INFERRED_STAY_DAYS = 7;
-
-const isHome = (airport: string | null, { baseAirport }: RosterContext) =>
-  airport === null ||
-  airport === baseAirport ||
-  SHARED_CITIES.some((city) => city.includes(airport) && city.includes(baseAirport));
-
-function lastDateOf({ day }: Duty): string {
-  const lastJob = day.jobs.at(-1);
-  return lastJob ? jstDate(lastJob.endUtc) : day.date;
+/** A duty that ends at midnight has nothing on the date that then begins. */
+export function lastDateOf({ day, end }: Duty): string {
+  const date = jstDate(end.epochMs - 1);
+  return date > day.date ? date : day.date;
 }
 
-function continuesTrip(earlier: Duty, later: Duty, days: Map<string, DutyDay>, context: RosterContext): boolean {
-  if (earlier.day.tripId !== later.day.tripId) return false;
-  const gapDays = daysBetween(lastDateOf(earlier), later.day.date);
-  const away = !isHome(earlier.end.airport, context);
-  // Offices reuse trip numbers, so a break at home ends the trip whatever its id.
-  if (later.day.tripId !== null) return away || gapDays <= 1;
-  return (
-    away &&
-    earlier.end.airport === later.start.airport &&
-    gapDays <= LONGEST_INFERRED_STAY_DAYS &&
-    !datesIn({ from: earlier.day.date, to: later.day.date }).some((date) => isFreeDay(days.get(date), context))
-  );
+/** Runs of duties between which the person stays away, or which the office joins through a night at base. */
+function tripsOf({ duties, after, at }: Whereabouts): Duty[][] {
+  function continues(earlier: Duty, { day, start }: Duty) {
+    // Across unpublished dates, the person may have been home.
+    if (after(earlier).isAway) return at(start.epochMs - 1).isAway;
+    // Offices reuse trip numbers, so a break at home ends the trip whatever its id.
+    return day.tripId !== null && day.tripId === earlier.day.tripId && daysBetween(lastDateOf(earlier), day.date) <= 1;
+  }
+  const trips: Duty[][] = [];
+  for (const duty of duties) {
+    const earlier = trips.at(-1)?.at(-1);
+    if (earlier && continues(earlier, duty)) trips.at(-1)?.push(duty);
+    else trips.push([duty]);
+  }
+  return trips;
 }
 
-/** Takes an unbroken run of the roster, in date order. */
-export function buildTimeline(days: DutyDay[], context: RosterContext): Map<string, DateFacts> {
-  const timeline = new Map<string, DateFacts>();
-  const note = (date: string, facts: DateFacts) => timeline.set(date, { ...timeline.get(date), ...facts });
-  const daysByDate = new Map(days.map((day) => [day.date, day]));
-  const duties = dutiesIn(days, context);
-  const dutiesByDate = new Map(duties.map((duty) => [duty.day.date, duty]));
+/** Undefined for a single date's work, and for one duty that only runs past midnight. */
+function numberTrip(trip: Duty[], { beginsAway, after }: Whereabouts) {
+  const first = trip[0];
+  const last = trip.at(-1);
+  if (!first || !last) return undefined;
+  const openStay = after(last).stay;
+  const from = first.day.date;
+  const to = jstDate(Math.max(last.end.epochMs, openStay?.untilMs ?? 0) - 1);
+  if (to <= from || (first === last && first.day.tripId === null && !openStay)) return undefined;
 
-  function noteTrip(first: Duty, last: Duty) {
-    const [from, to] = [first.day.date, lastDateOf(last)];
-    if (to <= from || (first === last && first.day.tripId === null)) return;
-    const startKnown = first !== duties[0] || isHome(first.start.airport, context);
-    const endKnown = last !== duties.at(-1) || isHome(last.end.airport, context);
-    const dates = datesIn({ from, to });
-    let latest = first;
-    dates.forEach((date, index) => {
-      latest = dutiesByDate.get(date) ?? latest;
-      const isLast = date === to;
-      const endsAway = !isHome(latest.end.airport, context);
-      const stillFlying = lastDateOf(latest) > date;
-      // On a trip's last date, the next trip may already have begun.
-      if (isLast && latest.day.date === date && latest !== last) return;
-      note(date, {
-        trip: {
-          day: startKnown ? index + 1 : null,
-          length: startKnown && endKnown ? dates.length : null,
-          isFirst: index === 0,
-          isLast,
-        },
-        nightAway: !isLast && (endsAway || stillFlying),
-        stayAt: latest.day.date !== date && endsAway && !stillFlying ? (latest.end.airport ?? undefined) : undefined,
-      });
-    });
+  const startKnown = !beginsAway(first);
+  const endKnown = !openStay;
+  const dayOn = (date: string): TripDay => ({
+    day: startKnown ? daysBetween(from, date) + 1 : null,
+    length: startKnown && endKnown ? daysBetween(from, to) + 1 : null,
+    isFirst: date === from,
+    isLast: date === to && endKnown,
+  });
+  return { from, to, dayOn };
+}
+
+const isLegsOwnTime = ({ job }: Step) => job !== undefined && job.flightId !== null;
+
+/** Describes the dates of `range`. The whereabouts should reach past it, so that trips across its ends are seen. */
+export function buildTimeline(whereabouts: Whereabouts, range: DateRange): Timeline {
+  const timeline: Timeline = new Map();
+  function noteDates(from: string, to: string, factsOn: (date: string) => DateFacts) {
+    const inside = { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
+    if (inside.to < inside.from) return;
+    for (const date of datesIn(inside)) timeline.set(date, { ...timeline.get(date), ...factsOn(date) });
+  }
+  function noteDuty({ day: { id, date } }: Duty, facts: DutyFacts) {
+    const { duties } = timeline.get(date) ?? {};
+    noteDates(date, date, () => ({ duties: { ...duties, [id]: { ...duties?.[id], ...facts } } }));
   }
 
-  let tripStart: Duty | undefined;
-  duties.forEach((duty, index) => {
-    const next = duties[index + 1];
-    if (lastDateOf(duty) > duty.day.date) note(lastDateOf(duty), { carriedOver: duty.day });
-    if (next) {
-      const exact = duty.day.releaseUtc !== null && next.day.reportUtc !== null;
-      note(next.day.date, { restBefore: { minutes: restBetween(duty, next), exact } });
+  let endingLast: Duty | undefined;
+  for (const duty of whereabouts.duties) {
+    noteDates(addDays(duty.day.date, 1), lastDateOf(duty), () => ({ carriedOver: duty }));
+    noteDates(jstDate(duty.ready.epochMs), addDays(duty.day.date, -1), () => ({ beginsEarly: duty }));
+    if (endingLast) {
+      const exact = !isLegsOwnTime(endingLast.end) && !isLegsOwnTime(duty.start);
+      noteDuty(duty, { restBefore: { minutes: restBetween(endingLast, duty), exact } });
     }
-    tripStart ??= duty;
-    if (next && continuesTrip(duty, next, daysByDate, context)) return;
-    noteTrip(tripStart, duty);
-    tripStart = undefined;
-  });
+    if (!endingLast || duty.end.epochMs > endingLast.end.epochMs) endingLast = duty;
+  }
+
+  for (const stay of whereabouts.stays) {
+    const { arrival, untilMs } = stay;
+    const begins = jstDate(arrival.end.epochMs);
+    noteDuty(arrival, { stayAfter: stay });
+    noteDates(begins > arrival.day.date ? begins : addDays(arrival.day.date, 1), jstDate(untilMs - 1), () => ({
+      stay,
+    }));
+  }
+
+  for (const duties of tripsOf(whereabouts)) {
+    const trip = numberTrip(duties, whereabouts);
+    if (!trip) continue;
+    noteDates(trip.from, trip.to, (date) => ({ trip: trip.dayOn(date) }));
+    for (const duty of duties) noteDuty(duty, { trip: trip.dayOn(duty.day.date) });
+  }
   return timeline;
 }

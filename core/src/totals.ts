@@ -1,7 +1,10 @@
+import { dutyGroup, isOperatedLeg, type RosterContext } from './context';
 import type { DateRange, DutyDay } from './contract';
-import { inRange, minutesBetween } from './dates';
-import { dutiesIn, dutyGroup, isOperatedLeg, type RosterContext } from './duty';
-import { buildTimeline } from './timeline';
+import { datesIn, inRange, minutesBetween } from './dates';
+import { daysByDate } from './days';
+import { freeDayAmong } from './duty';
+import { goesElsewhere } from './jobs';
+import { isNightAway, whereaboutsOf } from './whereabouts';
 
 export interface Totals {
   flightMin: number;
@@ -13,16 +16,23 @@ export interface Totals {
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+const operatedLegs = (days: DutyDay[], context: RosterContext) =>
+  days.flatMap((day) => day.jobs).filter((job) => isOperatedLeg(job, context));
+
+export const flightMinutes = (days: DutyDay[], context: RosterContext) =>
+  sum(operatedLegs(days, context).map((leg) => minutesBetween(leg.startUtc, leg.endUtc)));
+
 /** A duty counts wholly on its date. `days` should reach past the range, so that trips across its ends are seen. */
 export function totalsFor(range: DateRange, days: DutyDay[], context: RosterContext): Totals {
   const inside = days.filter((day) => inRange(day.date, range));
-  const legs = inside.flatMap((day) => day.jobs).filter((job) => isOperatedLeg(job, context));
+  const whereabouts = whereaboutsOf(days, context);
+  const duties = whereabouts.duties.filter(({ day }) => inRange(day.date, range));
+  const freeDays = [...daysByDate(inside).values()].flatMap((daysOfDate) => freeDayAmong(daysOfDate, context) ?? []);
   return {
-    flightMin: sum(legs.map((leg) => minutesBetween(leg.startUtc, leg.endUtc))),
-    dutyMin: sum(dutiesIn(inside, context).map(({ start, end }) => minutesBetween(start.utc, end.utc))),
-    landings: legs.length,
-    daysOff: inside.filter((day) => dutyGroup(day, context) === 'OFF').length,
-    nightsAway: [...buildTimeline(days, context)].filter(([date, facts]) => facts.nightAway && inRange(date, range))
-      .length,
+    flightMin: flightMinutes(inside, context),
+    dutyMin: sum(duties.map(({ start, end }) => minutesBetween(start.utc, end.utc))),
+    landings: operatedLegs(inside, context).filter(goesElsewhere).length,
+    daysOff: freeDays.filter((day) => dutyGroup(day, context) === 'OFF').length,
+    nightsAway: datesIn(range).filter((date) => isNightAway(whereabouts, date)).length,
   };
 }

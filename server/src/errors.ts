@@ -34,6 +34,9 @@ export class ApiError extends Error {
 
 export const invalidField = (field: string, problem: string) => new ApiError('INVALID_REQUEST', `${field}: ${problem}`);
 
+/** Names a day of a roster in a refusal: by its date, and then by its turn among those sent for that date. */
+export const dayKey = (date: string, earlierOnDate: number) => (earlierOnDate ? `${date}#${earlierOnDate + 1}` : date);
+
 export const notFound = (what: string) => new ApiError('NOT_FOUND', `${what} not found`);
 
 export const internalError = () => new ApiError('INTERNAL', 'The server could not finish the request');

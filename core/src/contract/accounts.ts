@@ -2,11 +2,15 @@ import { z } from 'zod';
 import { isActivationCode } from '../inputs';
 import { AirportInput, Id, Instant, IsoDate, Password, name } from './primitives';
 
+export const FormerBase = z.object({ airport: z.string(), through: IsoDate });
+export type FormerBase = z.infer<typeof FormerBase>;
+
 export const CrewUser = z.object({
   id: z.string().describe('The company account ID'),
   employeeNo: z.string(),
   displayName: z.string(),
   baseAirport: z.string(),
+  formerBases: z.array(FormerBase).describe('Each earlier base with its last date, oldest first'),
   activatedAt: Instant,
   pushToken: z.string().nullable(),
   publishedFrom: IsoDate.nullable(),
@@ -31,6 +35,7 @@ export const CrewInput = z.object({
   employeeNo: name(40),
   displayName: name(120),
   baseAirport: AirportInput,
+  baseFrom: IsoDate.optional().describe('The first date at this base. If left out, a transfer counts from today'),
   password: Password.optional(),
   crewPassword: Password.optional(),
   active: z.boolean().optional(),

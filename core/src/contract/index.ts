@@ -3,6 +3,7 @@ export * from './changes';
 export * from './flights';
 export * from './messaging';
 export * from './office';
+export * from './places';
 export * from './primitives';
 export * from './roster';
 export * from './socket';

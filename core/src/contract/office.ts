@@ -19,7 +19,7 @@ export const RosterPreview = RosterOutcome.extend({
   publishedDays: z.array(DutyDay).describe('Days on dates never published before, which would go straight in'),
   corrections: z
     .array(z.object({ date: IsoDate, before: DutyDay.nullable(), after: DutyDay.nullable() }))
-    .describe('Days that are over, which would be corrected in place'),
+    .describe('Days that are over, or differ only in hotel or note, which would be corrected in place. One a duty'),
   change: z
     .object({ fromDate: IsoDate, toDate: IsoDate, before: z.array(DutyDay), after: z.array(DutyDay) })
     .nullable()

@@ -35,7 +35,7 @@ export const AirportInput = z
   .string()
   .trim()
   .toUpperCase()
-  .regex(/^[A-Z]{3}$/, 'must be a three-letter IATA code');
+  .regex(/^[A-Z0-9]{3,5}$/, "must be an airport's IATA or ICAO code, or a company place's 3 to 5 letters or digits");
 
 export const OffsetMin = z.int().describe('Minutes east of UTC at that place and instant');
 

@@ -1,4 +1,4 @@
-import { normalizeIdentifier, type CrewRecord, type CrewUser, type DateRange } from '@crewsched/core';
+import { normalizeIdentifier, type CrewRecord, type CrewUser, type DateRange, type FormerBase } from '@crewsched/core';
 import type { Selectable } from 'kysely';
 import type { Queries, Trx } from '../database/database';
 import type { Tables } from '../database/tables';
@@ -11,6 +11,17 @@ export const newRevision = () => randomToken(12);
 
 export const publishedRanges = (person: Pick<Person, 'published_ranges'>) =>
   JSON.parse(person.published_ranges) as DateRange[];
+
+export const formerBases = (person: Person) => JSON.parse(person.former_bases) as FormerBase[];
+
+/** The bases, and every place that the person's days or changes have named. */
+export const placeCodes = (person: Person) => [
+  ...new Set([
+    person.base_airport,
+    ...formerBases(person).map(({ airport }) => airport),
+    ...(JSON.parse(person.place_codes) as string[]),
+  ]),
+];
 
 /** Letter case and character width do not matter. */
 export const findPerson = (db: Queries, accountId: string) =>
@@ -58,6 +69,7 @@ export async function readCrewUser(db: Queries, sessionId: string): Promise<Crew
     employeeNo: person.employee_no,
     displayName: person.display_name,
     baseAirport: person.base_airport,
+    formerBases: formerBases(person),
     activatedAt: person.activated_at,
     pushToken: person.push_token,
     publishedFrom: ranges.at(0)?.from ?? null,

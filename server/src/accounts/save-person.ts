@@ -1,22 +1,23 @@
 import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
 import { invalidField } from '../errors';
+import { readPlaces, requirePlace } from '../places/directory';
 import type { Services } from '../resource';
 import { refreshOffsets } from '../rosters/refresh';
-import { loadAirportZones, zoneOfAirport } from '../zones/airports';
+import { basesBefore } from './bases';
 import { findPerson, newRevision, toCrewRecord } from './crew';
 import { hashPassword } from './passwords';
 import { endSessions } from './sessions';
 
 /** A password or `active` that is left out keeps its stored value. */
 export async function savePerson({ database, options }: Services, accountId: string, input: CrewInput) {
-  zoneOfAirport(await loadAirportZones(), input.baseAirport, 'baseAirport');
+  const baseAirport = requirePlace(await readPlaces(database.db), input.baseAirport, 'baseAirport').code;
   if (options.crewSystem && (input.password ?? input.crewPassword)) {
     throw invalidField(input.password ? 'password' : 'crewPassword', 'is not kept, since the crew system checks it');
   }
   const values = {
     employee_no: input.employeeNo,
     display_name: input.displayName,
-    base_airport: input.baseAirport,
+    base_airport: baseAirport,
     active: input.active === undefined ? undefined : Number(input.active),
     password_hash: input.password && (await hashPassword(input.password)),
     crew_password_hash: input.crewPassword && (await hashPassword(input.crewPassword)),
@@ -25,10 +26,11 @@ export async function savePerson({ database, options }: Services, accountId: str
     // With two unique columns, PostgreSQL's upsert can fail when two requests add the same person at once.
     await trx.lock(`account ${normalizeIdentifier(accountId)}`, 'exclusive');
     const earlier = await findPerson(trx, accountId);
+    const history = earlier && JSON.stringify(basesBefore(earlier, { ...input, baseAirport }, trx.now));
     const person = await trx
       .insertInto('crew')
       .values({ id: accountId, folded_id: normalizeIdentifier(accountId), revision: newRevision(), ...values })
-      .onConflict((conflict) => conflict.column('folded_id').doUpdateSet(values))
+      .onConflict((conflict) => conflict.column('folded_id').doUpdateSet({ ...values, former_bases: history }))
       .returningAll()
       .executeTakeFirstOrThrow();
     if (!person.active) {
@@ -36,7 +38,8 @@ export async function savePerson({ database, options }: Services, accountId: str
       await endSessions(trx, (eb) => eb('account_id', '=', person.id));
     }
     // A report with no job is at the base, so its local time follows a move.
-    if (earlier && earlier.base_airport !== person.base_airport) await refreshOffsets(trx, person);
+    const hasMoved = earlier && (earlier.base_airport !== baseAirport || earlier.former_bases !== history);
+    if (hasMoved) await refreshOffsets(trx, person);
     return toCrewRecord(person);
   });
 }

@@ -1,4 +1,4 @@
-import { APPROVAL_LOCK_MS, APPROVAL_TRIES, datesIn, toInstant, type ScheduleChange } from '@crewsched/core';
+import { APPROVAL_LOCK_MS, APPROVAL_TRIES, datesIn, rangeOf, toInstant, type ScheduleChange } from '@crewsched/core';
 import { getPerson, type Person } from '../accounts/crew';
 import { isRightPassword } from '../accounts/passwords';
 import type { Queries, Trx } from '../database/database';
@@ -6,7 +6,6 @@ import { ApiError } from '../errors';
 import { appendEvent } from '../events/feed';
 import { sendFrame } from '../realtime/broadcasts';
 import type { Services } from '../resource';
-import { rangeOf } from '../rosters/plan';
 import { lockRoster, replaceDays, replaceRevision } from '../rosters/store';
 import { getChangeRow, parseChange, updateChange } from './store';
 

@@ -1,5 +1,6 @@
 import type { Database, Queries } from './database';
 import type { EngineName } from './engine';
+import { allowSeveralDuties } from './migrations/duties';
 import { createMessagingTables } from './migrations/messaging';
 import { createRosterTables } from './migrations/rosters';
 
@@ -7,6 +8,7 @@ import { createRosterTables } from './migrations/rosters';
 const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<void>> = {
   rosters: createRosterTables,
   messaging: createMessagingTables,
+  duties: allowSeveralDuties,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

@@ -23,6 +23,10 @@ export interface Tables extends MessagingTables {
     revision: string;
     /** A JSON list of date ranges. */
     published_ranges: Generated<string>;
+    /** A JSON list of bases, each with its last date. */
+    former_bases: Generated<string>;
+    /** A JSON list of every place that the person's days or changes have named. */
+    place_codes: Generated<string>;
     wrong_passwords: Generated<number>;
     locked_until_ms: Generated<number>;
   };
@@ -36,8 +40,8 @@ export interface Tables extends MessagingTables {
     push_platform: 'ios' | 'android' | null;
     push_language: 'en' | 'ja' | null;
   };
-  /** The approved roster. */
-  days: { account_id: string; date: string; json: string };
+  /** The approved roster. `position` orders the duties of a date. */
+  days: { account_id: string; date: string; position: number; json: string };
   changes: {
     id: string;
     seq: number;
@@ -45,8 +49,9 @@ export interface Tables extends MessagingTables {
     status: ChangeStatus;
     json: string;
   };
-  flights: { id: string; has_memo: number; arrives_at: string; json: string };
+  /** `flight_key` is the id without the spelling of its flight number. */
+  flights: { id: string; flight_key: string; has_memo: number; arrives_at: string; json: string };
   /** Which flights a person's days name. `change_id` is empty for the approved roster. */
-  flight_links: { account_id: string; change_id: string; date: string; flight_id: string };
+  flight_links: { account_id: string; change_id: string; date: string; flight_key: string };
   events: { seq: number; json: string };
 }

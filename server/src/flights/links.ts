@@ -2,14 +2,14 @@
 import type { DutyDay } from '@crewsched/core';
 import { inBatches } from '../database/batches';
 import type { Queries, Trx } from '../database/database';
-import { flightIdsOf, type PlainDay } from '../rosters/derived';
+import { flightKeysOf, type PlainDay } from '../rosters/derived';
 
 /** Stands in for a change's id. */
 export const APPROVED_ROSTER = '';
 
 export async function linkFlights(trx: Trx, accountId: string, changeId: string, days: DutyDay[]): Promise<void> {
   const links = days.flatMap((day) =>
-    flightIdsOf(day).map((id) => ({ account_id: accountId, date: day.date, change_id: changeId, flight_id: id })),
+    flightKeysOf(day).map((key) => ({ account_id: accountId, date: day.date, change_id: changeId, flight_key: key })),
   );
   for (const batch of inBatches(links)) {
     await trx
@@ -27,11 +27,12 @@ export const currentLinks = (db: Queries) =>
     .leftJoin('changes', 'changes.id', 'flight_links.change_id')
     .where((eb) => eb('change_id', '=', APPROVED_ROSTER).or('changes.status', '=', 'PENDING'));
 
+/** Gives their keys. */
 export async function flightsWithMemo(db: Queries, days: PlainDay[]): Promise<Set<string>> {
   const found = new Set<string>();
-  for (const ids of inBatches(days.flatMap(flightIdsOf))) {
-    const rows = await db.selectFrom('flights').select('id').where('id', 'in', ids).where('has_memo', '=', 1).execute();
-    for (const { id } of rows) found.add(id);
+  const withMemo = db.selectFrom('flights').select('flight_key').where('has_memo', '=', 1);
+  for (const keys of inBatches(days.flatMap(flightKeysOf))) {
+    for (const row of await withMemo.where('flight_key', 'in', keys).execute()) found.add(row.flight_key);
   }
   return found;
 }

@@ -1,10 +1,11 @@
+import { flightKey } from '@crewsched/core';
 import { DateRange, Flight, FlightInput, IdParams } from '@crewsched/core/contract';
 import { z } from 'zod';
 import { notFound } from '../errors';
 import { jsonList, sendJson, sendVersioned } from '../http/replies';
+import { readPlaces } from '../places/directory';
 import type { Resource } from '../resource';
 import { checkRange } from '../rosters/ranges';
-import { loadAirportZones } from '../zones/airports';
 import { currentLinks } from './links';
 import { readFlight, saveFlight } from './store';
 
@@ -22,12 +23,12 @@ export const flights: Resource = {
       ({ session, query }, reply) => {
         checkRange(query);
         return sendVersioned(reply, session.revision, async () => {
-          const ids = currentLinks(db)
-            .select('flight_id')
+          const keys = currentLinks(db)
+            .select('flight_key')
             .where('flight_links.account_id', '=', session.accountId)
             .where('date', '>=', query.from)
             .where('date', '<=', query.to);
-          const found = db.selectFrom('flights').select('json').where('id', 'in', ids);
+          const found = db.selectFrom('flights').select('json').where('flight_key', 'in', keys);
           return jsonList(await found.orderBy('arrives_at').orderBy('id').execute());
         });
       },
@@ -41,10 +42,11 @@ export const flights: Resource = {
       async ({ session, params }, reply) => {
         const flight = await db
           .selectFrom('flights')
-          .innerJoin('flight_links', 'flight_id', 'flights.id')
+          .innerJoin('flight_links', 'flight_links.flight_key', 'flights.flight_key')
           .select('json')
-          .where('flight_id', '=', params.id)
+          .where('flights.flight_key', '=', flightKey(params.id))
           .where('account_id', '=', session.accountId)
+          .orderBy((eb) => eb('id', '=', params.id), 'desc')
           .limit(1)
           .executeTakeFirst();
         if (!flight) throw notFound('Flight');
@@ -65,7 +67,7 @@ export const flights: Resource = {
         },
       },
       async ({ params, body }) => {
-        const flight = readFlight(params.id, body, await loadAirportZones());
+        const flight = readFlight(params.id, body, await readPlaces(database.db));
         await database.transact((trx) => saveFlight(trx, flight));
         return flight;
       },

@@ -1,30 +1,34 @@
-import type { Flight } from '@crewsched/core';
+import { flightKey, type Flight } from '@crewsched/core';
 import type { FlightInput } from '@crewsched/core/contract';
 import type { z } from 'zod';
 import { lockPerson } from '../accounts/crew';
 import type { Trx } from '../database/database';
 import { invalidField } from '../errors';
+import { requirePlace, type FindPlace } from '../places/directory';
 import { raiseAlert } from '../realtime/alerts';
 import { sendFrame } from '../realtime/broadcasts';
 import { toUtc } from '../rosters/intake';
 import { refreshDerived } from '../rosters/refresh';
 import { replaceRevision } from '../rosters/store';
-import { zoneOfAirport, type AirportZones } from '../zones/airports';
 import { offsetAt } from '../zones/offsets';
 import { noteOffsetsWritten } from '../zones/version';
 import { currentLinks } from './links';
 
-export function readFlight(id: string, input: z.output<typeof FlightInput>, airports: AirportZones): Flight {
+export function readFlight(id: string, input: z.output<typeof FlightInput>, findPlace: FindPlace): Flight {
   const [stdUtc, staUtc] = [toUtc(input.stdUtc), toUtc(input.staUtc)];
   if (staUtc < stdUtc) throw invalidField('staUtc', 'is before stdUtc');
+  const from = requirePlace(findPlace, input.depAirport, 'depAirport');
+  const to = requirePlace(findPlace, input.arrAirport, 'arrAirport');
   return {
     id,
     ...input,
+    depAirport: from.code,
+    arrAirport: to.code,
     stdUtc,
     staUtc,
     memo: input.memo?.trim() || null,
-    stdOffsetMin: offsetAt(zoneOfAirport(airports, input.depAirport, 'depAirport'), stdUtc),
-    staOffsetMin: offsetAt(zoneOfAirport(airports, input.arrAirport, 'arrAirport'), staUtc),
+    stdOffsetMin: offsetAt(from.zone, stdUtc),
+    staOffsetMin: offsetAt(to.zone, staUtc),
   };
 }
 
@@ -36,21 +40,22 @@ export const lockFlights = (trx: Trx) => trx.lock('flights', 'exclusive');
 /** Stores the flight, and tells everybody who has it on their roster or in a pending change. */
 export async function saveFlight(trx: Trx, flight: Flight): Promise<void> {
   const { id, memo } = flight;
+  const key = flightKey(id);
   await lockFlights(trx);
-  const stored = await trx.selectFrom('flights').select('json').where('id', '=', id).executeTakeFirst();
+  const stored = await trx.selectFrom('flights').select('json').where('flight_key', '=', key).executeTakeFirst();
   const row = { has_memo: Number(memo !== null), arrives_at: flight.staUtc, json: JSON.stringify(flight) };
   if (stored?.json === row.json) return;
   await noteOffsetsWritten(trx);
+  await trx.deleteFrom('flights').where('flight_key', '=', key).execute();
   await trx
     .insertInto('flights')
-    .values({ id, ...row })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+    .values({ id, flight_key: key, ...row })
     .execute();
 
   const oldMemo = stored ? parseFlight(stored).memo : null;
   const people = await currentLinks(trx)
     .select(({ fn }) => ['flight_links.account_id as accountId', fn.min('date').as('from'), fn.max('date').as('to')])
-    .where('flight_id', '=', id)
+    .where('flight_key', '=', key)
     .groupBy('flight_links.account_id')
     .execute();
   for (const { accountId, ...dates } of people) {

@@ -1,16 +1,22 @@
 import { isDate } from '@crewsched/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError, internalError, invalidField, notFound } from '../errors';
+import { ApiError, dayKey, internalError, invalidField, notFound } from '../errors';
+
+const valueAt = (holder: unknown, key: string) => (Object(holder) as Record<string, unknown>)[key];
+
+function itemName(list: unknown[], index: number): string {
+  const date = valueAt(list[index], 'date');
+  if (typeof date !== 'string' || !isDate(date)) return String(index);
+  return dayKey(date, list.slice(0, index).filter((other) => valueAt(other, 'date') === date).length);
+}
 
 /** Spells out a path into the request, such as `days[2027-02-10].jobs[0].endUtc`. A day goes by its date. */
 function fieldName(instancePath: string, input: unknown): string {
   let name = '';
   let value = input;
   for (const key of instancePath.split('/').filter(Boolean)) {
-    const inList = Array.isArray(value);
-    value = (Object(value) as Record<string, unknown>)[key];
-    const { date } = Object(value) as Record<string, unknown>;
-    name += inList ? `[${typeof date === 'string' && isDate(date) ? date : key}]` : `${name && '.'}${key}`;
+    name += Array.isArray(value) ? `[${itemName(value, Number(key))}]` : `${name && '.'}${key}`;
+    value = valueAt(value, key);
   }
   return name;
 }

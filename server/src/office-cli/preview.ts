@@ -2,12 +2,11 @@
 import {
   clockText,
   datesIn,
-  dayContent,
+  anythingDiffers,
   jobEnd,
   jobStart,
   readClock,
-  releaseOf,
-  reportOf,
+  stepOf,
   type DutyDay,
   type Moment,
   type RosterPreview,
@@ -21,7 +20,7 @@ export const ZONE_MODE: Record<TimeBasis, ZoneMode> = { local: 'LCL', utc: 'UTC'
 function describeDay(day: DutyDay | null | undefined, mode: ZoneMode): string {
   if (!day) return '(no duty)';
   const time = (moment: Moment) => clockText(readClock(moment, mode, day.date));
-  const [report, release] = [reportOf(day), releaseOf(day)];
+  const [report, release] = [stepOf(day, 'report'), stepOf(day, 'release')];
   const jobs = day.jobs.map((job) => {
     const name = [job.jobCode, job.flightNo, job.aircraftType, job.deadhead && '(deadhead)'].filter(Boolean).join(' ');
     return `${name} ${job.depAirport} ${time(jobStart(job))} → ${job.arrAirport} ${time(jobEnd(job))}`;
@@ -58,7 +57,7 @@ export function describePreview(
           before: change.before.find((day) => day.date === date),
           after: change.after.find((day) => day.date === date),
         }))
-        .filter(({ before, after }) => dayContent(before) !== dayContent(after))
+        .filter(({ before, after }) => anythingDiffers(before ? [before] : [], after ? [after] : []))
     : [];
   return [
     ...section(

@@ -1,5 +1,5 @@
 // A duty abroad can fall on a JST date beyond its own file's rows. It belongs to the file that has the date it starts on.
-import { addDays, dateAt, inRange, jobStart, reportOf, type DayInput, type DutyDay } from '@crewsched/core';
+import { addDays, dateAt, inRange, jobStart, stepOf, type DayInput, type DutyDay } from '@crewsched/core';
 import type { PersonRoster } from '../import/person-roster';
 import { FIXED_OFFSETS, type TimeBasis } from '../import/read-roster';
 import { readSentRoster, type Client } from './client';
@@ -12,7 +12,7 @@ const withRowDates = (days: DutyDay[], times: TimeBasis): StoredDuty[] =>
   days.flatMap((day) => {
     const [firstJob] = day.jobs;
     if (!firstJob) return [];
-    const begins = reportOf(day) ?? jobStart(firstJob);
+    const begins = stepOf(day, 'report') ?? jobStart(firstJob);
     return { ...day, rowDate: dateAt(Date.parse(begins.utc), FIXED_OFFSETS[times] ?? begins.offsetMin) };
   });
 

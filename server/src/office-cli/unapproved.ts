@@ -2,6 +2,7 @@ import {
   inJapan,
   isOverdue,
   mostUrgentFirst,
+  onBothSides,
   readClock,
   rosterContext,
   type CodeDefinition,
@@ -18,7 +19,12 @@ function inJst(instant: string): string {
   return `${date} ${time}`;
 }
 
-/** A change can hold a month twice over, and its urgency needs only the first day of each side. */
+/** A change can hold a month twice over, and its urgency needs only its first date. */
+const withFirstDateOnly = (change: ScheduleChange): ScheduleChange => ({
+  ...change,
+  ...onBothSides((side) => change[side].filter(({ date }) => date === change.fromDate)),
+});
+
 async function readPending(office: Client): Promise<ScheduleChange[]> {
   const changes: ScheduleChange[] = [];
   for (;;) {
@@ -26,9 +32,7 @@ async function readPending(office: Client): Promise<ScheduleChange[]> {
     const page = await office.get<ScheduleChange[]>(
       `/changes?status=PENDING&limit=${PAGE_SIZE}${last ? `&before=${last.id}` : ''}`,
     );
-    changes.push(
-      ...page.map((change) => ({ ...change, before: change.before.slice(0, 1), after: change.after.slice(0, 1) })),
-    );
+    changes.push(...page.map(withFirstDateOnly));
     if (page.length < PAGE_SIZE) return changes;
   }
 }
@@ -41,7 +45,7 @@ export async function listUnapproved(office: Client) {
   ]);
   const names = new Map(crew.map(({ id, displayName }) => [id, displayName]));
   // Urgency is judged as the app judges it, and does not depend on a person's base.
-  const context = rosterContext('', codes);
+  const context = rosterContext(codes);
 
   print(csvRow(['account', 'name', 'change', 'from', 'to', 'issued_jst', 'issued_by', 'respond_by_jst', 'overdue']));
   for (const change of mostUrgentFirst(changes, context)) {

@@ -1,22 +1,26 @@
 // Decides what a roster from the office does to a person's schedule. Pure: it reads and stores nothing.
 import {
-  SAME_FLIGHT_WITHIN_MS,
+  anythingDiffers,
   changeCovers,
+  contentDiffers,
+  datesAlteredBy,
   datesIn,
-  dayContent,
+  daysByDate,
   inRange,
+  isSameFlight,
   jstDate,
+  rangeOf,
+  stepsOf,
   withChanges,
+  type ChangeContent,
   type DateRange,
   type DutyDay,
-  type Job,
   type ScheduleChange,
 } from '@crewsched/core';
 import { overlaps, spanOf } from './ranges';
 
-/** A date with no duty is undefined. */
-type Day = DutyDay | undefined;
-type DaysByDate = Map<string, Day>;
+/** A blank date has no days. */
+type DaysByDate = Map<string, DutyDay[]>;
 
 export interface RosterState {
   /** At least the days from the first to the last date of the sent range and the pending changes. */
@@ -25,12 +29,10 @@ export interface RosterState {
   published: DateRange[];
 }
 
-export type ChangeContent = Pick<ScheduleChange, 'fromDate' | 'toDate' | 'before' | 'after'>;
-
 export interface RosterPlan {
   /** Dates never published before that go straight in, blank ones too. */
   firstPublished: DaysByDate;
-  /** Dates that are over, to be put right in place. */
+  /** Dates that are over, or differ only in information, to be put right in place. */
   corrected: DaysByDate;
   superseded: ScheduleChange[];
   change: ChangeContent | null;
@@ -38,27 +40,18 @@ export interface RosterPlan {
   onlyCarries: boolean;
 }
 
-export const rangeOf = ({ fromDate, toDate }: ChangeContent): DateRange => ({ from: fromDate, to: toDate });
+const BLANK: DutyDay[] = [];
 
-const byDate = (days: DutyDay[]): DaysByDate => new Map(days.map((day) => [day.date, day]));
-export const present = (days: Iterable<Day>) => [...days].filter((day) => day !== undefined);
-const differs = (a: Day, b: Day) => a !== b && dayContent(a) !== dayContent(b);
+function lookUp(days: DutyDay[]): (date: string) => DutyDay[] {
+  const byDate = daysByDate(days);
+  return (date) => byDate.get(date) ?? BLANK;
+}
 
 /** The approved roster with every pending change applied, which is what the office last sent. */
 export const lastSentDays = ({ approved, pending }: RosterState) => withChanges(approved, pending);
 
-function isOver(date: string, versions: Day[], now: number): boolean {
-  const times = present(versions).flatMap((day) => [day.reportUtc, day.releaseUtc, ...day.jobs.map((j) => j.endUtc)]);
-  return date < jstDate(now) && times.every((time) => !time || Date.parse(time) <= now);
-}
-
-/** A delay past local midnight gives a flight a new id, so the id alone is not enough. */
-const isSameFlight = (a: Job, b: Job) =>
-  (a.flightId !== null && a.flightId === b.flightId) ||
-  (a.flightNo !== null &&
-    a.flightNo === b.flightNo &&
-    a.depAirport === b.depAirport &&
-    Math.abs(Date.parse(a.startUtc) - Date.parse(b.startUtc)) <= SAME_FLIGHT_WITHIN_MS);
+const isOver = (date: string, days: DutyDay[], now: number) =>
+  date < jstDate(now) && days.flatMap(stepsOf).every(({ epochMs }) => epochMs <= now);
 
 const sharesWork = (a: DutyDay, b: DutyDay) =>
   (a.tripId !== null && a.tripId === b.tripId) ||
@@ -66,34 +59,31 @@ const sharesWork = (a: DutyDay, b: DutyDay) =>
 
 /** Every version of a person's days that a plan weighs. */
 class Versions {
-  readonly approved: DaysByDate;
-  readonly lastSent: DaysByDate;
-  readonly sent: DaysByDate;
+  readonly approved;
+  readonly lastSent;
+  readonly sent;
 
   constructor(
     state: RosterState,
     readonly range: DateRange,
     days: DutyDay[],
   ) {
-    this.approved = byDate(state.approved);
-    this.lastSent = byDate(lastSentDays(state));
-    this.sent = byDate(days);
+    this.approved = lookUp(state.approved);
+    this.lastSent = lookUp(lastSentDays(state));
+    this.sent = lookUp(days);
   }
 
-  /** What the office now wants on a date, numbered to follow the approved day. */
-  wanted(date: string): Day {
-    const approved = this.approved.get(date);
-    const day = (inRange(date, this.range) ? this.sent : this.lastSent).get(date);
-    return differs(day, approved) ? day && { ...day, version: (approved?.version ?? 0) + 1 } : approved;
+  /** What the office now wants on a date, numbered to follow the approved days. */
+  wanted(date: string): DutyDay[] {
+    const approved = this.approved(date);
+    const days = inRange(date, this.range) ? this.sent(date) : this.lastSent(date);
+    const version = (approved[0]?.version ?? 0) + 1;
+    return anythingDiffers(days, approved) ? days.map((day) => ({ ...day, version })) : approved;
   }
 
-  allOn = (date: string) => present([this.approved.get(date), this.lastSent.get(date), this.sent.get(date)]);
+  allOn = (date: string) => [...this.approved(date), ...this.lastSent(date), ...this.sent(date)];
 
   tripsOn = (dates: Iterable<string>) => new Set([...dates].flatMap(this.allOn).flatMap((day) => day.tripId ?? []));
-
-  /** The dates on which a pending change really asks for something. */
-  proposedBy = (change: ScheduleChange) =>
-    datesIn(rangeOf(change)).filter((date) => differs(this.approved.get(date), this.lastSent.get(date)));
 }
 
 function sortSentDates(versions: Versions, published: DateRange[], now: number) {
@@ -101,10 +91,12 @@ function sortSentDates(versions: Versions, published: DateRange[], now: number) 
   const corrected: DaysByDate = new Map();
   const altered = new Set<string>();
   for (const date of datesIn(versions.range)) {
-    const [approved, sent] = [versions.approved.get(date), versions.sent.get(date)];
+    const approved = versions.approved(date);
+    const sent = versions.sent(date);
+    const goesStraightIn = () => !contentDiffers(sent, approved) || isOver(date, [...approved, ...sent], now);
     if (!published.some((range) => inRange(date, range))) firstPublished.set(date, sent);
-    else if (!differs(sent, versions.lastSent.get(date))) continue;
-    else if (differs(sent, approved) && isOver(date, [approved, sent], now)) corrected.set(date, versions.wanted(date));
+    else if (!anythingDiffers(sent, versions.lastSent(date))) continue;
+    else if (anythingDiffers(sent, approved) && goesStraightIn()) corrected.set(date, versions.wanted(date));
     else altered.add(date);
   }
   return { firstPublished, corrected, altered };
@@ -132,23 +124,22 @@ function findTakeovers(versions: Versions, newDays: DutyDay[], changedDates: str
 export function planRoster(state: RosterState, range: DateRange, days: DutyDay[], now: number): RosterPlan {
   const versions = new Versions(state, range, days);
   const { firstPublished, corrected, altered } = sortSentDates(versions, state.published, now);
-  const standing = new Map(state.pending.map((change) => [change, versions.proposedBy(change)]));
+  const standing = new Map(state.pending.map((change) => [change, datesAlteredBy(change)]));
 
-  const newDays = present(firstPublished.values());
+  const newDays = [...firstPublished.values()].flat();
   const changedDates = [...altered, ...[...standing.values()].flat()].filter((date) => !corrected.has(date));
   for (const [date, source] of findTakeovers(versions, newDays, changedDates)) {
     firstPublished.delete(date);
     altered.add(date).add(source);
   }
 
-  const approvedNow = (date: string) =>
-    (corrected.has(date) ? corrected : firstPublished.has(date) ? firstPublished : versions.approved).get(date);
-  const needsApproval = (date: string) => differs(approvedNow(date), versions.wanted(date));
+  const approvedNow = (date: string) => corrected.get(date) ?? firstPublished.get(date) ?? versions.approved(date);
+  const needsApproval = (date: string) => contentDiffers(approvedNow(date), versions.wanted(date));
 
   const touched = [...altered, ...corrected.keys(), ...newDays.map(({ date }) => date)];
   const touchedTrips = versions.tripsOn(touched);
   const toApprove = [...altered].filter(needsApproval);
-  const onlyCarries = toApprove.length === 0;
+  const onlyCarries = !toApprove.some((date) => contentDiffers(versions.lastSent(date), versions.wanted(date)));
   const superseded: ScheduleChange[] = [];
   // Carrying one change's days widens the replacement, which may then reach another.
   for (;;) {
@@ -170,8 +161,8 @@ export function planRoster(state: RosterState, range: DateRange, days: DutyDay[]
   const change = span && {
     fromDate: span.from,
     toDate: span.to,
-    before: present(datesIn(span).map(approvedNow)),
-    after: present(datesIn(span).map((date) => versions.wanted(date))),
+    before: datesIn(span).flatMap(approvedNow),
+    after: datesIn(span).flatMap((date) => versions.wanted(date)),
   };
   return { firstPublished, corrected, superseded, change: change ?? null, onlyCarries };
 }

@@ -1,6 +1,7 @@
 import {
   inRange,
   toInstant,
+  type ChangeContent,
   type DateRange,
   type DutyDay,
   type RosterInput,
@@ -11,15 +12,15 @@ import {
 import { publishedRanges, type Person } from '../accounts/crew';
 import { insertChange, newChangeId, readPending, updateChange } from '../changes/store';
 import type { Trx } from '../database/database';
+import { readPlaces } from '../places/directory';
 import { raiseAlert } from '../realtime/alerts';
 import { sendFrame } from '../realtime/broadcasts';
-import { loadAirportZones } from '../zones/airports';
 import { noteOffsetsWritten } from '../zones/version';
 import { readRoster, toUtc } from './intake';
-import { lastSentDays, planRoster, present, type ChangeContent, type RosterPlan, type RosterState } from './plan';
-import { addRange, spanOf } from './ranges';
+import { lastSentDays, planRoster, type RosterPlan, type RosterState } from './plan';
+import { spanOf } from './ranges';
 import { deriveDays } from './refresh';
-import { lockRoster, readDays, replaceDays, replaceRevision } from './store';
+import { lockRoster, noteSent, readDays, replaceDays } from './store';
 
 async function readState(trx: Trx, person: Person, range: DateRange): Promise<RosterState> {
   const pending = await readPending(trx, person.id);
@@ -29,13 +30,14 @@ async function readState(trx: Trx, person: Person, range: DateRange): Promise<Ro
 
 async function makePlan(trx: Trx, accountId: string, roster: RosterInput) {
   const person = await lockRoster(trx, accountId);
-  const days = await deriveDays(trx, person, readRoster(roster, person.id, await loadAirportZones()));
+  const findPlace = await readPlaces(trx);
+  const days = await deriveDays(trx, person, readRoster(roster, person.id, findPlace), findPlace);
   const state = await readState(trx, person, roster);
-  return { person, state, plan: planRoster(state, roster, days, trx.now) };
+  return { person, days, state, plan: planRoster(state, roster, days, trx.now) };
 }
 
 const summarize = ({ firstPublished, corrected, superseded }: RosterPlan) => ({
-  published: present(firstPublished.values()).length + corrected.size,
+  published: [...firstPublished.values()].flat().length + corrected.size,
   superseded: superseded.map(({ id }) => id),
 });
 
@@ -72,13 +74,13 @@ async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId:
 }
 
 export async function publishRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterOutcome> {
-  const { person, state, plan } = await makePlan(trx, accountId, roster);
+  const { person, days, plan } = await makePlan(trx, accountId, roster);
   const direct = new Map([...plan.firstPublished, ...plan.corrected]);
   if (direct.size === 0 && plan.superseded.length === 0 && !plan.change) return { ...summarize(plan), changeId: null };
 
   await noteOffsetsWritten(trx);
-  await replaceDays(trx, person.id, [...plan.corrected.keys()], present(direct.values()));
-  await replaceRevision(trx, person.id, addRange(state.published, roster));
+  await replaceDays(trx, person.id, [...plan.corrected.keys()], [...direct.values()].flat());
+  await noteSent(trx, person, roster, days);
   const change = plan.change && draftChange(plan.change, plan, roster, person.id, trx.now);
   const changeId = change?.id ?? null;
   for (const old of plan.superseded) await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy: changeId });
@@ -92,12 +94,16 @@ export async function previewRoster(trx: Trx, accountId: string, roster: RosterI
   return {
     ...summarize(plan),
     changeId: null,
-    publishedDays: present(plan.firstPublished.values()),
-    corrections: [...plan.corrected].map(([date, after = null]) => ({
-      date,
-      before: state.approved.find((day) => day.date === date) ?? null,
-      after,
-    })),
+    publishedDays: [...plan.firstPublished.values()].flat(),
+    corrections: [...plan.corrected].flatMap(([date, after]) => {
+      const before = state.approved.filter((day) => day.date === date);
+      const length = Math.max(before.length, after.length);
+      return Array.from({ length }, (_, index) => ({
+        date,
+        before: before[index] ?? null,
+        after: after[index] ?? null,
+      }));
+    }),
     change: plan.change,
   };
 }

@@ -1,33 +1,40 @@
 import type { DateRange, DutyDay } from '@crewsched/core';
 import { isDeepStrictEqual } from 'node:util';
+import { baseFinder } from '../accounts/bases';
 import type { Person } from '../accounts/crew';
 import { readPending, updateChange } from '../changes/store';
 import type { Trx } from '../database/database';
 import { flightsWithMemo } from '../flights/links';
+import { readPlaces, requirePlace, type FindPlace } from '../places/directory';
 import { sendFrame } from '../realtime/broadcasts';
-import { loadAirportZones, zoneOfAirport } from '../zones/airports';
 import { derive, type PlainDay } from './derived';
 import { readDays, replaceDays, replaceRevision } from './store';
 
-export async function deriveDays(trx: Trx, person: Person, days: PlainDay[]): Promise<DutyDay[]> {
-  const airports = await loadAirportZones();
+export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], findPlace: FindPlace): Promise<DutyDay[]> {
+  const baseOn = baseFinder(person);
   // Looked up only if a day needs it: a base that has closed leaves the data set.
-  const baseZone = () => zoneOfAirport(airports, person.base_airport, 'baseAirport');
+  const baseZone = (date: string) => () => requirePlace(findPlace, baseOn(date), 'baseAirport').zone;
   const memos = await flightsWithMemo(trx, days);
-  return days.map((day) => derive(day, baseZone, memos));
+  return days.map((day) => derive(day, baseZone(day.date), memos));
 }
 
 /** Brings offsets and memo marks up to date, in the range and in pending changes. Says whether any differed. */
 export async function refreshDerived(trx: Trx, person: Person, range: DateRange): Promise<boolean> {
+  const findPlace = await readPlaces(trx);
+  const refresh = (days: DutyDay[]) => deriveDays(trx, person, days, findPlace);
   const stored = await readDays(trx, person.id, range);
-  const days = (await deriveDays(trx, person, stored)).filter((day, index) => !isDeepStrictEqual(day, stored[index]));
-  const dates = days.map(({ date }) => date);
-  await replaceDays(trx, person.id, dates, days);
+  const days = await refresh(stored);
+  const dates = new Set(days.filter((day, index) => !isDeepStrictEqual(day, stored[index])).map(({ date }) => date));
+  await replaceDays(
+    trx,
+    person.id,
+    [...dates],
+    days.filter(({ date }) => dates.has(date)),
+  );
 
-  let differed = days.length > 0;
+  let differed = dates.size > 0;
   for (const change of await readPending(trx, person.id)) {
-    const before = await deriveDays(trx, person, change.before);
-    const refreshed = { ...change, before, after: await deriveDays(trx, person, change.after) };
+    const refreshed = { ...change, before: await refresh(change.before), after: await refresh(change.after) };
     if (isDeepStrictEqual(refreshed, change)) continue;
     await updateChange(trx, refreshed);
     differed = true;

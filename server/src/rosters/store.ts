@@ -1,9 +1,11 @@
-import type { DateRange, DutyDay } from '@crewsched/core';
+import { daysByDate, type DateRange, type DutyDay } from '@crewsched/core';
 import { sql } from 'kysely';
-import { lockPerson, newRevision, type Person } from '../accounts/crew';
+import { lockPerson, newRevision, placeCodes, publishedRanges, type Person } from '../accounts/crew';
 import type { Database, Queries, Trx } from '../database/database';
 import { inBatches } from '../database/batches';
 import { APPROVED_ROSTER, linkFlights } from '../flights/links';
+import { placeCodesOf } from './derived';
+import { addRange } from './ranges';
 
 /**
  * Begins every transaction on a roster. Flight records hold still meanwhile, so that a memo and a day naming its
@@ -15,11 +17,20 @@ export async function lockRoster(trx: Trx, accountId: string): Promise<Person> {
 }
 
 /** Call it in every transaction that alters what /schedule, /changes or /flights would say. */
-export async function replaceRevision(trx: Trx, accountId: string, published?: DateRange[]): Promise<void> {
+export async function replaceRevision(trx: Trx, accountId: string): Promise<void> {
+  await trx.updateTable('crew').set({ revision: newRevision() }).where('id', '=', accountId).execute();
+}
+
+/** Notes the dates and places of a roster that the office has sent, and replaces the revision. */
+export async function noteSent(trx: Trx, person: Person, range: DateRange, days: DutyDay[]): Promise<void> {
   await trx
     .updateTable('crew')
-    .set({ revision: newRevision(), published_ranges: published && JSON.stringify(published) })
-    .where('id', '=', accountId)
+    .set({
+      revision: newRevision(),
+      published_ranges: JSON.stringify(addRange(publishedRanges(person), range)),
+      place_codes: JSON.stringify([...new Set([...placeCodes(person), ...placeCodesOf(days)])]),
+    })
+    .where('id', '=', person.id)
     .execute();
 }
 
@@ -30,7 +41,8 @@ const selectDays = (db: Queries, accountId: string, { from, to }: DateRange) =>
     .where('account_id', '=', accountId)
     .where('date', '>=', from)
     .where('date', '<=', to)
-    .orderBy('date');
+    .orderBy('date')
+    .orderBy('position');
 
 export async function readDays(db: Queries, accountId: string, range: DateRange): Promise<DutyDay[]> {
   return (await selectDays(db, accountId, range).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
@@ -54,9 +66,9 @@ export async function replaceDays(trx: Trx, accountId: string, dates: string[], 
       .where('change_id', '=', APPROVED_ROSTER)
       .execute();
   }
-  for (const batch of inBatches(days)) {
-    const rows = batch.map((day) => ({ account_id: accountId, date: day.date, json: JSON.stringify(day) }));
-    await trx.insertInto('days').values(rows).execute();
-  }
+  const rows = [...daysByDate(days)].flatMap(([date, duties]) =>
+    duties.map((day, position) => ({ account_id: accountId, date, position, json: JSON.stringify(day) })),
+  );
+  for (const batch of inBatches(rows)) await trx.insertInto('days').values(batch).execute();
   await linkFlights(trx, accountId, APPROVED_ROSTER, days);
 }

@@ -2,10 +2,10 @@
 import { DAY_MS, jstDate, toInstant } from '@crewsched/core';
 import { inBatches } from '../database/batches';
 import { lockFlights, parseFlight, readFlight, saveFlight } from '../flights/store';
+import { readPlaces } from '../places/directory';
 import type { Resource, Services } from '../resource';
 import { refreshOffsets } from '../rosters/refresh';
 import { lockRoster } from '../rosters/store';
-import { loadAirportZones } from './airports';
 import { TZ_VERSION } from './offsets';
 import { markOffsetsCurrent, offsetsAreCurrent } from './version';
 
@@ -20,14 +20,14 @@ async function updateOffsets({ database, now }: Services): Promise<void> {
 
   const coming = database.db.selectFrom('flights').select('id').where('arrives_at', '>=', toInstant(since));
   for (const ids of inBatches((await coming.execute()).map(({ id }) => id))) {
-    const airports = await loadAirportZones();
+    const findPlace = await readPlaces(database.db);
     await database.transact(async (trx) => {
       await lockFlights(trx);
       const stored = await trx.selectFrom('flights').select('json').where('id', 'in', ids).execute();
       for (const flight of stored.map(parseFlight)) {
         // A closed airport leaves the data set, and takes its zone with it.
-        if (!airports.has(flight.depAirport) || !airports.has(flight.arrAirport)) continue;
-        await saveFlight(trx, readFlight(flight.id, flight, airports));
+        if (!findPlace(flight.depAirport) || !findPlace(flight.arrAirport)) continue;
+        await saveFlight(trx, readFlight(flight.id, flight, findPlace));
       }
     });
   }

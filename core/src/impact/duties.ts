@@ -1,0 +1,137 @@
+// When and where the person must turn up, and when and where they finish.
+import { onBothSides, type Comparison } from '../comparison';
+import { dutyGroup, type RosterContext } from '../context';
+import { HOUR_MS, minutesBetween } from '../dates';
+import { daysByDate } from '../days';
+import { callsOf, closingJob, freeDayAmong, type Duty, type Step } from '../duty';
+import { groupBy, leastBy } from '../lists';
+import type { Sides } from '../pairing';
+import { isWaiting, summonsOf } from '../standby';
+import { between, during, type Impact, type NumberedDuty } from './impact';
+
+/** Someone called in a standby's last minute reports about this much later. */
+const LONGEST_NOTICE_MS = 3 * HOUR_MS;
+
+const stepOfKind = ({ steps }: Duty, kind: Step['kind']) => steps.find((step) => step.kind === kind);
+
+/** A new duty, with what the old roster had in its place. */
+interface Subject extends NumberedDuty {
+  former?: Duty;
+  /** Set for the first duty of a date on which work now begins earlier. */
+  earlierByMin?: number;
+}
+
+function callOutOf({ duty, ordinal, former }: Subject, standbys: Duty[], context: RosterContext) {
+  const summons = summonsOf(duty, context);
+  if (!summons) return undefined;
+  const isCalledFrom = ({ start, end }: Duty) =>
+    start.epochMs <= summons.epochMs && summons.epochMs <= end.epochMs + LONGEST_NOTICE_MS;
+  const standby = former ?? standbys.find(isCalledFrom);
+  if (!standby || !isWaiting(standby, context)) return undefined;
+  const calls = [summons, ...callsOf(duty).filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(summons))];
+  const timing = between([duty.day.date, standby.day.date], summons.epochMs, duty.end.epochMs, standby.end.epochMs);
+  return { kind: 'callOut', calls, standby, duty, ordinal, ...timing } satisfies Impact;
+}
+
+/** Be-ready is compared with be-ready and end with end, whatever supplies each. `told` are steps already given. */
+function timeImpacts({ duty, ordinal, earlierByMin }: Subject, former: Duty, told: Step[]): Impact[] {
+  const impacts: Impact[] = [];
+  const dates = [duty.day.date, former.day.date];
+  const compared: Sides<Step>[] = [];
+  function compare(edge: 'start' | 'end', before: Step, after: Step) {
+    const minutes = minutesBetween(before.utc, after.utc);
+    if (!minutes || told.includes(after) || compared.some((pair) => pair.before === before && pair.after === after))
+      return;
+    compared.push({ before, after });
+    const advancesDate = after === duty.ready && earlierByMin !== undefined;
+    const timing = between(dates, before.epochMs, after.epochMs);
+    impacts.push({ kind: 'shift', edge, before, after, minutes, advancesDate, duty, ordinal, ...timing });
+  }
+  const state = (kind: 'newCall' | 'pickupRemoved' | 'reportRemoved', step: Step, gone = step) =>
+    impacts.push({ kind, step, duty, ordinal, ...between(dates, step.epochMs, gone.epochMs) });
+
+  // Losing a pick-up, or the report before a flight, frees nobody to set out later.
+  const lostPickup = duty.day.pickupUtc ? undefined : stepOfKind(former, 'pickup');
+  const lostReport = duty.day.reportUtc || !duty.start.job?.flightId ? undefined : stepOfKind(former, 'report');
+  if (lostPickup) state('pickupRemoved', stepOfKind(duty, 'report') ?? duty.start, lostPickup);
+  if (lostReport) state('reportRemoved', duty.start, lostReport);
+  const isEarlier = duty.ready.epochMs < former.ready.epochMs;
+  const formerReady = former.steps.find((step) => isEarlier || (step !== lostPickup && step !== lostReport));
+  compare('start', formerReady && formerReady.kind !== 'release' ? formerReady : former.ready, duty.ready);
+
+  for (const kind of ['pickup', 'report'] as const) {
+    const before = stepOfKind(former, kind);
+    const after = stepOfKind(duty, kind);
+    if (before && after) compare('start', before, after);
+    else if (after && !told.includes(after) && !compared.some((pair) => pair.after === after)) state('newCall', after);
+  }
+  if (duty.start.job && duty.start !== duty.ready) compare('start', former.start, duty.start);
+  // With only a report, a duty has no known end.
+  if (former.end !== former.start && duty.end !== duty.start) compare('end', former.end, duty.end);
+  else if (duty.end !== duty.start) state('newCall', duty.end);
+  return impacts;
+}
+
+function placeImpacts({ duty, ordinal }: Subject, former: Duty, context: RosterContext): Impact[] {
+  const base = context.baseOn(duty.day.date);
+  const differing = (
+    kind: 'startPlace' | 'endPlace',
+    step: Step,
+    airports: (string | null | undefined)[],
+  ): Impact[] => {
+    const [before = base, after = base] = airports.map((airport) => airport ?? base);
+    const timing = between([duty.day.date], step.epochMs, kind === 'startPlace' ? former.start.epochMs : step.epochMs);
+    return before === after ? [] : [{ kind, step, before, after, duty, ordinal, ...timing }];
+  };
+  const meeting = onBothSides((side) => {
+    const version = side === 'before' ? former : duty;
+    return stepOfKind(version, 'report') ?? version.start;
+  });
+  const [startPlace] = [
+    ...differing('startPlace', meeting.after, [meeting.before.airport, meeting.after.airport]),
+    ...differing('startPlace', duty.start, [former.start.airport, duty.start.airport]),
+  ];
+  const endAirports = [former, duty].map(({ day }) => closingJob(day.jobs)?.arrAirport);
+  return [...(startPlace ? [startPlace] : []), ...differing('endPlace', duty.end, endAirports)];
+}
+
+export function dutyImpacts({ change, duties, jobs, whereabouts }: Comparison, context: RosterContext): Impact[] {
+  const onDate = onBothSides((side) => groupBy(whereabouts[side].duties, ({ day }) => day.date));
+  const formerDays = daysByDate(change.before);
+  const standbys = whereabouts.before.duties.filter((duty) => isWaiting(duty, context));
+
+  function subjectOf(duty: Duty, former?: Duty): Subject {
+    const siblings = onDate.after.get(duty.day.date) ?? [];
+    const first = onBothSides((side) => leastBy(onDate[side].get(duty.day.date) ?? [], ({ ready }) => ready.epochMs));
+    const advance = first.before && first.after === duty ? minutesBetween(duty.ready.utc, first.before.ready.utc) : 0;
+    const ordinal = siblings.length > 1 ? siblings.indexOf(duty) + 1 : undefined;
+    return { duty, former, ordinal, earlierByMin: advance > 0 ? advance : undefined };
+  }
+
+  function addition({ duty, ordinal, earlierByMin }: Subject): Impact {
+    const freeDay = (ordinal ?? 1) === 1 ? freeDayAmong(formerDays.get(duty.day.date) ?? [], context) : undefined;
+    const replaces = freeDay && (dutyGroup(freeDay, context) === 'LEAVE' ? 'LEAVE' : 'OFF');
+    return { kind: 'dutyAdded', duty, ordinal, earlierByMin, replaces, ...during(duty) };
+  }
+
+  const withWorkLeft = new Set(jobs.pairs.map(({ before }) => before.day));
+  return [
+    ...duties.pairs.flatMap(({ before, after }) => {
+      const subject = subjectOf(after, before);
+      const callOut = callOutOf(subject, standbys, context);
+      return [
+        ...(callOut ? [callOut] : []),
+        ...timeImpacts(subject, before, callOut?.calls ?? []),
+        ...placeImpacts(subject, before, context),
+      ];
+    }),
+    ...duties.added
+      .map((duty) => subjectOf(duty))
+      .map((subject) => callOutOf(subject, standbys, context) ?? addition(subject)),
+    ...duties.removed.map((duty): Impact => ({
+      kind: withWorkLeft.has(duty.day) ? 'dutyMerged' : 'dutyRemoved',
+      duty,
+      ...during(duty),
+    })),
+  ];
+}

@@ -1,0 +1,136 @@
+// Puts a change's impacts in the order in which a tired person needs them.
+import { DAY_MS } from '../dates';
+import { SMALL_SHIFT_MIN, type Impact } from './impact';
+
+const WEIGHTIEST_FIRST = [
+  'callOut',
+  'sleep',
+  'dayOffLost',
+  'earlierStart',
+  'place',
+  'passport',
+  'slightlyEarlierStart',
+  'legs',
+  'laterStart',
+  'laterEnd',
+  'rest',
+  'other',
+  'minor',
+  'totals',
+] as const;
+export type Weight = (typeof WEIGHTIEST_FIRST)[number];
+
+const WEIGHTS: Record<Exclude<Impact['kind'], 'shift'>, Weight> = {
+  callOut: 'callOut',
+  stayAdded: 'sleep',
+  stayAltered: 'sleep',
+  stayRemoved: 'sleep',
+  dayOffLost: 'dayOffLost',
+  leaveLost: 'dayOffLost',
+  intoDayOff: 'dayOffLost',
+  dutyAdded: 'earlierStart',
+  startPlace: 'place',
+  endPlace: 'place',
+  venue: 'place',
+  clock: 'place',
+  pickupRemoved: 'place',
+  passportNeeded: 'passport',
+  dutyRemoved: 'legs',
+  dutyMerged: 'legs',
+  rerouted: 'legs',
+  jobsRemoved: 'legs',
+  jobsAdded: 'legs',
+  deadhead: 'legs',
+  newCall: 'laterStart',
+  reportRemoved: 'laterStart',
+  rest: 'rest',
+  replaced: 'other',
+  retimed: 'other',
+  dayOffGained: 'other',
+  leaveGained: 'other',
+  code: 'other',
+  hotel: 'other',
+  note: 'other',
+  details: 'minor',
+  nightsAway: 'totals',
+  flightTime: 'totals',
+};
+
+export type ShiftImpact = Extract<Impact, { kind: 'shift' }>;
+
+const isSmallShift = (impact: Impact): impact is ShiftImpact =>
+  impact.kind === 'shift' && Math.abs(impact.minutes) < SMALL_SHIFT_MIN;
+
+export function weightOf(impact: Impact): Weight {
+  if (impact.kind === 'dutyAdded' && impact.replaces) return 'dayOffLost';
+  if (impact.kind !== 'shift') return WEIGHTS[impact.kind];
+  const isSmall = Math.abs(impact.minutes) < SMALL_SHIFT_MIN;
+  if (impact.edge === 'start' && (impact.minutes < 0 || impact.advancesDate)) {
+    return isSmall ? 'slightlyEarlierStart' : 'earlierStart';
+  }
+  if (isSmall) return 'minor';
+  return impact.edge === 'start' ? 'laterStart' : impact.minutes > 0 ? 'laterEnd' : 'other';
+}
+
+const rankOf = (impact: Impact) => WEIGHTIEST_FIRST.indexOf(weightOf(impact));
+
+/** Rest and totals only follow from other differences, so they never lead. */
+const canLead = (impact: Impact) => !['rest', 'totals'].includes(weightOf(impact));
+
+/** What is still ahead comes first, then by weight, then by time. */
+const inOrder = (impacts: Impact[], now: number) =>
+  [...impacts].sort(
+    (a, b) => Number(a.untilMs <= now) - Number(b.untilMs <= now) || rankOf(a) - rankOf(b) || a.fromMs - b.fromMs,
+  );
+
+/** The weightiest difference in the next 24 hours, else the weightiest still ahead, else the weightiest. */
+export function leadOf(impacts: Impact[], now: number): Impact | undefined {
+  const candidates = inOrder(impacts.filter(canLead), now);
+  return candidates.find(({ fromMs, untilMs }) => untilMs > now && fromMs < now + DAY_MS) ?? candidates[0];
+}
+
+/** Small shifts share a line. */
+export type SummaryLine = Impact | ShiftImpact[];
+
+export interface Summary {
+  lead?: Impact;
+  /** What shows under the lead at first. However many there are of one weight, they crowd out no other. */
+  shown: SummaryLine[];
+  /** Those and the rest, in order. */
+  lines: SummaryLine[];
+}
+
+const LINES_AT_FIRST = 8;
+
+export function summarize(impacts: Impact[], now: number): Summary {
+  const lead = leadOf(impacts, now);
+  const others = inOrder(impacts, now).filter((impact) => impact !== lead);
+  const small = others.filter(isSmallShift);
+  const heads = others.filter((impact) => !isSmallShift(impact) || impact === small[0]);
+
+  const weights = heads.map(weightOf);
+  const firsts = heads.filter(
+    (impact, index) =>
+      rankOf(impact) <= WEIGHTIEST_FIRST.indexOf('rest') && weights.indexOf(weightOf(impact)) === index,
+  );
+  const conditional = heads.filter(({ needsOthers }) => needsOthers);
+  const shown = new Set([...firsts, ...conditional]);
+  for (const impact of heads) if (shown.size < LINES_AT_FIRST) shown.add(impact);
+
+  const toLine = (impact: Impact): SummaryLine =>
+    small.length > 1 && impact === small[0] ? [...small].sort((a, b) => a.fromMs - b.fromMs) : impact;
+  return { lead, shown: heads.filter((impact) => shown.has(impact)).map(toLine), lines: heads.map(toLine) };
+}
+
+const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved', 'startPlace', 'pickupRemoved'];
+
+const saysWhenToTurnUp = (impact: Impact) =>
+  impact.kind === 'shift' ? impact.edge === 'start' : TURN_UP_KINDS.includes(impact.kind);
+
+/** A date's marker: the lead among what concerns it, and its first new time or place if the lead gives neither. */
+export function headlinesFor(date: string, impacts: Impact[], now: number): Impact[] {
+  const own = impacts.filter(({ dates }) => dates.includes(date));
+  const lead = leadOf(own, now);
+  const turnUp = inOrder(own, now).find((impact) => saysWhenToTurnUp(impact) && impact.untilMs > now);
+  return [...new Set([lead, turnUp])].filter((impact) => impact !== undefined);
+}

@@ -1,0 +1,24 @@
+import { dutyGroup, isStandbyJob, type RosterContext } from './context';
+import type { Duty, Step } from './duty';
+import { travels } from './jobs';
+
+/** What the person would be called from standby to do first: be picked up, report or depart. */
+export function summonsOf({ day, steps }: Duty, context: RosterContext): Step | undefined {
+  const departure = steps.find(({ job }) => job && travels(job));
+  const standby = steps.findLast(
+    ({ kind, job, epochMs }) =>
+      kind === 'jobStart' && job && isStandbyJob(job, day, context) && epochMs < (departure?.epochMs ?? Infinity),
+  );
+  if (!departure && !standby) return undefined;
+  // A report at or before the standby's start is for the standby itself.
+  const call = steps.find(
+    ({ kind, epochMs }) => (kind === 'pickup' || kind === 'report') && epochMs > (standby?.epochMs ?? -Infinity),
+  );
+  return call && call.epochMs <= (departure?.epochMs ?? Infinity) ? call : departure;
+}
+
+/** On standby, and not called out. */
+export const isWaiting = (duty: Duty, context: RosterContext) =>
+  (duty.day.jobs.length
+    ? duty.day.jobs.some((job) => isStandbyJob(job, duty.day, context))
+    : dutyGroup(duty.day, context) === 'STANDBY') && !summonsOf(duty, context);
