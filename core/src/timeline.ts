@@ -16,6 +16,7 @@ export interface DutyFacts {
   trip?: TripDay;
   /** `exact` is false when a leg has no release after it or no report before it, so that the gap runs between jobs. */
   restBefore?: { minutes: number; exact: boolean };
+  stayBefore?: Stay;
   stayAfter?: Stay;
 }
 
@@ -98,6 +99,7 @@ export function buildTimeline(whereabouts: Whereabouts, range: DateRange): Timel
   for (const duty of whereabouts.duties) {
     noteDates(addDays(duty.day.date, 1), lastDateOf(duty), () => ({ carriedOver: duty }));
     noteDates(jstDate(duty.ready.epochMs), addDays(duty.day.date, -1), () => ({ beginsEarly: duty }));
+    noteDuty(duty, { stayBefore: whereabouts.at(duty.start.epochMs - 1).stay });
     if (endingLast) {
       const exact = !isLegsOwnTime(endingLast.end) && !isLegsOwnTime(duty.start);
       noteDuty(duty, { restBefore: { minutes: restBetween(endingLast, duty), exact } });
