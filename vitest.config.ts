@@ -27,6 +27,7 @@ class LongestFirst extends BaseSequencer {
 export default defineConfig({
   test: {
     env: { DATABASE_URL: '' },
+    globalSetup: 'scripts/lib/test-setup.mjs',
     maxWorkers: Math.min(availableParallelism(), 4),
     sequence: { sequencer: LongestFirst },
     testTimeout: 60_000,

@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 
 export default defineConfig({
+  globalSetup: '../scripts/lib/test-setup.mjs',
   fullyParallel: true,
   forbidOnly: true,
   workers: Math.min(availableParallelism(), 4),

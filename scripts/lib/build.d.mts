@@ -1,1 +1,2 @@
 export function bundleServer(outdir?: string): Promise<void>;
+export function ensureAirportTable(): Promise<void>;

@@ -3,11 +3,12 @@ import { cpSync, existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statS
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { ensureInstalled } from './install.mjs';
-import { ROOT, announce, fromRoot, npm, readJson } from './run.mjs';
+import { ROOT, announce, fromRoot, npm, readJson, tool } from './run.mjs';
 
 const NOT_SOURCE = /^(node_modules|dist|\.expo|ios|android|test|__tests__|expo-env\.d\.ts)$|\.tsbuildinfo$/;
 /** The web build writes it among the app's sources. */
 const GENERATED = fromRoot('mobile/public/pdf-viewer');
+const AIRPORT_TABLE = 'server/src/places/airports.json';
 const COMPRESSIBLE = /\.(html|js|mjs|css|json|svg|ttf|otf|wasm)$/;
 
 function filesUnder(path, skipped) {
@@ -20,6 +21,9 @@ function filesUnder(path, skipped) {
 
 export async function bundleServer(outdir = fromRoot('dist')) {
   const { build } = await import('esbuild');
+  await ensureAirportTable();
+  cpSync(fromRoot(AIRPORT_TABLE), join(outdir, 'airports.json'));
+  cpSync(fromRoot('server/airports/NOTICE.txt'), join(outdir, 'airports.NOTICE.txt'));
   for (const name of readdirSync(outdir)) if (name.endsWith('.js')) rmSync(join(outdir, name));
   await build({
     absWorkingDir: ROOT,
@@ -31,7 +35,7 @@ export async function bundleServer(outdir = fromRoot('dist')) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // The root package depends only on what cannot be bundled: native modules, and data that a thread loads.
+    // The root package depends only on what cannot be bundled: native modules.
     external: [...Object.keys(readJson('package.json').dependencies), 'pg-native'],
     banner: {
       js: "import { createRequire as bundleRequire } from 'node:module'; const require = bundleRequire(import.meta.url);",
@@ -51,41 +55,54 @@ function exportWebApp() {
   }
 }
 
-const SHARED_INPUTS = ['package.json', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs', 'core'];
+const SHARED_INPUTS = ['package.json', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/build.mjs'];
 /** Expo writes these into the app. */
 const APP_VARIABLES = /^(EXPO_PUBLIC_|CREWSCHED_APP_|CREWSCHED_SERVER_URL$)/;
+const AIRPORTS = {
+  name: 'airports',
+  title: 'the airport table',
+  inputs: ['server/airports', 'server/src/places/cities.ts', 'server/src/zones/same-time.ts'],
+  output: AIRPORT_TABLE,
+  build: () => npm(tool('tsx', 'server/airports/write.ts')),
+};
 const TARGETS = [
-  { name: 'server', title: 'the server', source: 'server', output: 'dist/crewsched.js', build: bundleServer },
+  { name: 'server', title: 'the server', inputs: ['core', 'server'], output: 'dist/crewsched.js', build: bundleServer },
   {
     name: 'web',
     title: 'the web app',
-    source: 'mobile',
+    inputs: ['core', 'mobile'],
     variables: APP_VARIABLES,
     output: 'dist/web/index.html',
     build: exportWebApp,
   },
 ];
 
-function fingerprint({ source, variables }) {
+function fingerprint({ inputs, variables }) {
   const hash = createHash('sha256');
-  for (const file of [...SHARED_INPUTS, source].flatMap((path) => filesUnder(fromRoot(path), NOT_SOURCE))) {
+  for (const file of [...SHARED_INPUTS, ...inputs].flatMap((path) => filesUnder(fromRoot(path), NOT_SOURCE))) {
     if (!file.startsWith(GENERATED)) hash.update(file).update(readFileSync(file));
   }
   const settings = Object.entries(process.env).filter(([name]) => variables?.test(name));
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
+async function buildIfStale(target) {
+  mkdirSync(fromRoot('dist'), { recursive: true });
+  const stamp = fromRoot('dist', `.${target.name}-sources`);
+  const sources = fingerprint(target);
+  if ([stamp, fromRoot(target.output)].every(existsSync) && readFileSync(stamp, 'utf8') === sources) return;
+  announce(`Building ${target.title}`);
+  rmSync(stamp, { force: true });
+  await target.build();
+  writeFileSync(stamp, sources);
+}
+
+/** Whatever runs the server from its sources calls this first. */
+export const ensureAirportTable = () => buildIfStale(AIRPORTS);
+
 /** Installs what is missing, and builds each target whose sources changed since it was last built. */
 export async function ensureBuilt(names = TARGETS.map((target) => target.name)) {
   ensureInstalled();
-  mkdirSync(fromRoot('dist'), { recursive: true });
-  for (const target of TARGETS.filter(({ name }) => names.includes(name))) {
-    const stamp = fromRoot('dist', `.${target.name}-sources`);
-    const sources = fingerprint(target);
-    if ([stamp, fromRoot(target.output)].every(existsSync) && readFileSync(stamp, 'utf8') === sources) continue;
-    announce(`Building ${target.title}`);
-    rmSync(stamp, { force: true });
-    await target.build();
-    writeFileSync(stamp, sources);
-  }
+  await ensureAirportTable();
+  for (const target of TARGETS.filter(({ name }) => names.includes(name))) await buildIfStale(target);
 }

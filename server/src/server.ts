@@ -14,13 +14,13 @@ import { status } from './http/status';
 import { addWebApp } from './http/web-app';
 import { notices } from './notices/routes';
 import { checkOptions, isSecured, listenHost, type ServerOptions } from './options';
+import { places } from './places/routes';
 import { push } from './push/routes';
 import { SocketHub } from './realtime/hub';
 import { codes } from './reference/codes';
 import { holidays } from './reference/holidays';
 import type { Api, Resource, Services } from './resource';
 import { rosters } from './rosters/routes';
-import { loadAirportZones } from './zones/airports';
 import { zoneUpdates } from './zones/update';
 
 export type { ServerOptions };
@@ -41,6 +41,7 @@ const RESOURCES: Resource[] = [
   changes,
   flights,
   codes,
+  places,
   holidays,
   zoneUpdates,
   events,
@@ -86,8 +87,6 @@ function createApp({ log = false, tls, behindTlsProxy }: ServerOptions): Fastify
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   checkOptions(options);
-  // Begun now, so that the first roster does not hold up every other write while it waits for them.
-  void loadAirportZones();
   const { now = Date.now, webRoot } = options;
   const app = createApp(options);
   const database = await openDatabase(options, now, app.log);

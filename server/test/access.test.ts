@@ -29,6 +29,7 @@ const CREW_ROUTES = {
   'GET /changes/{id}': { gets: 404 },
   'POST /changes/{id}/approve': { gets: 404, body: { password: PASSWORD } },
   'GET /codes': { gets: 200 },
+  'GET /places': { gets: 200 },
   'GET /holidays': { gets: 200, query: RANGE },
   'GET /notices': { gets: 200 },
   'GET /notices/{id}': { gets: 200 },

@@ -61,6 +61,11 @@ export function addOfficeCommands(program: Command): void {
     .addOption(sheetOption())
     .action(connected(async () => (await import('./codes')).loadCodes));
 
+  const places = program.command('places').description("load the company's own places, and overrides of airports");
+  officeCommand(places, 'load <file>', "replace the company's places with those in a CSV or xlsx file")
+    .addOption(sheetOption())
+    .action(connected(async () => (await import('./places')).loadPlaces));
+
   officeCommand(program, 'unapproved', 'list the changes that await approval as CSV, most urgent first').action(
     async ({ url }: { url: string }) => (await import('./unapproved')).listUnapproved(connectOffice(url)),
   );
