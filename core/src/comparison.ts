@@ -85,7 +85,8 @@ function lineUp(days: Sides<DutyDay[]>, counterparts: Sides<Map<DutyDay, DutyDay
   }
   const startOf = ({ before, after }: Partial<Sides<DutyDay>>) =>
     boundsOf(after ?? before ?? { jobs: [] })?.startMs ?? 0;
-  lines.sort((a, b) => startOf(a) - startOf(b));
+  // At one start, what goes comes before what takes its place.
+  lines.sort((a, b) => startOf(a) - startOf(b) || Number(!b.after) - Number(!a.after));
 
   for (const side of SIDES) {
     for (const day of days[side].filter(isFree(side))) {

@@ -2,10 +2,10 @@
 import { jobContent } from './content';
 import type { RosterContext } from './context';
 import type { DutyDay, ScheduleChange } from './contract';
-import { addDays, jstDate } from './dates';
-import { withChanges } from './days';
-import { asDuty, callsOf, type Duty, type Step } from './duty';
-import { isWaiting } from './standby';
+import { addDays, inRange, jstDate } from './dates';
+import { changeCovers, withChanges } from './days';
+import { asDuty, dutiesIn, type Duty, type Step } from './duty';
+import { isCalledFrom, isWaiting, summonsOf, turnUpsOf } from './standby';
 
 /** No duty runs longer, so none reaches further from its date. */
 export const LONGEST_DUTY_DAYS = 3;
@@ -13,7 +13,7 @@ export const LONGEST_DUTY_DAYS = 3;
 export interface Upcoming {
   duty: Duty;
   step: Step;
-  /** The pick-up and report that are still to come after `step`. */
+  /** The pick-up and report that are still to come after `step`. For a call-out with neither, its departure. */
   laterCalls: Step[];
   onDuty: boolean;
 }
@@ -24,6 +24,15 @@ export interface Outlook {
   proposed?: { changeId: string; upcoming?: Upcoming };
 }
 
+/** Some offices send a call-out as a second duty. Without its calls, the standby would only seem to end early. */
+function callsOutOf(standby: Duty, days: DutyDay[], context: RosterContext): Step[] {
+  if (!isWaiting(standby, context)) return [];
+  const reach = { from: standby.day.date, to: addDays(standby.day.date, LONGEST_DUTY_DAYS) };
+  const nearby = days.filter(({ date }) => inRange(date, reach));
+  const called = dutiesIn(nearby, context).find((duty) => isCalledFrom(standby, summonsOf(duty, context)));
+  return called ? turnUpsOf(called, context) : [];
+}
+
 /** The earliest of the steps that `pick` takes, one from each unfinished duty. */
 function earliest(now: number, days: DutyDay[], context: RosterContext, pick: (duty: Duty) => Step | undefined) {
   let found: Upcoming | undefined;
@@ -32,10 +41,10 @@ function earliest(now: number, days: DutyDay[], context: RosterContext, pick: (d
     const duty = asDuty(day, context);
     const step = duty && duty.end.epochMs > now ? pick(duty) : undefined;
     if (!duty || !step || (found && found.step.epochMs <= step.epochMs)) continue;
-    const laterCalls = callsOf(duty).filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(step));
+    const laterCalls = turnUpsOf(duty, context).filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(step));
     found = { duty, step, laterCalls, onDuty: duty.start.epochMs <= now && step.epochMs > now };
   }
-  return found;
+  return found && { ...found, laterCalls: [...found.laterCalls, ...callsOutOf(found.duty, days, context)] };
 }
 
 const ahead = (now: number) => (step: Step) => step.epochMs > now;
@@ -46,9 +55,9 @@ function missedCall(now: number, proposed: Duty, approvedDays: DutyDay[], contex
   const begun = approvedDays
     .flatMap((day) => (day.date <= addDays(jstDate(now), LONGEST_DUTY_DAYS) && asDuty(day, context)) || [])
     .filter(({ ready, end }) => ready.epochMs <= now && end.epochMs >= proposed.ready.epochMs);
-  const answered = begun.flatMap(callsOf).filter(({ epochMs }) => epochMs <= now);
-  const isAtWork = begun.some((duty) => !isWaiting(duty, context) && !callsOf(duty).some(ahead(now)));
-  return callsOf(proposed).find(
+  const answered = begun.flatMap((duty) => turnUpsOf(duty, context)).filter(({ epochMs }) => epochMs <= now);
+  const isAtWork = begun.some((duty) => !isWaiting(duty, context) && !turnUpsOf(duty, context).some(ahead(now)));
+  return turnUpsOf(proposed, context).find(
     ({ epochMs }) => !isAtWork && epochMs <= now && !answered.some((call) => call.epochMs === epochMs),
   );
 }
@@ -69,7 +78,9 @@ export function outlookAt(now: number, days: DutyDay[], pending: ScheduleChange[
     );
   const upcoming = pending.length ? nextWith(pending) : approved;
   if (whatToDo(approved) === whatToDo(upcoming)) return { approved };
-  const change = pending.find((candidate) => whatToDo(nextWith([candidate])) !== whatToDo(approved));
+  const altering = pending.filter((candidate) => whatToDo(nextWith([candidate])) !== whatToDo(approved));
+  const change =
+    altering.find((candidate) => upcoming && changeCovers(candidate, upcoming.duty.day.date)) ?? altering[0];
   return { approved, proposed: change && { changeId: change.id, upcoming } };
 }
 
@@ -79,5 +90,5 @@ export const nextCallWith = (changes: ScheduleChange[], now: number, days: DutyD
     now,
     withChanges(days, changes),
     context,
-    (duty) => missedCall(now, duty, days, context) ?? callsOf(duty).find(ahead(now)),
+    (duty) => missedCall(now, duty, days, context) ?? turnUpsOf(duty, context).find(ahead(now)),
   );

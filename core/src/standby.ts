@@ -1,6 +1,10 @@
 import { dutyGroup, isStandbyJob, type RosterContext } from './context';
-import type { Duty, Step } from './duty';
+import { HOUR_MS } from './dates';
+import { callsOf, type Duty, type Step } from './duty';
 import { travels } from './jobs';
+
+/** Someone called in a standby's last minute reports about this much later. */
+const LONGEST_NOTICE_MS = 3 * HOUR_MS;
 
 /** What the person would be called from standby to do first: be picked up, report or depart. */
 export function summonsOf({ day, steps }: Duty, context: RosterContext): Step | undefined {
@@ -16,6 +20,15 @@ export function summonsOf({ day, steps }: Duty, context: RosterContext): Step | 
   );
   return call && call.epochMs <= (departure?.epochMs ?? Infinity) ? call : departure;
 }
+
+/** The duty's calls, and the departure that stands in for one where the person is called out with no report. */
+export function turnUpsOf(duty: Duty, context: RosterContext): Step[] {
+  const turnUps = [...callsOf(duty), summonsOf(duty, context)];
+  return duty.steps.filter((step) => turnUps.includes(step));
+}
+
+export const isCalledFrom = ({ start, end }: Duty, summons: Step | undefined) =>
+  summons !== undefined && start.epochMs <= summons.epochMs && summons.epochMs <= end.epochMs + LONGEST_NOTICE_MS;
 
 /** On standby, and not called out. */
 export const isWaiting = (duty: Duty, context: RosterContext) =>

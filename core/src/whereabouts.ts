@@ -1,7 +1,7 @@
 // Where the roster puts the person. Stays, trips and nights away all come from here.
 import { inSameCity, type RosterContext } from './context';
 import type { DutyDay } from './contract';
-import { DAY_MS, HOUR_MS, dateAt, daysBetween, inRange, jstDate, jstMidnight } from './dates';
+import { DAY_MS, HOUR_MS, dateAt, daysBetween, inRange, jstMidnight } from './dates';
 import { closingJob, dutiesIn, type Duty } from './duty';
 import { goesElsewhere } from './jobs';
 
@@ -57,7 +57,8 @@ function restAfter(arrival: Duty, following: Duty | undefined, context: RosterCo
   const airport = closingJob(jobs)?.arrAirport ?? '';
   const nextAirport = onward?.day.jobs[0]?.depAirport ?? airport;
   // Across a transfer, the old base and the new one are both home.
-  const isAway = (place: string) => ![date, jstDate(untilMs - 1)].some((when) => isHome(place, when, context));
+  const endDates = [date, onward?.day.date ?? lastPublished];
+  const isAway = (place: string) => !endDates.some((when) => isHome(place, when, context));
 
   const position: Position = !inSameCity(airport, nextAirport, context)
     ? { isAway: isAway(airport) && isAway(nextAirport) }

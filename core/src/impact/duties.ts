@@ -1,16 +1,13 @@
 // When and where the person must turn up, and when and where they finish.
 import { onBothSides, type Comparison } from '../comparison';
 import { dutyGroup, type RosterContext } from '../context';
-import { HOUR_MS, minutesBetween } from '../dates';
+import { minutesBetween } from '../dates';
 import { daysByDate } from '../days';
 import { callsOf, closingJob, freeDayAmong, type Duty, type Step } from '../duty';
 import { groupBy, leastBy } from '../lists';
 import type { Sides } from '../pairing';
-import { isWaiting, summonsOf } from '../standby';
+import { isCalledFrom, isWaiting, summonsOf } from '../standby';
 import { between, during, type Impact, type NumberedDuty } from './impact';
-
-/** Someone called in a standby's last minute reports about this much later. */
-const LONGEST_NOTICE_MS = 3 * HOUR_MS;
 
 const stepOfKind = ({ steps }: Duty, kind: Step['kind']) => steps.find((step) => step.kind === kind);
 
@@ -24,9 +21,7 @@ interface Subject extends NumberedDuty {
 function callOutOf({ duty, ordinal, former }: Subject, standbys: Duty[], context: RosterContext) {
   const summons = summonsOf(duty, context);
   if (!summons) return undefined;
-  const isCalledFrom = ({ start, end }: Duty) =>
-    start.epochMs <= summons.epochMs && summons.epochMs <= end.epochMs + LONGEST_NOTICE_MS;
-  const standby = former ?? standbys.find(isCalledFrom);
+  const standby = former ?? standbys.find((candidate) => isCalledFrom(candidate, summons));
   if (!standby || !isWaiting(standby, context)) return undefined;
   const calls = [summons, ...callsOf(duty).filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(summons))];
   const timing = between([duty.day.date, standby.day.date], summons.epochMs, duty.end.epochMs, standby.end.epochMs);
@@ -34,7 +29,12 @@ function callOutOf({ duty, ordinal, former }: Subject, standbys: Duty[], context
 }
 
 /** Be-ready is compared with be-ready and end with end, whatever supplies each. `told` are steps already given. */
-function timeImpacts({ duty, ordinal, earlierByMin }: Subject, former: Duty, told: Step[]): Impact[] {
+function timeImpacts(
+  { duty, ordinal, earlierByMin }: Subject,
+  former: Duty,
+  told: Step[],
+  context: RosterContext,
+): Impact[] {
   const impacts: Impact[] = [];
   const dates = [duty.day.date, former.day.date];
   const compared: Sides<Step>[] = [];
@@ -51,13 +51,25 @@ function timeImpacts({ duty, ordinal, earlierByMin }: Subject, former: Duty, tol
     impacts.push({ kind, step, duty, ordinal, ...between(dates, step.epochMs, gone.epochMs) });
 
   // Losing a pick-up, or the report before a flight, frees nobody to set out later.
+  const departure = duty.steps.find(({ job }) => job?.flightId);
   const lostPickup = duty.day.pickupUtc ? undefined : stepOfKind(former, 'pickup');
-  const lostReport = duty.day.reportUtc || !duty.start.job?.flightId ? undefined : stepOfKind(former, 'report');
+  const lostReport = duty.day.reportUtc ? undefined : stepOfKind(former, 'report');
   if (lostPickup) state('pickupRemoved', stepOfKind(duty, 'report') ?? duty.start, lostPickup);
-  if (lostReport) state('reportRemoved', duty.start, lostReport);
-  const isEarlier = duty.ready.epochMs < former.ready.epochMs;
-  const formerReady = former.steps.find((step) => isEarlier || (step !== lostPickup && step !== lostReport));
-  compare('start', formerReady && formerReady.kind !== 'release' ? formerReady : former.ready, duty.ready);
+  if (lostReport && departure) state('reportRemoved', departure, lostReport);
+  function compareWithFirst(formerSteps: Step[], after: Step) {
+    const isLost = (step: Step) => step === lostPickup || (step === lostReport && after === departure);
+    const before = formerSteps.find((step) => !isLost(step) || after.epochMs < step.epochMs);
+    if (before && before.kind !== 'release') compare('start', before, after);
+  }
+  compareWithFirst(former.steps, duty.ready);
+
+  // After standby, the time that matters is when the person must leave it.
+  const summons = summonsOf(duty, context);
+  const formerSummons = summonsOf(former, context);
+  if (summons && formerSummons && summons !== duty.ready) {
+    const isComparable = summons.kind === formerSummons.kind || summons.epochMs < formerSummons.epochMs;
+    if (isComparable) compare('start', formerSummons, summons);
+  }
 
   for (const kind of ['pickup', 'report'] as const) {
     const before = stepOfKind(former, kind);
@@ -65,34 +77,35 @@ function timeImpacts({ duty, ordinal, earlierByMin }: Subject, former: Duty, tol
     if (before && after) compare('start', before, after);
     else if (after && !told.includes(after) && !compared.some((pair) => pair.after === after)) state('newCall', after);
   }
-  if (duty.start.job && duty.start !== duty.ready) compare('start', former.start, duty.start);
+  if (duty.start.job && duty.start !== duty.ready) {
+    compareWithFirst(
+      former.steps.filter(({ kind }) => kind !== 'pickup'),
+      duty.start,
+    );
+  }
   // With only a report, a duty has no known end.
   if (former.end !== former.start && duty.end !== duty.start) compare('end', former.end, duty.end);
   else if (duty.end !== duty.start) state('newCall', duty.end);
   return impacts;
 }
 
-function placeImpacts({ duty, ordinal }: Subject, former: Duty, context: RosterContext): Impact[] {
-  const base = context.baseOn(duty.day.date);
-  const differing = (
-    kind: 'startPlace' | 'endPlace',
-    step: Step,
-    airports: (string | null | undefined)[],
-  ): Impact[] => {
-    const [before = base, after = base] = airports.map((airport) => airport ?? base);
+/** A duty with no jobs has no place. A new one sends the person nowhere, and an old one had them at `formerPlace`. */
+function placeImpacts({ duty, ordinal }: Subject, former: Duty, formerPlace: string): Impact[] {
+  function differing(kind: 'startPlace' | 'endPlace', step: Step, airports: (string | null | undefined)[]): Impact[] {
+    const before = airports[0] ?? formerPlace;
+    const after = airports[1];
     const timing = between([duty.day.date], step.epochMs, kind === 'startPlace' ? former.start.epochMs : step.epochMs);
-    return before === after ? [] : [{ kind, step, before, after, duty, ordinal, ...timing }];
-  };
+    return after && after !== before ? [{ kind, step, before, after, duty, ordinal, ...timing }] : [];
+  }
   const meeting = onBothSides((side) => {
     const version = side === 'before' ? former : duty;
     return stepOfKind(version, 'report') ?? version.start;
   });
-  const [startPlace] = [
-    ...differing('startPlace', meeting.after, [meeting.before.airport, meeting.after.airport]),
-    ...differing('startPlace', duty.start, [former.start.airport, duty.start.airport]),
-  ];
+  const ofMeeting = differing('startPlace', meeting.after, [meeting.before.airport, meeting.after.airport]);
+  const isStartTold = ofMeeting.length > 0 && duty.start.airport === meeting.after.airport;
+  const ofStart = isStartTold ? [] : differing('startPlace', duty.start, [former.start.airport, duty.start.airport]);
   const endAirports = [former, duty].map(({ day }) => closingJob(day.jobs)?.arrAirport);
-  return [...(startPlace ? [startPlace] : []), ...differing('endPlace', duty.end, endAirports)];
+  return [...ofStart, ...ofMeeting, ...differing('endPlace', duty.end, endAirports)];
 }
 
 export function dutyImpacts({ change, duties, jobs, whereabouts }: Comparison, context: RosterContext): Impact[] {
@@ -119,15 +132,19 @@ export function dutyImpacts({ change, duties, jobs, whereabouts }: Comparison, c
     ...duties.pairs.flatMap(({ before, after }) => {
       const subject = subjectOf(after, before);
       const callOut = callOutOf(subject, standbys, context);
+      const formerPlace = whereabouts.before.at(before.start.epochMs).airport ?? context.baseOn(before.day.date);
       return [
         ...(callOut ? [callOut] : []),
-        ...timeImpacts(subject, before, callOut?.calls ?? []),
-        ...placeImpacts(subject, before, context),
+        ...timeImpacts(subject, before, callOut?.calls ?? [], context),
+        ...placeImpacts(subject, before, formerPlace),
       ];
     }),
-    ...duties.added
-      .map((duty) => subjectOf(duty))
-      .map((subject) => callOutOf(subject, standbys, context) ?? addition(subject)),
+    ...duties.added.flatMap((duty) => {
+      const subject = subjectOf(duty);
+      const callOut = callOutOf(subject, standbys, context);
+      // A call-out says nothing of work that comes before it.
+      return [...(callOut ? [callOut] : []), ...(callOut?.calls.includes(duty.ready) ? [] : [addition(subject)])];
+    }),
     ...duties.removed.map((duty): Impact => ({
       kind: withWorkLeft.has(duty.day) ? 'dutyMerged' : 'dutyRemoved',
       duty,

@@ -1,5 +1,5 @@
 // Puts a change's impacts in the order in which a tired person needs them.
-import { DAY_MS } from '../dates';
+import { DAY_MS, inRange, jstDate } from '../dates';
 import { SMALL_SHIFT_MIN, type Impact } from './impact';
 
 const WEIGHTIEST_FIRST = [
@@ -61,13 +61,14 @@ export type ShiftImpact = Extract<Impact, { kind: 'shift' }>;
 const isSmallShift = (impact: Impact): impact is ShiftImpact =>
   impact.kind === 'shift' && Math.abs(impact.minutes) < SMALL_SHIFT_MIN;
 
+const isEarlierStart = ({ edge, minutes, advancesDate }: ShiftImpact) =>
+  edge === 'start' && (minutes < 0 || advancesDate);
+
 export function weightOf(impact: Impact): Weight {
   if (impact.kind === 'dutyAdded' && impact.replaces) return 'dayOffLost';
   if (impact.kind !== 'shift') return WEIGHTS[impact.kind];
   const isSmall = Math.abs(impact.minutes) < SMALL_SHIFT_MIN;
-  if (impact.edge === 'start' && (impact.minutes < 0 || impact.advancesDate)) {
-    return isSmall ? 'slightlyEarlierStart' : 'earlierStart';
-  }
+  if (isEarlierStart(impact)) return isSmall ? 'slightlyEarlierStart' : 'earlierStart';
   if (isSmall) return 'minor';
   return impact.edge === 'start' ? 'laterStart' : impact.minutes > 0 ? 'laterEnd' : 'other';
 }
@@ -83,10 +84,26 @@ const inOrder = (impacts: Impact[], now: number) =>
     (a, b) => Number(a.untilMs <= now) - Number(b.untilMs <= now) || rankOf(a) - rankOf(b) || a.fromMs - b.fromMs,
   );
 
+/** Each is one line for any number of dates, and says nothing of those between them. */
+const DATE_LIST_KINDS: Impact['kind'][] = [
+  'dayOffLost',
+  'leaveLost',
+  'dayOffGained',
+  'leaveGained',
+  'passportNeeded',
+  'details',
+];
+
+function isWithinADay({ kind, dates, fromMs, untilMs }: Impact, now: number): boolean {
+  if (untilMs <= now || fromMs >= now + DAY_MS) return false;
+  const soon = { from: jstDate(now), to: jstDate(now + DAY_MS) };
+  return !DATE_LIST_KINDS.includes(kind) || dates.length === 1 || dates.some((date) => inRange(date, soon));
+}
+
 /** The weightiest difference in the next 24 hours, else the weightiest still ahead, else the weightiest. */
 export function leadOf(impacts: Impact[], now: number): Impact | undefined {
   const candidates = inOrder(impacts.filter(canLead), now);
-  return candidates.find(({ fromMs, untilMs }) => untilMs > now && fromMs < now + DAY_MS) ?? candidates[0];
+  return candidates.find((impact) => isWithinADay(impact, now)) ?? candidates[0];
 }
 
 /** Small shifts share a line. */
@@ -122,15 +139,24 @@ export function summarize(impacts: Impact[], now: number): Summary {
   return { lead, shown: heads.filter((impact) => shown.has(impact)).map(toLine), lines: heads.map(toLine) };
 }
 
-const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved', 'startPlace', 'pickupRemoved'];
+const VITAL_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'startPlace', 'pickupRemoved', 'reportRemoved'];
+
+/** Whoever missed it would be late, or in the wrong place. */
+const isVital = (impact: Impact) =>
+  impact.kind === 'shift'
+    ? impact.after === impact.duty.ready && isEarlierStart(impact)
+    : VITAL_KINDS.includes(impact.kind);
+
+const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved'];
 
 const saysWhenToTurnUp = (impact: Impact) =>
   impact.kind === 'shift' ? impact.edge === 'start' : TURN_UP_KINDS.includes(impact.kind);
 
-/** A date's marker: the lead among what concerns it, and its first new time or place if the lead gives neither. */
+/** A date's marker: the lead among what concerns it, then its weightiest new time and whatever else is vital. */
 export function headlinesFor(date: string, impacts: Impact[], now: number): Impact[] {
   const own = impacts.filter(({ dates }) => dates.includes(date));
-  const lead = leadOf(own, now);
-  const turnUp = inOrder(own, now).find((impact) => saysWhenToTurnUp(impact) && impact.untilMs > now);
-  return [...new Set([lead, turnUp])].filter((impact) => impact !== undefined);
+  const ahead = inOrder(own, now).filter(({ untilMs }) => untilMs > now);
+  const turnUp = ahead.find(saysWhenToTurnUp);
+  const others = ahead.filter((impact) => impact === turnUp || isVital(impact));
+  return [...new Set([leadOf(own, now), ...others])].filter((impact) => impact !== undefined);
 }
