@@ -1,13 +1,15 @@
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { DAY_FIELDS, JOB_FIELDS, compareRosters, dayContent, impactOf, type DutyDay } from '../src';
-import { A, B, C, at, change, context, duty, feb, flight, off } from './builders';
+import { DAY_FIELDS, JOB_FIELDS, compareChange } from '../src';
+import { A, B, C, at, change, context, duty, feb, flight, impactsOf, kindsOf, off } from './builders';
+import { DAY_EDITS, JOB_EDITS } from './field-edits';
 
-const kinds = (before, after) => compareRosters(before, after).flatMap(({ rows }) => rows.map((row) => row.kind));
+const compared = (before, after) => compareChange(change(before, after), [], context).dates;
+const rowsOf = ({ duties }) => duties.flatMap(({ rows }) => rows);
+const kinds = (before, after) => kindsOf(compared(before, after).flatMap(rowsOf));
 const marked = (before, after) =>
-  compareRosters(before, after).flatMap(({ rows }) => rows.flatMap((row) => row.fields));
-const impacts = (before, after, around: DutyDay[] = []) =>
-  impactOf(change(before, after), compareRosters(before, after), around, context);
+  compared(before, after)
+    .flatMap(rowsOf)
+    .flatMap((row) => row.fields);
 
 describe('rows', () => {
   test('jobs in another order, with new ids, are the same', () => {
@@ -25,8 +27,13 @@ describe('rows', () => {
 
   test('an earlier flight on the same route changes number and times', () => {
     const sides = [[duty(10, [A])], [duty(10, ['CS051 HND 08:30 CTS 10:05'])]] as const;
-    expect([kinds(...sides), marked(...sides)]).toEqual([['changed'], ['startUtc', 'endUtc', 'flightNo', 'flightId']]);
-    expect(impacts(...sides)[0]).toEqual({ kind: 'reportEarlier', date: feb(10), minutes: 90, byJob: false });
+    expect([kinds(...sides), marked(...sides)]).toEqual([['changed'], ['startUtc', 'endUtc', 'flightNo']]);
+    expect(impactsOf(...sides)[0]).toMatchObject({
+      kind: 'shift',
+      dates: [feb(10)],
+      minutes: -90,
+      after: { kind: 'report' },
+    });
   });
 
   test('another route is removed and added', () => {
@@ -38,12 +45,12 @@ describe('rows', () => {
       [duty(10, ['CS106 HND 23:30 LAX 33:30'])],
       [duty(11, ['CS106 HND 00:40 LAX 10:40'], { reportUtc: at(11, '00:00') })],
     ] as const;
-    expect(compareRosters(...sides).map(({ date, rows }) => [date, rows.map((row) => row.kind)])).toEqual([
+    expect(compared(...sides).map((day) => [day.date, kindsOf(rowsOf(day))])).toEqual([
       [feb(10), ['moved']],
       [feb(11), ['moved']],
     ]);
-    expect(impacts(...sides)[0]).toMatchObject({ kind: 'reportLater', minutes: 90 });
-    expect(impacts(...sides).map(({ kind }) => kind)).not.toContain('dutyRemoved');
+    expect(impactsOf(...sides)[0]).toMatchObject({ kind: 'shift', minutes: 90, after: { kind: 'report' } });
+    expect(kindsOf(impactsOf(...sides))).not.toContain('dutyRemoved');
   });
 
   test("the next day's flight of the same number is another flight", () => {
@@ -53,18 +60,18 @@ describe('rows', () => {
   test('becoming a deadhead is a change, and flight time falls', () => {
     const sides = [[duty(10, [A])], [duty(10, [flight(10, A, { deadhead: true })])]] as const;
     expect([kinds(...sides), marked(...sides)]).toEqual([['changed'], ['deadhead']]);
-    expect(impacts(...sides)).toEqual([{ kind: 'flightTime', before: 95, after: 0 }]);
+    expect(impactsOf(...sides)).toMatchObject([{ kind: 'deadhead' }, { kind: 'flightTime', before: 95, after: 0 }]);
   });
 
   test('a day off that becomes a duty is lost', () => {
     const sides = [[off(10)], [duty(10, [A, B])]] as const;
     expect(kinds(...sides)).toEqual(['added', 'added']);
-    expect(impacts(...sides)[0]).toEqual({ kind: 'dayOffLost', date: feb(10) });
+    expect(impactsOf(...sides)[0]).toMatchObject({ kind: 'dutyAdded', replaces: 'OFF', dates: [feb(10)] });
   });
 
   test('a missing day is a duty removed', () => {
     expect(kinds([duty(10, [A, B])], [])).toEqual(['removed', 'removed']);
-    expect(impacts([duty(10, [A, B])], [])[0]).toEqual({ kind: 'dutyRemoved', date: feb(10) });
+    expect(impactsOf([duty(10, [A, B])], [])[0]).toMatchObject({ kind: 'dutyRemoved', dates: [feb(10)] });
   });
 
   test('of two legs on one route, the nearest start is the pair', () => {
@@ -79,116 +86,51 @@ describe('rows', () => {
 
   test.each(JOB_FIELDS)("a job's %s alone is noticed", (field) => {
     const job = flight(10, A);
-    const value = field.endsWith('Utc') ? at(10, '10:30') : field === 'deadhead' ? true : 'other';
-    expect(marked([duty(10, [job])], [duty(10, [{ ...job, [field]: value }])])).toEqual([field]);
+    expect(marked([duty(10, [job])], [duty(10, [{ ...job, ...JOB_EDITS[field] }])])).toEqual([field]);
   });
 
   test.each(DAY_FIELDS)("a day's %s alone is noticed", (field) => {
     const day = duty(10, [A]);
-    const value = field.endsWith('Utc') ? at(10, '08:00') : day[field] === false ? true : 'other';
-    expect(compareRosters([day], [{ ...day, [field]: value }])).toMatchObject([{ fields: [field], differs: true }]);
+    const edit = DAY_EDITS.content[field] ?? DAY_EDITS.information[field];
+    expect(compared([day], [{ ...day, ...edit }])).toMatchObject([{ duties: [{ fields: [field] }], differs: true }]);
   });
 });
 
-describe('what changes for you', () => {
-  test('a passport is now needed', () => {
-    expect(impacts([duty(10, [A])], [duty(10, [A], { passportRequired: true })])).toEqual([
-      { kind: 'passportNeeded', date: feb(10) },
+describe('several duties on a date', () => {
+  const morning = duty(10, [A, B]);
+  const night = duty(10, ['CS71 HND 21:00 ICN 23:00', 'CS72 ICN 24:00 HND 26:00']);
+
+  test('a duty added in front does not shift the other', () => {
+    expect(compared([night], [morning, { ...night }])[0].duties).toMatchObject([
+      { after: morning, rows: [{ kind: 'added' }, { kind: 'added' }] },
+      { before: night, after: night, fields: [], rows: [{ kind: 'same' }, { kind: 'same' }] },
     ]);
   });
 
-  test('shorter rest counts the days outside the change', () => {
-    const longer = duty(10, ['CS051 HND 08:30 CTS 10:05', 'CS060 CTS 15:30 HND 17:10']);
-    const found = impacts([duty(10, [A, B])], [longer], [duty(9, [A, B]), duty(11, [A, B])]);
-    expect(found.map(({ kind }) => kind)).toEqual(['reportEarlier', 'releaseLater', 'restBefore', 'restAfter']);
-    expect(found.slice(2)).toMatchObject([
-      { before: 1100, after: 1010 },
-      { before: 1100, after: 920 },
-    ]);
-  });
-
-  test('a night away, and a new place to report', () => {
-    const found = impacts([duty(10, [A, B]), duty(11, [A, B])], [duty(10, [A]), duty(11, [B])]);
-    expect(found).toContainEqual({ kind: 'moreNightsAway', count: 1 });
-    expect(found).toContainEqual({ kind: 'reportPlace', date: feb(11), before: 'HND', after: 'CTS' });
-  });
-
-  test('a day off gained', () => {
-    expect(impacts([duty(10, [A, B])], [off(10)]).map(({ kind }) => kind)).toEqual([
-      'dayOffGained',
-      'dutyRemoved',
-      'flightTime',
-    ]);
-  });
-
-  test('with no report time given, the first jobs are compared and none is guessed', () => {
-    const [found] = impacts([duty(10, [A], { reportUtc: null })], [duty(10, ['CS053 HND 09:30 CTS 11:35'])]);
-    expect(found).toEqual({ kind: 'reportEarlier', date: feb(10), minutes: 30, byJob: true });
-  });
-});
-
-describe('properties', () => {
-  // Few values, so that ties and near-matches are common.
-  const job = fc.tuple(
-    fc.constantFrom('CS1', 'CS2', 'CS3'),
-    fc.constantFrom('HND', 'CTS'),
-    fc.constantFrom(1, 9, 10, 11, 23),
-    fc.boolean(),
-    fc.boolean(),
-  );
-  const roster = fc
-    .uniqueArray(fc.tuple(fc.integer({ min: 10, max: 13 }), fc.array(job, { maxLength: 4 })), {
-      selector: ([day]) => day,
-    })
-    .map((days) =>
-      days.map(([day, jobs]) =>
-        duty(
-          day,
-          jobs.map(([number, from, hour, deadhead, onGround]) =>
-            flight(day, `${number} ${from} ${hour}:00 FUK ${hour + 1}:00`, {
-              deadhead,
-              ...(onGround && { flightId: null, flightNo: null }),
-            }),
-          ),
-        ),
-      ),
-    );
-  const holds = (check) => fc.assert(fc.property(roster, roster, check), { seed: 4, numRuns: 500 });
-  const outline = (before, after, rename = {}) =>
-    compareRosters(before, after).flatMap(({ date, rows }) =>
-      rows.map((row) => `${date} ${rename[row.kind] ?? row.kind} ${row.fields}`),
-    );
-  const reversed = (days) => days.map((day) => ({ ...day, jobs: day.jobs.toReversed() })).toReversed();
-
-  test('a roster against itself has no difference', () => {
-    holds((days) => void expect(compareRosters(days, reversed(days)).filter((day) => day.differs)).toEqual([]));
-  });
-
-  test('swapping the sides swaps added and removed', () => {
-    holds(
-      (a, b) => void expect(outline(b, a, { added: 'removed', removed: 'added' }).sort()).toEqual(outline(a, b).sort()),
-    );
-  });
-
-  test('every job appears exactly once on its side', () => {
-    holds((before, after) => {
-      for (const [side, days] of Object.entries({ before, after })) {
-        const shown = compareRosters(before, after).flatMap(({ date, rows }) =>
-          rows.flatMap((row) => (row[side]?.date === date ? row[side].job.id : [])),
-        );
-        expect(shown.sort()).toEqual(days.flatMap((day) => day.jobs.map(({ id }) => id)).sort());
-      }
+  test('duties pair by the jobs that they share before the nearest start', () => {
+    const delayed = duty(10, ['CS053 HND 18:00 CTS 19:35', 'CS058 CTS 20:30 HND 22:10']);
+    expect(compareChange(change([morning, night], [delayed]), [], context).duties).toMatchObject({
+      pairs: [{ before: { day: morning }, after: { day: delayed } }],
+      removed: [{ day: night }],
     });
   });
 
-  test('input order does not matter', () => {
-    holds((a, b) => void expect(outline(reversed(a), reversed(b))).toEqual(outline(a, b)));
+  test('a removed duty comes before the one that takes its start, in whichever order they are sent', () => {
+    const delayed = duty(10, ['CS053 HND 21:00 CTS 22:35', 'CS058 CTS 23:30 HND 25:10']);
+    for (const before of [
+      [morning, night],
+      [night, morning],
+    ]) {
+      expect(compared(before, [delayed])[0].duties.map((line) => line.before)).toEqual([night, morning]);
+    }
   });
 
-  test('no difference in content goes unshown', () => {
-    holds((a, b) => {
-      for (const day of compareRosters(a, b))
-        if (!day.differs) expect(dayContent(day.after)).toBe(dayContent(day.before));
-    });
+  test('a flight pairs with the leg that goes on, and not with its return to the ramp', () => {
+    const before = duty(10, ['CS053 HND 08:00 CTS 09:35']);
+    const after = duty(10, ['CS053 HND 08:00 HND 08:15', 'CS053 HND 09:40 CTS 11:15']);
+    expect(compared([before], [after]).flatMap(rowsOf)).toMatchObject([
+      { kind: 'added', after: { job: after.jobs[0] } },
+      { kind: 'changed', before: { job: before.jobs[0] }, after: { job: after.jobs[1] } },
+    ]);
   });
 });
