@@ -1,22 +1,28 @@
 import {
+  DAY_MS,
   HOUR_MS,
   addDays,
   addMonths,
+  datesIn,
   jstDate,
+  minutesBetween,
   monthOf,
   monthRange,
+  withChanges,
   type DayInput,
   type DutyDay,
+  type ScheduleChange,
 } from '@crewsched/core';
 import { fileTypeFromBuffer } from 'file-type';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { DEMO_CODES } from '../../src/demo/codes';
 import { startDemo } from '../../src/demo/demo';
+import { generateDays } from '../../src/demo/generate';
 import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../src/demo/people';
 import { firstRoster } from '../../src/demo/seed';
-import { sendDemoEvent } from '../../src/demo/send';
-import { connectOffice } from '../../src/office-cli/client';
-import { createClient, crewClient, ok, startTestServer } from '../support';
+import { FIRST_CHANGED_DAY, sendDemoEvent } from '../../src/demo/send';
+import { connectOffice, readSentRoster } from '../../src/office-cli/client';
+import { createClient, crewClient, jst, ok, startTestServer } from '../support';
 import { crewsched } from './support';
 
 type Demo = Awaited<ReturnType<typeof startDemo>>;
@@ -28,46 +34,140 @@ async function signIn({ url, accounts }: Demo, index = 0) {
   return crewClient(url, accountId, token);
 }
 
-/** The person is always where the job starts, has time to turn round, and rests between duties. */
+/** The person is always where the job starts, has time to turn round, and rests between duties, in a hotel if away. */
 function expectFlyable(days: DayInput[]) {
   const faults = [];
-  let [airport, freeAt] = [days.flatMap(({ jobs }) => jobs)[0]?.depAirport, -Infinity];
-  for (const { date, reportUtc, releaseUtc, jobs } of days) {
+  let airport = days.flatMap(({ jobs }) => jobs)[0]?.depAirport;
+  let freeAt = -Infinity;
+  for (const { date, pickupUtc, reportUtc, releaseUtc, stay, jobs } of days) {
+    const readyAt = Math.min(
+      ...[pickupUtc, reportUtc, jobs[0]?.startUtc].flatMap((utc) => (utc ? Date.parse(utc) : [])),
+    );
     if (jobs.length === 0 && airport !== 'HND') faults.push(`${date}: a day off at ${airport}`);
-    if (jobs[0] && Date.parse(reportUtc ?? jobs[0].startUtc) - freeAt < 10 * HOUR_MS)
-      faults.push(`${date}: short rest`);
+    if (readyAt - freeAt < 10 * HOUR_MS) faults.push(`${date}: short rest`);
+    if (Boolean(pickupUtc) === (airport === 'HND')) faults.push(`${date}: pick-up ${pickupUtc} at ${airport}`);
     for (const job of jobs) {
       if (job.depAirport !== airport) faults.push(`${date}: is at ${airport}, not ${job.depAirport}`);
       if (Date.parse(job.startUtc) - freeAt < HOUR_MS / 2) faults.push(`${date}: no time to turn round`);
-      [airport, freeAt] = [job.arrAirport ?? job.depAirport, Date.parse(job.endUtc)];
+      airport = job.arrAirport ?? job.depAirport;
+      freeAt = Date.parse(job.endUtc);
     }
+    if (Boolean(stay?.phone && stay.address) === (airport === 'HND'))
+      faults.push(`${date}: hotel ${stay?.hotel} at ${airport}`);
     if (releaseUtc) freeAt = Date.parse(releaseUtc);
   }
   expect(faults).toEqual([]);
 }
 
-test.each(DEMO_PEOPLE)("$displayName's roster can be flown, whichever day the demo starts", (person) => {
-  const defined = new Set(DEMO_CODES.map(({ kind, code }) => kind + code));
-  for (let step = 0; step < 31; step++) {
-    const { days } = firstRoster(person, addDays('2027-01-01', step * 47));
+const routeOf = ({ jobs }: DutyDay) =>
+  jobs.map((job) => `${job.jobCode} ${job.depAirport}-${job.arrAirport}`).join(', ');
+
+const START_DATES = [
+  ...Array.from({ length: 24 }, (_, months) => Object.values(monthRange(addMonths('2027-01', months)))).flat(),
+  ...datesIn({ from: '2028-02-02', to: '2028-02-28' }),
+];
+
+describe.each(DEMO_PEOPLE)("whichever day the demo starts, $displayName's roster", (person) => {
+  const rosters = START_DATES.map((today) => firstRoster(person, today));
+
+  test('can be flown, and its codes are defined', () => {
+    const defined = new Set(DEMO_CODES.map(({ kind, code }) => kind + code));
+    for (const { days } of rosters) {
+      expectFlyable(days);
+      const used = days.flatMap(({ dutyCode, jobs }) => [`DUTY${dutyCode}`, ...jobs.map((job) => `JOB${job.jobCode}`)]);
+      expect(used.filter((code) => !defined.has(code))).toEqual([]);
+    }
+  });
+
+  test('gives training a venue and a note', () => {
+    for (const { days } of rosters) {
+      const training = days.filter(({ dutyCode }) => dutyCode === 'TRN');
+      expect(training).not.toEqual([]);
+      expect(training.filter(({ note, jobs }) => !note || jobs.some((job) => !job.place))).toEqual([]);
+    }
+  });
+
+  test('ends on a trip whose return is not published', () => {
+    for (const { days, to } of rosters) {
+      expect(days.at(-1)).toMatchObject({ tripId: expect.any(String), stay: { hotel: expect.any(String) } });
+      expect(datesIn({ from: addDays(to, -2), to })).toContain(days.at(-1)?.date);
+    }
+  });
+});
+
+test.each(['cabin', 'pilot'] as const)('a generated %s roster cuts no trip, wherever its range ends', (kind) => {
+  for (const [seed, to] of datesIn({ from: '2028-02-20', to: '2028-05-31' }).entries()) {
+    const days = generateDays(kind, { from: '2028-02-01', to }, seed);
     expectFlyable(days);
-    const used = days.flatMap(({ dutyCode, jobs }) => [`DUTY${dutyCode}`, ...jobs.map((job) => `JOB${job.jobCode}`)]);
-    expect(used.filter((code) => !defined.has(code))).toEqual([]);
+    expect(days.flatMap(({ jobs }) => jobs).findLast((job) => job.flightNo)?.arrAirport).toBe('HND');
+    expect(days.filter(({ date, releaseUtc }) => (releaseUtc ? jstDate(releaseUtc) : date) > to)).toEqual([]);
   }
 });
 
-test.each([
+describe.each([
   ['the last minute of a year', '2027-12-31T23:59:00+09:00'],
   ['the first minute of a leap day', '2028-02-29T00:00:00+09:00'],
   ["the week of America's clock change", '2027-03-11T12:00:00+09:00'],
-])('started in %s, it has history, changes of every kind and flight details', async (_, instant) => {
+  ['the day before a short month', '2027-01-31T05:17:23.456+09:00'],
+  ['the month after the diversion', '2027-05-04T08:59:59+09:00'],
+])('started in %s', (_, instant) => {
   const now = Date.parse(instant);
-  const demo = await startDemo({ port: 0, now: () => now });
-  onTestFinished(demo.close);
   const today = jstDate(now);
   const range = `from=${addDays(today, -14)}&to=${addDays(today, 55)}`;
+  let demo: Demo;
+  let seededDays: DutyDay[];
+  let seededChanges: ScheduleChange[];
+  const seededChangeOn = (date: string) => seededChanges.find(({ fromDate }) => fromDate === date)!;
 
-  for (const index of [0, 1]) {
+  beforeAll(async () => {
+    demo = await startDemo({ port: 0, now: () => now });
+    const attendant = await signIn(demo);
+    seededDays = await ok(attendant.get(`/schedule?${range}`));
+    seededChanges = await ok(attendant.get('/changes'));
+  });
+  afterAll(() => demo.close());
+
+  test('today has two duties', () => {
+    expect(seededDays.filter(({ date }) => date === today).map(routeOf)).toEqual([
+      'FLT HND-ITM, FLT ITM-HND',
+      'FLT HND-KIX',
+    ]);
+  });
+
+  test.each([
+    [-5, 'APPROVED'],
+    [2, 'PENDING'],
+  ])('day %i has a call-out that is %s', (day, status) => {
+    const date = addDays(today, day);
+    expect(seededChangeOn(date)).toMatchObject({
+      status,
+      before: [{ reportUtc: null, jobs: [{ jobCode: 'HSB', endUtc: jst(date, '17:00') }] }],
+      after: [
+        {
+          reportUtc: jst(date, '12:00'),
+          jobs: [{ jobCode: 'HSB', endUtc: jst(date, '10:00') }, { flightNo: 'CS061' }, { flightNo: 'CS068' }],
+        },
+      ],
+    });
+  });
+
+  test('a diversion was issued in flight, with a night away and a deadhead home', () => {
+    const date = addDays(today, -4);
+    const { before, after, issuedAt } = seededChangeOn(date);
+    expect(issuedAt).toBe(jst(date, '18:00'));
+    expect(before.map(routeOf)).toEqual(['FLT HND-CTS, FLT CTS-HND, FLT HND-HIJ, FLT HIJ-HND', 'MTG HND-HND']);
+    expect(after.map(routeOf)).toEqual(['FLT HND-CTS, FLT CTS-HND, FLT HND-FUK', 'DH FUK-HND']);
+    expect(after[0]).toMatchObject({ note: expect.any(String), stay: { address: expect.stringContaining('Fukuoka') } });
+  });
+
+  test('the roster can be flown with no pending change approved, or with any one', () => {
+    expectFlyable(seededDays);
+    for (const change of seededChanges.filter(({ status }) => status === 'PENDING')) {
+      expectFlyable(withChanges(seededDays, [change]));
+    }
+  });
+
+  test.each([0, 1])('person %i has history, changes of every kind and flight details', async (index) => {
     const crew = await signIn(demo, index);
     expect(await ok(crew.get('/me'))).toMatchObject({
       publishedFrom: monthRange(addMonths(monthOf(today), -24)).from,
@@ -87,7 +187,26 @@ test.each([
     expect(flights.map(({ id, stdUtc }) => [id, stdUtc])).toEqual(
       days.flatMap(({ jobs }) => jobs.filter((job) => job.flightId).map((job) => [job.flightId, job.startUtc])),
     );
-  }
+  });
+});
+
+test("demo-send change keeps a date's other duty and its hotel, and moves a pick-up with its report", async () => {
+  const now = Date.parse('2027-02-08T04:00:00+09:00');
+  const demo = await startDemo({ port: 0, now: () => now });
+  onTestFinished(demo.close);
+  const office = connectOffice(demo.url, demo.officeKey);
+  const readDuties = () => readSentRoster(office, 'C1001', { from: '2027-02-08', to: '2027-02-09' });
+  const [morning, evening, homeward] = await readDuties();
+
+  for (const day of [0, 1]) await sendDemoEvent(office, 'change', now + (day - FIRST_CHANGED_DAY) * DAY_MS);
+
+  const retimed = await readDuties();
+  expect(retimed).toMatchObject([
+    { reportUtc: morning?.reportUtc, jobs: morning?.jobs, hasMemo: true },
+    { reportUtc: jst('2027-02-08', '21:20'), stay: evening?.stay },
+    { reportUtc: jst('2027-02-09', '12:50') },
+  ]);
+  expect(minutesBetween(homeward!.pickupUtc!, retimed[2]!.pickupUtc!)).toBe(20);
 });
 
 describe('a running demo', () => {
