@@ -1,7 +1,8 @@
 // Format 2: several duties on a date, the fields that they gained, a person's places and former bases, and flight keys.
-import { flightKey, upgradeChange, upgradeDay, type DutyDay } from '@crewsched/core';
+import { flightKey, placeOfStep, upgradeChange, upgradeDay, type DutyDay } from '@crewsched/core';
 import { sql, type Kysely } from 'kysely';
 import { randomToken } from '../../secrets';
+import { offsetAt } from '../../zones/offsets';
 import { inBatches } from '../batches';
 import type { EngineName } from '../engine';
 
@@ -11,10 +12,11 @@ interface Columns {
   days: { account_id: string; json: string };
   duties: { account_id: string; date: string; position: number; json: string };
   changes: { id: string; account_id: string; json: string };
-  flights: { id: string; flight_key: string };
+  flights: { id: string; flight_key: string; has_memo: number };
   flight_links: { account_id: string; date: string; change_id: string; flight_key: string };
 }
 type Db = Kysely<Columns>;
+type OpensMemo = (flightId: string) => boolean;
 
 const FLIGHTS_AT_ONCE = 1000;
 
@@ -52,11 +54,38 @@ async function keyFlights(db: Db): Promise<void> {
   await db.schema.createIndex('flights_by_key').on('flights').column('flight_key').execute();
 }
 
-async function upgradePerson(db: Db, accountId: string): Promise<void> {
+/** A job now also opens a record that spells its number another way, unless one spells it the same way. */
+async function findMemos(db: Db): Promise<OpensMemo> {
+  const withMemo = db.selectFrom('flights').select('flight_key').where('has_memo', '=', 1);
+  const namesakes = db.selectFrom('flights').select('id').where('has_memo', '=', 0).where('flight_key', 'in', withMemo);
+  const keysWithMemo = new Set((await withMemo.execute()).map((row) => row.flight_key));
+  const idsWithout = new Set((await namesakes.execute()).map(({ id }) => id));
+  return (flightId) => keysWithMemo.has(flightKey(flightId)) && !idsWithout.has(flightId);
+}
+
+/** What `upgradeDay` cannot know, since a phone has neither the zone rules nor every flight's record. */
+function withDerivedFields(day: DutyDay, opensMemo: OpensMemo): DutyDay {
+  function offsetOf(kind: 'report' | 'release') {
+    const utc = day[`${kind}Utc`];
+    const place = utc && placeOfStep(kind, utc, day.jobs);
+    return place ? offsetAt(place.zone, utc) : day[`${kind}OffsetMin`];
+  }
+  return {
+    ...day,
+    reportOffsetMin: offsetOf('report'),
+    releaseOffsetMin: offsetOf('release'),
+    hasMemo: day.jobs.some(({ flightId }) => flightId !== null && opensMemo(flightId)),
+  };
+}
+
+async function upgradePerson(db: Db, accountId: string, opensMemo: OpensMemo): Promise<void> {
   const read = (table: 'days' | 'changes') =>
     db.selectFrom(table).select('json').where('account_id', '=', accountId).execute();
-  const approved = (await read('days')).map(({ json }) => upgradeDay(JSON.parse(json)));
-  const changes = (await read('changes')).map(({ json }) => upgradeChange(JSON.parse(json)));
+  const derive = (day: DutyDay) => withDerivedFields(day, opensMemo);
+  const approved = (await read('days')).map(({ json }) => derive(upgradeDay(JSON.parse(json))));
+  const changes = (await read('changes'))
+    .map(({ json }) => upgradeChange(JSON.parse(json)))
+    .map((change) => ({ ...change, before: change.before.map(derive), after: change.after.map(derive) }));
 
   for (const batch of inBatches(approved)) {
     const rows = batch.map((day) => ({
@@ -107,7 +136,9 @@ export async function allowSeveralDuties(database: Pick<Kysely<unknown>, 'schema
   await alterSchema(db, engine);
   await keyFlights(db);
   await db.deleteFrom('flight_links').execute();
-  for (const { id } of await db.selectFrom('crew').select('id').orderBy('id').execute()) await upgradePerson(db, id);
+  const opensMemo = await findMemos(db);
+  const people = await db.selectFrom('crew').select('id').orderBy('id').execute();
+  for (const { id } of people) await upgradePerson(db, id, opensMemo);
   await db.schema.dropTable('days').execute();
   await db.schema.alterTable('duties').renameTo('days').execute();
 }

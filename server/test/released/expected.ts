@@ -1,0 +1,47 @@
+// The released replies as they must read after the upgrade. Every difference is listed here, and none is worked out.
+import { RELEASED_REPLIES, type UpgradedServer } from '.';
+import { ok } from '../support';
+
+/** By the id of the day or job. */
+const CORRECTED: Record<string, object> = {
+  // The report is in Shanghai, after a deadhead from Haneda.
+  'C1001-2027-02-20': { reportOffsetMin: 480 },
+  // The return to the ramp gives up its id to the leg that goes on.
+  'C1001-2027-02-22-1': { flightId: 'CS053-20270222-HND-2' },
+  // The roster has CS013, and the record with the memo has CS13.
+  'C1001-2027-02-26': { hasMemo: true },
+  // Sent with the job code DH and no flag.
+  'C1001-2027-02-26-2': { deadhead: true },
+  // New York's clocks go forward between the deadhead's arrival and the report.
+  'P2001-2027-03-14': { reportOffsetMin: -240 },
+};
+
+function upgraded(_key: string, value: unknown) {
+  if (typeof value !== 'object' || value === null || !('id' in value)) return value;
+  return {
+    ...value,
+    ...('publishedRanges' in value && { formerBases: [] }),
+    ...('dutyCode' in value && { pickupUtc: null, pickupOffsetMin: null, stay: null, note: null }),
+    ...('jobCode' in value && { place: null }),
+    ...CORRECTED[String(value.id)],
+  };
+}
+
+/** These gain the records that spell a flight's number another way, so they are tested apart. */
+export const isFlightList = ({ path }: { path: string }) => path.startsWith('/flights?');
+
+export const EXPECTED_REPLIES = RELEASED_REPLIES.filter((reply) => !isFlightList(reply)).map(
+  ({ caller, path, body }) => ({
+    caller,
+    path,
+    body: JSON.parse(JSON.stringify(body), upgraded),
+  }),
+);
+
+export const readReplies = (server: UpgradedServer) =>
+  Promise.all(
+    EXPECTED_REPLIES.map(async ({ caller, path }) => {
+      const body = await ok(server[caller].get(path));
+      return { caller, path, body: Buffer.isBuffer(body) ? body.toString('base64') : body };
+    }),
+  );
