@@ -1,6 +1,6 @@
-import { AirportInput } from '@crewsched/core/contract';
+import type { Place } from '@crewsched/core';
 import type { ZodType } from 'zod';
-import type { AirportZones } from '../zones/airports';
+import type { FindPlace } from '../places/directory';
 import { Refusal, inCell } from './problems';
 import type { TableRow } from './table';
 
@@ -22,14 +22,18 @@ export const tidy = (text: string) =>
 /** What people and exports put in a cell to say that it is empty. */
 const isPlaceholder = (tidied: string) => /^(-+|ー|n\/a|null|none|nan|\\n)$/i.test(tidied);
 
+export const isDitto = (tidied: string) => /^(〃|′′|同上|")$/.test(tidied);
+
 export const isSpreadsheetError = (text: string) => /^\s*(#(N\/A|[A-Z/0]+[!?])|#{3,})\s*$/.test(text);
 
 const YES = /^(y|yes|t|true|on|1|1\.0|[○〇◯◎●✓✔☑✅レ]|はい|有り?|あり|要|必要|有効)\uFE0F?$/i;
 const NO = /^(n|no|f|false|off|0|0\.0|[×✕✗☐]|いいえ|無し?|なし|不要|無効)$/i;
 
+export const yesOrNo = (tidied: string) => (YES.test(tidied) ? true : NO.test(tidied) ? false : undefined);
+
 export function readYesNo(tidied: string): boolean {
-  if (YES.test(tidied)) return true;
-  if (NO.test(tidied)) return false;
+  const answer = yesOrNo(tidied);
+  if (answer !== undefined) return answer;
   // An x is a tick in much of the world, and a no in Japan.
   throw new Refusal(`${/^x$/i.test(tidied) ? 'can mean yes or no' : 'is not yes or no'}. Write yes, no, ○ or ×`);
 }
@@ -58,8 +62,10 @@ export const requiredCellReader =
     return value;
   };
 
-export function readAirport(tidied: string, zones: AirportZones): string {
-  const code = AirportInput.safeParse(tidied).data;
-  if (!code || !zones.has(code)) throw new Refusal('is not a known airport. Use its three-letter IATA code');
-  return code;
+export function readPlace(tidied: string, findPlace: FindPlace): Place {
+  const place = findPlace(tidied.toUpperCase());
+  if (place) return place;
+  throw new Refusal(
+    'is not a known airport or place. Use its IATA or ICAO code, or add it with "crewsched places load"',
+  );
 }

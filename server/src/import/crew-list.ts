@@ -1,7 +1,8 @@
 import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
 import { CrewInput as CrewSchema, Id, Password } from '@crewsched/core/contract';
-import type { AirportZones } from '../zones/airports';
-import { cellReader, readAirport, readWith, readYesNo, requiredCellReader, withPlainSpaces } from './cells';
+import type { FindPlace } from '../places/directory';
+import { cellReader, readPlace, readWith, readYesNo, requiredCellReader, withPlainSpaces } from './cells';
+import { readLoneDate } from './dates';
 import { Problems, Refusal, quote } from './problems';
 import type { Table, TableRow, TableShape } from './table';
 
@@ -12,6 +13,7 @@ const COLUMNS = {
   employee_no: ['employee', 'employee number', 'employee id', '社員番号', '従業員番号'],
   name: ['display name', 'full name', '氏名', '名前'],
   base: ['base airport', '基地', '所属基地', 'ベース'],
+  base_from: ['base since', '基地異動日', '基地適用日'],
   password: ['パスワード'],
   crew_password: ['crew system password', '承認パスワード'],
   active: ['有効', '在籍'],
@@ -20,6 +22,7 @@ type CrewColumn = keyof typeof COLUMNS;
 export const CREW_TABLE: TableShape<CrewColumn> = {
   columns: COLUMNS,
   required: ['account', 'employee_no', 'name', 'base'],
+  commonWords: ['base_from'],
 };
 
 export interface CrewEntry {
@@ -48,7 +51,7 @@ function readName(saved: string): string {
   return readWith(CrewSchema.shape.displayName, name);
 }
 
-function readEntry(row: TableRow<CrewColumn>, zones: AirportZones): CrewEntry {
+function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace): CrewEntry {
   const need = requiredCellReader(row);
   return {
     line: row.line,
@@ -56,7 +59,8 @@ function readEntry(row: TableRow<CrewColumn>, zones: AirportZones): CrewEntry {
     input: {
       employeeNo: need('employee_no', (text) => readWith(CrewSchema.shape.employeeNo, text)),
       displayName: need('name', () => readName(row.cell('name'))),
-      baseAirport: need('base', (text) => readAirport(text, zones)),
+      baseAirport: need('base', (text) => readPlace(text, findPlace).code),
+      baseFrom: cellReader(row)('base_from', readLoneDate),
       password: readPassword(row, 'password'),
       crewPassword: readPassword(row, 'crew_password'),
       active: cellReader(row)('active', readYesNo),
@@ -64,11 +68,11 @@ function readEntry(row: TableRow<CrewColumn>, zones: AirportZones): CrewEntry {
   };
 }
 
-export function readCrewList(table: Table<CrewColumn>, zones: AirportZones): CrewEntry[] {
+export function readCrewList(table: Table<CrewColumn>, findPlace: FindPlace): CrewEntry[] {
   const problems = new Problems();
   const entries = new Map<string, CrewEntry>();
   for (const row of table.rows) {
-    const entry = problems.attempt(row.line, () => readEntry(row, zones));
+    const entry = problems.attempt(row.line, () => readEntry(row, findPlace));
     if (!entry) continue;
     const twin = entries.get(normalizeIdentifier(entry.accountId));
     if (twin) problems.add(row.line, `account ${quote(entry.accountId)} is also on line ${twin.line}`);

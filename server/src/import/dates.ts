@@ -80,6 +80,13 @@ function readingOf(tidied: string, order: DateOrder): string | undefined {
   }
 }
 
+/** For a date that has no others beside it to settle its order. */
+export function readLoneDate(tidied: string): string {
+  const [date, other] = new Set(DATE_ORDERS.flatMap((order) => readingOf(tidied, order) ?? []));
+  if (other) throw new Refusal(`could be ${date} or ${other}. Write it as YYYY-MM-DD`);
+  return date ?? readDate(tidied, 'dmy');
+}
+
 /** The one order that reads every date in the file. `firstLines` gives the line where each spelling first appears. */
 export function settleDateOrder(firstLines: Map<string, number>, problems: Problems): DateOrder {
   let orders: readonly DateOrder[] = DATE_ORDERS;

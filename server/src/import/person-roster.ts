@@ -1,104 +1,118 @@
 // Puts one person's duties on JST dates, and works out the range of dates that the file speaks for.
-import { daysBetween, inRange, type CrewRecord, type DateRange, type DayInput } from '@crewsched/core';
+import { compareText, daysBetween, groupBy, inRange, type CrewRecord, type DateRange } from '@crewsched/core';
 import { spanOf } from '../rosters/ranges';
-import { resolveDuty, type FileClock } from './instants';
+import { checkAsApi } from './api-rules';
+import { dutiesOfRowDate, type DatedDuty } from './dated-duty';
+import type { FileClock } from './instants';
 import type { Problems } from './problems';
-import type { WrittenDuty } from './roster-rows';
+import type { FreeCodeTest } from './whole-day';
+import { joinInformation, type WrittenRow } from './written-duty';
 
 /** One mistyped year would otherwise blank every date up to it. */
 const MAX_GAP_DAYS = 300;
 
 export interface PersonRoster extends DateRange {
   person: CrewRecord;
-  days: DayInput[];
-  /** The line on which each date's duty starts. */
-  lines: Map<string, number>;
+  /** By date, and then in order of start. */
+  duties: DatedDuty[];
   /** The row dates that the file speaks for. Abroad, they can differ from the JST range. */
   rowRange: DateRange;
-  /** Some duty starts on the day before its row's date, so a row's date does not tell when its duty starts. */
-  countsBack: boolean;
 }
 
-interface DatedDuty {
-  day: DayInput;
-  line: number;
-  rowDate: string;
+export interface FileRules extends Omit<FileClock, 'base'> {
+  wanted: Partial<DateRange>;
+  isFreeCode: FreeCodeTest;
 }
 
-const byDate = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+export const isTimed = ({ startMs }: DatedDuty) => startMs !== undefined;
 
-function resolveAll(duties: WrittenDuty[], base: string, clock: FileClock, problems: Problems): DatedDuty[] {
-  let lastAirport = base;
-  return duties
-    .toSorted((a, b) => byDate(a.rowDate, b.rowDate))
-    .flatMap((duty) => {
-      const day = problems.attempt(duty.line, () => resolveDuty(duty, { base, lastAirport }, clock));
-      lastAirport = day?.jobs.at(-1)?.arrAirport ?? lastAirport;
-      return day ? [{ day, line: duty.line, rowDate: duty.rowDate }] : [];
-    });
-}
+export const leavesRowDate = ({ day, rowDate }: DatedDuty) => day.date !== rowDate;
 
-const displaces = (duty: DatedDuty, other: DatedDuty) =>
-  duty.rowDate !== duty.day.date && duty.day.jobs.length > 0 && other.day.jobs.length === 0;
+const inOrder = (a: DatedDuty, b: DatedDuty) =>
+  compareText(a.day.date, b.day.date) || (a.startMs ?? 0) - (b.startMs ?? 0);
 
-function onePerDate(duties: DatedDuty[], problems: Problems): DatedDuty[] {
-  const kept = new Map<string, DatedDuty>();
-  for (const duty of duties) {
-    const other = kept.get(duty.day.date);
-    if (!other || displaces(duty, other)) kept.set(duty.day.date, duty);
-    else if (!displaces(other, duty)) {
-      problems.add(
-        duty.line,
-        `this duty and the one on line ${other.line} both fall on ${duty.day.date} in Japan time. A date holds one duty, with one code, one release, and one report on its first row`,
-      );
-    }
+/** A day with no times needs its date to itself. It gives way to a duty from another row date, which takes its words. */
+function shareDate(duties: DatedDuty[], problems: Problems): DatedDuty[] {
+  const timed = duties.filter(isTimed);
+  const untimed = duties.filter((duty) => !isTimed(duty));
+  const [free] = untimed;
+  const heir = timed.at(-1);
+  const rival = heir ? timed.find((duty) => !leavesRowDate(duty)) : untimed[1];
+  if (free && rival) {
+    problems.add(
+      Math.max(free.line, rival.line),
+      `this duty and the one on line ${Math.min(free.line, rival.line)} both fall on ${free.day.date} in Japan time. Duties share a date only if each has a report or a job`,
+    );
+    return timed;
   }
-  return [...kept.values()].sort((a, b) => byDate(a.day.date, b.day.date));
+  if (!free || !heir) return duties;
+  const rows = [heir, ...untimed].map(({ line, day }) => ({ line, note: day.note, ...day.stay }));
+  const information = problems.attempt(free.line, () => joinInformation(rows));
+  return timed.with(-1, { ...heir, day: { ...heir.day, ...information } });
 }
 
-function checkSequence(duties: DatedDuty[], isRangeGiven: boolean, problems: Problems) {
-  let lastJob: { endUtc: string; line: number } | undefined;
+function checkGaps(duties: DatedDuty[], problems: Problems) {
   for (const [index, { day, line }] of duties.entries()) {
     const earlier = duties[index - 1];
     const gap = earlier ? daysBetween(earlier.day.date, day.date) : 0;
-    if (gap > MAX_GAP_DAYS && !isRangeGiven) {
-      problems.add(
-        line,
-        `${day.date} is ${gap} days after ${earlier?.day.date} on line ${earlier?.line}, and the dates between would be made blank. Check the year, or set --from and --to`,
-      );
-    }
-    const [first, last] = [day.jobs[0], day.jobs.at(-1)];
-    if (!first || !last) continue;
-    if (lastJob && first.startUtc < lastJob.endUtc)
-      problems.add(line, `this duty's first job starts before the last job of the duty on line ${lastJob.line} ends`);
-    lastJob = { endUtc: last.endUtc, line };
+    if (gap <= MAX_GAP_DAYS) continue;
+    problems.add(
+      line,
+      `${day.date} is ${gap} days after ${earlier?.day.date} on line ${earlier?.line}, and the dates between would be made blank. Check the year, or set --from and --to`,
+    );
   }
 }
+
+function checkAssumedBase(duties: DatedDuty[], base: string, problems: Problems) {
+  let lastAirport = base;
+  for (const { day, line, assumesBase } of duties) {
+    if (assumesBase && lastAirport !== base) {
+      problems.add(line, `"from" is needed: the job before ended at ${lastAirport}, not at the base ${base}`);
+    } else {
+      lastAirport = day.jobs.at(-1)?.arrAirport ?? lastAirport;
+    }
+  }
+}
+
+/** The API looks for overlaps only within a date. */
+function checkOverlapsAcrossDates(duties: DatedDuty[], problems: Problems) {
+  let latest: { endUtc: string; date: string; line: number } | undefined;
+  for (const { day, line } of duties) {
+    const [first] = day.jobs;
+    if (first && latest && latest.date !== day.date && first.startUtc < latest.endUtc) {
+      problems.add(line, `this duty's first job starts before the last job of the duty on line ${latest.line} ends`);
+    }
+    for (const { endUtc } of day.jobs) {
+      if (!latest || endUtc > latest.endUtc) latest = { endUtc, date: day.date, line };
+    }
+  }
+}
+
+const byJstDate = (duties: DatedDuty[]) => groupBy(duties, ({ day }) => day.date);
 
 /** Gives undefined for a person with nothing in the wanted range, unless both of its ends were given. */
 export function toPersonRoster(
   person: CrewRecord,
-  written: WrittenDuty[],
-  wanted: Partial<DateRange>,
-  clock: FileClock,
+  rows: WrittenRow[],
+  { wanted, isFreeCode, findPlace, fixedOffsetMin }: FileRules,
   problems: Problems,
-): Omit<PersonRoster, 'countsBack'> | undefined {
-  const all = resolveAll(written, person.baseAirport, clock, problems);
+): PersonRoster | undefined {
+  const clock = { findPlace, fixedOffsetMin, base: person.baseAirport };
+  const all = [...groupBy(rows, ({ rowDate }) => rowDate).values()]
+    .flatMap((rowsOfDate) => dutiesOfRowDate(rowsOfDate, clock, isFreeCode, problems))
+    .sort(inOrder);
+  checkAssumedBase(all, clock.base, problems);
+
   const limits = { from: wanted.from ?? '0', to: wanted.to ?? '9' };
-  const duties = onePerDate(all, problems).filter(
-    ({ day, rowDate }) => inRange(day.date, limits) || inRange(rowDate, limits),
-  );
-  checkSequence(duties, Boolean(wanted.from && wanted.to), problems);
+  const isWanted = ({ day, rowDate }: DatedDuty) => inRange(day.date, limits) || inRange(rowDate, limits);
+  const duties = [...byJstDate(all).values()].flatMap((ofDate) => shareDate(ofDate, problems)).filter(isWanted);
+  if (!wanted.from || !wanted.to) checkGaps(duties, problems);
+  checkOverlapsAcrossDates(duties, problems);
+  for (const [date, ofDate] of byJstDate(duties)) checkAsApi(date, ofDate, findPlace, problems);
 
   const givenEnds = [wanted.from, wanted.to].filter((date) => date !== undefined);
   const range = spanOf([...givenEnds, ...duties.map(({ day }) => day.date)]);
   const rowRange = spanOf([...givenEnds, ...all.map(({ rowDate }) => rowDate).filter((date) => inRange(date, limits))]);
   if (!range || !rowRange || (duties.length === 0 && givenEnds.length < 2)) return undefined;
-  return {
-    person,
-    ...range,
-    days: duties.map(({ day }) => day),
-    lines: new Map(duties.map(({ day, line }) => [day.date, line])),
-    rowRange,
-  };
+  return { person, ...range, duties, rowRange };
 }

@@ -3,8 +3,10 @@ import { tidy } from './cells';
 import type { DateOrder } from './dates';
 import { toPersonRoster, type PersonRoster } from './person-roster';
 import { Problems, Refusal, quote } from './problems';
-import { TIME_COLUMNS, readDuties, type Airline, type RosterColumn } from './roster-rows';
+import { TIME_COLUMNS, type RosterColumn } from './roster-columns';
+import { readRows, type Airline } from './roster-rows';
 import type { Table } from './table';
+import { freeCodeTest } from './whole-day';
 
 export type TimeBasis = 'local' | 'utc' | 'jst';
 
@@ -50,17 +52,18 @@ function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems
 export function readRosters(table: Table<RosterColumn>, options: RosterFileOptions, airline: Airline): PersonRoster[] {
   const problems = new Problems();
   checkStatedBasis(table, options.times, problems);
-  const written = readDuties(table, airline, options.dateOrder, problems);
-  const clock = { zones: airline.zones, fixedOffsetMin: FIXED_OFFSETS[options.times] };
-  const rosters = written.flatMap(
-    ({ person, duties }) => toPersonRoster(person, duties, options, clock, problems) ?? [],
+  const rules = {
+    wanted: options,
+    findPlace: airline.findPlace,
+    fixedOffsetMin: FIXED_OFFSETS[options.times],
+    isFreeCode: freeCodeTest(airline.codes),
+  };
+  const rosters = readRows(table, airline, options.dateOrder, problems).flatMap(
+    ({ person, rows }) => toPersonRoster(person, rows, rules, problems) ?? [],
   );
   problems.throwIfAny();
-  if (!rosters.some(({ days }) => days.length > 0)) {
+  if (!rosters.some(({ duties }) => duties.length > 0)) {
     throw new Refusal('The file has no duties between --from and --to.');
   }
-  const countsBack = written.some(({ duties }) =>
-    duties.some(({ report, jobs }) => (report ?? jobs[0]?.start)?.time.dayShift === -1),
-  );
-  return rosters.map((roster) => ({ ...roster, countsBack }));
+  return rosters;
 }

@@ -1,11 +1,10 @@
 // Finds the table in a CSV file or workbook, and names its cells by column.
 import { isSpreadsheetError, tidy } from './cells';
 import type { GridRow } from './grid';
+import { headingReader, type ColumnNames } from './headings';
 import { Problems, Refusal, quote } from './problems';
 
-export interface TableShape<Column extends string> {
-  /** Each column's other names. Case, width, spaces, punctuation and a note in brackets do not matter. */
-  columns: Record<Column, string[]>;
+export interface TableShape<Column extends string> extends ColumnNames<Column> {
   required: Column[];
 }
 
@@ -21,47 +20,26 @@ export interface Table<Column extends string> {
   headerLine: number;
   headings: Partial<Record<Column, string>>;
   ignoredHeadings: string[];
+  /** Those of the ignored headings that may have been meant as a column. */
+  lookalikes: { heading: string; column: Column }[];
   rows: TableRow<Column>[];
 }
 
+type HeaderRules<Column extends string> = TableShape<Column> & ReturnType<typeof headingReader<Column>>;
+
 const ROWS_SEARCHED_FOR_HEADER = 100;
-const MAX_HEADING_LENGTH = 80;
-
-const headingKey = (heading: string) =>
-  tidy(heading.slice(0, MAX_HEADING_LENGTH))
-    .toLowerCase()
-    .replace(/\(.*\)|\[.*\]/g, '')
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .replace(/(utc|jst|lcl|local)$/, '');
-
-const columnsOf = <Column extends string>(shape: TableShape<Column>) => Object.keys(shape.columns) as Column[];
-
-function columnFinder<Column extends string>(shape: TableShape<Column>) {
-  const byKey = new Map(
-    columnsOf(shape).flatMap((column) => [column, ...shape.columns[column]].map((name) => [headingKey(name), column])),
-  );
-  return (heading: string) => byKey.get(headingKey(heading));
-}
-
-/** True where a heading holds the name, or would with one letter added, dropped, changed or moved. */
-function resembles(heading: string, name: string): boolean {
-  const lessOneLetter = (word: string) => [word, ...[...word].map((_, at) => word.slice(0, at) + word.slice(at + 1))];
-  const variants = new Set(lessOneLetter(name));
-  return name.length >= 4 && (heading.includes(name) || lessOneLetter(heading).some((word) => variants.has(word)));
-}
 
 /** The early row that names the most columns, and the required columns that it lacks. */
-function findHeader<Column extends string>(rows: GridRow[], shape: TableShape<Column>) {
-  const columnNamed = columnFinder(shape);
+function findHeader<Column extends string>(rows: GridRow[], shape: HeaderRules<Column>) {
   const candidates = rows.slice(0, ROWS_SEARCHED_FOR_HEADER).map((row) => {
-    const columns = row.cells.map(columnNamed);
+    const columns = shape.columnsNamed(row.cells);
     const missing = shape.required.filter((column) => !columns.includes(column));
     return { row, columns, missing, named: new Set(columns.filter(Boolean)).size };
   });
   return candidates.filter(({ named }) => named >= 2).toSorted((a, b) => b.named - a.named)[0];
 }
 
-function toTable<Column extends string>(grid: GridRow[], shape: TableShape<Column>): Table<Column> {
+function toTable<Column extends string>(grid: GridRow[], shape: HeaderRules<Column>): Table<Column> {
   const header = findHeader(grid, shape);
   if (!header) throw new Refusal(`The file has no header row. It needs one that names ${shape.required.join(', ')}.`);
 
@@ -69,7 +47,7 @@ function toTable<Column extends string>(grid: GridRow[], shape: TableShape<Colum
   const { line: headerLine, cells: headingCells } = header.row;
   const positions: Partial<Record<Column, number>> = {};
   const preamble = grid.slice(0, grid.indexOf(header.row));
-  const table: Table<Column> = { preamble, headerLine, headings: {}, ignoredHeadings: [], rows: [] };
+  const table: Table<Column> = { preamble, headerLine, headings: {}, ignoredHeadings: [], lookalikes: [], rows: [] };
   for (const column of header.missing) problems.add(headerLine, `the header has no "${column}" column`);
   for (const [position, heading] of headingCells.map(tidy).entries()) {
     const column = header.columns[position];
@@ -80,11 +58,15 @@ function toTable<Column extends string>(grid: GridRow[], shape: TableShape<Colum
       table.headings[column] = heading;
     } else if (heading) {
       // Ignoring a misspelt column would drop its values without a word.
-      const meant = columnsOf(shape).find(
-        (name) => !header.columns.includes(name) && resembles(headingKey(heading), headingKey(name)),
-      );
-      if (meant)
-        problems.add(headerLine, `${quote(heading)} is not a column. Call it "${meant}", or something less alike`);
+      const like = shape.likenessOf(heading, header.columns);
+      if (like?.isMisspelt) {
+        problems.add(
+          headerLine,
+          `${quote(heading)} is not a column. Call it "${like.column}", or something less alike`,
+        );
+      } else if (like) {
+        table.lookalikes.push({ heading, column: like.column });
+      }
       table.ignoredHeadings.push(heading);
     }
   }
@@ -113,7 +95,7 @@ function toTable<Column extends string>(grid: GridRow[], shape: TableShape<Colum
   return table;
 }
 
-async function readGrid<Column extends string>(bytes: Buffer, shape: TableShape<Column>, sheetName?: string) {
+async function readGrid<Column extends string>(bytes: Buffer, shape: HeaderRules<Column>, sheetName?: string) {
   const signature = bytes.subarray(0, 4).toString('hex');
   if (signature === 'd0cf11e0') {
     throw new Refusal(
@@ -121,8 +103,7 @@ async function readGrid<Column extends string>(bytes: Buffer, shape: TableShape<
     );
   }
   if (signature !== '504b0304') {
-    const columnNamed = columnFinder(shape);
-    return (await import('./csv')).readCsv(bytes, (cell) => columnNamed(cell) !== undefined);
+    return (await import('./csv')).readCsv(bytes, (cell) => shape.columnsNamed([cell]).some(Boolean));
   }
 
   const sheets = await (await import('./xlsx')).readSheets(bytes);
@@ -139,5 +120,6 @@ async function readGrid<Column extends string>(bytes: Buffer, shape: TableShape<
 }
 
 export async function parseTable<Column extends string>(bytes: Buffer, shape: TableShape<Column>, sheet?: string) {
-  return toTable(await readGrid(bytes, shape, sheet), shape);
+  const rules = { ...shape, ...headingReader(shape) };
+  return toTable(await readGrid(bytes, rules, sheet), rules);
 }

@@ -1,23 +1,25 @@
-import type { CrewRecord, IssuedActivationCode } from '@crewsched/core';
+import type { CrewRecord, IssuedActivationCode, PlaceInput } from '@crewsched/core';
 import { CREW_TABLE, readCrewList } from '../import/crew-list';
 import { Refusal, quote } from '../import/problems';
-import { loadAirportZones } from '../zones/airports';
+import { placeFinder } from '../places/directory';
 import { accountFinder } from '../import/accounts';
 import { ServerRefusal, crewPath, type Client } from './client';
 import { counted, csvRow, forEachWithProgress, print, remark } from './output';
 import { readTableFile } from './table-file';
 
 export async function loadCrew(office: Client, file: string, { sheet, dryRun }: { sheet?: string; dryRun?: boolean }) {
-  const entries = readCrewList(await readTableFile(file, CREW_TABLE, sheet), await loadAirportZones());
+  const table = await readTableFile(file, CREW_TABLE, sheet);
+  const entries = readCrewList(table, placeFinder(await office.get<PlaceInput[]>('/places')));
   await forEachWithProgress('Loaded', entries, async ({ line, accountId, input }) => {
     if (dryRun) {
-      const { employeeNo, displayName, baseAirport, password, crewPassword, active } = input;
+      const { employeeNo, displayName, baseAirport, baseFrom, password, crewPassword, active } = input;
+      const base = baseFrom ? `${baseAirport} from ${baseFrom}` : baseAirport;
       const settings = [
         password && 'password',
         crewPassword && 'crew password',
         active !== undefined && (active ? 'active' : 'deactivated'),
       ];
-      return [[accountId, employeeNo, displayName, baseAirport, ...settings.filter(Boolean)].join(' | ')];
+      return [[accountId, employeeNo, displayName, base, ...settings.filter(Boolean)].join(' | ')];
     }
     await office.put(crewPath(accountId), input).catch((error: Error) => {
       const where = error instanceof ServerRefusal ? `line ${line}: ` : '';

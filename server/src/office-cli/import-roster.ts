@@ -1,22 +1,26 @@
 import {
+  addDays,
   inRange,
   type CodeDefinition,
   type CrewRecord,
+  type DutyDay,
+  type PlaceInput,
   type RosterInput,
   type RosterOutcome,
   type RosterPreview,
 } from '@crewsched/core';
 import { RosterInput as RosterSchema } from '@crewsched/core/contract';
 import type { PersonRoster } from '../import/person-roster';
-import { Problems, Refusal } from '../import/problems';
+import { Refusal, quote } from '../import/problems';
 import { splitRange } from '../import/ranges';
 import { readRosters, type RosterFileOptions } from '../import/read-roster';
-import { ROSTER_TABLE } from '../import/roster-rows';
-import { loadAirportZones } from '../zones/airports';
-import { crewPath, type Client } from './client';
-import { counted, forEachWithProgress, print } from './output';
+import { ROSTER_TABLE } from '../import/roster-columns';
+import { withStoredFreeDays } from '../import/stored-free-days';
+import { placeFinder } from '../places/directory';
+import { crewPath, readSentRoster, type Client } from './client';
+import { counted, forEachWithProgress, print, remark } from './output';
 import { ZONE_MODE, describePreview } from './preview';
-import { settleEdges } from './range-edges';
+import { rowDatingOf, settleEdges, type SettledRoster } from './range-edges';
 import { readTableFile } from './table-file';
 
 export interface ImportOptions
@@ -25,7 +29,7 @@ export interface ImportOptions
   dryRun?: boolean;
 }
 
-const requestsFor = (roster: PersonRoster, { issuedBy, desk, reason, respondBy }: ImportOptions): RosterInput[] =>
+const requestsFor = (roster: SettledRoster, { issuedBy, desk, reason, respondBy }: ImportOptions): RosterInput[] =>
   splitRange(roster).map((range) => ({
     ...range,
     days: roster.days.filter(({ date }) => inRange(date, range)),
@@ -35,20 +39,10 @@ const requestsFor = (roster: PersonRoster, { issuedBy, desk, reason, respondBy }
     respondBy,
   }));
 
-/** The API's own rules have the last word, so that it never refuses one person after others were sent. */
-function checkRequests(rosters: PersonRoster[], options: ImportOptions) {
-  const problems = new Problems();
-  for (const roster of rosters) {
-    for (const request of requestsFor(roster, options)) {
-      const [issue] = RosterSchema.safeParse(request).error?.issues ?? [];
-      if (!issue) continue;
-      const [field, index] = issue.path;
-      const day =
-        field === 'days' ? request.days[Number(index)] : field === 'to' ? request.days.at(-1) : request.days[0];
-      problems.add(roster.lines.get(day?.date ?? '') ?? 0, `${String(issue.path.at(-1))} ${issue.message}`);
-    }
-  }
-  problems.throwIfAny();
+/** Reaches a date past each end, where a duty of the file's own rows may lie. */
+async function readStoredDays(office: Client, { person, from, to }: PersonRoster): Promise<DutyDay[]> {
+  const ranges = splitRange({ from: addDays(from, -1), to: addDays(to, 1) });
+  return (await Promise.all(ranges.map((range) => readSentRoster(office, person.id, range)))).flat();
 }
 
 function checkOptions(options: ImportOptions) {
@@ -62,20 +56,26 @@ function checkOptions(options: ImportOptions) {
 
 export async function importRoster(office: Client, file: string, options: ImportOptions): Promise<void> {
   checkOptions(options);
-  const [crew, codes, zones] = await Promise.all([
+  const [crew, codes, findPlace] = await Promise.all([
     office.get<CrewRecord[]>('/crew'),
     office.get<CodeDefinition[]>('/codes'),
-    loadAirportZones(),
+    office.get<PlaceInput[]>('/places').then(placeFinder),
   ]);
-  const rosters = readRosters(await readTableFile(file, ROSTER_TABLE, options.sheet), options, { crew, codes, zones });
-  checkRequests(rosters, options);
+  const table = await readTableFile(file, ROSTER_TABLE, options.sheet);
+  for (const { heading, column } of table.lookalikes) {
+    remark(`If ${quote(heading)} is the ${column} that crew should see, call it "${column}".`);
+  }
+  const rosters = readRosters(table, options, { crew, codes, findPlace });
+  const dating = rowDatingOf(rosters, options.times);
 
   const totals = { people: 0, published: 0, changes: 0, superseded: 0 };
   async function send(roster: PersonRoster): Promise<string[]> {
     const { id, displayName } = roster.person;
     const path = `${crewPath(id)}/roster`;
     const lines = [];
-    for (const request of requestsFor(await settleEdges(office, roster, options.times), options)) {
+    const stored = await readStoredDays(office, roster);
+    const settled = settleEdges(withStoredFreeDays(roster, stored), stored, dating, codes);
+    for (const request of requestsFor(settled, options)) {
       const preview = options.dryRun ? await office.put<RosterPreview>(`${path}?dryRun=true`, request) : undefined;
       const { published, changeId, superseded } = preview ?? (await office.put<RosterOutcome>(path, request));
       totals.published += published;

@@ -49,9 +49,10 @@ test("the guide's commands lead from an empty server to an approved change, and 
 test('the example files load', async () => {
   const server = await startTestServer();
   onTestFinished(server.close);
-  const [roster = '', crew = '', codes = ''] = blocksOf('roster-files.md', 'csv').map(saved);
+  const [roster = '', twoDuties = '', crew = '', codes = ''] = blocksOf('roster-files.md', 'csv').map(saved);
   const run = async (...args: string[]) => (await crewsched([...args, '--url', server.url])).out;
   expect(await run('crew', 'load', crew)).toBe('Loaded 1 person.');
   expect(await run('codes', 'load', codes)).toMatch(/^Loaded 2 code/);
   expect(await run('import', roster)).toMatch(/^1 person: 4 days published/);
+  expect(await run('import', twoDuties, '--dry-run')).toMatch(/TRN .*\n +INT \| HSB .* pick-up 21:35 \| report 22:35/);
 });

@@ -5,10 +5,10 @@ import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { addDemoCommands } from '../../src/demo/commands';
 import { readRosters, type RosterFileOptions } from '../../src/import/read-roster';
-import { ROSTER_TABLE } from '../../src/import/roster-rows';
+import { ROSTER_TABLE } from '../../src/import/roster-columns';
 import { parseTable } from '../../src/import/table';
 import { addOfficeCommands } from '../../src/office-cli/commands';
-import { loadAirportZones } from '../../src/zones/airports';
+import { placeFinder } from '../../src/places/directory';
 import { OFFICE_KEY, temporaryDir } from '../support';
 
 export const sample = (name: string) => join(import.meta.dirname, 'rosters', name);
@@ -55,7 +55,9 @@ export async function rostersIn(
   sheet?: string,
 ) {
   const table = await parseTable(Buffer.from(content), ROSTER_TABLE, sheet);
-  return readRosters(table, { times: 'local', ...options }, { crew: CREW, codes: [], zones: await loadAirportZones() });
+  const airline = { crew: CREW, codes: [], findPlace: placeFinder([]) };
+  const rosters = readRosters(table, { times: 'local', ...options }, airline);
+  return rosters.map(({ from, to, duties }) => ({ from, to, days: duties.map(({ day }) => day) }));
 }
 
 export const daysIn = async (...args: Parameters<typeof rostersIn>) =>
