@@ -11,12 +11,15 @@ export interface RosterContext {
 
 type Person = Pick<CrewUser, 'baseAirport' | 'formerBases' | 'publishedRanges'>;
 
+export const baseOn = ({ baseAirport, formerBases }: Omit<Person, 'publishedRanges'>, date: string) =>
+  formerBases.find(({ through }) => date <= through)?.airport ?? baseAirport;
+
 export function rosterContext(codes: CodeDefinition[], person?: Person, places: Place[] = []): RosterContext {
   const definitions = new Map(codes.map((definition) => [definition.kind + definition.code, definition]));
   const placesByCode = new Map(places.map((place) => [place.code, place]));
   return {
     published: person?.publishedRanges ?? [],
-    baseOn: (date) => person?.formerBases.find(({ through }) => date <= through)?.airport ?? person?.baseAirport ?? '',
+    baseOn: (date) => (person ? baseOn(person, date) : ''),
     placeOf: (code) => placesByCode.get(code),
     definitionOf: (kind, code) => definitions.get(kind + code),
   };

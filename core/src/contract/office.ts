@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CrewUser } from './accounts';
 import { ChangeStatus } from './changes';
 import { Conversation, Message } from './messaging';
 import { Id, Instant, IsoDate } from './primitives';
@@ -9,6 +10,7 @@ export const CrewRecord = z.object({
   employeeNo: z.string(),
   displayName: z.string(),
   baseAirport: z.string(),
+  formerBases: CrewUser.shape.formerBases,
   active: z.boolean(),
   activatedAt: Instant.nullable(),
 });

@@ -1,9 +1,6 @@
 // A transfer does not rewrite the past, so each former base is kept with its last date.
-import { addDays, jstDate, rosterContext, type CrewInput, type FormerBase } from '@crewsched/core';
+import { addDays, jstDate, type CrewInput, type FormerBase } from '@crewsched/core';
 import { formerBases, publishedRanges, type Person } from './crew';
-
-export const baseFinder = (person: Person) =>
-  rosterContext([], { baseAirport: person.base_airport, formerBases: formerBases(person), publishedRanges: [] }).baseOn;
 
 /** The former bases once `baseAirport` is the base. With `baseFrom`, that also puts an earlier transfer's date right. */
 export function basesBefore(person: Person, { baseAirport, baseFrom }: CrewInput, now: number): FormerBase[] {

@@ -50,6 +50,7 @@ export const toCrewRecord = (person: Person): CrewRecord => ({
   employeeNo: person.employee_no,
   displayName: person.display_name,
   baseAirport: person.base_airport,
+  formerBases: formerBases(person),
   active: person.active === 1,
   activatedAt: person.activated_at,
 });

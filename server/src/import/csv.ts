@@ -1,6 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import Encoding from 'encoding-japanese';
-import { isUtf8 } from 'node:buffer';
 import { MAX_CELLS, MAX_ROWS, MAX_ROW_LENGTH, type GridRow } from './grid';
 import { Refusal } from './problems';
 
@@ -27,18 +26,23 @@ function checkSize(text: string, separator: string) {
   }
 }
 
-function encodingOf(bytes: Uint8Array) {
-  // The library denies that a file is UTF-8 for one control character, such as a line break pasted from Word.
-  if (isUtf8(bytes) && !bytes.includes(0)) return 'UTF8';
-  // Left to choose among all that it knows, it takes half-width katakana for EUC-JP.
-  return Encoding.detect(bytes, ['UTF16', 'SJIS']) || undefined;
+/** One is enough for a UTF-8 file to be read as Shift_JIS, which garbles all its Japanese. */
+function refuseControlCharacters(text: string) {
+  const index = text.search(/[^\P{Cc}\t\n]/u);
+  if (index < 0) return;
+  const line = text.slice(0, index).split('\n').length;
+  throw new Refusal(
+    `line ${line}: holds an invisible control character, perhaps from pasted text. Type that part again`,
+  );
 }
 
 export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boolean): GridRow[] {
-  const from = encodingOf(bytes);
+  // Left to choose among all that it knows, the library takes half-width katakana for EUC-JP.
+  const from = Encoding.detect(bytes, ['UTF16', 'UTF8', 'SJIS']) || undefined;
   const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
   const delimiter = separatorOf(text.split('\n', LINES_SEARCHED_FOR_HEADER), isColumnName);
   checkSize(text, delimiter);
+  refuseControlCharacters(text);
 
   const rows: GridRow[] = [];
   let line = 1;

@@ -12,11 +12,20 @@ const lettersOf = (code: string) => code.toUpperCase().replace(/[\p{P} ]/gu, '')
 /** "int" or "INT." under "INT" is a slip to be refused, and must not cut the duty in two. */
 const areAlike = (a: string, b: string) => a === b || lettersOf(a) === lettersOf(b);
 
+/** Across the date line, a date's second report can be at the same clock time as its first, a whole rest later. */
+function reportsAgain(rows: DutyRows, row: WrittenRow, clock: FileClock): boolean {
+  const [above, continued] = layOut(timesOf([...rows, row]), clock).jobs.slice(-2);
+  if (!row.job || !above || !continued || continued.start.epochMs - above.end.epochMs <= MAX_WAIT_MS) return false;
+  const reportMs = layOut(timesOf([row]), clock).report?.epochMs ?? -Infinity;
+  return reportMs - above.end.epochMs > MAX_WAIT_MS && Math.abs(continued.start.epochMs - reportMs) <= MAX_WAIT_MS;
+}
+
 /** Another code, report or release begins another duty. So does a first report that the jobs above do not lead to. */
 function continues(rows: DutyRows, row: WrittenRow, clock: FileClock): boolean {
   const { report, release, jobs } = timesOf(rows);
   if (!areAlike(row.dutyCode, rows[0].dutyCode)) return false;
   if (timesDiffer(report, row.report) || timesDiffer(release, row.release)) return false;
+  if (row.report && report && reportsAgain(rows, row, clock)) return false;
   const reportsAfterJobs = row.report && !report && jobs.length > 0;
   return !reportsAfterJobs || leadsToReport(layOut(timesOf([...rows, row]), clock));
 }

@@ -1,5 +1,5 @@
 // Puts one person's duties on JST dates, and works out the range of dates that the file speaks for.
-import { compareText, daysBetween, groupBy, inRange, type CrewRecord, type DateRange } from '@crewsched/core';
+import { baseOn, compareText, daysBetween, groupBy, inRange, type CrewRecord, type DateRange } from '@crewsched/core';
 import { spanOf } from '../rosters/ranges';
 import { checkAsApi } from './api-rules';
 import { dutiesOfRowDate, type DatedDuty } from './dated-duty';
@@ -63,13 +63,15 @@ function checkGaps(duties: DatedDuty[], problems: Problems) {
   }
 }
 
-function checkAssumedBase(duties: DatedDuty[], base: string, problems: Problems) {
-  let lastAirport = base;
+function checkAssumedBase(duties: DatedDuty[], person: CrewRecord, problems: Problems) {
+  let awayAt: string | undefined;
   for (const { day, line, assumesBase } of duties) {
-    if (assumesBase && lastAirport !== base) {
-      problems.add(line, `"from" is needed: the job before ended at ${lastAirport}, not at the base ${base}`);
+    const base = baseOn(person, day.date);
+    if (assumesBase && awayAt && awayAt !== base) {
+      problems.add(line, `"from" is needed: the job before ended at ${awayAt}, not at the base ${base}`);
     } else {
-      lastAirport = day.jobs.at(-1)?.arrAirport ?? lastAirport;
+      const lastAirport = day.jobs.at(-1)?.arrAirport ?? awayAt;
+      awayAt = lastAirport === base ? undefined : lastAirport;
     }
   }
 }
@@ -97,11 +99,11 @@ export function toPersonRoster(
   { wanted, isFreeCode, findPlace, fixedOffsetMin }: FileRules,
   problems: Problems,
 ): PersonRoster | undefined {
-  const clock = { findPlace, fixedOffsetMin, base: person.baseAirport };
-  const all = [...groupBy(rows, ({ rowDate }) => rowDate).values()]
-    .flatMap((rowsOfDate) => dutiesOfRowDate(rowsOfDate, clock, isFreeCode, problems))
+  const clockOn = (rowDate: string) => ({ findPlace, fixedOffsetMin, base: baseOn(person, rowDate) });
+  const all = [...groupBy(rows, ({ rowDate }) => rowDate)]
+    .flatMap(([rowDate, rowsOfDate]) => dutiesOfRowDate(rowsOfDate, clockOn(rowDate), isFreeCode, problems))
     .sort(inOrder);
-  checkAssumedBase(all, clock.base, problems);
+  checkAssumedBase(all, person, problems);
 
   const limits = { from: wanted.from ?? '0', to: wanted.to ?? '9' };
   const isWanted = ({ day, rowDate }: DatedDuty) => inRange(day.date, limits) || inRange(rowDate, limits);

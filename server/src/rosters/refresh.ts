@@ -1,7 +1,6 @@
-import type { DateRange, DutyDay } from '@crewsched/core';
+import { baseOn, type DateRange, type DutyDay } from '@crewsched/core';
 import { isDeepStrictEqual } from 'node:util';
-import { baseFinder } from '../accounts/bases';
-import type { Person } from '../accounts/crew';
+import { toCrewRecord, type Person } from '../accounts/crew';
 import { readPending, updateChange } from '../changes/store';
 import type { Trx } from '../database/database';
 import { flightsWithMemo } from '../flights/links';
@@ -11,9 +10,9 @@ import { derive, type PlainDay } from './derived';
 import { readDays, replaceDays, replaceRevision } from './store';
 
 export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], findPlace: FindPlace): Promise<DutyDay[]> {
-  const baseOn = baseFinder(person);
+  const record = toCrewRecord(person);
   // Looked up only if a day needs it: a base that has closed leaves the data set.
-  const baseZone = (date: string) => () => requirePlace(findPlace, baseOn(date), 'baseAirport').zone;
+  const baseZone = (date: string) => () => requirePlace(findPlace, baseOn(record, date), 'baseAirport').zone;
   const memos = await flightsWithMemo(trx, days);
   return days.map((day) => derive(day, baseZone(day.date), memos));
 }

@@ -31,6 +31,19 @@ describe('several duties on a date', () => {
     ]);
   });
 
+  test('the same report time on both sides of the date line is two reports', async () => {
+    const rows = [
+      '2030-02-04,INT,,20:00,,CS186,HND,21:30,HNL,09:30',
+      '2030-02-04,INT,,20:00,,CS185,HNL,21:30,HND,01:30',
+    ];
+    expect(await read(rows)).toMatchObject([{ reportUtc: at('20:00') }, { reportUtc: jst('2030-02-05', '15:00') }]);
+  });
+
+  test('a job with no airport is at the base of its date', async () => {
+    const days = await read(['2020-03-31,TRN,,,SIM,,,09:00,,12:00', '2020-04-01,OFF']);
+    expect(days[0].jobs).toMatchObject([{ depAirport: 'ITM' }]);
+  });
+
   test('a release on the first row still follows the last job', async () => {
     const rows = ['2030-02-04,INT,,07:00,DH,CS001,ITM,08:00,NRT,09:10,10:00', ',,,,,CS110,NRT,11:00,JFK,09:30'];
     expect(await read(rows)).toMatchObject([{ releaseUtc: '2030-02-04T15:00:00Z' }]);

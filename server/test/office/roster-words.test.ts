@@ -14,11 +14,17 @@ describe('free text', () => {
     async (headings) => {
       const place = '訓練センター　第２棟 ①';
       const stay = { hotel: 'Hôtel ｸﾞﾗﾝﾄﾞタワー Ⅱ', phone: '+81 (0)11-555-0100', address: '北１条西２−３' };
-      const note = "'Gate 5' – ½ h early?\n㈱\vルート";
+      const note = "'Gate 5' – ½ h early?\n㈱ルート";
       const [day] = await read(headings, `${LEG},${place},${Object.values(stay)},"${note}"`);
       expect(day).toMatchObject({ stay, note, jobs: [{ place }] });
     },
   );
+
+  test.each(['\v', '\x1b'])('the control character %j is named, and garbles nothing', async (character) => {
+    await expect(read('note', `${LEG},北${character}口`)).rejects.toThrow(
+      'line 2: holds an invisible control character',
+    );
+  });
 
   test.each(['0115550100', "'0115550100", '="0115550100"'])('the phone number %s keeps its zero', async (phone) => {
     expect(await read('hotel,hotel_phone', `${LEG},Inn,${phone}`)).toMatchObject([{ stay: { phone: '0115550100' } }]);

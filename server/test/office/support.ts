@@ -44,6 +44,7 @@ const CREW = ['C1001', 'C1002'].map((id) => ({
   employeeNo: id,
   displayName: id,
   baseAirport: 'HND',
+  formerBases: [{ airport: 'ITM', through: '2020-03-31' }],
   active: true,
   activatedAt: null,
 }));

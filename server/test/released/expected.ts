@@ -20,7 +20,7 @@ function upgraded(_key: string, value: unknown) {
   if (typeof value !== 'object' || value === null || !('id' in value)) return value;
   return {
     ...value,
-    ...('publishedRanges' in value && { formerBases: [] }),
+    ...('baseAirport' in value && { formerBases: [] }),
     ...('dutyCode' in value && { pickupUtc: null, pickupOffsetMin: null, stay: null, note: null }),
     ...('jobCode' in value && { place: null }),
     ...CORRECTED[String(value.id)],
