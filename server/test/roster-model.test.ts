@@ -2,7 +2,7 @@
 import { DAY_MS, addDays, datesIn, inRange, jstDate } from '@crewsched/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { dayOff, flyingDay, jst, leg, ok, rosterDesk, startTestServer } from './support';
+import { dayOff, dutyOn, flyingDay, jst, leg, ok, rosterDesk, startTestServer } from './support';
 
 const WINDOW = { from: '2027-02-01', to: '2027-02-14' };
 const DATES = datesIn(WINDOW);
@@ -10,17 +10,27 @@ const DATES = datesIn(WINDOW);
 const tripOn = (date, length) => `T${length}-${Math.floor(DATES.indexOf(date) / length)}`;
 const lateFlight = (date, time) => ({ date, dutyCode: 'INT', jobs: [leg(date, time, { flightNo: 'CS106' })] });
 const VARIANTS = {
-  blank: () => undefined,
+  blank: () => [],
   off: dayOff,
   flying: flyingDay,
   early: (date) => flyingDay(date, '07:00'),
   shortTrip: (date) => flyingDay(date, '10:00', { tripId: tripOn(date, 2) }),
   longTrip: (date) => flyingDay(date, '12:00', { tripId: tripOn(date, 5) }),
+  twoDuties: (date) => [flyingDay(date), dutyOn(date, 'TRN, SIM HND 20:00 HND 22:00')],
+  withHotel: (date) => flyingDay(date, '10:00', { stay: { hotel: 'Bay' } }),
   beforeMidnight: (date) => lateFlight(date, '23:30'),
   afterMidnight: (date) => lateFlight(date, '00:40'),
 };
 
-const picks = fc.constantFrom('asSent', 'asSent', 'asApproved', ...Object.keys(VARIANTS));
+const picks = fc.constantFrom(
+  'asSent',
+  'asSent',
+  'asApproved',
+  'asApproved',
+  'asApproved',
+  'renoted',
+  ...Object.keys(VARIANTS),
+);
 const steps = fc.array(
   fc.oneof(
     {
@@ -33,15 +43,16 @@ const steps = fc.array(
   { minLength: 25, maxLength: 25 },
 );
 
-const gist = (day) => day && [day.dutyCode, day.tripId ?? null, day.jobs.map((job) => job.startUtc)].join();
-const on = (days, date) => days.find((day) => day.date === date);
+const content = (days) => days.map((day) => [day.dutyCode, day.tripId, day.jobs.map((job) => job.startUtc)]).join(';');
+const gist = (days = []) => content(days) + days.map((day) => [day.stay?.hotel, day.note]).join(';');
+const on = (days, date) => days.filter((day) => day.date === date);
 const gists = (dayOn) => DATES.map((date) => gist(dayOn(date)));
 const rangeOf = (change) => ({ from: change.fromDate, to: change.toDate });
 const askedDates = (change) =>
-  datesIn(rangeOf(change)).filter((date) => gist(on(change.before, date)) !== gist(on(change.after, date)));
+  datesIn(rangeOf(change)).filter((date) => content(on(change.before, date)) !== content(on(change.after, date)));
 const tripsOf = (change) =>
   askedDates(change).flatMap((date) =>
-    [on(change.before, date), on(change.after, date)].flatMap((day) => day?.tripId ?? []),
+    [...on(change.before, date), ...on(change.after, date)].flatMap((day) => day.tripId ?? []),
   );
 const asIssued = ({ status: _status, approvedAt: _at, supersededBy: _by, ...content }) => content;
 
@@ -68,10 +79,18 @@ test('the approved roster plus the pending changes is always what the office las
       }
       if ('picks' in step) {
         const dates = DATES.slice(step.start, step.start + step.picks.length);
-        mayDiffer = dates.filter((date) => !sent.has(date) || date < jstDate(server.clock.now()));
-        const variants = { ...VARIANTS, asSent: (date) => sent.get(date), asApproved: (date) => on(approved, date) };
-        dates.forEach((date, index) => sent.set(date, variants[step.picks[index]](date)));
-        const args = [dates.flatMap((date) => sent.get(date) ?? []), { from: dates[0], to: dates.at(-1) }];
+        const neverSent = dates.filter((date) => !sent.has(date));
+        const variants = {
+          ...VARIANTS,
+          asSent: (date) => sent.get(date) ?? [],
+          asApproved: (date) => on(approved, date),
+          renoted: (date) => (sent.get(date) ?? []).map((day) => ({ ...day, note: `${day.note ?? ''}!` })),
+        };
+        dates.forEach((date, index) => sent.set(date, [variants[step.picks[index]](date)].flat()));
+        const isOver = (date) => date < jstDate(server.clock.now());
+        const isOnlyInformed = (date) => content(sent.get(date)) === content(on(approved, date));
+        mayDiffer = dates.filter((date) => neverSent.includes(date) || isOver(date) || isOnlyInformed(date));
+        const args = [dates.flatMap((date) => sent.get(date)), { from: dates[0], to: dates.at(-1) }];
 
         const preview = await desk.preview(...args);
         const outcome = await desk.send(...args);
@@ -79,7 +98,7 @@ test('the approved roster plus the pending changes is always what the office las
         expect(await desk.send(...args)).toEqual({ published: 0, changeId: null, superseded: [] });
         if (outcome.superseded.length > 0) seen.add(outcome.changeId ? 'replaced' : 'withdrawn');
         if (outcome.superseded.length > 1) seen.add('merged');
-        if (preview.corrections.length > 0) seen.add('corrected');
+        for (const { date } of preview.corrections) seen.add(isOver(date) ? 'corrected' : 'informed');
       }
 
       const [previous, changes] = [approved, await ok(crew.get('/changes?limit=200'))];
@@ -109,5 +128,5 @@ test('the approved roster plus the pending changes is always what the office las
   }
 
   await fc.assert(fc.asyncProperty(steps, run), { seed: 2027, numRuns: 12, endOnFailure: true });
-  expect([...seen].sort()).toEqual(['corrected', 'merged', 'replaced', 'withdrawn']);
+  expect([...seen].sort()).toEqual(['corrected', 'informed', 'merged', 'replaced', 'withdrawn']);
 }, 180_000);

@@ -1,12 +1,11 @@
 import { datesIn, monthRange } from '@crewsched/core';
 import { DutyDay, RosterPreview, ScheduleChange } from '@crewsched/core/contract';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { FEBRUARY, dayOff, flyingDay, flyingMonth, jst, leg, ok, rosterDesk, startTestServer } from './support';
+import { FEBRUARY, dayOff, feb, flyingDay, flyingMonth, jst, leg, ok, rosterDesk, startTestServer } from './support';
 
 const MARCH = monthRange('2027-03');
 const NOTHING = { published: 0, changeId: null, superseded: [] };
 
-const feb = (day) => `2027-02-${String(day).padStart(2, '0')}`;
 const febDays = (first, last, time, fields) =>
   datesIn({ from: feb(first), to: feb(last) }).map((date) => flyingDay(date, time, fields));
 const departures = (days) => days.map((day) => [day.date, day.jobs[0]?.startUtc]);

@@ -68,7 +68,7 @@ export const flights: Resource = {
       },
       async ({ params, body }) => {
         const flight = readFlight(params.id, body, await readPlaces(database.db));
-        await database.transact((trx) => saveFlight(trx, flight));
+        await database.transact((trx) => saveFlight(trx, flight, 'flight_key'));
         return flight;
       },
     );

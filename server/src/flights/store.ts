@@ -37,20 +37,26 @@ export const parseFlight = ({ json }: { json: string }) => JSON.parse(json) as F
 /** Call it before reading a flight in order to write it. Every roster holds still until the transaction ends. */
 export const lockFlights = (trx: Trx) => trx.lock('flights', 'exclusive');
 
-/** Stores the flight, and tells everybody who has it on their roster or in a pending change. */
-export async function saveFlight(trx: Trx, flight: Flight): Promise<void> {
+/**
+ * Stores the flight in place of any with the same `identity`, and tells everybody who has it on their roster or in a
+ * pending change.
+ */
+export async function saveFlight(trx: Trx, flight: Flight, identity: 'flight_key' | 'id'): Promise<void> {
   const { id, memo } = flight;
   const key = flightKey(id);
+  const row = {
+    id,
+    flight_key: key,
+    has_memo: Number(memo !== null),
+    arrives_at: flight.staUtc,
+    json: JSON.stringify(flight),
+  };
   await lockFlights(trx);
-  const stored = await trx.selectFrom('flights').select('json').where('flight_key', '=', key).executeTakeFirst();
-  const row = { has_memo: Number(memo !== null), arrives_at: flight.staUtc, json: JSON.stringify(flight) };
+  const stored = await trx.selectFrom('flights').select('json').where(identity, '=', row[identity]).executeTakeFirst();
   if (stored?.json === row.json) return;
   await noteOffsetsWritten(trx);
-  await trx.deleteFrom('flights').where('flight_key', '=', key).execute();
-  await trx
-    .insertInto('flights')
-    .values({ id, flight_key: key, ...row })
-    .execute();
+  await trx.deleteFrom('flights').where(identity, '=', row[identity]).execute();
+  await trx.insertInto('flights').values(row).execute();
 
   const oldMemo = stored ? parseFlight(stored).memo : null;
   const people = await currentLinks(trx)

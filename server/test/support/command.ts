@@ -30,8 +30,10 @@ export async function buildCommand() {
   const outdir = mkdtempSync(join(cache, 'crewsched-'));
   writeFileSync(join(outdir, 'package.json'), '{ "type": "module" }');
   await bundleServer(outdir);
-  const entry = join(outdir, 'crewsched.js');
+  return { ...commandAt(join(outdir, 'crewsched.js')), remove: () => rmSync(outdir, { recursive: true }) };
+}
 
+export function commandAt(entry: string) {
   async function serve(
     { dataDir, databaseUrl }: Omit<Storage, 'remove'>,
     env: Environment = {},
@@ -63,7 +65,6 @@ export async function buildCommand() {
     serve,
     run: (args: string[], env: Environment = {}) =>
       spawnSync(process.execPath, [entry, ...args], { env: environment(env), encoding: 'utf8', timeout: 50_000 }),
-    remove: () => rmSync(outdir, { recursive: true }),
   };
 }
 

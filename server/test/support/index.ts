@@ -5,6 +5,7 @@ import { OFFICE_KEY, clientsFor } from './clients';
 import { createStorage } from './storage';
 
 export * from './clients';
+export * from './duties';
 export * from './files';
 export * from './rosters';
 export * from './storage';
