@@ -20,7 +20,7 @@ test('the sheet restates the new report, a double tap sends once, and the passwo
   page.on('request', (request) => seen.push(request.url()));
   await launch(`/changes/${changeId}`);
   await button(page, 'Approve').click();
-  await expect(page.getByText('Your first report becomes Wed 10 Feb, 07:30 JST at HND.')).toBeVisible();
+  await expect(page.getByText('Your next report: Tue 9 Feb, 09:00 JST at HND')).toBeVisible();
   await page.getByLabel('Crew-system password').fill(PASSWORD);
   await button(page, 'Confirm').evaluate((confirm: HTMLElement) => [confirm.click(), confirm.click()]);
   await expect(page.getByText('Approved', { exact: true })).toBeVisible();

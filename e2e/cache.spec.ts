@@ -118,10 +118,11 @@ test.describe('with February cached', () => {
     page.on(
       'response',
       (reply) =>
-        /\/api\/(me$|codes|holidays|changes|flights|schedule)/.test(reply.url()) && statuses.push(reply.status()),
+        /\/api\/(me$|codes|places|holidays|changes|flights|schedule)/.test(reply.url()) &&
+        statuses.push(reply.status()),
     );
     await button(page, 'Refresh').click();
-    await expect.poll(() => statuses).toEqual(Array(6).fill(304));
+    await expect.poll(() => statuses).toEqual(Array(7).fill(304));
     await expect(button(page, 'Refresh')).not.toHaveAttribute('aria-busy', 'true');
     expect(await changed.evaluate((records) => records.map(({ target }) => target.textContent))).toEqual([]);
   });

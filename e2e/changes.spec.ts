@@ -1,7 +1,5 @@
 import { datesIn } from '@crewsched/core';
-import { FEBRUARY, button, dayOff, expect, february, flyingDay, jst, leg, test } from './support';
-
-const feb = (day: number) => `2027-02-${String(day).padStart(2, '0')}`;
+import { FEBRUARY, button, dayOff, expect, feb, february, flyingDay, jst, leg, test } from './support';
 
 test.beforeEach(({ desk }) => desk.send(february(), FEBRUARY));
 
@@ -24,7 +22,7 @@ test('Change Detail says what changes, and marks the exact fields in two columns
   await launch(`/changes/${changeId}`);
 
   await expect(page.getByTestId('impact')).toContainText(
-    /Report 1 h 30 min earlier on Wed 10.*Day off lost on Thu 11.*Shorter rest before Wed 10:\s+18 h 30 min → 17 h.*Flight time 3:10 → 6:20/s,
+    /Day off lost on Thu 11.*Report 1 h 30 min earlier on Wed 10.*Shorter rest before Wed 10:\s+18 h 30 min → 17 h.*Flight time 3:10 → 6:20/s,
   );
   for (const text of ['Sato · Crew Scheduling', 'Reason: Snow at CTS', 'Answer by 9 Feb 18:00 JST'])
     await expect(page.getByText(text)).toBeVisible();
@@ -122,7 +120,7 @@ test('a change appears with no refresh, on a blank day too, and opens from the d
   await expect(page.getByTestId('blank-2027-03-02')).toContainText('No duty');
   await desk.send([flyingDay('2027-03-02')]);
   await expect(page.getByTestId('badge-changes')).toHaveText('1');
-  await page.getByTestId('day-2027-03-02').getByText('Change pending · report would be 09:00').click();
+  await page.getByTestId('day-2027-03-02').getByText('Change pending · Duty added on Tue 2: report 09:00').click();
   await expect(page.getByTestId('impact')).toContainText('Duty added on Tue 2');
 });
 

@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 import {
   FEBRUARY,
   NOW,
@@ -18,7 +17,7 @@ import {
   test,
 } from './support';
 import { socketReady } from './support/messaging';
-import { holdReplies, returnAfter, showDate } from './support/steps';
+import { exportMonth, holdReplies, returnAfter, showDate } from './support/steps';
 
 const day = (page: Page, date: string) => page.getByTestId(`day-2027-${date}`);
 
@@ -192,7 +191,7 @@ test('a trip reads day by day across a month end, and LCL says whose time it is'
   await desk.send(losAngelesTrip('2027-02-27'), { to: '2027-03-05' });
   await launch('/?date=2027-02-27');
   await expect(day(page, '02-27')).toContainText(/Day 1 of 4.*22:55 – 08:55\s\+1/);
-  await expect(day(page, '02-28')).toContainText(/Stay LAX.*Day 2 of 4/);
+  await expect(day(page, '02-28')).toContainText(/Day 2 of 4.*Stay in Los Angeles/);
   await expect(day(page, '03-02')).toContainText(/Day 4 of 4.*CS105 arrives HND 05:20/);
   await button(page, 'LCL').click();
   await expect(day(page, '02-27')).toContainText('22:55 – 15:55HND time – LAX time');
@@ -229,7 +228,9 @@ test('the calendar shows codes, times, trips, holidays and totals, and swipes', 
   const cell = (date) => page.getByTestId(`cell-2027-${date}`);
   const block = (date) => cell(date).locator('> div').last();
   await expect(cell('02-09')).toHaveText('9DOM 09:00');
-  await expect(cell('02-11')).toHaveAccessibleName(/National Foundation Day.*Change pending · report would be 09:00/);
+  await expect(cell('02-11')).toHaveAccessibleName(
+    /National Foundation Day.*Change pending · Day off lost on Thu 11: report 09:00/,
+  );
   await expect(block('02-09')).toHaveCSS('background-color', 'rgb(241, 235, 254)');
   await expect(block('02-08')).toHaveCSS('background-color', 'rgb(228, 246, 236)');
   const [first, second] = [await block('02-12').boundingBox(), await block('02-13').boundingBox()];
@@ -275,11 +276,7 @@ test('a month exports as a calendar whose event ids survive a change', async ({ 
   await desk.send([flyingDay('2027-02-09', '10:00', { dutyCode: 'A;B,\\C' }), dayOff('2027-02-10')]);
   await launch();
   await button(page, 'Calendar').click();
-  async function exported() {
-    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export month (.ics)').click()]);
-    expect(download.suggestedFilename()).toBe('roster-2027-02.ics');
-    return readFileSync(await download.path(), 'utf8').split('\r\n');
-  }
+  const exported = () => exportMonth(page);
   const ids = (lines) => lines.filter((line) => line.startsWith('UID:'));
   const first = await exported();
   expect(first).toEqual(

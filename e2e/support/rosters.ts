@@ -6,6 +6,9 @@ export const CODES = [
   { code: 'INT', kind: 'DUTY', group: 'FLIGHT', description: 'International flying duty.' },
   { code: 'SBY', kind: 'DUTY', group: 'STANDBY', description: 'Standby at the airport.' },
   { code: 'OFF', kind: 'DUTY', group: 'OFF', description: 'Day off.' },
+  { code: 'AL', kind: 'DUTY', group: 'LEAVE', description: 'Annual leave.' },
+  { code: 'HSB', kind: 'JOB', group: 'STANDBY', description: 'Standby at home.' },
+  { code: 'SIM', kind: 'JOB', group: 'GROUND', description: 'Simulator.' },
   { code: 'FLT', kind: 'JOB', group: 'FLIGHT', description: 'A flight that you operate.' },
 ];
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { PASSWORD, button, type TestServer } from '.';
+import { readFileSync } from 'node:fs';
+import { PASSWORD, button, expect, type TestServer } from '.';
 
 export async function activate(page: Page, accountId: string, code: string) {
   await page.getByLabel('Account ID').fill(accountId);
@@ -78,4 +79,18 @@ export async function holdReplies(page: Page, url: RegExp) {
 function withResolvers() {
   let resolve!: () => void;
   return { promise: new Promise<void>((done) => (resolve = done)), resolve };
+}
+
+export async function setClocks(page: Page, server: TestServer, instant: string) {
+  server.clock.set(instant);
+  await page.clock.setSystemTime(instant);
+}
+
+/** February's calendar file, by its unfolded lines. Needs the calendar view. */
+export async function exportMonth(page: Page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export month (.ics)').click()]);
+  expect(download.suggestedFilename()).toBe('roster-2027-02.ics');
+  return readFileSync(await download.path(), 'utf8')
+    .replaceAll('\r\n ', '')
+    .split('\r\n');
 }

@@ -1,21 +1,16 @@
-import {
-  NEIGHBOUR_DAYS,
-  addDays,
-  compareRosters,
-  impactOf,
-  monthOf,
-  monthsIn,
-  type ScheduleChange,
-} from '@crewsched/core';
+import { monthOf, summarize, type ScheduleChange } from '@crewsched/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { dateNamer, type Reader } from '@/lib/impactText';
 import { request } from '@/services/api';
 import { fetchChange } from '@/services/approval';
 import { queryClient } from '@/services/queryClient';
 import { HISTORY_KEPT } from '@/services/rosterSync';
+import { useClock } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
 import { useRoster } from '@/stores/roster';
-import { selectContext } from '@/stores/rosterViews';
+import { selectContext, selectReview } from '@/stores/rosterViews';
 import { useMonthsAround } from './useMonthsAround';
 
 /** Pending and recent changes come from the cache, so they open offline. Older ones are fetched. */
@@ -29,27 +24,14 @@ export function useChange(id: string) {
   return { change: kept ?? query.data, error: query.error, retry: () => void query.refetch() };
 }
 
-export function useComparison(change: ScheduleChange) {
-  const { fromDate, toDate } = change;
-  const context = useRoster(selectContext);
-  const around = useMemo(
-    () => monthsIn({ from: addDays(fromDate, -NEIGHBOUR_DAYS), to: addDays(toDate, NEIGHBOUR_DAYS) }),
-    [fromDate, toDate],
-  );
-  const months = useRoster(useShallow((state) => around.map((month) => state.months[month]?.data)));
-  useMonthsAround(monthOf(fromDate));
-  const days = useMemo(() => compareRosters(change.before, change.after), [change]);
-  const impacts = useMemo(
-    () =>
-      impactOf(
-        change,
-        days,
-        months.flatMap((month) => month ?? []),
-        context,
-      ),
-    [change, days, months, context],
-  );
-  return { days, impacts };
+export function useReview(change: ScheduleChange) {
+  useMonthsAround(monthOf(change.fromDate));
+  const { dates, impacts } = useRoster((state) => selectReview(state, change));
+  const now = useClock((clock) => (change.status === 'PENDING' ? clock.now : undefined));
+  const reader: Reader = { mode: useZoneMode(), context: useRoster(selectContext), now, nameDate: dateNamer(change) };
+  // A settled change is summed up as it stood when it was issued.
+  const asOf = now ?? Date.parse(change.issuedAt);
+  return { dates, reader, summary: useMemo(() => summarize(impacts, asOf), [impacts, asOf]) };
 }
 
 /** Settled changes, newest first: the kept ones, then older pages on request. */

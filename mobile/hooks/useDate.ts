@@ -2,6 +2,7 @@ import { monthOf } from '@crewsched/core';
 import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { loadMonths } from '@/services/rosterSync';
+import { useClock } from '@/stores/clock';
 import { useRoster } from '@/stores/roster';
 import { selectDate } from '@/stores/rosterViews';
 
@@ -11,5 +12,7 @@ export function useDate(date: string) {
   useEffect(() => {
     if (view.coverage === 'loading') loadMonths([monthOf(date)]);
   }, [date, view.coverage]);
-  return view;
+  // Only a marker's words follow the clock, so other dates are not redrawn each minute.
+  const now = useClock((clock) => (view.pendingChange || view.updates ? clock.now : 0));
+  return { view, now };
 }

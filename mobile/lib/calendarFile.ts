@@ -1,7 +1,8 @@
-import { asDuty, jobEnd, jobStart, type DutyDay, type Proposal, type RosterContext } from '@crewsched/core';
+import { asDuty, daysByDate, jobEnd, stepsOf, type DutyDay, type RosterContext, type Step } from '@crewsched/core';
 import ical, { ICalEventStatus } from 'ical-generator';
 import { joinFacts, momentLabel, routeLabel } from './format';
 import { t } from './i18n';
+import { jobName, stepLabel } from './stepText';
 
 const itinerary = ({ jobs }: DutyDay) =>
   jobs
@@ -9,18 +10,23 @@ const itinerary = ({ jobs }: DutyDay) =>
     .filter((airport, index, all) => airport !== all[index - 1])
     .join('–');
 
+function stepLine(step: Step): string {
+  const { job } = step;
+  const time = momentLabel(step, 'LCL');
+  if (!job) return stepLabel(step, time);
+  const times = `${time} – ${momentLabel(jobEnd(job), 'LCL')}`;
+  return joinFacts([jobName(job), routeLabel(job), job.place, job.deadhead && t('duty.deadhead'), times]);
+}
+
 const details = (day: DutyDay) =>
   joinFacts(
     [
-      ...day.jobs.map((job) =>
-        joinFacts([
-          job.flightNo ?? job.jobCode,
-          routeLabel(job),
-          job.deadhead && t('duty.deadhead'),
-          `${momentLabel(jobStart(job), 'LCL')} – ${momentLabel(jobEnd(job), 'LCL')}`,
-        ]),
-      ),
+      ...stepsOf(day)
+        .filter(({ kind }) => kind !== 'jobEnd')
+        .map(stepLine),
       day.passportRequired && t('duty.passport'),
+      day.stay && t('duty.hotel', { hotel: joinFacts(Object.values(day.stay)) }),
+      day.note,
     ],
     '\n',
   );
@@ -30,36 +36,45 @@ const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0);
 
 interface Contents {
   days: DutyDay[];
-  /** What each date held that a change has left blank. */
-  removed: DutyDay[];
-  proposals: Map<string, Proposal>;
+  /** Earlier versions of the same dates. An event that one of them had, and `days` lack, is cancelled. */
+  formerVersions: DutyDay[][];
+  isPending(date: string): boolean;
 }
 
-/** One event for each date, whose id is the person and the date: importing again updates it, whatever the duty became. */
-export function calendarFile({ days, removed, proposals }: Contents, context: RosterContext, now: number): string {
+/** An event's id is the person, the date and the duty's turn on it, so importing again updates it whatever it became. */
+const byEventId = (days: DutyDay[]) =>
+  [...daysByDate(days)].flatMap(([date, duties]) =>
+    duties.map(
+      (day, index) =>
+        [`${date}${index ? `.${index + 1}` : ''}-${encodeURIComponent(day.userId)}@crewsched`, day] as const,
+    ),
+  );
+
+/** One event for each duty or free day. */
+export function calendarFile(
+  { days, formerVersions, isPending }: Contents,
+  context: RosterContext,
+  now: number,
+): string {
   const calendar = ical({ prodId: { company: 'crewsched', product: 'Crew Schedule' } });
-  const identity = ({ date, userId }: DutyDay) => ({
-    id: `${date}-${encodeURIComponent(userId)}@crewsched`,
-    // Not the day's version, which starts again when a blank date is filled.
-    sequence: Math.floor((now - SEQUENCE_EPOCH_MS) / 1000),
-    stamp: new Date(now),
-  });
+  // Not the day's version, which starts again when a blank date is filled.
+  const revision = { sequence: Math.floor((now - SEQUENCE_EPOCH_MS) / 1000), stamp: new Date(now) };
   const allDay = ({ date }: DutyDay) => ({ start: new Date(date), allDay: true });
-  for (const day of removed) {
+  const current = new Map(byEventId(days));
+  for (const [id, day] of new Map(formerVersions.flatMap(byEventId))) {
+    if (current.has(id)) continue;
     // Some calendars show a cancelled event, so it says what is true.
-    const status = ICalEventStatus.CANCELLED;
-    calendar.createEvent({ ...identity(day), ...allDay(day), status, summary: t('blank.ready') });
+    const summary = t(days.some(({ date }) => date === day.date) ? 'export.oneDutyFewer' : 'blank.ready');
+    calendar.createEvent({ id, ...revision, ...allDay(day), status: ICalEventStatus.CANCELLED, summary });
   }
-  for (const day of days) {
+  for (const [id, day] of current) {
     const duty = asDuty(day, context);
     calendar.createEvent({
-      ...identity(day),
-      summary: joinFacts(
-        [day.dutyCode, itinerary(day), proposals.get(day.date)?.differs && `(${t('pending.marker')})`],
-        ' ',
-      ),
+      id,
+      ...revision,
+      summary: joinFacts([day.dutyCode, itinerary(day), isPending(day.date) && `(${t('pending.marker')})`], ' '),
       description: details(day) || null,
-      location: duty?.start.airport,
+      location: (duty && joinFacts([duty.start.airport, day.jobs[0]?.place], ', ')) || null,
       ...(duty ? { start: new Date(duty.start.utc), end: new Date(duty.end.utc) } : allDay(day)),
     });
   }

@@ -1,75 +1,113 @@
 // The words for one date, shared by its card, its calendar cell and what a screen reader says of them.
 import {
-  asDuty,
-  jobEnd,
+  headlinesFor,
+  jstMidnight,
   travels,
   type DateFacts,
-  type Moment,
-  type Proposal,
-  type RosterContext,
   type DutyDay,
   type Holiday,
+  type Impact,
+  type Moment,
+  type RosterContext,
+  type ScheduleChange,
+  type Step,
+  type TripDay,
   type ZoneMode,
 } from '@crewsched/core';
-import { joinFacts, spokenDate, timeOnDate } from './format';
+import { dayLabel, joinFacts, spokenDate, timeOnDate } from './format';
 import { currentLanguage, t } from './i18n';
+import { dateNamer, plainSentence } from './impactText';
 import { asSentences, spokenDuty, spokenTime } from './speech';
+import { jobName, stayLabel, stepLabel, stepPhrase } from './stepText';
 
 export interface DateDetails {
-  day?: DutyDay;
+  date: string;
+  days: DutyDay[];
   facts?: DateFacts;
-  proposal?: Proposal;
+  /** The pending change that would alter the date, and all that it means. */
+  pendingChange?: ScheduleChange;
+  pendingImpacts?: Impact[];
+  /** What has altered with no approval since the person last looked. */
+  updates?: Impact[];
   holiday?: Holiday;
   context: RosterContext;
 }
 
 type TimeText = (moment: Moment, mode: ZoneMode, date: string) => string;
 
-export function tripLabel(facts: DateFacts | undefined): string | undefined {
-  const { day, length } = facts?.trip ?? {};
+export function tripLabel(trip: TripDay | undefined): string | undefined {
+  const { day, length } = trip ?? {};
   if (!day) return undefined;
   return length ? t('duty.tripDayOf', { day, length }) : t('duty.tripDay', { day });
 }
 
-/** The job of an earlier date's duty that ends on this one. */
-export const carriedJob = (facts: DateFacts | undefined) => facts?.carriedOver?.jobs.at(-1);
+/** A date with a duty of its own shows that duty instead. */
+export const idleStay = (facts: DateFacts | undefined) => (facts?.duties ? undefined : facts?.stay);
 
-export function arrivalLabel(facts: DateFacts | undefined, mode: ZoneMode, date: string, time: TimeText = timeOnDate) {
-  const job = carriedJob(facts);
-  if (!job) return undefined;
-  const words = { name: job.flightNo ?? job.jobCode, airport: job.arrAirport, time: time(jobEnd(job), mode, date) };
-  return t(travels(job) ? 'duty.arrivesAt' : 'duty.endsAt', words);
+/** How an earlier date's duty ends on this one: with its last job, or only with its release. */
+export function carriedStep(facts: DateFacts | undefined, date: string): Step | undefined {
+  const lastJob = facts?.carriedOver?.steps.findLast(({ job }) => job);
+  return lastJob && lastJob.epochMs > jstMidnight(date) ? lastJob : facts?.carriedOver?.end;
 }
 
-export function proposalLabel({ proposal, day, context }: DateDetails, mode: ZoneMode, time: TimeText = timeOnDate) {
-  if (!proposal) return undefined;
-  const { after } = proposal;
-  const duty = asDuty(after, context);
-  const isSameStart = duty?.start.utc === asDuty(day, context)?.start.utc;
-  const effect = duty
-    ? t(`pending.${duty.day.reportUtc ? 'report' : 'start'}${isSameStart ? 'Stays' : 'WouldBe'}`, {
-        time: time(duty.start, mode, duty.day.date),
-      })
-    : after
-      ? t('pending.wouldBe', { code: after.dutyCode })
-      : t('pending.wouldGo');
-  return joinFacts([t('pending.marker'), effect]);
+/** The parts of other dates' duties that fall on this one. */
+export function spillLabels(facts: DateFacts | undefined, mode: ZoneMode, date: string, time: TimeText = timeOnDate) {
+  const carried = carriedStep(facts, date);
+  const early = facts?.beginsEarly;
+  const ending =
+    carried?.job && travels(carried.job)
+      ? t('duty.arrivesAt', { name: jobName(carried.job), airport: carried.airport, time: time(carried, mode, date) })
+      : carried && stepLabel(carried, time(carried, mode, date));
+  const beginning =
+    early &&
+    t('duty.beginsEarly', {
+      day: dayLabel(early.day.date),
+      step: stepPhrase(early.ready, time(early.ready, mode, date)),
+    });
+  return { ending, beginning };
 }
 
-export const dateSentence = (
-  date: string,
-  details: DateDetails,
-  mode: ZoneMode,
-  isToday: boolean,
-  blankText?: string,
-) =>
-  asSentences([
+export function markerLabels(details: DateDetails, mode: ZoneMode, now: number) {
+  const { date, pendingChange, pendingImpacts = [], updates, context } = details;
+  function label(marker: string, impacts: Impact[], nameDate: typeof dayLabel) {
+    const sentences = impacts.map((impact) => plainSentence(impact, { mode, context, now, nameDate }));
+    return joinFacts([marker, sentences.join(`${t('speech.separator').trim()}\n`)]);
+  }
+  return {
+    pending:
+      pendingChange && label(t('pending.marker'), headlinesFor(date, pendingImpacts, now), dateNamer(pendingChange)),
+    updated: updates && label(t('updated.marker'), updates, dayLabel),
+  };
+}
+
+interface Occasion {
+  mode: ZoneMode;
+  now: number;
+  isToday: boolean;
+  blankText?: string;
+}
+
+export function dateSentence(details: DateDetails, { mode, now, isToday, blankText }: Occasion) {
+  const { date, days, facts, context } = details;
+  const { ending, beginning } = spillLabels(facts, mode, date, spokenTime);
+  const { pending, updated } = markerLabels(details, mode, now);
+  const stay = idleStay(facts);
+  const duties = days.flatMap((day) => {
+    const stayAfter = facts?.duties?.[day.id]?.stayAfter;
+    return [spokenDuty(day, mode), stayAfter && stayLabel(stayAfter, context), day.stay?.hotel, day.note];
+  });
+  return asSentences([
     spokenDate(date),
     isToday && t('schedule.today'),
     details.holiday?.[currentLanguage()],
-    tripLabel(details.facts),
-    arrivalLabel(details.facts, mode, date, spokenTime),
-    details.facts?.stayAt && t('duty.stayAt', { airport: details.facts.stayAt }),
-    details.day ? spokenDuty(details.day, mode) : blankText,
-    proposalLabel(details, mode, spokenTime),
+    tripLabel(facts?.trip),
+    ending,
+    stay && stayLabel(stay, context),
+    days.length > 1 && t('duty.count', { value: days.length }),
+    ...duties,
+    blankText,
+    beginning,
+    updated,
+    pending,
   ]);
+}

@@ -1,4 +1,4 @@
-import type { DayComparison } from '@crewsched/core';
+import type { DateComparison } from '@crewsched/core';
 
 export interface Fold {
   date: string;
@@ -6,10 +6,10 @@ export interface Fold {
   hidden: number;
 }
 
-export type ComparisonItem = DayComparison | Fold;
+export type ComparisonItem = DateComparison | Fold;
 
 /** Each run of unchanged days becomes one fold, unless its first date is in `opened`. */
-export function foldUnchanged(days: DayComparison[], opened: readonly string[]): ComparisonItem[] {
+export function foldUnchanged(days: DateComparison[], opened: readonly string[]): ComparisonItem[] {
   const items: ComparisonItem[] = [];
   let runStart: string | undefined;
   for (const day of days) {

@@ -1,5 +1,6 @@
 import {
   clockText,
+  hoursAndMinutes,
   inJapan,
   readClock,
   weekdayOf,
@@ -76,6 +77,9 @@ export function waitLabel(minutes: number): string {
 /** Whose clock a time is on: JST, UTC, or an airport's. */
 export const zoneLabel = (moment: Moment, mode: ZoneMode) =>
   mode !== 'LCL' ? mode : moment.airport ? t('time.localAt', { airport: moment.airport }) : t('time.localAtBase');
+
+export const offsetLabel = (offsetMin: number) =>
+  `UTC${offsetMin < 0 ? '−' : '+'}${hoursAndMinutes(Math.abs(offsetMin))}`;
 
 /** A time on a duty date. In LCL it names the airport, since the selector alone cannot. */
 export function timeOnDate(moment: Moment, mode: ZoneMode, dutyDate: string): string {

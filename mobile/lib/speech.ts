@@ -3,8 +3,7 @@ import {
   jobEnd,
   jobStart,
   readClock,
-  releaseOf,
-  reportOf,
+  stepsOf,
   type DutyDay,
   type Job,
   type Moment,
@@ -12,6 +11,7 @@ import {
 } from '@crewsched/core';
 import { joinFacts, zoneLabel } from './format';
 import { t } from './i18n';
+import { jobName, stepLabel } from './stepText';
 
 export function spokenTime(moment: Moment, mode: ZoneMode, dutyDate: string): string {
   const { time, dayShift } = readClock(moment, mode, dutyDate);
@@ -22,7 +22,7 @@ export function spokenTime(moment: Moment, mode: ZoneMode, dutyDate: string): st
 
 export const spokenJob = (job: Job, mode: ZoneMode, dutyDate: string) =>
   t(job.depAirport === job.arrAirport ? 'speech.groundJob' : 'speech.flight', {
-    name: joinFacts([job.flightNo ?? job.jobCode, job.deadhead && t('duty.deadhead')], ' '),
+    name: joinFacts([jobName(job), job.deadhead && t('duty.deadhead'), job.place], ' '),
     from: job.depAirport,
     to: job.arrAirport,
     start: spokenTime(jobStart(job), mode, dutyDate),
@@ -30,12 +30,12 @@ export const spokenJob = (job: Job, mode: ZoneMode, dutyDate: string) =>
   });
 
 export function spokenDuty(day: DutyDay, mode: ZoneMode): string {
-  const [report, release] = [reportOf(day), releaseOf(day)];
+  const steps = stepsOf(day).filter(({ kind }) => kind !== 'jobEnd');
   return asSentences([
     day.dutyCode,
-    report && t('duty.reportAt', { time: spokenTime(report, mode, day.date) }),
-    ...day.jobs.map((job) => spokenJob(job, mode, day.date)),
-    release && t('duty.releaseAt', { time: spokenTime(release, mode, day.date) }),
+    ...steps.map((step) =>
+      step.job ? spokenJob(step.job, mode, day.date) : stepLabel(step, spokenTime(step, mode, day.date)),
+    ),
     day.passportRequired && t('duty.passport'),
     day.mealProvided && t('duty.meal'),
     day.hasMemo && t('duty.memo'),

@@ -1,9 +1,10 @@
-import { addMonths, jstDate, monthOf, type DutyDay } from '@crewsched/core';
+import { addMonths, jstDate, monthOf } from '@crewsched/core';
 import { blockRange } from '@/lib/blocks';
 import { trueNow } from '@/stores/clock';
-import { useRoster, useSync, type Documents, type Months, type Tagged } from '@/stores/roster';
+import { useRoster, useSync, type Documents, type Months } from '@/stores/roster';
 import { currentSession } from '@/stores/session';
 import { cacheFolderOf, readRow, removeRows, writeRow } from './disk';
+import { upgradeDocuments, upgradeMonth } from './rosterUpgrade';
 
 /** Android allows 6 MB in all. Older months are fetched when they are looked at. */
 const MONTHS_BACK_ON_DISK = 24;
@@ -12,11 +13,15 @@ const MONTHS_BACK_ON_DISK = 24;
 const DOCUMENT_NAMES = [
   'me',
   'codes',
+  'places',
   'holidays',
   'flights',
   'changes',
   'updatedAt',
 ] as const satisfies (keyof Documents)[];
+
+/** Written before the months, so that a save cut short never hides an update. */
+const LAST_SEEN = 'lastSeen' satisfies keyof Documents;
 
 const MONTHS_FOLDER = 'months/';
 
@@ -24,8 +29,9 @@ const MONTHS_FOLDER = 'months/';
 const onDisk = new Map<string, unknown>();
 let saving = Promise.resolve();
 
-async function readTracked<Value>(key: string) {
-  const value = await readRow<Value>(key);
+async function readTracked<Value>(key: string, upgrade: (stored: Value) => Value) {
+  const stored = await readRow<Value>(key);
+  const value = stored && upgrade(stored);
   onDisk.set(key, value);
   return value;
 }
@@ -33,9 +39,18 @@ async function readTracked<Value>(key: string) {
 export async function readMonths(userId: string, months: string[]): Promise<Months> {
   const folder = cacheFolderOf(userId) + MONTHS_FOLDER;
   const rows = await Promise.all(
-    months.map(async (month) => [month, await readTracked<Tagged<DutyDay[]>>(folder + month)] as const),
+    months.map(async (month) => [month, await readTracked(folder + month, upgradeMonth)] as const),
   );
   return Object.fromEntries(rows.filter(([, row]) => row));
+}
+
+async function readDocuments(userId: string): Promise<Documents> {
+  const folder = cacheFolderOf(userId);
+  const names = [LAST_SEEN, ...DOCUMENT_NAMES] as const;
+  const rows = await Promise.all(names.map(async (name) => [name, await readRow(folder + name)]));
+  const documents = upgradeDocuments(Object.fromEntries(rows));
+  for (const name of names) onDisk.set(folder + name, documents[name]);
+  return documents;
 }
 
 /** Reads only the months around today, so that launch costs the same however long the roster is. */
@@ -45,9 +60,9 @@ export async function restoreRoster(userId: string): Promise<void> {
       userId,
       [-1, 0, 1].map((offset) => addMonths(monthOf(jstDate(trueNow())), offset)),
     ),
-    Promise.all(DOCUMENT_NAMES.map(async (name) => [name, await readTracked(cacheFolderOf(userId) + name)])),
+    readDocuments(userId),
   ]);
-  useRoster.setState({ ...(Object.fromEntries(documents) as Documents), months });
+  useRoster.setState({ ...documents, months });
 }
 
 async function writeRoster(userId: string, oldestMonth: string) {
@@ -55,6 +70,7 @@ async function writeRoster(userId: string, oldestMonth: string) {
   const state = useRoster.getState();
   await removeRows(folder + MONTHS_FOLDER, (month) => month < oldestMonth);
   const rows = [
+    [LAST_SEEN, state.lastSeen] as const,
     ...Object.entries(state.months).flatMap(([month, row]) =>
       month < oldestMonth ? [] : [[MONTHS_FOLDER + month, row] as const],
     ),

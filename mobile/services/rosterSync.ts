@@ -1,5 +1,6 @@
 import {
   addDays,
+  datesAlteredBy,
   jstDate,
   monthOf,
   monthsIn,
@@ -10,11 +11,13 @@ import {
   type DutyDay,
   type Flight,
   type Holiday,
+  type Place,
   type ScheduleChange,
 } from '@crewsched/core';
 import isEqual from 'fast-deep-equal';
 import { failureKind } from '@/lib/apiError';
 import { blockOf, blockRange } from '@/lib/blocks';
+import { trackUpdates } from '@/lib/unseenUpdates';
 import { trueNow } from '@/stores/clock';
 import { useRoster, useSync, type Months, type RosterState, type Tagged } from '@/stores/roster';
 import { currentSession } from '@/stores/session';
@@ -90,9 +93,10 @@ async function fetchEverything(today: string) {
   await restoreMonths(keptMonths(today));
   const held = useRoster.getState();
   const flightsFrom = addDays(today, -FLIGHT_DAYS_BACK);
-  const [me, codes, holidays, changes, flights, near] = await Promise.all([
+  const [me, codes, places, holidays, changes, flights, near] = await Promise.all([
     requestIfChanged<CrewUser>('/me', held.me?.etag),
     requestIfChanged<CodeDefinition[]>('/codes', held.codes?.etag),
+    requestIfChanged<Place[]>('/places', held.places?.etag),
     requestIfChanged<Holiday[]>('/holidays', held.holidays?.etag),
     requestIfChanged<ScheduleChange[]>(`/changes?limit=${HISTORY_KEPT}`, held.changes?.etag),
     requestIfChanged<Flight[]>(
@@ -109,7 +113,26 @@ async function fetchEverything(today: string) {
       .map(fetchMonths),
   );
   const months: Months = Object.assign({}, near.months, ...rest.map((block) => block.months));
-  return { me, codes, holidays, changes, flights: flights && { ...flights, from: flightsFrom }, months };
+  return { me, codes, places, holidays, changes, flights: flights && { ...flights, from: flightsFrom }, months };
+}
+
+function lastSeenAfter(held: RosterState, months: Months, changes = held.changes) {
+  const known = {
+    months: held.months,
+    changes: held.changes?.data ?? [],
+    lastSeen: held.lastSeen ?? {},
+    published: held.me?.data.publishedRanges ?? [],
+  };
+  const lastSeen = trackUpdates(known, { months, changes: changes?.data ?? [] }, trueNow());
+  return isEqual(lastSeen, known.lastSeen) ? held.lastSeen : lastSeen;
+}
+
+const lastSeenWithout = (dates: string[]) =>
+  Object.fromEntries(Object.entries(useRoster.getState().lastSeen ?? {}).filter(([date]) => !dates.includes(date)));
+
+export function markUpdateSeen(date: string): void {
+  useRoster.setState({ lastSeen: lastSeenWithout([date]) });
+  void saveRoster();
 }
 
 /** Brings all that is kept offline up to date, in one step or not at all. Never rejects: `useSync` tells how it went. */
@@ -127,10 +150,12 @@ export async function refreshRoster(): Promise<void> {
     useRoster.setState((held) => ({
       me: sharing(held.me, fresh.me),
       codes: sharing(held.codes, fresh.codes),
+      places: sharing(held.places, fresh.places),
       holidays: sharing(held.holidays, fresh.holidays),
       changes: sharing(held.changes, fresh.changes),
       flights: sharing(held.flights, fresh.flights),
       ...withMonths(fresh.months),
+      lastSeen: lastSeenAfter(held, fresh.months, fresh.changes),
       updatedAt: trueNow(),
     }));
     useSync.setState({ failure: null });
@@ -194,6 +219,7 @@ export async function applySettledChange(change: ScheduleChange): Promise<void> 
     });
     useRoster.setState({
       ...withMonths(Object.fromEntries(rows)),
+      lastSeen: lastSeenWithout(change.status === 'APPROVED' ? datesAlteredBy(change) : []),
       changes: { etag: null, data: changes.data.map((held) => (held.id === change.id ? change : held)) },
     });
     await saveRoster();

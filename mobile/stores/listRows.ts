@@ -1,7 +1,7 @@
 import { addMonths, inRange, monthOf, monthRange, monthsIn, type DateRange } from '@crewsched/core';
 import { remember } from '@/lib/remember';
 import type { RosterState } from './roster';
-import { coverageOf, selectProposals, selectTimeline } from './rosterViews';
+import { coverageOf, selectPendingOn, selectTimeline } from './rosterViews';
 
 export interface Gap extends DateRange {
   kind: 'noDuties' | 'unpublished' | 'notDownloaded';
@@ -28,7 +28,8 @@ export function selectSpan({ me }: RosterState, today: string): DateRange {
 function gapKind(state: RosterState, date: string): Gap['kind'] | undefined {
   const month = monthOf(date);
   const days = state.months[month]?.data;
-  if (selectProposals(state).get(date)?.differs || selectTimeline(state, month).has(date)) return undefined;
+  if (selectPendingOn(state, date) || state.lastSeen?.[date] || selectTimeline(state, month).has(date))
+    return undefined;
   const coverage = coverageOf(state, date);
   if (coverage === 'unpublished' || coverage === 'notDownloaded') return coverage;
   return days?.length === 0 ? 'noDuties' : undefined;

@@ -1,6 +1,7 @@
-import type { CodeDefinition, CrewUser, DutyDay, Flight, Holiday, ScheduleChange } from '@crewsched/core';
+import type { CodeDefinition, CrewUser, DutyDay, Flight, Holiday, Place, ScheduleChange } from '@crewsched/core';
 import { create } from 'zustand';
 import type { FailureKind } from '@/lib/apiError';
+import type { LastSeen } from '@/lib/unseenUpdates';
 
 export interface Tagged<Data> {
   etag: string | null;
@@ -10,10 +11,12 @@ export interface Tagged<Data> {
 export interface Documents {
   me?: Tagged<CrewUser>;
   codes?: Tagged<CodeDefinition[]>;
+  places?: Tagged<Place[]>;
   holidays?: Tagged<Holiday[]>;
   /** `from` is the first date of the fortnight that they cover. */
   flights?: Tagged<Flight[]> & { from: string };
   changes?: Tagged<ScheduleChange[]>;
+  lastSeen?: LastSeen;
   updatedAt?: number;
 }
 

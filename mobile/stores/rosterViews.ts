@@ -2,30 +2,65 @@
 import {
   addMonths,
   buildTimeline,
+  changeCovers,
+  daysByDate,
   inRange,
   monthOf,
+  monthRange,
+  monthsIn,
   mostUrgentFirst,
-  proposalsByDate,
+  rangeAround,
+  reviewChange,
   rosterContext,
+  whereaboutsOf,
   type CodeDefinition,
+  type CrewUser,
   type DutyDay,
   type Holiday,
+  type Place,
   type RosterContext,
   type ScheduleChange,
 } from '@crewsched/core';
 import { remember } from '@/lib/remember';
 import type { RosterState } from './roster';
 
-const context = remember((base: string, codes?: CodeDefinition[]) => rosterContext(base, codes ?? []));
-export const selectContext = ({ me, codes }: RosterState) => context('', me?.data.baseAirport ?? '', codes?.data);
+const NO_DAYS: DutyDay[] = [];
+const NO_CHANGES: ScheduleChange[] = [];
+
+const context = remember((codes?: CodeDefinition[], me?: CrewUser, places?: Place[]) =>
+  rosterContext(codes ?? [], me, places),
+);
+export const selectContext = ({ me, codes, places }: RosterState) => context('', codes?.data, me?.data, places?.data);
 
 const pending = remember((changes: ScheduleChange[] | undefined, rules: RosterContext) =>
   mostUrgentFirst(changes?.filter((change) => change.status === 'PENDING') ?? [], rules),
 );
 export const selectPending = (state: RosterState) => pending('', state.changes?.data, selectContext(state));
 
-const proposals = remember(proposalsByDate);
-export const selectProposals = (state: RosterState) => proposals('', selectPending(state));
+const review = remember(
+  (change: ScheduleChange, allPending: ScheduleChange[], rules: RosterContext, ...months: (DutyDay[] | undefined)[]) =>
+    reviewChange(
+      change,
+      months.flatMap((days) => days ?? []),
+      allPending.filter(({ id }) => id !== change.id),
+      rules,
+    ),
+);
+export const selectReview = (state: RosterState, change: ScheduleChange) =>
+  review(
+    change.id,
+    change,
+    change.status === 'PENDING' ? selectPending(state) : NO_CHANGES,
+    selectContext(state),
+    ...monthsIn(rangeAround(change)).map((month) => state.months[month]?.data),
+  );
+
+/** The pending change that would alter a date, or where the person is on it. */
+export const selectPendingOn = (state: RosterState, date: string) =>
+  selectPending(state).find(
+    (change) =>
+      changeCovers(change, date) && selectReview(state, change).dates.some((day) => day.date === date && day.differs),
+  );
 
 const holidays = remember((list?: Holiday[]) => new Map(list?.map((holiday) => [holiday.date, holiday])));
 
@@ -35,9 +70,19 @@ const joined = remember((...months: (DutyDay[] | undefined)[]) => months.flatMap
 export const selectDaysAround = ({ months }: RosterState, month: string) =>
   joined(month, ...[-1, 0, 1].map((offset) => months[addMonths(month, offset)]?.data));
 
-const timeline = remember(buildTimeline);
+const timeline = remember((month: string, days: DutyDay[], rules: RosterContext) =>
+  buildTimeline(whereaboutsOf(days, rules), monthRange(month)),
+);
 export const selectTimeline = (state: RosterState, month: string) =>
-  timeline(month, selectDaysAround(state, month), selectContext(state));
+  timeline(month, month, selectDaysAround(state, month), selectContext(state));
+
+const dated = remember(daysByDate<DutyDay>);
+
+const updates = remember((date: string, before: DutyDay[], after: DutyDay[], around: DutyDay[], rules: RosterContext) =>
+  reviewChange({ fromDate: date, toDate: date, before, after }, around, [], rules).impacts.filter(({ dates }) =>
+    dates.includes(date),
+  ),
+);
 
 export type Coverage = 'ready' | 'unpublished' | 'loading' | 'notDownloaded';
 
@@ -50,11 +95,19 @@ export function coverageOf({ me, months, failedMonths }: RosterState, date: stri
 
 export function selectDate(state: RosterState, date: string) {
   const month = monthOf(date);
-  const proposal = selectProposals(state).get(date);
+  const days = dated(month, state.months[month]?.data ?? NO_DAYS).get(date) ?? NO_DAYS;
+  const pendingChange = selectPendingOn(state, date);
+  const lastSeen = state.lastSeen?.[date];
   return {
-    day: state.months[month]?.data.find((day) => day.date === date),
+    date,
+    days,
     facts: selectTimeline(state, month).get(date),
-    proposal: proposal?.differs ? proposal : undefined,
+    pendingChange,
+    pendingImpacts: pendingChange && selectReview(state, pendingChange).impacts,
+    updates:
+      lastSeen &&
+      state.months[month] &&
+      updates(date, date, lastSeen, days, selectDaysAround(state, month), selectContext(state)),
     holiday: holidays('', state.holidays?.data).get(date),
     coverage: coverageOf(state, date),
     context: selectContext(state),
@@ -63,4 +116,5 @@ export function selectDate(state: RosterState, date: string) {
 
 export type DateView = ReturnType<typeof selectDate>;
 
-export const isBlank = ({ day, facts }: DateView) => !day && !facts?.stayAt && !facts?.carriedOver;
+export const isBlank = ({ days, facts }: DateView) =>
+  days.length === 0 && !facts?.stay && !facts?.carriedOver && !facts?.beginsEarly;

@@ -7,7 +7,7 @@ import { callsOf, closingJob, freeDayAmong, type Duty, type Step } from '../duty
 import { groupBy, leastBy } from '../lists';
 import type { Sides } from '../pairing';
 import { isCalledFrom, isWaiting, summonsOf } from '../standby';
-import { between, during, type Impact, type NumberedDuty } from './impact';
+import { between, during, numbered, type Impact, type NumberedDuty } from './impact';
 
 const stepOfKind = ({ steps }: Duty, kind: Step['kind']) => steps.find((step) => step.kind === kind);
 
@@ -117,8 +117,7 @@ export function dutyImpacts({ change, duties, jobs, whereabouts }: Comparison, c
     const siblings = onDate.after.get(duty.day.date) ?? [];
     const first = onBothSides((side) => leastBy(onDate[side].get(duty.day.date) ?? [], ({ ready }) => ready.epochMs));
     const advance = first.before && first.after === duty ? minutesBetween(duty.ready.utc, first.before.ready.utc) : 0;
-    const ordinal = siblings.length > 1 ? siblings.indexOf(duty) + 1 : undefined;
-    return { duty, former, ordinal, earlierByMin: advance > 0 ? advance : undefined };
+    return { ...numbered(duty, siblings), former, earlierByMin: advance > 0 ? advance : undefined };
   }
 
   function addition({ duty, ordinal, earlierByMin }: Subject): Impact {

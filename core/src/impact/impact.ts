@@ -43,7 +43,7 @@ export type Difference =
   | { kind: 'jobsRemoved' | 'jobsAdded'; jobs: Job[] }
   | ({ kind: 'rerouted' | 'deadhead' | 'replaced' | 'retimed' | 'venue' | 'clock' } & Sides<Job>)
   | { kind: 'hotel' | 'note'; day: DutyDay }
-  | { kind: 'rest'; duty: Duty; before?: number; after: number }
+  | ({ kind: 'rest'; before?: number; after: number } & NumberedDuty)
   | ({ kind: 'flightTime' } & Sides<number>)
   | { kind: 'nightsAway'; more: number };
 
@@ -55,6 +55,11 @@ export type Impact = Difference &
 
 /** A time that moves by less than this is a small shift. */
 export const SMALL_SHIFT_MIN = 15;
+
+export const numbered = (duty: Duty, dutiesOfDate: Duty[]): NumberedDuty => ({
+  duty,
+  ordinal: dutiesOfDate.length > 1 ? dutiesOfDate.indexOf(duty) + 1 : undefined,
+});
 
 export const between = (dates: string[], ...epochs: number[]): Timing => ({
   dates: [...new Set(dates)],

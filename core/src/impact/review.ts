@@ -65,6 +65,19 @@ function surroundings(comparison: Comparison, roster: DutyDay[], others: ChangeC
   ];
 }
 
+/** A new stay says where its duty ends, and a call-out that the standby's code has gone. */
+function withoutEchoes(impacts: Impact[]): Impact[] {
+  const arrivals = new Set(
+    impacts.flatMap((one) => (one.kind === 'stayAdded' && !one.needsOthers ? one.stay.arrival : [])),
+  );
+  const calledOut = new Set(impacts.flatMap((one) => (one.kind === 'callOut' ? one.dates : [])));
+  return impacts.filter(
+    (one) =>
+      !(one.kind === 'endPlace' && arrivals.has(one.duty)) &&
+      !(one.kind === 'code' && one.dates.some((date) => calledOut.has(date))),
+  );
+}
+
 /**
  * A change side by side, and what it means for the person, with no verdict on legality. `roster` supplies the approved
  * days around it, and `others` the person's other pending changes.
@@ -95,5 +108,5 @@ export function reviewChange(
     ...surroundings(comparison, roster, others, context),
     ...totalImpacts(comparison, context),
   ];
-  return { dates: comparison.dates, impacts };
+  return { dates: comparison.dates, impacts: withoutEchoes(impacts) };
 }

@@ -7,7 +7,7 @@ import { restBetween, type Duty } from '../duty';
 import { groupBy } from '../lists';
 import type { Sides } from '../pairing';
 import { localDatesOf, type Stay, type Whereabouts } from '../whereabouts';
-import { SMALL_SHIFT_MIN, between, type Impact } from './impact';
+import { SMALL_SHIFT_MIN, between, numbered, type Impact } from './impact';
 
 /** A rest of two days holds a day off, whose loss has a line of its own. */
 const LONGEST_REST_TOLD_MIN = 48 * 60;
@@ -66,6 +66,7 @@ export function restImpacts(whereabouts: Sides<Whereabouts>, pairs: Sides<Duty>[
     return earlier && later && restBetween(earlier, later);
   }
 
+  const onDate = groupBy(whereabouts.after.duties, ({ day }) => day.date);
   return whereabouts.after.duties.flatMap((duty, index, all): Impact[] => {
     const earlier = all[index - 1];
     if (!earlier) return [];
@@ -74,10 +75,11 @@ export function restImpacts(whereabouts: Sides<Whereabouts>, pairs: Sides<Duty>[
       oldRestAfter((oldIndexes.get(duty.day) ?? NaN) - 1) ?? oldRestAfter(oldIndexes.get(earlier.day) ?? NaN);
     const isShorter = before === undefined || before - after >= (after < 0 ? 1 : SMALL_SHIFT_MIN);
     if (!isShorter || after >= LONGEST_REST_TOLD_MIN) return [];
+    const siblings = onDate.get(duty.day.date) ?? [];
     return [
       {
         kind: 'rest',
-        duty,
+        ...numbered(duty, siblings),
         before,
         after,
         ...between([duty.day.date, earlier.day.date], earlier.end.epochMs, duty.start.epochMs),

@@ -1,5 +1,7 @@
 // Puts a change's impacts in the order in which a tired person needs them.
 import { DAY_MS, inRange, jstDate } from '../dates';
+import { callsOf } from '../duty';
+import { travels } from '../jobs';
 import { SMALL_SHIFT_MIN, type Impact } from './impact';
 
 const WEIGHTIEST_FIRST = [
@@ -66,6 +68,7 @@ const isEarlierStart = ({ edge, minutes, advancesDate }: ShiftImpact) =>
 
 export function weightOf(impact: Impact): Weight {
   if (impact.kind === 'dutyAdded' && impact.replaces) return 'dayOffLost';
+  if ('jobs' in impact && !impact.jobs.some(travels)) return 'other';
   if (impact.kind !== 'shift') return WEIGHTS[impact.kind];
   const isSmall = Math.abs(impact.minutes) < SMALL_SHIFT_MIN;
   if (isEarlierStart(impact)) return isSmall ? 'slightlyEarlierStart' : 'earlierStart';
@@ -139,12 +142,19 @@ export function summarize(impacts: Impact[], now: number): Summary {
   return { lead, shown: heads.filter((impact) => shown.has(impact)).map(toLine), lines: heads.map(toLine) };
 }
 
-const VITAL_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'startPlace', 'pickupRemoved', 'reportRemoved'];
+const VITAL_KINDS: Impact['kind'][] = [
+  'callOut',
+  'dutyAdded',
+  'dutyRemoved',
+  'startPlace',
+  'pickupRemoved',
+  'reportRemoved',
+];
 
-/** Whoever missed it would be late, or in the wrong place. */
+/** Whoever missed it would be late, in the wrong place, or there for nothing. */
 const isVital = (impact: Impact) =>
   impact.kind === 'shift'
-    ? impact.after === impact.duty.ready && isEarlierStart(impact)
+    ? callsOf(impact.duty).includes(impact.after) && isEarlierStart(impact)
     : VITAL_KINDS.includes(impact.kind);
 
 const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved'];

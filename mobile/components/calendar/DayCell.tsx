@@ -1,10 +1,19 @@
-import { asDuty, clockText, dutyGroup, jobEnd, readClock, weekdayOf, type ZoneMode } from '@crewsched/core';
+import {
+  asDuty,
+  clockText,
+  dutyGroup,
+  readClock,
+  travels,
+  weekdayOf,
+  type Moment,
+  type ZoneMode,
+} from '@crewsched/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useDate } from '@/hooks/useDate';
 import { useText } from '@/hooks/useText';
-import { carriedJob, dateSentence } from '@/lib/dateText';
+import { carriedStep, dateSentence } from '@/lib/dateText';
 import { joinFacts } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { asSentences } from '@/lib/speech';
@@ -40,14 +49,18 @@ const useSheet = themedSheet((palette) => ({
   line: { textAlign: 'center', maxWidth: '100%' },
 }));
 
-function linesOf(date: string, view: DateView, mode: ZoneMode): [string?, string?] {
-  const { day, facts, context } = view;
-  const duty = asDuty(day, context);
-  const arrival = carriedJob(facts);
-  if (day) return [day.dutyCode, duty && clockText(readClock(duty.start, mode, date))];
-  if (facts?.stayAt) return [facts.stayAt, t('duty.stay')];
-  if (arrival) return [`→${arrival.arrAirport}`, clockText(readClock(jobEnd(arrival), mode, date))];
-  return [view.coverage === 'notDownloaded' ? '?' : undefined];
+function linesOf({ date, days, facts, context, coverage }: DateView, mode: ZoneMode) {
+  const time = (moment: Moment) => clockText(readClock(moment, mode, date));
+  const duties = days.flatMap((day) => asDuty(day, context) ?? []);
+  const [first] = duties;
+  if (first) return [first.day.dutyCode, time(first.ready), duties.length > 1 && `×${duties.length}`];
+
+  const early = facts?.beginsEarly && `${time(facts.beginsEarly.ready)}→`;
+  const carried = carriedStep(facts, date);
+  if (days[0]) return [days[0].dutyCode, facts?.stay?.airport, carried && `→${time(carried)}`, early];
+  if (facts?.stay) return [facts.stay.airport, t('duty.stay'), early];
+  if (carried?.job && travels(carried.job)) return [`→${carried.airport}`, time(carried), early];
+  return [carried && `→${time(carried)}`, early, coverage === 'notDownloaded' && '?'];
 }
 
 interface Props {
@@ -61,18 +74,19 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
   useText();
   const sheet = useSheet();
   const palette = usePalette();
-  const view = useDate(date);
-  const { day, facts, proposal, holiday, context, coverage } = view;
-  const source = day ?? facts?.carriedOver;
-  const tone = groupTones[source ? dutyGroup(source, context) : facts?.stayAt ? 'FLIGHT' : 'OTHER'];
-  const [code, time] = linesOf(date, view, mode);
+  const { view, now } = useDate(date);
+  const { days, facts, pendingChange, updates, holiday, context, coverage } = view;
+  const source = days.find((day) => asDuty(day, context)) ?? days[0] ?? (facts?.carriedOver ?? facts?.beginsEarly)?.day;
+  const tone = groupTones[source ? dutyGroup(source, context) : facts?.stay ? 'FLIGHT' : 'OTHER'];
+  const lines = linesOf(view, mode).filter((line) => typeof line === 'string');
   const dayOfMonth = Number(date.slice(8));
-  const sentence = dateSentence(date, view, mode, isToday, isBlank(view) ? t(`blank.${coverage}`) : undefined);
+  const blankText = isBlank(view) ? t(`blank.${coverage}`) : undefined;
+  const sentence = dateSentence(view, { mode, now, isToday, blankText });
   return (
     <Touchable
       testID={`cell-${date}`}
       // What is drawn comes first, so that a month is quick to hear and a cell can be named to voice control.
-      aria-label={asSentences([joinFacts([String(dayOfMonth), code, time], ' '), sentence])}
+      aria-label={asSentences([joinFacts([String(dayOfMonth), ...lines], ' '), sentence])}
       onPress={() => onPress(date)}
       style={sheet.cell}
     >
@@ -85,19 +99,23 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
         >
           {dayOfMonth}
         </Text>
-        {proposal && <Icon name="change" tone="warning" size={size.iconSmall} />}
+        {pendingChange ? (
+          <Icon name="change" tone="warning" size={size.iconSmall} />
+        ) : (
+          updates && <Icon name="info" tone="info" size={size.iconSmall} />
+        )}
       </View>
       <View
         style={[
           sheet.block,
-          (code !== undefined || coverage === 'loading') && { backgroundColor: palette[tone].tint },
+          (lines.length > 0 || coverage === 'loading') && { backgroundColor: palette[tone].tint },
           facts?.trip && !facts.trip.isFirst && sheet.joinsLeft,
           facts?.trip && !facts.trip.isLast && sheet.joinsRight,
-          proposal && sheet.pending,
+          pendingChange && sheet.pending,
         ]}
       >
         <Text kind="tiny" tone={tone} maxScale={MAX_SCALE} style={sheet.line}>
-          {time ? `${code}\n${time}` : code}
+          {lines.join('\n')}
         </Text>
       </View>
     </Touchable>

@@ -1,24 +1,24 @@
-import { APPROVAL_TRIES, firstNewDuty, hoursAndMinutes, type ScheduleChange } from '@crewsched/core';
+import { APPROVAL_TRIES, hoursAndMinutes, type ScheduleChange } from '@crewsched/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, Field, Sheet, Text, layout } from '@/components/ui';
 import { useApproval } from '@/hooks/useApproval';
+import { useReview } from '@/hooks/useChange';
 import { useText } from '@/hooks/useText';
 import { failureText } from '@/lib/apiError';
-import { momentLabel, rangeLabel } from '@/lib/format';
-import { useNow, useToday } from '@/stores/clock';
-import { useZoneMode } from '@/stores/preferences';
-import { useRoster } from '@/stores/roster';
-import { selectContext } from '@/stores/rosterViews';
+import { rangeLabel } from '@/lib/format';
+import { plainSentence } from '@/lib/impactText';
+import { useToday } from '@/stores/clock';
 import { showToast } from '@/stores/toast';
+import { NextCallLines } from './NextCallLines';
 
 export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onClose(): void }) {
   const t = useText();
-  const [now, today, mode, context] = [useNow(), useToday(), useZoneMode(), useRoster(selectContext)];
+  const today = useToday();
+  const { summary, reader } = useReview(change);
   const { approve, busy, outcome, triesLeft, lockedForSec } = useApproval(change.id);
   const [password, setPassword] = useState('');
   const [leftEmpty, setLeftEmpty] = useState(false);
-  const first = firstNewDuty(change, now, context);
 
   async function confirm() {
     setLeftEmpty(!password);
@@ -44,14 +44,8 @@ export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onC
 
   return (
     <Sheet title={t('approval.title', { range: rangeLabel(change.fromDate, change.toDate, today) })} onClose={onClose}>
-      <Text kind="strong">
-        {first
-          ? t(first.day.reportUtc ? 'approval.firstReport' : 'approval.firstJob', {
-              time: momentLabel(first.start, mode),
-              airport: first.start.airport ?? context.baseAirport,
-            })
-          : t('approval.noReport')}
-      </Text>
+      <Text kind="strong">{plainSentence(summary.lead, reader)}</Text>
+      <NextCallLines change={change} />
       <Field
         secret
         autoFocus

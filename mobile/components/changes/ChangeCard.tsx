@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useComparison } from '@/hooks/useChange';
+import { useReview } from '@/hooks/useChange';
 import { useText } from '@/hooks/useText';
 import { rangeLabel } from '@/lib/format';
-import { STRESS, dateNamer, impactText } from '@/lib/impactText';
+import { plainSentence } from '@/lib/impactText';
 import { useToday } from '@/stores/clock';
 import { space } from '@/theme';
 import { ChangeStanding } from './ChangeStanding';
@@ -16,17 +16,16 @@ const styles = StyleSheet.create({ card: { marginBottom: space.md } });
 export function ChangeCard({ change }: { change: ScheduleChange }) {
   const t = useText();
   const { id, fromDate, toDate } = change;
-  const [first, ...others] = useComparison(change).impacts;
-  const headline = first
-    ? impactText(first, dateNamer(fromDate, toDate)).replaceAll(STRESS, '')
-    : t('impact.detailsOnly');
+  const { summary, reader } = useReview(change);
+  const headline = plainSentence(summary.lead, reader);
+  const more = summary.lines.length;
   return (
     <Card testID={`change-${id}`} onPress={() => router.push(routes.change(id))} style={styles.card}>
       <View style={[layout.row, layout.spread]}>
         <Text kind="subheading">{rangeLabel(fromDate, toDate, useToday())}</Text>
         <Icon name="forward" />
       </View>
-      <Text>{others.length ? t('impact.andMore', { headline, value: others.length }) : headline}</Text>
+      <Text>{more ? t('impact.andMore', { headline, value: more }) : headline}</Text>
       <ChangeStanding change={change} />
     </Card>
   );

@@ -5,11 +5,10 @@ import { SyncBanners } from '@/components/schedule/SyncBanners';
 import { ZoneSelector } from '@/components/schedule/ZoneSelector';
 import { BackHeader, Failed, Loading, Page, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useChange, useComparison } from '@/hooks/useChange';
+import { useChange, useReview } from '@/hooks/useChange';
 import { useText } from '@/hooks/useText';
 import { hasStatus } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
-import { dateNamer } from '@/lib/impactText';
 import { useToday } from '@/stores/clock';
 import { ChangeActions } from './ChangeActions';
 import { ChangeStanding } from './ChangeStanding';
@@ -18,18 +17,18 @@ import { ImpactSummary } from './ImpactSummary';
 
 function Review({ change }: { change: ScheduleChange }) {
   const t = useText();
-  const { days, impacts } = useComparison(change);
-  const summary = (
+  const { dates, summary, reader } = useReview(change);
+  const header = (
     <View style={layout.stack}>
       <SyncBanners />
       <ChangeStanding change={change} />
       {change.reason ? <Text>{t('changes.reason', { reason: change.reason })}</Text> : null}
-      <ImpactSummary impacts={impacts} nameDate={dateNamer(change.fromDate, change.toDate)} />
+      <ImpactSummary summary={summary} reader={reader} />
     </View>
   );
   return (
     <>
-      <Comparison days={days} summary={summary} />
+      <Comparison days={dates} summary={header} />
       <ChangeActions change={change} />
     </>
   );

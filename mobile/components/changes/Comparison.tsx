@@ -1,4 +1,4 @@
-import type { DayComparison } from '@crewsched/core';
+import { SIDES, type DateComparison } from '@crewsched/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,7 +9,7 @@ import { joinFacts, rangeLabel } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { useToday } from '@/stores/clock';
 import { space, themedSheet } from '@/theme';
-import { Pair, SIDES } from './cells';
+import { Pair } from './cells';
 import { DayPairs } from './DayPairs';
 
 /** Fewer differing days than this fit a screen or two, and need no stepper. */
@@ -40,7 +40,7 @@ function ColumnTitles({ pinned = false }) {
   );
 }
 
-export function Comparison({ days, summary }: { days: DayComparison[]; summary: ReactElement }) {
+export function Comparison({ days, summary }: { days: DateComparison[]; summary: ReactElement }) {
   useText();
   const sheet = useSheet();
   const today = useToday();

@@ -1,63 +1,65 @@
-import type { Impact } from '@crewsched/core';
+import { weightOf, type Summary, type SummaryLine, type Weight } from '@crewsched/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/components/icons/meanings';
 import { Button, Card, Icon, SectionTitle, Text, layout } from '@/components/ui';
 import { t } from '@/lib/i18n';
-import { STRESS, impactText } from '@/lib/impactText';
+import { plainSentence, sentenceFor, type Reader } from '@/lib/impactText';
 import type { ToneName } from '@/theme';
 
-const LOOKS: Record<Impact['kind'], [IconName, ToneName]> = {
-  reportEarlier: ['time', 'danger'],
-  reportLater: ['time', 'warning'],
-  reportPlace: ['place', 'danger'],
+const LOOKS: Record<Weight, [IconName, ToneName]> = {
+  callOut: ['flight', 'danger'],
+  sleep: ['night', 'warning'],
   dayOffLost: ['dayOff', 'danger'],
-  dutyAdded: ['schedule', 'danger'],
-  dayOffGained: ['schedule', 'good'],
-  dutyRemoved: ['dayOff', 'warning'],
-  releaseLater: ['time', 'warning'],
-  releaseEarlier: ['time', 'muted'],
-  moreNightsAway: ['night', 'warning'],
-  fewerNightsAway: ['night', 'muted'],
-  passportNeeded: ['passport', 'danger'],
-  restBefore: ['rest', 'warning'],
-  restAfter: ['rest', 'warning'],
-  flightTime: ['flight', 'muted'],
+  earlierStart: ['time', 'danger'],
+  place: ['place', 'danger'],
+  passport: ['passport', 'danger'],
+  slightlyEarlierStart: ['time', 'warning'],
+  legs: ['flight', 'warning'],
+  laterStart: ['time', 'warning'],
+  laterEnd: ['time', 'warning'],
+  rest: ['rest', 'warning'],
+  other: ['info', 'muted'],
+  minor: ['info', 'muted'],
+  totals: ['schedule', 'muted'],
 };
 
-const SHOWN_AT_FIRST = 8;
+function Line({ line, reader }: { line: SummaryLine; reader: Reader }) {
+  const weights = [line].flat().map(weightOf);
+  const [icon, tone] = LOOKS[weights.find((weight) => weight !== 'minor') ?? 'minor'];
+  return (
+    <View style={layout.row}>
+      <Icon name={icon} tone={tone} />
+      <Text tone="muted">
+        {sentenceFor(line, reader).map((part, place) =>
+          place % 2 ? (
+            <Text key={place} kind="strong">
+              {part}
+            </Text>
+          ) : (
+            part
+          ),
+        )}
+      </Text>
+    </View>
+  );
+}
 
-export function ImpactSummary({ impacts, nameDate }: { impacts: Impact[]; nameDate(date: string): string }) {
+export function ImpactSummary({ summary, reader }: { summary: Summary; reader: Reader }) {
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? impacts : impacts.slice(0, SHOWN_AT_FIRST);
+  const shown = showsAll ? summary.lines : summary.shown;
+  const hidden = summary.lines.length - shown.length;
   return (
     <Card testID="impact">
       <SectionTitle>{t('impact.title')}</SectionTitle>
-      {impacts.length === 0 && <Text>{t('impact.none')}</Text>}
-      {shown.map((impact, index) => (
-        <View key={index} style={layout.row}>
-          <Icon name={LOOKS[impact.kind][0]} tone={LOOKS[impact.kind][1]} />
-          <Text tone="muted">
-            {impactText(impact, nameDate)
-              .split(STRESS)
-              .map((part, place) =>
-                place % 2 ? (
-                  <Text key={place} kind="strong">
-                    {part}
-                  </Text>
-                ) : (
-                  part
-                ),
-              )}
-          </Text>
-        </View>
+      <Text testID="lead" kind="heading">
+        {plainSentence(summary.lead, reader)}
+      </Text>
+      {shown.map((line, index) => (
+        <Line key={index} line={line} reader={reader} />
       ))}
-      {shown.length < impacts.length && (
-        <Button
-          kind="quiet"
-          label={t('impact.showMore', { value: impacts.length - shown.length })}
-          onPress={() => setShowsAll(true)}
-        />
+      {hidden > 0 && (
+        <Button kind="quiet" label={t('impact.showMore', { value: hidden })} onPress={() => setShowsAll(true)} />
       )}
     </Card>
   );

@@ -1,23 +1,26 @@
 import {
+  SIDES,
   clockText,
   jobEnd,
   jobStart,
   readClock,
-  type DatedJob,
+  type DutyComparison,
+  type Job,
   type JobField,
   type JobRow,
   type Moment,
+  type Side,
   type ZoneMode,
 } from '@crewsched/core';
 import { StyleSheet, View } from 'react-native';
 import { CodeChip } from '@/components/schedule/CodeChip';
 import { FlightLink } from '@/components/schedule/FlightLink';
 import { Text, layout } from '@/components/ui';
-import { fullDate, zonesOfJob } from '@/lib/format';
+import { fullDate, offsetLabel, zonesOfJob } from '@/lib/format';
 import { t } from '@/lib/i18n';
 import { asSentences, spokenJob } from '@/lib/speech';
 import { space, textScale } from '@/theme';
-import { Cell, Pair, SIDES, Value, marks, type Side } from './cells';
+import { Cell, Pair, Value, marks } from './cells';
 
 const TONES = { same: 'muted', changed: 'warning', added: 'good', removed: 'danger', moved: 'info' } as const;
 
@@ -32,26 +35,32 @@ const styles = StyleSheet.create({
   times: { letterSpacing: -0.3 },
 });
 
-/** Fields that have a line only when they differ and nothing else on the row accounts for it. */
-function extraLines({ job }: DatedJob, differs: (field: JobField) => boolean): string[] {
-  const orNone = (value: string | null) => value ?? t('compare.none');
-  return [
-    differs('aircraftType') && t('compare.aircraft', { value: orNone(job.aircraftType) }),
-    differs('deadhead') && t(job.deadhead ? 'duty.deadhead' : 'compare.operating'),
-    differs('flightId') && !differs('flightNo') && t('compare.flightRecord', { value: orNone(job.flightId) }),
-    differs('depTz') && !differs('depAirport') && `${job.depAirport}: ${job.depTz}`,
-    differs('arrTz') && !differs('arrAirport') && `${job.arrAirport}: ${job.arrTz}`,
-  ].filter((line) => line !== false);
+/** These are marked where they stand in every cell. */
+type StandingField = 'jobCode' | 'flightNo' | 'depAirport' | 'arrAirport' | 'startUtc' | 'endUtc';
+
+/** Every other field has a line when it differs, unless something else on the row accounts for it. */
+function extraLines(job: Job, side: Side, differing: JobField[]): string[] {
+  const isSame = (field: JobField) => !differing.includes(field);
+  const lines: Partial<Record<JobField, string | false>> = {
+    aircraftType: t('compare.aircraft', { value: job.aircraftType ?? t('compare.none') }),
+    deadhead: t(job.deadhead ? 'duty.deadhead' : 'compare.operating'),
+    place: job.place ?? t('compare.noVenue'),
+    flightId: isSame('flightNo') && t(`compare.flightDetails.${side}`),
+    depTz: isSame('depAirport') && `${job.depAirport} ${offsetLabel(job.startOffsetMin)}`,
+    arrTz: isSame('arrAirport') && `${job.arrAirport} ${offsetLabel(job.endOffsetMin)}`,
+  } satisfies Record<Exclude<JobField, StandingField>, string | false>;
+  return [...new Set(differing.flatMap((field) => lines[field] || []))];
 }
 
 interface SideProps {
   row: JobRow;
+  duty: DutyComparison;
   side: Side;
   date: string;
   mode: ZoneMode;
 }
 
-function JobSide({ row, side, date, mode }: SideProps) {
+function JobSide({ row, duty, side, date, mode }: SideProps) {
   const item = row[side];
   if (!item) return <Cell />;
   const { job } = item;
@@ -63,13 +72,14 @@ function JobSide({ row, side, date, mode }: SideProps) {
     </Value>
   );
   const time = (moment: Moment) => clockText(readClock(moment, mode, item.date)).replace(' ', '\u00a0');
-  const isElsewhere = item.date !== date;
+  const isElsewhere = item.day !== duty[side];
+  const otherPlace = item.date === date ? t('compare.otherDuty') : fullDate(item.date);
   const verdict = isElsewhere
-    ? t(side === 'after' ? 'compare.movedTo' : 'compare.movedFrom', { date: fullDate(item.date) })
+    ? t(side === 'after' ? 'compare.movedTo' : 'compare.movedFrom', { date: otherPlace })
     : (row.kind === 'removed' || row.kind === 'added' || (row.kind === 'changed' && side === 'after')) &&
       t(`compare.${row.kind}`);
   const gone = row.kind === 'removed' && marks.before;
-  const extras = extraLines(item, differs);
+  const extras = extraLines(job, side, row.fields);
   const label = asSentences([t(`compare.${side}`), verdict, spokenJob(job, mode, item.date), ...extras]);
   return (
     <Cell tone={isElsewhere ? undefined : tone}>
@@ -103,6 +113,11 @@ function JobSide({ row, side, date, mode }: SideProps) {
           {mode === 'LCL' && (
             <Text kind="tiny" tone="muted">
               {zonesOfJob(job)}
+            </Text>
+          )}
+          {job.place !== null && !differs('place') && (
+            <Text kind="small" style={gone}>
+              {job.place}
             </Text>
           )}
           {job.deadhead && !differs('deadhead') && <Text kind="small">{t('duty.deadhead')}</Text>}

@@ -1,11 +1,10 @@
 // The parts that every row of a comparison is made of.
+import type { Side } from '@crewsched/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
+import { t } from '@/lib/i18n';
 import { corner, space, themedSheet, usePalette, type ToneName } from '@/theme';
-
-export const SIDES = ['before', 'after'] as const;
-export type Side = (typeof SIDES)[number];
 
 /** Old values are struck through and new ones underlined, so that colour is never the only sign. */
 export const marks = StyleSheet.create({
@@ -49,6 +48,16 @@ export function Value({ side, differs, children }: { side: Side; differs: boolea
   return (
     <Text kind="inherit" testID={`${side}-value`} tone={side === 'after' ? 'warning' : 'muted'} style={marks[side]}>
       {children}
+    </Text>
+  );
+}
+
+export function CellText({ side, differs, text }: { side: Side; differs: boolean; text: string }) {
+  return (
+    <Text kind={differs ? 'smallStrong' : 'small'} accessibilityLabel={`${t(`compare.${side}`)}: ${text}`}>
+      <Value side={side} differs={differs}>
+        {text}
+      </Value>
     </Text>
   );
 }

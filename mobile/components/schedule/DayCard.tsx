@@ -1,22 +1,21 @@
-import { releaseOf, reportOf, weekdayOf, type DutyDay, type ZoneMode } from '@crewsched/core';
-import { router } from 'expo-router';
-import { Platform, View } from 'react-native';
-import { Banner, Card, Icon, Tag, Text, layout } from '@/components/ui';
-import { routes } from '@/constants/routes';
-import { arrivalLabel, dateSentence, proposalLabel, tripLabel } from '@/lib/dateText';
-import { dayLabel, joinFacts, timeOnDate } from '@/lib/format';
+import { weekdayOf, type ZoneMode } from '@crewsched/core';
+import { View } from 'react-native';
+import { Card, Icon, Text, layout } from '@/components/ui';
+import { idleStay, spillLabels, tripLabel } from '@/lib/dateText';
+import { dayLabel, joinFacts } from '@/lib/format';
 import { currentLanguage, t } from '@/lib/i18n';
-import { isBlank, type DateView } from '@/stores/rosterViews';
+import type { DateView } from '@/stores/rosterViews';
 import { space, themedSheet } from '@/theme';
+import { CardRemark, StayRemark } from './CardRemark';
 import { CodeChip } from './CodeChip';
-import { JobLine } from './JobLine';
+import { DateMarkers } from './DateMarkers';
+import { DutyLines } from './DutyLines';
 
 const useSheet = themedSheet((palette) => ({
   card: { paddingVertical: space.xs, paddingHorizontal: space.md, gap: 0 },
   blank: { backgroundColor: palette.page, boxShadow: 'none', borderStyle: 'dashed' },
   today: { borderColor: palette.accent.ink, borderStyle: 'solid' },
   line: { paddingBottom: space.xs },
-  pending: { paddingBottom: space.sm, paddingTop: space.xs },
 }));
 
 const FLAGS = [
@@ -25,59 +24,49 @@ const FLAGS = [
   ['hasMemo', 'memo'],
 ] as const;
 
-const IS_WEB = Platform.OS === 'web';
-
-function ReportAndRelease({ day, mode }: { day: DutyDay; mode: ZoneMode }) {
-  const sheet = useSheet();
-  const [report, release] = [reportOf(day), releaseOf(day)];
-  if (!report && !release) return null;
-  return (
-    <View style={[layout.wrap, layout.spread, sheet.line]}>
-      {report && <Text kind="strong">{t('duty.reportAt', { time: timeOnDate(report, mode, day.date) })}</Text>}
-      {release && (
-        <Text kind="small" tone="muted">
-          {t('duty.releaseAt', { time: timeOnDate(release, mode, day.date) })}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 interface Props {
-  date: string;
   view: DateView;
+  /** Which of the date's duties. A blank date has one card too. */
+  index: number;
   mode: ZoneMode;
+  now: number;
   isToday: boolean;
+  blankText?: string;
+  /** What a screen reader says for the heading. */
+  headingLabel?: string;
 }
 
-export function DayCard({ date, view, mode, isToday }: Props) {
+/** What concerns the whole date goes at the top of its first card, or the foot of its last. */
+export function DayCard({ view, index, mode, now, isToday, blankText, headingLabel }: Props) {
   const sheet = useSheet();
-  const { day, facts, proposal, holiday, coverage } = view;
-  const blankText = isBlank(view) ? t(`blank.${coverage}`) : undefined;
-  const sentence = dateSentence(date, view, mode, isToday, blankText);
-  const arrival = arrivalLabel(facts, mode, date);
-  const notes = joinFacts([isToday && t('schedule.today'), tripLabel(facts), holiday?.[currentLanguage()], blankText]);
+  const { date, days, facts, holiday, context } = view;
+  const day = days[index];
+  const own = day && facts?.duties?.[day.id];
+  const isFirst = index === 0;
+  const isLast = index >= days.length - 1;
+  const stay = own?.stayAfter ?? idleStay(facts);
+  const { ending, beginning } = spillLabels(facts, mode, date);
+  const notes = joinFacts([
+    isToday && t('schedule.today'),
+    days.length > 1 && t('duty.ofDate', { ordinal: index + 1, value: days.length }),
+    tripLabel((own ?? facts)?.trip),
+    isFirst && holiday?.[currentLanguage()],
+    blankText,
+  ]);
   return (
-    // On a phone a labelled container would hide its buttons, so there the date carries the sentence.
-    <Card
-      testID={blankText && !proposal ? `blank-${date}` : `day-${date}`}
-      role={IS_WEB ? 'article' : undefined}
-      aria-label={IS_WEB ? sentence : undefined}
-      style={[sheet.card, blankText !== undefined && sheet.blank, isToday && sheet.today]}
-    >
+    <Card style={[sheet.card, blankText !== undefined && sheet.blank, isToday && sheet.today]}>
       <View style={layout.row}>
         <View style={[layout.wrap, layout.tall, layout.fill]}>
           <Text
             kind="subheading"
             role="heading"
             aria-level={2}
-            aria-label={IS_WEB ? undefined : sentence}
+            aria-label={headingLabel}
             tone={holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
           >
             {dayLabel(date)}
           </Text>
           {day && <CodeChip kind="DUTY" code={day.dutyCode} />}
-          {facts?.stayAt ? <Tag icon="rest" label={t('duty.stayAt', { airport: facts.stayAt })} /> : null}
           {notes ? (
             <Text kind="small" tone={isToday ? 'accent' : 'muted'}>
               {notes}
@@ -86,25 +75,26 @@ export function DayCard({ date, view, mode, isToday }: Props) {
         </View>
         {FLAGS.map(([field, name]) => day?.[field] && <Icon key={name} name={name} label={t(`duty.${name}`)} />)}
       </View>
-      {arrival ? (
+      {isFirst && ending ? (
         <Text kind="small" tone="muted" style={sheet.line}>
-          {arrival}
+          {ending}
         </Text>
       ) : null}
-      {day && <ReportAndRelease day={day} mode={mode} />}
-      {day?.jobs.map((job, index) => (
-        <JobLine key={index} job={job} date={date} mode={mode} />
-      ))}
-      {proposal && (
-        <View style={sheet.pending}>
-          <Banner
-            tone="warning"
-            icon="change"
-            text={proposalLabel(view, mode) ?? ''}
-            onPress={() => router.push(routes.change(proposal.changeId))}
-          />
-        </View>
-      )}
+      {day && <DutyLines day={day} mode={mode} />}
+      <StayRemark stay={stay} lodging={day?.stay ?? stay?.arrival.day.stay ?? null} context={context} />
+      {day?.note ? (
+        <CardRemark icon="info">
+          <Text selectable kind="small">
+            {day.note}
+          </Text>
+        </CardRemark>
+      ) : null}
+      {isLast && beginning ? (
+        <Text kind="strong" style={sheet.line}>
+          {beginning}
+        </Text>
+      ) : null}
+      {isLast && <DateMarkers view={view} mode={mode} now={now} />}
     </Card>
   );
 }

@@ -21,6 +21,7 @@ export function JobLine({ job, date, mode }: { job: Job; date: string; mode: Zon
       <FlightLink job={job} label={spokenJob(job, mode, date)} style={[layout.wrap, layout.tall, styles.body]}>
         <View style={styles.name}>
           <Text kind="strong">{routeLabel(job)}</Text>
+          {job.place !== null && <Text kind="small">{job.place}</Text>}
           {(job.flightNo !== null || job.deadhead) && (
             <Text kind="tag" tone="muted">
               {job.flightNo}

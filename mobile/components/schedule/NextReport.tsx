@@ -1,4 +1,4 @@
-import { MINUTE_MS, jobEnd, jobStart, type Moment, type Upcoming, type ZoneMode } from '@crewsched/core';
+import { MINUTE_MS, monthOf, readClock, type Upcoming, type ZoneMode } from '@crewsched/core';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Banner, IconButton, Text, Touchable, layout } from '@/components/ui';
@@ -8,9 +8,11 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useText } from '@/hooks/useText';
 import { waitLabel, joinFacts, momentLabel, routeLabel } from '@/lib/format';
 import { t } from '@/lib/i18n';
+import { callsPhrase, jobName } from '@/lib/stepText';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
-import { useRoster, useSync } from '@/stores/roster';
+import { useRoster, useSync, type RosterState } from '@/stores/roster';
+import { selectContext, selectTimeline } from '@/stores/rosterViews';
 import { PINNED_TEXT_SCALE, corner, space, themedSheet } from '@/theme';
 
 const useSheet = themedSheet((palette) => ({
@@ -20,57 +22,71 @@ const useSheet = themedSheet((palette) => ({
   proposed: { paddingHorizontal: space.sm, paddingBottom: space.sm },
 }));
 
-/** The one thing that happens next: a report, a job's start or end, or the release. */
-function nextStep(
-  { onDuty, job, day, start, end }: Upcoming,
-  now: number,
-): { name: string; at: Moment; place: string | null } {
-  if (!onDuty) return { name: t(day.reportUtc ? 'next.report' : 'next.start'), at: start, place: start.airport };
-  if (!job) return { name: t('next.release'), at: end, place: end.airport };
-  const started = Date.parse(job.startUtc) <= now;
-  const name = t(started ? 'next.jobEnds' : 'next.jobStarts', { name: job.flightNo ?? job.jobCode });
-  return { name, at: started ? jobEnd(job) : jobStart(job), place: routeLabel(job) };
+function stepName({ duty, step }: Upcoming): string {
+  if (step.kind === 'pickup' || step.kind === 'report' || step.kind === 'release') return t(`next.${step.kind}`);
+  const name = step.job && jobName(step.job);
+  if (step === duty.ready) return joinFacts([t('next.start'), name]);
+  return t(step.kind === 'jobEnd' ? 'next.jobEnds' : 'next.jobStarts', { name });
 }
 
-function proposedText(
-  upcoming: Upcoming | undefined,
-  now: number,
-  mode: ZoneMode,
-  approvedOnDuty: boolean,
-  base: string,
-) {
+/** A pick-up is from the hotel. A duty with no jobs is wherever the person then is. */
+function selectPlace(state: RosterState, upcoming: Upcoming | undefined): string {
+  if (!upcoming) return '';
+  const { step, duty } = upcoming;
+  const { id, date } = duty.day;
+  if (step.job) return routeLabel(step.job);
+  if (step.airport && step.kind !== 'pickup') return step.airport;
+  const stay = selectTimeline(state, monthOf(date)).get(date)?.duties?.[id]?.stayBefore;
+  if (step.kind === 'pickup') return stay?.arrival.day.stay?.hotel ?? '';
+  return stay?.airport ?? selectContext(state).baseOn(date);
+}
+
+const laterCallsText = ({ step, laterCalls }: Upcoming, mode: ZoneMode) =>
+  laterCalls.length > 0 &&
+  t('next.then', { calls: callsPhrase(laterCalls, { mode, date: readClock(step, mode).date }) });
+
+function proposedText(upcoming: Upcoming | undefined, mode: ZoneMode): string {
   if (!upcoming) return joinFacts([t('pending.marker'), t('pending.wouldGo')]);
-  // A proposed report that has already passed is still the time to show to someone who has not reported.
-  const { name, at, place } = nextStep({ ...upcoming, onDuty: upcoming.onDuty && approvedOnDuty }, now);
-  return t('next.ifApproved', { name, time: momentLabel(at, mode), place: place ?? base });
+  const { step } = upcoming;
+  const place = step.job ? routeLabel(step.job) : step.kind !== 'pickup' && step.airport;
+  const next = joinFacts([stepName(upcoming), momentLabel(step, mode), place], ' ');
+  return joinFacts([t('next.ifApproved'), next, laterCallsText(upcoming, mode)]);
 }
 
 export function NextReport({ onShowDate }: { onShowDate(date: string): void }) {
   useText();
   const sheet = useSheet();
-  const [now, mode, outlook] = [useNow(), useZoneMode(), useOutlook()];
-  const base = useRoster((state) => state.me?.data.baseAirport ?? '');
+  const now = useNow();
+  const mode = useZoneMode();
+  const outlook = useOutlook();
   const failed = useSync((sync) => sync.failure !== null);
   const { refreshing, onRefresh } = usePullToRefresh();
   const { approved, proposed } = outlook ?? {};
-  const step = approved && nextStep(approved, now);
-  const countdown = step && t('next.in', { length: waitLabel(Math.ceil((Date.parse(step.at.utc) - now) / MINUTE_MS)) });
+  const step = approved?.step;
+  const place = useRoster((state) => selectPlace(state, approved));
+  const later = approved && laterCallsText(approved, mode);
+  const countdown = step && t('next.in', { length: waitLabel(Math.ceil((step.epochMs - now) / MINUTE_MS)) });
   return (
     <View testID="next-report" style={sheet.panel}>
       <View style={[layout.row, sheet.top]}>
         {approved && step ? (
-          <Touchable onPress={() => onShowDate(approved.day.date)} style={sheet.summary}>
+          <Touchable onPress={() => onShowDate(approved.duty.day.date)} style={sheet.summary}>
             <Text kind="tag" maxScale={PINNED_TEXT_SCALE} tone="accent">
-              {joinFacts([approved.onDuty && t('next.onDuty'), step.name, countdown])}
+              {joinFacts([approved.onDuty && t('next.onDuty'), stepName(approved), countdown])}
             </Text>
             <View style={[layout.wrap, layout.spread]}>
               <Text kind="subheading" maxScale={PINNED_TEXT_SCALE}>
-                {momentLabel(step.at, mode)}
+                {momentLabel(step, mode)}
               </Text>
               <Text kind="strong" maxScale={PINNED_TEXT_SCALE}>
-                {step.place ?? base}
+                {place}
               </Text>
             </View>
+            {later ? (
+              <Text kind="small" maxScale={PINNED_TEXT_SCALE}>
+                {later}
+              </Text>
+            ) : null}
           </Touchable>
         ) : (
           <View style={sheet.summary}>
@@ -95,7 +111,7 @@ export function NextReport({ onShowDate }: { onShowDate(date: string): void }) {
           <Banner
             tone="warning"
             icon="change"
-            text={proposedText(proposed.upcoming, now, mode, approved?.onDuty ?? false, base)}
+            text={proposedText(proposed.upcoming, mode)}
             onPress={() => router.push(routes.change(proposed.changeId))}
           />
         </View>

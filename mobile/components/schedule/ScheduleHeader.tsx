@@ -14,6 +14,7 @@ import { MonthPicker } from './MonthPicker';
 import { MonthTitle } from './MonthTitle';
 import { NextReport } from './NextReport';
 import { SyncBanners } from './SyncBanners';
+import { UpdatesBanner } from './UpdatesBanner';
 import { ZoneSelector } from './ZoneSelector';
 
 const VIEWS = ['LIST', 'CALENDAR'] as const;
@@ -75,6 +76,7 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
           </View>
           <SyncBanners />
           <NextReport onShowDate={onShowDate} />
+          <UpdatesBanner onShowDate={onShowDate} />
         </View>
       </ScrollView>
       {picking && (

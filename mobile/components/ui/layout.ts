@@ -5,6 +5,7 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   /** Takes the spare width, and moves to a line of its own before it gets too narrow to read. */
   grow: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', flexWrap: 'wrap', columnGap: space.sm },
   spread: { justifyContent: 'space-between' },

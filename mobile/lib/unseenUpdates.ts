@@ -1,0 +1,72 @@
+// A coming duty can alter with no approval: a new hotel or note, or a server put back from a backup.
+import {
+  anythingDiffers,
+  boundsOf,
+  contentDiffers,
+  datesAlteredBy,
+  datesIn,
+  daysByDate,
+  inRange,
+  jstDate,
+  monthRange,
+  type DateRange,
+  type DutyDay,
+  type ScheduleChange,
+} from '@crewsched/core';
+
+/** For each date that has altered unseen, its days as the person last knew them. */
+export type LastSeen = Record<string, DutyDay[] | undefined>;
+
+interface Copy {
+  months: Record<string, { data: DutyDay[] } | undefined>;
+  changes: ScheduleChange[];
+}
+
+const onDate = (days: DutyDay[], date: string) => days.filter((day) => day.date === date);
+
+export const isComing = (date: string, days: DutyDay[], now: number) =>
+  date >= jstDate(now) || days.some((day) => (boundsOf(day)?.endMs ?? 0) > now);
+
+/** What each date became by the approvals that the held copy does not know of. The server lists the newest first. */
+function newlyApproved(held: ScheduleChange[], fresh: ScheduleChange[]): Map<string, DutyDay[]> {
+  const known = new Set(held.filter(({ status }) => status === 'APPROVED').map(({ id }) => id));
+  return new Map(
+    fresh
+      .filter(({ id, status }) => status === 'APPROVED' && !known.has(id))
+      .reverse()
+      .flatMap((change) => datesAlteredBy(change).map((date) => [date, onDate(change.after, date)])),
+  );
+}
+
+/** Brings `lastSeen` up to date as fresh months take the place of the held ones. */
+export function trackUpdates(held: Copy & { lastSeen: LastSeen; published: DateRange[] }, fresh: Copy, now: number) {
+  const lastSeen = new Map(Object.entries(held.lastSeen).filter(([date, days = []]) => isComing(date, days, now)));
+  const approved = newlyApproved(held.changes, fresh.changes);
+  // The days can be a moment newer than the changes, when another phone approves during a refresh.
+  const isJustApproved = (date: string, days: DutyDay[]) =>
+    fresh.changes.some(
+      ({ status, before, after }) =>
+        status === 'PENDING' &&
+        contentDiffers(onDate(before, date), onDate(after, date)) &&
+        !anythingDiffers(onDate(after, date), days),
+    );
+
+  for (const [month, row] of Object.entries(fresh.months)) {
+    const heldRow = held.months[month];
+    if (!row || !heldRow) continue;
+    const heldDays = daysByDate(heldRow.data);
+    const freshDays = daysByDate(row.data);
+    for (const date of datesIn(monthRange(month))) {
+      const known = approved.get(date) ?? lastSeen.get(date) ?? heldDays.get(date) ?? [];
+      const days = freshDays.get(date) ?? [];
+      const isUpdate =
+        isComing(date, [...known, ...days], now) &&
+        held.published.some((range) => inRange(date, range)) &&
+        anythingDiffers(known, days) &&
+        !isJustApproved(date, days);
+      if (isUpdate) lastSeen.set(date, known);
+      else lastSeen.delete(date);
+    }
+  }
+  return Object.fromEntries(lastSeen) satisfies LastSeen;
+}
