@@ -12,6 +12,7 @@ export * from './impact/review';
 export * from './impact/summary';
 export * from './inputs';
 export * from './jobs';
+export * from './kept';
 export * from './limits';
 export * from './lists';
 export * from './outlook';

@@ -7,3 +7,4 @@ export * from './places';
 export * from './primitives';
 export * from './roster';
 export * from './socket';
+export * from './sync';
