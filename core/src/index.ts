@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './alerts';
 export * from './attachments';
 export * from './changes';

@@ -1,3 +1,4 @@
+import { isLoopback, isPrivateUrl } from '@crewsched/core';
 import type { PushSettings } from './push/settings';
 
 export interface CrewSystemOptions {
@@ -33,12 +34,6 @@ export interface ServerOptions {
 }
 
 const MIN_EXPOSED_KEY_LENGTH = 24;
-
-const isLoopback = (host: string) => /^(localhost|127(\.\d{1,3}){3}|\[?::1\]?)$/.test(host);
-
-/** Whether a secret sent there stays off the open network. */
-export const isPrivateUrl = ({ protocol, hostname }: URL) =>
-  protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname));
 
 export const isSecured = ({ tls, behindTlsProxy }: ServerOptions) => Boolean(tls ?? behindTlsProxy);
 

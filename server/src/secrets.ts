@@ -10,3 +10,6 @@ export const randomToken = (bytes: number) => randomBytes(bytes).toString('base6
 
 /** For random secrets. Passwords need a slow hash. */
 export const digest = (text: string) => hash('sha256', text, 'base64url');
+
+/** Short, since it only has to tell one edition of a text from another. */
+export const contentVersion = (text: string) => digest(text).slice(0, 8);

@@ -21,6 +21,7 @@ import { codes } from './reference/codes';
 import { holidays } from './reference/holidays';
 import type { Api, Resource, Services } from './resource';
 import { rosters } from './rosters/routes';
+import { sync } from './sync/routes';
 import { zoneUpdates } from './zones/update';
 
 export type { ServerOptions };
@@ -43,6 +44,7 @@ const RESOURCES: Resource[] = [
   codes,
   places,
   holidays,
+  sync,
   zoneUpdates,
   events,
   notices,

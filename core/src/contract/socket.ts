@@ -17,11 +17,12 @@ export const ClientFrame = z.discriminatedUnion('type', [
 export type ClientFrame = z.infer<typeof ClientFrame>;
 
 export type ServerFrame =
-  | { type: 'ready' }
+  /** A phone that holds this cursor need not sync. Any later alteration brings a frame, which may overtake this one. */
+  | { type: 'ready'; cursor: string }
   | { type: 'pong' }
   | { type: 'alert'; alert: Alert }
-  /** Something on the roster changed that needs no alert, such as an approval on another phone. */
-  | { type: 'roster_updated' }
+  /** A sync has something new that needs no alert. With `shared`, every phone is hearing this at once. */
+  | { type: 'roster_updated'; shared?: true }
   | { type: 'ack'; clientId: string | null; message: Message }
   | { type: 'message'; message: Message }
   | { type: 'read_receipt'; conversationId: string; upTo: string; upToSeq: number }

@@ -20,6 +20,9 @@ export const SyncReply = z.object({
   ranges: z.array(DateRange).optional().describe('The dates that `days` replace. One of them with no day is blank'),
   days: z.array(DutyDay).optional(),
   changes: z.array(ScheduleChange).optional().describe('Those that are new or altered, newest first'),
-  flights: z.array(Flight).optional().describe('Those of the coming fortnight that are new to it or altered'),
+  flights: z
+    .array(Flight)
+    .optional()
+    .describe('Those of the coming fortnight that are new to it or altered. They replace any with the same flight key'),
 });
 export type SyncReply = z.infer<typeof SyncReply>;

@@ -3,6 +3,7 @@ import { invalidField } from '../errors';
 import { readPlaces, requirePlace } from '../places/directory';
 import type { Services } from '../resource';
 import { refreshOffsets } from '../rosters/refresh';
+import { noteAlteration } from '../sync/alterations';
 import { basesBefore } from './bases';
 import { findPerson, newRevision, toCrewRecord } from './crew';
 import { hashPassword } from './passwords';
@@ -37,9 +38,15 @@ export async function savePerson({ database, options }: Services, accountId: str
       await trx.deleteFrom('activation_codes').where('account_id', '=', person.id).execute();
       await endSessions(trx, (eb) => eb('account_id', '=', person.id));
     }
-    // A report with no job is at the base, so its local time follows a move.
+    const isRenamed =
+      earlier && (earlier.display_name !== person.display_name || earlier.employee_no !== person.employee_no);
+    if (isRenamed) noteAlteration(trx, person.id, { documents: ['me'] });
     const hasMoved = earlier && (earlier.base_airport !== baseAirport || earlier.former_bases !== history);
-    if (hasMoved) await refreshOffsets(trx, person);
+    if (hasMoved) {
+      noteAlteration(trx, person.id, { documents: ['me', 'places'] });
+      // A report with no job is at the base, so its local time follows a move.
+      await refreshOffsets(trx, person);
+    }
     return toCrewRecord(person);
   });
 }

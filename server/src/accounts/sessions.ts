@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { Database, Trx } from '../database/database';
 import type { Tables } from '../database/tables';
 import { digest, randomToken } from '../secrets';
+import { cursorAt, formatCursor } from '../sync/cursor';
 
 const IDLE_LIMIT_MS = 90 * DAY_MS;
 /** Renewing on every request would turn each read into a write. */
@@ -15,6 +16,8 @@ export interface Session {
   accountId: string;
   /** The roster's revision when the caller was checked. Anything read afterwards is at least as new. */
   revision: string;
+  /** What a sync would have given as its cursor at that moment. */
+  cursor: string;
 }
 
 export async function startSession(trx: Trx, accountId: string): Promise<{ id: string; token: string }> {
@@ -42,7 +45,8 @@ export function createSessions(database: Database, now: () => number, log: Fasti
     database.db
       .selectFrom('sessions')
       .innerJoin('crew', 'crew.id', 'sessions.account_id')
-      .select(['sessions.id', 'account_id as accountId', 'revision', 'expires_ms'])
+      .crossJoin('document_versions')
+      .select(['sessions.id', 'account_id as accountId', 'expires_ms', 'revision', 'codes', 'places', 'contacts'])
       .where('token_hash', '=', ''),
   );
 
@@ -56,7 +60,8 @@ export function createSessions(database: Database, now: () => number, log: Fasti
         // Crew can still read their schedule on a server whose disk is full.
         await renewal.execute().catch((err: unknown) => log.error({ err }, 'a session could not be renewed'));
       }
-      return session;
+      const { id, accountId, revision } = session;
+      return { id, accountId, revision, cursor: formatCursor(cursorAt(now(), session)) };
     },
   };
 }

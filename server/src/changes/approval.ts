@@ -4,9 +4,8 @@ import { isRightPassword } from '../accounts/passwords';
 import type { Queries, Trx } from '../database/database';
 import { ApiError } from '../errors';
 import { appendEvent } from '../events/feed';
-import { sendFrame } from '../realtime/broadcasts';
 import type { Services } from '../resource';
-import { lockRoster, replaceDays, replaceRevision } from '../rosters/store';
+import { lockRoster, replaceDays } from '../rosters/store';
 import { getChangeRow, parseChange, updateChange } from './store';
 
 /** The change, unless it cannot be approved now whatever the password. */
@@ -42,9 +41,7 @@ async function applyChange(trx: Trx, change: ScheduleChange): Promise<ScheduleCh
   const approved: ScheduleChange = { ...change, status: 'APPROVED', approvedAt: toInstant(trx.now) };
   await replaceDays(trx, accountId, datesIn(rangeOf(change)), change.after);
   await updateChange(trx, approved);
-  await replaceRevision(trx, accountId);
   await trx.updateTable('crew').set({ wrong_passwords: 0 }).where('id', '=', accountId).execute();
-  sendFrame(trx, { accountId }, { type: 'roster_updated' });
   await appendEvent(trx, { type: 'change_approved', accountId, changeId, fromDate, toDate });
   return approved;
 }

@@ -11,19 +11,34 @@ interface Page {
   before?: string;
 }
 
-/** Every pending change on the first page, and then settled ones. One query, so that none is missed as it settles. */
-export async function listOwnChanges(db: Queries, accountId: string, { limit, before }: Page): Promise<string> {
-  const own = changesOf(db, accountId).select('seq');
-  let settled = own.where('status', '!=', 'PENDING').orderBy('seq', 'desc').limit(limit);
-  if (before) settled = settled.where('seq', '<', (await getChangeRow(db, accountId, before)).seq);
-  const rows = await changesOf(db, accountId)
+const settledChanges = (db: Queries, accountId: string, limit: number) =>
+  changesOf(db, accountId).where('status', '!=', 'PENDING').orderBy('seq', 'desc').limit(limit);
+
+/** Every pending change and the newest settled ones. One query, so that none is missed as it settles. */
+const latestChanges = (db: Queries, accountId: string, settledLimit: number) =>
+  changesOf(db, accountId)
     .select('json')
-    .where((eb) => eb.or([eb('seq', 'in', settled), ...(before ? [] : [eb('status', '=', 'PENDING')])]))
-    .orderBy((eb) => eb('status', '=', 'PENDING'), 'desc')
-    .orderBy('seq', 'desc')
-    .execute();
-  return jsonList(rows);
+    .where((eb) =>
+      eb('seq', 'in', settledChanges(db, accountId, settledLimit).select('seq')).or('status', '=', 'PENDING'),
+    );
+
+/** Every pending change on the first page, and then settled ones. */
+export async function listOwnChanges(db: Queries, accountId: string, { limit, before }: Page): Promise<string> {
+  if (before) {
+    const { seq } = await getChangeRow(db, accountId, before);
+    return jsonList(await settledChanges(db, accountId, limit).select('json').where('seq', '<', seq).execute());
+  }
+  const pendingFirst = latestChanges(db, accountId, limit).orderBy((eb) => eb('status', '=', 'PENDING'), 'desc');
+  return jsonList(await pendingFirst.orderBy('seq', 'desc').execute());
 }
+
+/** Newest first. */
+export const listLatestChanges = async (db: Queries, accountId: string, settledLimit: number) =>
+  jsonList(await latestChanges(db, accountId, settledLimit).orderBy('seq', 'desc').execute());
+
+/** Newest first. */
+export const listChangesById = async (db: Queries, accountId: string, ids: string[]) =>
+  jsonList(await changesOf(db, accountId).select('json').where('id', 'in', ids).orderBy('seq', 'desc').execute());
 
 /** Everybody's changes, newest first, as pieces of one JSON list. A whole airline's would not fit in memory. */
 export async function listAllChanges(db: Queries, query: Partial<Page> & { status?: ChangeStatus }) {

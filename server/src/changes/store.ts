@@ -2,8 +2,9 @@ import type { ScheduleChange } from '@crewsched/core';
 import { nextNumber } from '../database/counters';
 import type { Queries, Trx } from '../database/database';
 import { notFound } from '../errors';
-import { linkFlights } from '../flights/links';
+import { linkFlights, noteNewFlights } from '../flights/links';
 import { readableCode } from '../secrets';
+import { noteAlteration } from '../sync/alterations';
 
 /** Random, so that an id that crew or staff have quoted never names another change after a restore. */
 export const newChangeId = () => `CHG-${readableCode(10)}`;
@@ -27,7 +28,10 @@ export async function readPending(db: Queries, accountId: string): Promise<Sched
 
 export async function insertChange(trx: Trx, change: ScheduleChange): Promise<void> {
   const { id, userId, status } = change;
-  await linkFlights(trx, userId, id, [...change.before, ...change.after]);
+  const days = [...change.before, ...change.after];
+  noteAlteration(trx, userId, { changeIds: [id] });
+  await noteNewFlights(trx, userId, days);
+  await linkFlights(trx, userId, id, days);
   const seq = await nextNumber(trx, 'changes');
   await trx
     .insertInto('changes')
@@ -36,6 +40,7 @@ export async function insertChange(trx: Trx, change: ScheduleChange): Promise<vo
 }
 
 export async function updateChange(trx: Trx, change: ScheduleChange): Promise<void> {
+  noteAlteration(trx, change.userId, { changeIds: [change.id] });
   await trx
     .updateTable('changes')
     .set({ status: change.status, json: JSON.stringify(change) })

@@ -78,7 +78,7 @@ export const chat: Resource = {
       {
         schema: { summary: 'Replace the Contact Guide', body: ContactCategories, response: { 200: ContactCategories } },
       },
-      ({ body }) => saveContactCategories(database.db, body),
+      ({ body }) => database.transact((trx) => saveContactCategories(trx, body)),
     );
 
     api.post(

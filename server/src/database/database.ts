@@ -16,6 +16,8 @@ export type Trx = Transaction<Tables> & {
   now: number;
   /** Sent once the transaction commits, and never if it does not. */
   broadcasts: Broadcast[];
+  /** Run in order once the transaction's work is done, as part of it. */
+  beforeCommit: (() => Promise<void>)[];
   /** Held until the transaction ends. */
   lock(name: string, mode: LockMode): Promise<void>;
 };
@@ -24,6 +26,8 @@ export interface Database {
   /** Never use this inside `transact`: it cannot see that transaction's work, and may wait for it to end. */
   db: Queries;
   transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
+  /** Every query of `read` sees the same moment. It waits for no writer, and none waits for it. */
+  snapshot<Result>(read: (db: Queries) => Promise<Result>): Promise<Result>;
   /** For a one-row read that most requests make. Arguments take the place of the query's values, in order. */
   prepare<Row>(query: Compilable<Row>): (...values: string[]) => Promise<Row | undefined>;
   /** Hears what any server on this database broadcasts. */
@@ -48,11 +52,15 @@ export async function openDatabase(
     db: engine.db,
     transact(work) {
       const broadcasts: Broadcast[] = [];
-      return engine.transact(broadcasts, (trx) => {
+      return engine.transact(broadcasts, async (trx) => {
         const lock: Trx['lock'] = (name, mode) => engine.lock(trx, name, mode);
-        return work(Object.assign(trx, { now: now(), broadcasts, lock }));
+        const beforeCommit: Trx['beforeCommit'] = [];
+        const result = await work(Object.assign(trx, { now: now(), broadcasts, beforeCommit, lock }));
+        for (const step of beforeCommit) await step();
+        return result;
       });
     },
+    snapshot: engine.snapshot,
     prepare(query) {
       const read = engine.prepare(query.compile());
       return (...values) => read(values);

@@ -17,6 +17,7 @@ export interface Engine {
   db: Kysely<Tables>;
   /** Runs `work` in a transaction. What it adds to `broadcasts` reaches every server's listener once that commits. */
   transact<Result>(broadcasts: Broadcast[], work: (trx: Transaction<Tables>) => Promise<Result>): Promise<Result>;
+  snapshot<Result>(read: (db: Kysely<Tables>) => Promise<Result>): Promise<Result>;
   lock(trx: Transaction<Tables>, name: string, mode: LockMode): Promise<void>;
   prepare<Row>(query: CompiledQuery<Row>): (parameters: unknown[]) => Promise<Row | undefined>;
   isListening(): boolean;

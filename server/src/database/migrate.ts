@@ -3,12 +3,14 @@ import type { EngineName } from './engine';
 import { allowSeveralDuties } from './migrations/duties';
 import { createMessagingTables } from './migrations/messaging';
 import { createRosterTables } from './migrations/rosters';
+import { createSyncTables } from './migrations/sync';
 
 /** In the order they run. Once released, a migration is never edited, renamed or removed. */
 const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<void>> = {
   rosters: createRosterTables,
   messaging: createMessagingTables,
   duties: allowSeveralDuties,
+  sync: createSyncTables,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

@@ -45,6 +45,7 @@ export async function openPostgres(url: string, listener: BroadcastListener, log
       if (broadcasts.length > 0) await subscription.catchUp();
       return committed;
     },
+    snapshot: (read) => db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read),
     async lock(trx, name, mode) {
       const take = sql.raw(mode === 'shared' ? 'pg_advisory_xact_lock_shared' : 'pg_advisory_xact_lock');
       await sql`select ${take}(hashtext(${`crewsched ${name}`}))`.execute(trx);

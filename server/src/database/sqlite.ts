@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, type CompiledQuery } from 'kysely';
+import { Kysely, SqliteDialect, type CompiledQuery } from 'kysely';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 import type { BroadcastListener, Engine } from './engine';
@@ -60,6 +60,10 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
   }
   const reader = new Sqlite(file, { readonly: true });
   const db = new Kysely<Tables>({ dialect: sqliteDialect(reader, startWriter(file)) });
+  // A connection of their own, since a transaction on the reader would hold every other read in the past.
+  const snapshots = new Kysely<Tables>({
+    dialect: new SqliteDialect({ database: async () => new Sqlite(file, { readonly: true }) }),
+  });
 
   return {
     name: 'sqlite',
@@ -69,6 +73,7 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
       broadcasts.forEach(listener.receive);
       return result;
     },
+    snapshot: (read) => snapshots.transaction().execute(read),
     // Transactions already run one at a time.
     lock: async () => {},
     prepare<Row>({ sql }: CompiledQuery<Row>) {
@@ -77,6 +82,7 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
     },
     isListening: () => true,
     async close() {
+      await snapshots.destroy();
       await db.destroy();
       release();
     },

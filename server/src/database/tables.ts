@@ -7,6 +7,8 @@ import type { MessagingTables } from './messaging-tables';
 export interface Tables extends MessagingTables {
   migrations: { name: string };
   settings: { name: string; value: string };
+  /** One row. Each is a random token, replaced when that shared document alters. */
+  document_versions: { codes: string; places: string; contacts: string };
   counters: { name: string; value: number };
   crew: {
     id: string;
@@ -19,7 +21,7 @@ export interface Tables extends MessagingTables {
     password_hash: string | null;
     crew_password_hash: string | null;
     activated_at: string | null;
-    /** A random token, replaced by every write to the person's days, changes or flights. */
+    /** A random token, replaced whenever the person's record, days, changes or flights alter. */
     revision: string;
     /** A JSON list of date ranges. */
     published_ranges: Generated<string>;
@@ -53,5 +55,7 @@ export interface Tables extends MessagingTables {
   flights: { id: string; flight_key: string; has_memo: number; arrives_at: string; json: string };
   /** Which flights a person's days name. `change_id` is empty for the approved roster. */
   flight_links: { account_id: string; change_id: string; date: string; flight_key: string };
+  /** What each of a person's latest revisions altered. */
+  alterations: { account_id: string; position: number; from_revision: string; to_revision: string; summary: string };
   events: { seq: number; json: string };
 }

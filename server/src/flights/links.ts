@@ -1,8 +1,10 @@
 // Which flights belong to whom: this decides who may read one, and who hears of its memo.
-import type { DutyDay } from '@crewsched/core';
+import type { DateRange, DutyDay } from '@crewsched/core';
 import { inBatches } from '../database/batches';
 import type { Queries, Trx } from '../database/database';
 import { flightKeysOf, type PlainDay } from '../rosters/derived';
+import { spanOf } from '../rosters/ranges';
+import { noteAlteration } from '../sync/alterations';
 
 /** Stands in for a change's id. */
 export const APPROVED_ROSTER = '';
@@ -26,6 +28,19 @@ export const currentLinks = (db: Queries) =>
     .selectFrom('flight_links')
     .leftJoin('changes', 'changes.id', 'flight_links.change_id')
     .where((eb) => eb('change_id', '=', APPROVED_ROSTER).or('changes.status', '=', 'PENDING'));
+
+export const ownLinks = (db: Queries, accountId: string, { from, to }: DateRange) =>
+  currentLinks(db).where('flight_links.account_id', '=', accountId).where('date', '>=', from).where('date', '<=', to);
+
+/** Call it before the days are stored. The person's phones already have the flights that were on those dates. */
+export async function noteNewFlights(trx: Trx, accountId: string, days: DutyDay[]): Promise<void> {
+  const span = spanOf(days.map(({ date }) => date));
+  if (!span) return;
+  const links = await ownLinks(trx, accountId, span).select(['date', 'flight_key']).execute();
+  const known = new Set(links.map((link) => `${link.date} ${link.flight_key}`));
+  const flightKeys = days.flatMap((day) => flightKeysOf(day).filter((key) => !known.has(`${day.date} ${key}`)));
+  noteAlteration(trx, accountId, { flightKeys });
+}
 
 /** Gives their keys. */
 export async function flightsWithMemo(db: Queries, days: PlainDay[]): Promise<Set<string>> {

@@ -2,11 +2,11 @@ import { flightKey } from '@crewsched/core';
 import { DateRange, Flight, FlightInput, IdParams } from '@crewsched/core/contract';
 import { z } from 'zod';
 import { notFound } from '../errors';
-import { jsonList, sendJson, sendVersioned } from '../http/replies';
+import { sendJson, sendVersioned } from '../http/replies';
 import { readPlaces } from '../places/directory';
 import type { Resource } from '../resource';
 import { checkRange } from '../rosters/ranges';
-import { currentLinks } from './links';
+import { listOwnFlights } from './lists';
 import { readFlight, saveFlight } from './store';
 
 export const flights: Resource = {
@@ -22,15 +22,7 @@ export const flights: Resource = {
       },
       ({ session, query }, reply) => {
         checkRange(query);
-        return sendVersioned(reply, session.revision, async () => {
-          const keys = currentLinks(db)
-            .select('flight_key')
-            .where('flight_links.account_id', '=', session.accountId)
-            .where('date', '>=', query.from)
-            .where('date', '<=', query.to);
-          const found = db.selectFrom('flights').select('json').where('flight_key', 'in', keys);
-          return jsonList(await found.orderBy('arrives_at').orderBy('id').execute());
-        });
+        return sendVersioned(reply, session.revision, () => listOwnFlights(db, session.accountId, query));
       },
     );
 

@@ -6,10 +6,9 @@ import type { Trx } from '../database/database';
 import { invalidField } from '../errors';
 import { requirePlace, type FindPlace } from '../places/directory';
 import { raiseAlert } from '../realtime/alerts';
-import { sendFrame } from '../realtime/broadcasts';
 import { toUtc } from '../rosters/intake';
 import { refreshDerived } from '../rosters/refresh';
-import { replaceRevision } from '../rosters/store';
+import { noteAlteration } from '../sync/alterations';
 import { offsetAt } from '../zones/offsets';
 import { noteOffsetsWritten } from '../zones/version';
 import { currentLinks } from './links';
@@ -65,9 +64,8 @@ export async function saveFlight(trx: Trx, flight: Flight, identity: 'flight_key
     .groupBy('flight_links.account_id')
     .execute();
   for (const { accountId, ...dates } of people) {
-    await replaceRevision(trx, accountId);
+    noteAlteration(trx, accountId, { flightKeys: [key] });
     if (Boolean(memo) !== Boolean(oldMemo)) await refreshDerived(trx, await lockPerson(trx, accountId), dates);
     if (memo && memo !== oldMemo) await raiseAlert(trx, { accountId }, { type: 'flight_memo', targetId: id });
-    else sendFrame(trx, { accountId }, { type: 'roster_updated' });
   }
 }

@@ -6,6 +6,12 @@ type Json = string | Readable;
 
 export const jsonList = (rows: { json: string }[]) => `[${rows.map(({ json }) => json).join()}]`;
 
+/** Joins values that are already JSON. */
+export function jsonObject(members: Record<string, string>): string {
+  const entries = Object.entries(members).map(([name, json]) => `${JSON.stringify(name)}:${json}`);
+  return `{${entries.join()}}`;
+}
+
 /** Sends text that is already JSON. */
 export const sendJson = (reply: FastifyReply, json: Json) => reply.type('application/json; charset=utf-8').send(json);
 

@@ -1,7 +1,6 @@
-import type { ApiErrorBody, DateRange, DutyDay } from '@crewsched/core';
+import { isPrivateUrl, type ApiErrorBody, type DateRange, type DutyDay } from '@crewsched/core';
 import { setTimeout } from 'node:timers/promises';
 import { Refusal } from '../import/problems';
-import { isPrivateUrl } from '../options';
 
 const TIMEOUT_MS = 60_000;
 const MAX_RATE_WAITS = 5;

@@ -1,9 +1,9 @@
 import type { Place, PlaceInput } from '@crewsched/core/contract';
 import type { Queries } from '../database/database';
+import { readDocumentJson } from '../database/documents';
 import { invalidField } from '../errors';
 import { airportTable } from './airport-table';
 import { canonicalCode, resolveCompanyPlaces } from './company';
-import { readCompanyPlacesJson } from './store';
 
 /** Takes an upper-case IATA, ICAO or company code, and gives the place under its canonical code. */
 export type FindPlace = (code: string) => Place | undefined;
@@ -18,7 +18,7 @@ let latest: { json: string; findPlace: FindPlace } | undefined;
 
 /** The list is read each time, because another server may have replaced it. It is resolved only when it differs. */
 export async function readPlaces(db: Queries): Promise<FindPlace> {
-  const json = await readCompanyPlacesJson(db);
+  const json = await readDocumentJson(db, 'places');
   if (latest?.json !== json) latest = { json, findPlace: placeFinder(JSON.parse(json) as PlaceInput[]) };
   return latest.findPlace;
 }

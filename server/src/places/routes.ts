@@ -1,11 +1,10 @@
 import { Place, PlaceInput } from '@crewsched/core/contract';
 import { z } from 'zod';
-import { getPerson, placeCodes } from '../accounts/crew';
+import { readDocumentJson, saveDocument } from '../database/documents';
 import { sendTagged } from '../http/replies';
 import type { Resource } from '../resource';
-import { readPlaces } from './directory';
 import { checkBasesKept, checkPlaces } from './intake';
-import { readCompanyPlacesJson, writeCompanyPlaces } from './store';
+import { readOwnPlaces } from './own-places';
 
 const CompanyPlaces = z.array(PlaceInput).max(1000);
 
@@ -14,11 +13,7 @@ export const places: Resource = {
     api.get(
       '/places',
       { schema: { summary: 'Your bases, and the places on your days and changes', response: { 200: z.array(Place) } } },
-      async ({ session }, reply) => {
-        const findPlace = await readPlaces(db);
-        const codes = placeCodes(await getPerson(db, session.accountId));
-        return sendTagged(reply, JSON.stringify(codes.flatMap((code) => findPlace(code) ?? [])));
-      },
+      async ({ session }, reply) => sendTagged(reply, JSON.stringify(await readOwnPlaces(db, session.accountId))),
     );
   },
 
@@ -31,7 +26,7 @@ export const places: Resource = {
           response: { 200: CompanyPlaces },
         },
       },
-      async (_request, reply) => sendTagged(reply, await readCompanyPlacesJson(database.db)),
+      async (_request, reply) => sendTagged(reply, await readDocumentJson(database.db, 'places')),
     );
     api.put(
       '/places',
@@ -40,7 +35,7 @@ export const places: Resource = {
         const checked = checkPlaces(body);
         await database.transact(async (trx) => {
           await checkBasesKept(trx, checked);
-          await writeCompanyPlaces(trx, checked);
+          await saveDocument(trx, 'places', checked);
         });
         return checked;
       },

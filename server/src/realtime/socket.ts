@@ -41,11 +41,12 @@ function serveSocket(socket: WebSocket, request: FastifyRequest, services: Servi
     token = offered;
     request.session = session;
     hub.join(socket, session);
-    // A sign-out during the first look-up found no socket to close.
-    if (!(await sessions.find(offered))) return socket.close(CLOSE_UNAUTHORIZED);
     await limits.refundStranger(request);
     await limits.crew(request);
-    reply({ type: 'ready' });
+    // A sign-out or an alteration during the first look-up found no socket to tell.
+    const subscribed = await sessions.find(offered);
+    if (!subscribed) return socket.close(CLOSE_UNAUTHORIZED);
+    reply({ type: 'ready', cursor: subscribed.cursor });
   }
 
   async function answer(json: unknown) {

@@ -1,6 +1,6 @@
 import { CodeDefinition } from '@crewsched/core/contract';
 import { z } from 'zod';
-import { readSetting, writeSetting } from '../database/settings';
+import { readDocumentJson, saveDocument } from '../database/documents';
 import { invalidField } from '../errors';
 import { sendTagged } from '../http/replies';
 import type { Api, Resource, Services } from '../resource';
@@ -11,7 +11,7 @@ function addCodeList(api: Api, { database: { db } }: Services) {
   api.get(
     '/codes',
     { schema: { summary: 'What each job and duty code means', response: { 200: Codes } } },
-    async (_request, reply) => sendTagged(reply, (await readSetting(db, 'codes')) ?? '[]'),
+    async (_request, reply) => sendTagged(reply, await readDocumentJson(db, 'codes')),
   );
 }
 
@@ -19,7 +19,6 @@ export const codes: Resource = {
   crew: addCodeList,
 
   office(api, services) {
-    const { db } = services.database;
     addCodeList(api, services);
     api.put(
       '/codes',
@@ -32,7 +31,7 @@ export const codes: Resource = {
           }
           seen.add(`${kind} ${code}`);
         }
-        await writeSetting(db, 'codes', JSON.stringify(body));
+        await services.database.transact((trx) => saveDocument(trx, 'codes', body));
         return body;
       },
     );

@@ -2,8 +2,9 @@ import { jstDate } from '@crewsched/core';
 import { Holiday } from '@crewsched/core/contract';
 import japan from '@holiday-jp/holiday_jp';
 import { z } from 'zod';
-import { sendTagged } from '../http/replies';
+import { sendVersioned } from '../http/replies';
 import type { Resource } from '../resource';
+import { contentVersion } from '../secrets';
 
 const YEARS_BACK = 15;
 const YEARS_AHEAD = 5;
@@ -16,6 +17,21 @@ const HOLIDAYS: Holiday[] = Object.values(japan.holidays).map(({ date, name, nam
 
 const yearOf = (date: string) => Number(date.slice(0, 4));
 
+function listAround(year: number) {
+  const near = HOLIDAYS.filter(({ date }) => yearOf(date) >= year - YEARS_BACK && yearOf(date) <= year + YEARS_AHEAD);
+  const json = JSON.stringify(near);
+  return { year, json, version: contentVersion(json) };
+}
+
+let latest: ReturnType<typeof listAround> | undefined;
+
+/** Made once a year, since every cursor holds its version. */
+export function holidaysAround(today: string) {
+  const year = yearOf(today);
+  if (latest?.year !== year) latest = listAround(year);
+  return latest;
+}
+
 export const holidays: Resource = {
   crew(api, { now }) {
     api.get(
@@ -27,11 +43,8 @@ export const holidays: Resource = {
         },
       },
       (_request, reply) => {
-        const year = yearOf(jstDate(now()));
-        const near = HOLIDAYS.filter(
-          ({ date }) => yearOf(date) >= year - YEARS_BACK && yearOf(date) <= year + YEARS_AHEAD,
-        );
-        return sendTagged(reply, JSON.stringify(near));
+        const { version, json } = holidaysAround(jstDate(now()));
+        return sendVersioned(reply, version, () => json);
       },
     );
   },

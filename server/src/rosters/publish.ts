@@ -14,7 +14,6 @@ import { insertChange, newChangeId, readPending, updateChange } from '../changes
 import type { Trx } from '../database/database';
 import { readPlaces } from '../places/directory';
 import { raiseAlert } from '../realtime/alerts';
-import { sendFrame } from '../realtime/broadcasts';
 import { noteOffsetsWritten } from '../zones/version';
 import { readRoster, toUtc } from './intake';
 import { lastSentDays, planRoster, type RosterPlan, type RosterState } from './plan';
@@ -70,7 +69,6 @@ async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId:
   const targets: (string | null)[] = changeId ? [changeId] : plan.superseded.map(({ id }) => id);
   if (plan.firstPublished.size > 0) targets.unshift(null);
   for (const targetId of targets) await raiseAlert(trx, { accountId }, { type: 'schedule_change', targetId });
-  if (targets.length === 0) sendFrame(trx, { accountId }, { type: 'roster_updated' });
 }
 
 export async function publishRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterOutcome> {
@@ -83,8 +81,9 @@ export async function publishRoster(trx: Trx, accountId: string, roster: RosterI
   await noteSent(trx, person, roster, days);
   const change = plan.change && draftChange(plan.change, plan, roster, person.id, trx.now);
   const changeId = change?.id ?? null;
-  for (const old of plan.superseded) await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy: changeId });
+  // The new one first, so that the flights it carries on from the old ones do not count as new.
   if (change) await insertChange(trx, change);
+  for (const old of plan.superseded) await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy: changeId });
   await announce(trx, person.id, plan, changeId);
   return { ...summarize(plan), changeId };
 }

@@ -25,3 +25,14 @@ export function addRange(ranges: DateRange[], added: DateRange): DateRange[] {
     ...ranges.filter(({ from }) => from > widened.to),
   ];
 }
+
+/** The fewest ranges that hold just these dates, in order. */
+export function rangesOf(dates: Iterable<string>): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of [...new Set(dates)].sort()) {
+    const last = ranges.at(-1);
+    if (last && addDays(last.to, 1) === date) last.to = date;
+    else ranges.push({ from: date, to: date });
+  }
+  return ranges;
+}

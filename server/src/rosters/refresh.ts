@@ -5,9 +5,8 @@ import { readPending, updateChange } from '../changes/store';
 import type { Trx } from '../database/database';
 import { flightsWithMemo } from '../flights/links';
 import { readPlaces, requirePlace, type FindPlace } from '../places/directory';
-import { sendFrame } from '../realtime/broadcasts';
 import { derive, type PlainDay } from './derived';
-import { readDays, replaceDays, replaceRevision } from './store';
+import { readDays, replaceDays } from './store';
 
 export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], findPlace: FindPlace): Promise<DutyDay[]> {
   const record = toCrewRecord(person);
@@ -17,8 +16,8 @@ export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], fin
   return days.map((day) => derive(day, baseZone(day.date), memos));
 }
 
-/** Brings offsets and memo marks up to date, in the range and in pending changes. Says whether any differed. */
-export async function refreshDerived(trx: Trx, person: Person, range: DateRange): Promise<boolean> {
+/** Brings offsets and memo marks up to date, in the range and in pending changes. */
+export async function refreshDerived(trx: Trx, person: Person, range: DateRange): Promise<void> {
   const findPlace = await readPlaces(trx);
   const refresh = (days: DutyDay[]) => deriveDays(trx, person, days, findPlace);
   const stored = await readDays(trx, person.id, range);
@@ -31,19 +30,12 @@ export async function refreshDerived(trx: Trx, person: Person, range: DateRange)
     days.filter(({ date }) => dates.has(date)),
   );
 
-  let differed = dates.size > 0;
   for (const change of await readPending(trx, person.id)) {
     const refreshed = { ...change, before: await refresh(change.before), after: await refresh(change.after) };
-    if (isDeepStrictEqual(refreshed, change)) continue;
-    await updateChange(trx, refreshed);
-    differed = true;
+    if (!isDeepStrictEqual(refreshed, change)) await updateChange(trx, refreshed);
   }
-  return differed;
 }
 
-/** Works out the offsets again from a date on, and tells the person's phones if any differed. */
-export async function refreshOffsets(trx: Trx, person: Person, from = '0000-01-01'): Promise<void> {
-  if (!(await refreshDerived(trx, person, { from, to: '9999-12-31' }))) return;
-  await replaceRevision(trx, person.id);
-  sendFrame(trx, { accountId: person.id }, { type: 'roster_updated' });
-}
+/** Works out the offsets again from a date on. */
+export const refreshOffsets = (trx: Trx, person: Person, from = '0000-01-01') =>
+  refreshDerived(trx, person, { from, to: '9999-12-31' });

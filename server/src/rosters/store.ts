@@ -1,9 +1,11 @@
 import { daysByDate, type DateRange, type DutyDay } from '@crewsched/core';
 import { sql } from 'kysely';
-import { lockPerson, newRevision, placeCodes, publishedRanges, type Person } from '../accounts/crew';
+import { lockPerson, placeCodes, publishedRanges, type Person } from '../accounts/crew';
 import type { Database, Queries, Trx } from '../database/database';
 import { inBatches } from '../database/batches';
-import { APPROVED_ROSTER, linkFlights } from '../flights/links';
+import { APPROVED_ROSTER, linkFlights, noteNewFlights } from '../flights/links';
+import { jsonList } from '../http/replies';
+import { noteAlteration } from '../sync/alterations';
 import { placeCodesOf } from './derived';
 import { addRange } from './ranges';
 
@@ -16,20 +18,16 @@ export async function lockRoster(trx: Trx, accountId: string): Promise<Person> {
   return lockPerson(trx, accountId);
 }
 
-/** Call it in every transaction that alters what /schedule, /changes or /flights would say. */
-export async function replaceRevision(trx: Trx, accountId: string): Promise<void> {
-  await trx.updateTable('crew').set({ revision: newRevision() }).where('id', '=', accountId).execute();
-}
-
-/** Notes the dates and places of a roster that the office has sent, and replaces the revision. */
+/** Notes the dates and places of a roster that the office has sent. */
 export async function noteSent(trx: Trx, person: Person, range: DateRange, days: DutyDay[]): Promise<void> {
+  const ranges = JSON.stringify(addRange(publishedRanges(person), range));
+  const knownPlaces = placeCodes(person);
+  const places = [...new Set([...knownPlaces, ...placeCodesOf(days)])];
+  if (ranges !== person.published_ranges) noteAlteration(trx, person.id, { documents: ['me'] });
+  if (places.length > knownPlaces.length) noteAlteration(trx, person.id, { documents: ['places'] });
   await trx
     .updateTable('crew')
-    .set({
-      revision: newRevision(),
-      published_ranges: JSON.stringify(addRange(publishedRanges(person), range)),
-      place_codes: JSON.stringify([...new Set([...placeCodes(person), ...placeCodesOf(days)])]),
-    })
+    .set({ published_ranges: ranges, place_codes: JSON.stringify(places) })
     .where('id', '=', person.id)
     .execute();
 }
@@ -48,6 +46,12 @@ export async function readDays(db: Queries, accountId: string, range: DateRange)
   return (await selectDays(db, accountId, range).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
 }
 
+export async function listDays(db: Queries, accountId: string, ranges: DateRange[]): Promise<string> {
+  const rows = [];
+  for (const range of ranges) rows.push(await selectDays(db, accountId, range).execute());
+  return jsonList(rows.flat());
+}
+
 /** The database joins the days into the reply, so none is parsed. */
 export function prepareScheduleRead({ db, prepare }: Database) {
   const list = sql<string>`concat('[', string_agg(json, ','), ']')`;
@@ -55,10 +59,27 @@ export function prepareScheduleRead({ db, prepare }: Database) {
   return async (accountId: string, { from, to }: DateRange) => (await read(accountId, from, to))?.json ?? '[]';
 }
 
+interface DayRow {
+  date: string;
+  position: number;
+  json: string;
+}
+
+function datesThatDiffer(before: DayRow[], after: DayRow[]): string[] {
+  function missingFrom(others: DayRow[], rows: DayRow[]) {
+    const jsonByKey = new Map(others.map(({ date, position, json }) => [`${date} ${position}`, json]));
+    return rows.filter(({ date, position, json }) => jsonByKey.get(`${date} ${position}`) !== json);
+  }
+  return [...missingFrom(before, after), ...missingFrom(after, before)].map(({ date }) => date);
+}
+
 /** Empties the dates, then stores the days. */
 export async function replaceDays(trx: Trx, accountId: string, dates: string[], days: DutyDay[]): Promise<void> {
+  await noteNewFlights(trx, accountId, days);
+  const removed: DayRow[] = [];
   for (const batch of inBatches(dates)) {
-    await trx.deleteFrom('days').where('account_id', '=', accountId).where('date', 'in', batch).execute();
+    const removal = trx.deleteFrom('days').where('account_id', '=', accountId).where('date', 'in', batch);
+    removed.push(...(await removal.returning(['date', 'position', 'json']).execute()));
     await trx
       .deleteFrom('flight_links')
       .where('account_id', '=', accountId)
@@ -71,4 +92,5 @@ export async function replaceDays(trx: Trx, accountId: string, dates: string[], 
   );
   for (const batch of inBatches(rows)) await trx.insertInto('days').values(batch).execute();
   await linkFlights(trx, accountId, APPROVED_ROSTER, days);
+  noteAlteration(trx, accountId, { dates: datesThatDiffer(removed, rows) });
 }

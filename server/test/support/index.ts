@@ -9,6 +9,7 @@ export * from './duties';
 export * from './files';
 export * from './rosters';
 export * from './storage';
+export * from './sync';
 
 /** Stands still until it is moved. It starts at noon JST on 20 January 2027. */
 export function createClock(start = '2027-01-20T03:00:00Z') {
