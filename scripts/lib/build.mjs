@@ -8,7 +8,7 @@ import { ROOT, announce, fromRoot, npm, readJson, tool } from './run.mjs';
 const NOT_SOURCE = /^(node_modules|dist|\.expo|ios|android|test|__tests__|expo-env\.d\.ts)$|\.tsbuildinfo$/;
 /** The web build writes it among the app's sources. */
 const GENERATED = fromRoot('mobile/public/pdf-viewer');
-const AIRPORT_TABLE = 'server/src/places/airports.json';
+const AIRPORT_TABLE = 'server/src/platform/places/airports.json';
 const COMPRESSIBLE = /\.(html|js|mjs|css|json|svg|ttf|otf|wasm)$/;
 
 function filesUnder(path, skipped) {
@@ -27,7 +27,7 @@ export async function bundleServer(outdir = fromRoot('dist')) {
   for (const name of readdirSync(outdir)) if (name.endsWith('.js')) rmSync(join(outdir, name));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { crewsched: 'server/src/cli.ts' },
+    entryPoints: { crewsched: 'server/src/commands/cli.ts' },
     outdir,
     bundle: true,
     // Each import() becomes a file of its own, so that a command loads only what it uses.
@@ -61,7 +61,7 @@ const APP_VARIABLES = /^(EXPO_PUBLIC_|CREWSCHED_APP_|CREWSCHED_SERVER_URL$)/;
 const AIRPORTS = {
   name: 'airports',
   title: 'the airport table',
-  inputs: ['server/airports', 'server/src/places/cities.ts', 'server/src/zones/same-time.ts'],
+  inputs: ['server/airports', 'server/src/platform/places/cities.ts', 'server/src/platform/zones/same-time.ts'],
   output: AIRPORT_TABLE,
   build: () => npm(tool('tsx', 'server/airports/write.ts')),
 };

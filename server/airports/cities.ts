@@ -1,5 +1,5 @@
 // Gives each airport a short name and the city that it serves.
-import { cityOf, nameKey } from '../src/places/cities';
+import { cityOf, nameKey } from '../src/platform/places/cities';
 import type { Recorder } from './findings';
 import type { Names } from './names';
 import { bestListing, type Evidence, type Listing } from './sources';

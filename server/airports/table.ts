@@ -1,4 +1,4 @@
-import type { AirportFile } from '../src/places/airport-table';
+import type { AirportFile } from '../src/platform/places/airport-table';
 import { nameAirports } from './cities';
 import { recorder, type Finding } from './findings';
 import { settleIcaoCodes } from './icao';

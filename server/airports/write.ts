@@ -6,7 +6,7 @@ import { RULINGS } from './rulings';
 import { readEvidence } from './sources';
 import { makeTable } from './table';
 
-const OUTPUT = fileURLToPath(new URL('../src/places/airports.json', import.meta.url));
+const OUTPUT = fileURLToPath(new URL('../src/platform/places/airports.json', import.meta.url));
 
 const { table, findings } = makeTable(await readEvidence(), RULINGS, readNames());
 

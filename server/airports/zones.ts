@@ -1,7 +1,7 @@
 // Up to three sources vote on an airport's zone: the two lists, and the map of zones at its position.
 import { find as zonesAt } from 'geo-tz/all';
 import moment from 'moment-timezone';
-import { keepSameTime } from '../src/zones/same-time';
+import { keepSameTime } from '../src/platform/zones/same-time';
 import type { Recorder } from './findings';
 import { bestListing, type Evidence, type Listing } from './sources';
 

@@ -1,7 +1,7 @@
 import { DAY_MS, MAX_ATTACHMENT_BYTES } from '@crewsched/core';
 import { Attachment } from '@crewsched/core/contract';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { discardUnusedUploads } from '../src/attachments/store';
+import { discardUnusedUploads } from '../src/resources/attachments/store';
 import { MEGABYTE, ok, pdfFile, pngFile, startTestServer, upload } from './support';
 
 const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');

@@ -12,7 +12,7 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { startServer } from '../src/server';
+import { startServer } from '../src/commands/serve/server';
 import { FEBRUARY, crewClient, dayOff, flyingMonth, ok, rosterDesk, startTestServer, temporaryDir } from './support';
 import { buildCommand } from './support/command';
 

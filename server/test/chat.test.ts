@@ -1,8 +1,8 @@
 import { MAX_MESSAGE_LENGTH } from '@crewsched/core';
 import { Conversation, Message } from '@crewsched/core/contract';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { postMessage } from '../src/chat/messages';
-import { SLICE_ROWS } from '../src/database/search';
+import { SLICE_ROWS } from '../src/platform/database/search';
+import { postMessage } from '../src/resources/chat/messages';
 import { flyingDay, ok, rosterDesk, startTestServer } from './support';
 
 const GUIDE = [{ id: 'pay', label: '手当', desk: 'Payroll', hours: '09:00–17:00' }];

@@ -2,8 +2,8 @@ import { foldForSearch, jstDate, toInstant } from '@crewsched/core';
 import { Notice } from '@crewsched/core/contract';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { SLICE_ROWS } from '../src/database/search';
-import { saveNotice } from '../src/notices/store';
+import { SLICE_ROWS } from '../src/platform/database/search';
+import { saveNotice } from '../src/resources/notices/store';
 import { ok, pdfFile, startTestServer, upload } from './support';
 
 let server, crew;

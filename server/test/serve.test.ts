@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { checkOptions, listenHost } from '../src/options';
+import { checkOptions, listenHost } from '../src/platform/options';
 import { OFFICE_KEY, createStorage, ok, startTestServer } from './support';
 import { buildCommand } from './support/command';
 

@@ -12,7 +12,7 @@ import {
   type SyncReply,
 } from '@crewsched/core';
 import { expect, onTestFinished, test } from 'vitest';
-import { seededRandom } from '../src/demo/random';
+import { seededRandom } from '../src/commands/demo/random';
 import { dayOff, flightDetails, flyingDay, leg, ok, rosterDesk, startTestServer, syncSince } from './support';
 
 const ROUNDS = 35;

@@ -2,8 +2,8 @@ import { DAY_MS, SETTLED_CHANGES_KEPT, datesIn } from '@crewsched/core';
 import { SyncReply } from '@crewsched/core/contract';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { REVISIONS_KEPT } from '../src/sync/alterations';
-import { formatCursor, parseCursor } from '../src/sync/cursor';
+import { REVISIONS_KEPT } from '../src/resources/sync/alterations';
+import { formatCursor, parseCursor } from '../src/resources/sync/cursor';
 import {
   FEBRUARY,
   dayOff,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { startServer } from '../src/server';
+import { startServer } from '../src/commands/serve/server';
 import { startFcm } from './push/vendors';
 import { OFFICE_KEY, clientsFor, createClock, crewClient, dayOff, flyingDay, ok, rosterDesk } from './support';
 import { startCluster } from './support/cluster';

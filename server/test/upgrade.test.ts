@@ -1,6 +1,6 @@
 import type { DutyDay, Flight } from '@crewsched/core';
 import { afterEach, beforeEach, expect, test } from 'vitest';
-import { writeSetting } from '../src/database/settings';
+import { writeSetting } from '../src/platform/database/settings';
 import {
   RELEASED,
   RELEASED_REPLIES,

@@ -4,9 +4,9 @@ import { readNames } from '../../airports/names';
 import { RULINGS, type Rulings } from '../../airports/rulings';
 import { bestListing, readEvidence, type Evidence } from '../../airports/sources';
 import { makeTable } from '../../airports/table';
-import { airportTable } from '../../src/places/airport-table';
-import { placeFinder, requirePlace } from '../../src/places/directory';
-import { findZone, offsetAt } from '../../src/zones/offsets';
+import { airportTable } from '../../src/platform/places/airport-table';
+import { placeFinder, requirePlace } from '../../src/platform/places/directory';
+import { findZone, offsetAt } from '../../src/platform/zones/offsets';
 
 const airport = (code: string) => requirePlace(placeFinder([]), code, 'code');
 

@@ -4,7 +4,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { connectOffice } from '../../src/office-cli/client';
+import { connectOffice } from '../../src/commands/office/client';
 import { ok, rosterDesk, startTestServer, type TestServer } from '../support';
 import { crewsched, sample, saved } from './support';
 

@@ -2,10 +2,10 @@ import { RosterInput } from '@crewsched/core/contract';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { Refusal } from '../../src/import/problems';
-import { splitRange } from '../../src/import/ranges';
-import { placeFinder } from '../../src/places/directory';
-import { readRoster } from '../../src/rosters/intake';
+import { Refusal } from '../../src/commands/office/readers/problems';
+import { splitRange } from '../../src/commands/office/readers/ranges';
+import { placeFinder } from '../../src/platform/places/directory';
+import { readRoster } from '../../src/resources/rosters/intake';
 import { rostersIn, sample } from './support';
 
 const SEED = 20_300_204;

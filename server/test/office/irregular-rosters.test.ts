@@ -1,7 +1,7 @@
 // Rosters shaped like real ones, sent to the real server.
 import { dutiesIn, minutesBetween, restBetween, rosterContext, totalsFor, type DutyDay } from '@crewsched/core';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
-import { DEMO_CODES } from '../../src/demo/codes';
+import { DEMO_CODES } from '../../src/commands/demo/codes';
 import { FEBRUARY, jst, ok, rosterDesk, startTestServer, type TestServer } from '../support';
 import { crewsched, sample, saved } from './support';
 

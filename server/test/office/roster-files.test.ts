@@ -1,7 +1,7 @@
 import Encoding from 'encoding-japanese';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { MAX_ROWS } from '../../src/import/grid';
+import { MAX_ROWS } from '../../src/commands/office/readers/grid';
 import { daysIn, rostersIn, sample, sheetXml, workbook, type SheetCell } from './support';
 
 const HEADER = 'account,date,duty,report,flight,from,start,to,end,release';

@@ -3,8 +3,8 @@ import { MINUTE_MS, addDays, daysBetween, toInstant, type DayInput, type JobInpu
 import fc from 'fast-check';
 import moment from 'moment-timezone';
 import { expect, test } from 'vitest';
-import { generateDays } from '../../src/demo/generate';
-import { placeFinder } from '../../src/places/directory';
+import { generateDays } from '../../src/commands/demo/generate';
+import { placeFinder } from '../../src/platform/places/directory';
 import { daysIn } from './support';
 
 const SEED = 20_300_204;

@@ -3,12 +3,12 @@ import { strToU8, zipSync } from 'fflate';
 import { rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
-import { addDemoCommands } from '../../src/demo/commands';
-import { readRosters, type RosterFileOptions } from '../../src/import/read-roster';
-import { ROSTER_TABLE } from '../../src/import/roster-columns';
-import { parseTable } from '../../src/import/table';
-import { addOfficeCommands } from '../../src/office-cli/commands';
-import { placeFinder } from '../../src/places/directory';
+import { addDemoCommands } from '../../src/commands/demo/commands';
+import { addOfficeCommands } from '../../src/commands/office/commands';
+import { readRosters, type RosterFileOptions } from '../../src/commands/office/readers/read-roster';
+import { ROSTER_TABLE } from '../../src/commands/office/readers/roster-columns';
+import { parseTable } from '../../src/commands/office/readers/table';
+import { placeFinder } from '../../src/platform/places/directory';
 import { OFFICE_KEY, temporaryDir } from '../support';
 
 export const sample = (name: string) => join(import.meta.dirname, 'rosters', name);

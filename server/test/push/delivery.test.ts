@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@crewsched/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { LEASE_MS, fanOut, takeDuePushes } from '../../src/push/outbox';
-import { raiseAlert } from '../../src/realtime/alerts';
+import { raiseAlert } from '../../src/resources/push/alerts';
+import { LEASE_MS, fanOut, takeDuePushes } from '../../src/resources/push/outbox';
 import { flightDetails, flyingDay, ok, rosterDesk, startTestServer } from '../support';
 import { startApns, startFcm } from './vendors';
 

@@ -3,10 +3,10 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createApnsSender } from '../../src/push/apns';
-import { createFcmSender } from '../../src/push/fcm';
-import type { Push } from '../../src/push/sender';
-import { pushSettingsFromEnv } from '../../src/push/settings';
+import { createApnsSender } from '../../src/platform/push/apns';
+import { createFcmSender } from '../../src/platform/push/fcm';
+import type { Push } from '../../src/platform/push/sender';
+import { pushSettingsFromEnv } from '../../src/platform/push/settings';
 import { applePem, googlePem, startApns, startFcm } from './vendors';
 
 const NOW = Date.parse('2027-02-01T00:00:00Z');

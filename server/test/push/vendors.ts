@@ -7,8 +7,8 @@ import type { AddressInfo } from 'node:net';
 import { json, text } from 'node:stream/consumers';
 import selfsigned from 'selfsigned';
 import { onTestFinished } from 'vitest';
-import type { ApnsSettings } from '../../src/push/apns';
-import type { FcmSettings } from '../../src/push/fcm';
+import type { ApnsSettings } from '../../src/platform/push/apns';
+import type { FcmSettings } from '../../src/platform/push/fcm';
 
 export interface Refusal {
   status: number;

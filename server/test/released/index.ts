@@ -3,8 +3,8 @@ import type { RosterInput } from '@crewsched/core';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import pg from 'pg';
-import { databaseFile } from '../../src/database/sqlite';
-import type { ServerOptions } from '../../src/server';
+import type { ServerOptions } from '../../src/commands/serve/server';
+import { databaseFile } from '../../src/platform/database/sqlite';
 import { createStorage, crewClient, startTestServer, type Storage } from '../support';
 
 export type AccountId = 'C1001' | 'P2001';

@@ -1,6 +1,6 @@
 // Browser tests use this too, so it imports no test runner.
 import { setTimeout } from 'node:timers/promises';
-import { startServer, type ServerOptions } from '../../src/server';
+import { startServer, type ServerOptions } from '../../src/commands/serve/server';
 import { OFFICE_KEY, clientsFor } from './clients';
 import { createStorage } from './storage';
 

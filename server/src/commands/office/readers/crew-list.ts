@@ -1,0 +1,84 @@
+import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
+import { CrewInput as CrewSchema, Id, Password } from '@crewsched/core/contract';
+import type { FindPlace } from '../../../platform/places/directory';
+import { cellReader, readPlace, readWith, readYesNo, requiredCellReader, withPlainSpaces } from './cells';
+import { readLoneDate } from './dates';
+import type { TableRow } from './grid';
+import { Problems, Refusal, quote } from './problems';
+import type { Table, TableShape } from './table';
+
+export const ACCOUNT_HEADINGS = ['account id', 'crew id', 'アカウント', 'アカウントID', '乗務員ID'];
+
+const COLUMNS = {
+  account: ACCOUNT_HEADINGS,
+  employee_no: ['employee', 'employee number', 'employee id', '社員番号', '従業員番号'],
+  name: ['display name', 'full name', '氏名', '名前'],
+  base: ['base airport', '基地', '所属基地', 'ベース'],
+  base_from: ['base since', '基地異動日', '基地適用日'],
+  password: ['パスワード'],
+  crew_password: ['crew system password', '承認パスワード'],
+  active: ['有効', '在籍'],
+};
+type CrewColumn = keyof typeof COLUMNS;
+export const CREW_TABLE: TableShape<CrewColumn> = {
+  columns: COLUMNS,
+  required: ['account', 'employee_no', 'name', 'base'],
+  commonWords: ['base_from'],
+};
+
+export interface CrewEntry {
+  line: number;
+  accountId: string;
+  input: CrewInput;
+}
+
+/** A password is taken exactly as it stands, and never appears in a message. */
+function readPassword(row: TableRow<CrewColumn>, column: CrewColumn): string | undefined {
+  const text = row.cell(column);
+  if (!text.trim()) return undefined;
+  if (text !== text.trim())
+    throw new Refusal(`${column} starts or ends with a space, which may or may not be meant. Remove it`);
+  if (!Password.safeParse(text).success) throw new Refusal(`${column} is over ${Password.maxLength} characters long`);
+  return text;
+}
+
+/** Shift_JIS saves a character that it lacks as "?", and reads the é of a Western file as a kanji. */
+const GARBLED = /[?\uFFFD\p{Cc}]|[a-z][\p{Script=Han}\uFF61-\uFF9F]|[\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
+
+/** Takes the cell as it was saved, since tidying would turn the old forms of kanji into common ones. */
+function readName(saved: string): string {
+  const name = withPlainSpaces(saved);
+  if (GARBLED.test(name)) throw new Refusal('lost characters when it was saved. Save the file as .xlsx or CSV UTF-8');
+  return readWith(CrewSchema.shape.displayName, name);
+}
+
+function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace): CrewEntry {
+  const need = requiredCellReader(row);
+  return {
+    line: row.line,
+    accountId: need('account', (text) => readWith(Id, text)),
+    input: {
+      employeeNo: need('employee_no', (text) => readWith(CrewSchema.shape.employeeNo, text)),
+      displayName: need('name', () => readName(row.cell('name'))),
+      baseAirport: need('base', (text) => readPlace(text, findPlace).code),
+      baseFrom: cellReader(row)('base_from', readLoneDate),
+      password: readPassword(row, 'password'),
+      crewPassword: readPassword(row, 'crew_password'),
+      active: cellReader(row)('active', readYesNo),
+    },
+  };
+}
+
+export function readCrewList(table: Table<CrewColumn>, findPlace: FindPlace): CrewEntry[] {
+  const problems = new Problems();
+  const entries = new Map<string, CrewEntry>();
+  for (const row of table.rows) {
+    const entry = problems.attempt(row.line, () => readEntry(row, findPlace));
+    if (!entry) continue;
+    const twin = entries.get(normalizeIdentifier(entry.accountId));
+    if (twin) problems.add(row.line, `account ${quote(entry.accountId)} is also on line ${twin.line}`);
+    else entries.set(normalizeIdentifier(entry.accountId), entry);
+  }
+  problems.throwIfAny();
+  return [...entries.values()];
+}

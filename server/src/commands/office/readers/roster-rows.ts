@@ -1,0 +1,166 @@
+// Reads the cells of a roster file, row by row. Times are still as they were written.
+import { foldForSearch, isDeadheadCode, type CodeDefinition, type CrewRecord } from '@crewsched/core';
+import { JobInput, DayInput } from '@crewsched/core/contract';
+import type { FindPlace } from '../../../platform/places/directory';
+import { accountFinder } from './accounts';
+import { cellReader, isDitto, readPlace, readWith, readYesNo, tidy } from './cells';
+import { readDate, settleDateOrder, type DateOrder } from './dates';
+import { flightNoOf, isTrain, readService } from './flights';
+import { createTextReaders } from './free-text';
+import type { TableRow } from './grid';
+import { Refusal, inCell, type Problems } from './problems';
+import { TIME_COLUMNS, type RosterColumn, type TimeColumn } from './roster-columns';
+import type { Table } from './table';
+import { hasDroppedZeros, readTime } from './times';
+import type { TimeCell, WrittenJob, WrittenRow } from './written-duty';
+
+const FLIGHT_JOB_CODE = 'FLT';
+const RIDE_JOB_CODE = 'DH';
+
+/** What the server knows, which a file's words are checked against. */
+export interface Airline {
+  crew: CrewRecord[];
+  codes: CodeDefinition[];
+  findPlace: FindPlace;
+}
+
+type Row = TableRow<RosterColumn>;
+
+/** A month's file repeats the same few dates, times and codes many thousands of times. */
+function remembered<Result>(read: (text: string) => Result) {
+  const results = new Map<string, Result>();
+  return (text: string) => results.get(text) ?? (results.set(text, read(text)).get(text) as Result);
+}
+
+function createReaders(rows: Row[], airline: Airline, dateOrder: DateOrder | undefined, problems: Problems) {
+  const firstLines = new Map<string, number>();
+  const writtenTimes = new Set<string>();
+  for (const row of rows) {
+    for (const column of TIME_COLUMNS) writtenTimes.add(row.cell(column));
+    const text = tidy(row.cell('date'));
+    if (text && !isDitto(text) && !firstLines.has(text)) firstLines.set(text, row.line);
+  }
+  const order = dateOrder ?? settleDateOrder(firstLines, problems);
+  const date = remembered((text) => readDate(text, order));
+  const dropsZeros = hasDroppedZeros([...writtenTimes].map(tidy));
+  const findPerson = accountFinder(airline.crew);
+  const definedCodes = new Map(airline.codes.map(({ code }) => [foldForSearch(code), code]));
+  const exactCodes = new Set(airline.codes.map(({ code }) => code));
+
+  return {
+    ...createTextReaders(),
+    date,
+    person: remembered((text) => {
+      const person = findPerson(text);
+      if (!person) throw new Refusal('is not on the server. Add the person first, with "crewsched crew load"');
+      return person;
+    }),
+    time: remembered((text) => readTime(text, { readDate: date, dropsZeros })),
+    code: remembered(
+      (text) =>
+        (exactCodes.has(text) ? text : definedCodes.get(foldForSearch(text))) ?? readWith(JobInput.shape.jobCode, text),
+    ),
+    trip: remembered((text) => readWith(DayInput.shape.tripId.unwrap().unwrap(), text)),
+    service: remembered(readService),
+    aircraft: remembered((text) => readWith(JobInput.shape.aircraftType.unwrap().unwrap(), text)),
+    airport: remembered((text) => readPlace(text, airline.findPlace).code),
+    isDeadheadCode: remembered(isDeadheadCode),
+  };
+}
+type Readers = ReturnType<typeof createReaders>;
+
+const readTimeCell = (row: Row, column: TimeColumn, readers: Readers) =>
+  cellReader(row)(column, (text): TimeCell => ({ time: readers.time(text), line: row.line, column, text }));
+
+function readJob(row: Row, readers: Readers, dutyCode: string): WrittenJob | undefined {
+  const read = cellReader(row);
+  const from = read('from', readers.airport);
+  const to = read('to', readers.airport);
+  const start = readTimeCell(row, 'start', readers);
+  const end = readTimeCell(row, 'end', readers);
+  const service = read('flight', readers.service) ?? {};
+  const givenCode = read('job', readers.code) ?? (service.number && FLIGHT_JOB_CODE);
+  const jobCode = givenCode ?? (service.name ? RIDE_JOB_CODE : dutyCode);
+  const deadhead =
+    read('deadhead', (text) => readers.isDeadheadCode(text) || readYesNo(text)) ??
+    (readers.isDeadheadCode(givenCode ?? dutyCode) || isTrain(service));
+  const flightNo = read('flight', () => flightNoOf(service, deadhead));
+  const aircraftType = read('aircraft', readers.aircraft);
+  const place = readers.place(row);
+
+  if (jobCode === FLIGHT_JOB_CODE && !flightNo && to !== from) throw new Refusal(`job ${jobCode} has no "flight"`);
+  if (!(flightNo || start || end || deadhead || jobCode !== dutyCode || (to && to !== from))) {
+    if (place) throw new Refusal('"place" is for a job, and this row has none. Add "start" and "end", or use "note"');
+    return undefined;
+  }
+  if (!start || !end || (flightNo && !(from && to))) {
+    const missing = Object.entries({ ...(flightNo && { from, to }), start, end }).filter(([, value]) => !value);
+    throw new Refusal(
+      `${flightNo ? `flight ${flightNo}` : `job ${jobCode}`} has no ${missing.map(([name]) => `"${name}"`).join(' or ')}`,
+    );
+  }
+  return { line: row.line, jobCode, flightNo, aircraftType, from, to, place, start, end, deadhead };
+}
+
+function readRow(row: Row, readers: Readers, rowDate: string, dutyCode: string): WrittenRow {
+  const read = cellReader(row);
+  return {
+    line: row.line,
+    rowDate,
+    hasOwnDate: read('date', isDitto) === false,
+    dutyCode,
+    job: readJob(row, readers, dutyCode),
+    tripId: read('trip', readers.trip),
+    airport: read('from', readers.airport),
+    pickup: readTimeCell(row, 'pickup', readers),
+    report: readTimeCell(row, 'report', readers),
+    release: readTimeCell(row, 'release', readers),
+    passportRequired: read('passport', readYesNo) ?? false,
+    mealProvided: read('meal', readYesNo) ?? false,
+    hotel: readers.hotel(row),
+    phone: readers.phone(row),
+    address: readers.address(row),
+    note: readers.note(row),
+  };
+}
+
+/** Reads a column in which a blank continues the row above. It gives undefined while the cell above stands refused. */
+function continuing<Value>(column: RosterColumn, read: (text: string) => Value, problems: Problems) {
+  let above: { value?: Value } | undefined;
+  return ({ line, cell }: Row) => {
+    const text = tidy(cell(column));
+    if (text && !isDitto(text)) above = { value: problems.attempt(line, () => inCell(line, column, text, read)) };
+    else if (!above) problems.add(line, `${column} is blank, and there is no row above to continue`);
+    return (above ??= {}).value;
+  };
+}
+
+/** Each person's rows, in the file's order. */
+export function readRows(
+  table: Table<RosterColumn>,
+  airline: Airline,
+  dateOrder: DateOrder | undefined,
+  problems: Problems,
+) {
+  const readers = createReaders(table.rows, airline, dateOrder, problems);
+  const personOf = continuing('account', readers.person, problems);
+  const dateOf = continuing('date', readers.date, problems);
+  const dutyCodeOf = continuing('duty', readers.code, problems);
+  const byPerson = new Map<CrewRecord, WrittenRow[]>();
+  const refusedDates = new Set<string>();
+
+  for (const row of table.rows) {
+    const person = personOf(row);
+    const date = dateOf(row);
+    const dutyCode = dutyCodeOf(row);
+    if (!person || !date || !dutyCode) continue;
+    const written = problems.attempt(row.line, () => readRow(row, readers, date, dutyCode));
+    if (!written) refusedDates.add(date + person.id);
+    else if (!byPerson.get(person)?.push(written)) byPerson.set(person, [written]);
+  }
+  // A duty that lacks a refused row would only give misleading problems of its own.
+  return [...byPerson].map(([person, rows]) => ({
+    person,
+    rows: rows.filter(({ rowDate }) => !refusedDates.has(rowDate + person.id)),
+  }));
+}

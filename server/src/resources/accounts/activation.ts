@@ -1,0 +1,71 @@
+import {
+  DAY_MS,
+  normalizeIdentifier,
+  toInstant,
+  type ActivationReply,
+  type ActivationRequest,
+  type IssuedActivationCode,
+} from '@crewsched/core';
+import type { Trx } from '../../platform/database/database';
+import { ApiError, invalidField } from '../../platform/errors';
+import type { Services } from '../../platform/resource';
+import { digest, readableCode } from '../../platform/secrets';
+import { findPerson, lockPerson, readCrewUser } from './crew';
+import { isRightPassword } from './passwords';
+import { startSession } from './sessions';
+
+const CODE_LENGTH = 8;
+const CODE_LIFE_MS = 14 * DAY_MS;
+const REUSABLE_CODE_LIFE_MS = 3650 * DAY_MS;
+
+export const hashCode = (accountId: string, code: string) =>
+  digest(`${normalizeIdentifier(accountId)} ${normalizeIdentifier(code)}`);
+
+const refusal = () => new ApiError('ACTIVATION_FAILED', 'Activation code invalid or expired');
+
+export async function issueCode(trx: Trx, accountId: string, reusable = false): Promise<IssuedActivationCode> {
+  const person = await lockPerson(trx, accountId);
+  if (!person.active) throw invalidField('accountId', `${person.id} is deactivated`);
+  const code = readableCode(CODE_LENGTH);
+  const expiresMs = trx.now + (reusable ? REUSABLE_CODE_LIFE_MS : CODE_LIFE_MS);
+  await trx
+    .insertInto('activation_codes')
+    .values({ account_id: person.id, code_hash: hashCode(person.id, code), expires_ms: expiresMs })
+    .execute();
+  return { code, expiresAt: toInstant(expiresMs) };
+}
+
+export async function activate(services: Services, request: ActivationRequest): Promise<ActivationReply> {
+  const { database, options, now } = services;
+  const person = await findPerson(database.db, request.accountId);
+  const code = { account_id: person?.id ?? '', code_hash: hashCode(request.accountId, request.code) };
+  // The code comes first, so that a stranger can neither test passwords nor make the server hash them.
+  const issued = await database.db
+    .selectFrom('activation_codes')
+    .select('expires_ms')
+    .where((eb) => eb.and(code))
+    .executeTakeFirst();
+  if (!person || !issued || issued.expires_ms <= now()) throw refusal();
+  if (!(await isRightPassword(services, person, 'activation', request.password))) throw refusal();
+
+  return database.transact(async (trx) => {
+    const { active, activated_at } = await lockPerson(trx, person.id);
+    if (!active) throw refusal();
+    if (!options.reusableCodes) {
+      const spent = await trx
+        .deleteFrom('activation_codes')
+        .where((eb) => eb.and(code))
+        .executeTakeFirst();
+      if (!spent.numDeletedRows) throw refusal();
+    }
+    if (!activated_at) {
+      await trx
+        .updateTable('crew')
+        .set({ activated_at: toInstant(trx.now) })
+        .where('id', '=', person.id)
+        .execute();
+    }
+    const session = await startSession(trx, person.id);
+    return { token: session.token, user: await readCrewUser(trx, session.id) };
+  });
+}

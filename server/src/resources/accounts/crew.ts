@@ -1,0 +1,80 @@
+import { normalizeIdentifier, type CrewRecord, type CrewUser, type DateRange, type FormerBase } from '@crewsched/core';
+import type { Selectable } from 'kysely';
+import type { Queries, Trx } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
+import { ApiError, notFound } from '../../platform/errors';
+import { randomToken } from '../../platform/secrets';
+
+export type Person = Selectable<Tables['crew']>;
+
+export const newRevision = () => randomToken(12);
+
+export const publishedRanges = (person: Pick<Person, 'published_ranges'>) =>
+  JSON.parse(person.published_ranges) as DateRange[];
+
+export const formerBases = (person: Person) => JSON.parse(person.former_bases) as FormerBase[];
+
+/** The bases, and every place that the person's days or changes have named. */
+export const placeCodes = (person: Person) => [
+  ...new Set([
+    person.base_airport,
+    ...formerBases(person).map(({ airport }) => airport),
+    ...(JSON.parse(person.place_codes) as string[]),
+  ]),
+];
+
+/** Letter case and character width do not matter. */
+export const findPerson = (db: Queries, accountId: string) =>
+  db.selectFrom('crew').selectAll().where('folded_id', '=', normalizeIdentifier(accountId)).executeTakeFirst();
+
+export async function getPerson(db: Queries, accountId: string): Promise<Person> {
+  const person = await findPerson(db, accountId);
+  if (!person) throw notFound(`Account ${accountId}`);
+  return person;
+}
+
+/** Makes every other transaction on this person wait, on both databases, and reads them afresh. */
+export async function lockPerson(trx: Trx, accountId: string): Promise<Person> {
+  const person = await trx
+    .updateTable('crew')
+    .set((eb) => ({ revision: eb.ref('revision') }))
+    .where('folded_id', '=', normalizeIdentifier(accountId))
+    .returningAll()
+    .executeTakeFirst();
+  if (!person) throw notFound(`Account ${accountId}`);
+  return person;
+}
+
+export const toCrewRecord = (person: Person): CrewRecord => ({
+  id: person.id,
+  employeeNo: person.employee_no,
+  displayName: person.display_name,
+  baseAirport: person.base_airport,
+  formerBases: formerBases(person),
+  active: person.active === 1,
+  activatedAt: person.activated_at,
+});
+
+export async function readCrewUser(db: Queries, sessionId: string): Promise<CrewUser> {
+  const person = await db
+    .selectFrom('sessions')
+    .innerJoin('crew', 'crew.id', 'sessions.account_id')
+    .selectAll('crew')
+    .select('push_token')
+    .where('sessions.id', '=', sessionId)
+    .executeTakeFirst();
+  if (!person?.activated_at) throw new ApiError('UNAUTHORIZED', 'Not signed in');
+  const ranges = publishedRanges(person);
+  return {
+    id: person.id,
+    employeeNo: person.employee_no,
+    displayName: person.display_name,
+    baseAirport: person.base_airport,
+    formerBases: formerBases(person),
+    activatedAt: person.activated_at,
+    pushToken: person.push_token,
+    publishedFrom: ranges.at(0)?.from ?? null,
+    publishedThrough: ranges.at(-1)?.to ?? null,
+    publishedRanges: ranges,
+  };
+}

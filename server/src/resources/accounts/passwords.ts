@@ -1,0 +1,45 @@
+import { hash, verify } from '@node-rs/argon2';
+import { z } from 'zod';
+import { ApiError } from '../../platform/errors';
+import type { CrewSystemOptions } from '../../platform/options';
+import type { Services } from '../../platform/resource';
+import type { Person } from './crew';
+
+/** Shorter than the app's own wait, so that the app hears why. */
+const CREW_SYSTEM_TIMEOUT_MS = 10_000;
+const Verdict = z.object({ valid: z.boolean() });
+
+type Purpose = 'activation' | 'approval';
+
+/** Argon2id, at the library's default of 19 MiB and two passes. */
+export const hashPassword = (password: string) => hash(password);
+
+async function askCrewSystem({ url, key }: CrewSystemOptions, question: object): Promise<boolean> {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...(key && { authorization: `Bearer ${key}` }) },
+    body: JSON.stringify(question),
+    redirect: 'error',
+    signal: AbortSignal.timeout(CREW_SYSTEM_TIMEOUT_MS),
+  });
+  // The reply might echo the password, so none of it goes into an error.
+  const verdict = Verdict.safeParse(await response.json().catch(() => undefined));
+  if (response.status !== 200 || !verdict.success) throw new Error(`status ${response.status}, and no verdict`);
+  return verdict.data.valid;
+}
+
+export async function isRightPassword(
+  { options, log }: Services,
+  person: Person,
+  purpose: Purpose,
+  password: string,
+): Promise<boolean> {
+  if (options.crewSystem) {
+    return askCrewSystem(options.crewSystem, { accountId: person.id, password, purpose }).catch((err: unknown) => {
+      log.error({ err }, 'the crew system gave no answer');
+      throw new ApiError('CREW_SYSTEM_UNAVAILABLE', 'The crew system cannot be reached. Try again later');
+    });
+  }
+  const stored = (purpose === 'approval' && person.crew_password_hash) || person.password_hash;
+  return stored !== null && verify(stored, password);
+}

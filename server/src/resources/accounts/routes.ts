@@ -1,0 +1,124 @@
+import { MINUTE_MS, normalizeIdentifier } from '@crewsched/core';
+import {
+  ActivationReply,
+  ActivationRequest,
+  CrewInput,
+  CrewRecord,
+  CrewUser,
+  Id,
+  IssuedActivationCode,
+} from '@crewsched/core/contract';
+import { normalizeIP } from '@fastify/rate-limit';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { ApiError } from '../../platform/errors';
+import { createLimit } from '../../platform/http/limits';
+import { sendTagged } from '../../platform/http/replies';
+import { repeat } from '../../platform/repeat';
+import type { Resource } from '../../platform/resource';
+import { activate, hashCode, issueCode } from './activation';
+import { getPerson, readCrewUser, toCrewRecord } from './crew';
+import { savePerson } from './save-person';
+import { endSessions } from './sessions';
+
+const ACTIVATION_FAILURES = { max: 10, timeWindow: 15 * MINUTE_MS };
+
+export const AccountParams = z.object({ accountId: Id });
+
+export const accounts: Resource = {
+  open(api, services) {
+    const failuresBy = (key: (body: ActivationRequest, request: FastifyRequest) => string) =>
+      createLimit(api, {
+        ...ACTIVATION_FAILURES,
+        keyGenerator: (request) => key(request.body as ActivationRequest, request),
+      });
+    // Neither count lets one person's typing, or a stranger's guessing, shut anybody else out.
+    const guessLimits = [
+      failuresBy(({ accountId }, { ip }) => `${normalizeIP(ip, 64)} ${normalizeIdentifier(accountId)}`),
+      failuresBy(({ accountId, code }) => hashCode(accountId, code)),
+    ];
+
+    api.post(
+      '/auth/activate',
+      { schema: { summary: 'Sign in on a new phone', body: ActivationRequest, response: { 200: ActivationReply } } },
+      async (request) => {
+        for (const limit of guessLimits) await limit.count(request);
+        const refund = () => Promise.all(guessLimits.map((limit) => limit.refund(request)));
+        const reply = await activate(services, request.body).catch(async (error: unknown) => {
+          // An outage says nothing about the guess.
+          if (!(error instanceof ApiError && error.status === 401)) await refund();
+          throw error;
+        });
+        await refund();
+        return reply;
+      },
+    );
+  },
+
+  crew(api, { database }) {
+    api.get(
+      '/me',
+      { schema: { summary: 'The signed-in person', response: { 200: CrewUser } } },
+      async (request, reply) => sendTagged(reply, JSON.stringify(await readCrewUser(database.db, request.session.id))),
+    );
+
+    api.post(
+      '/auth/sign-out',
+      { schema: { summary: 'End this session, with its socket and pushes', response: { 204: z.undefined() } } },
+      async ({ session }, reply) => {
+        await database.transact((trx) => endSessions(trx, (eb) => eb('id', '=', session.id)));
+        return reply.code(204).send();
+      },
+    );
+  },
+
+  office(api, services) {
+    const { database, options } = services;
+
+    api.get(
+      '/crew',
+      { schema: { summary: 'Everybody, by account ID', response: { 200: z.array(CrewRecord) } } },
+      async () => (await database.db.selectFrom('crew').selectAll().orderBy('folded_id').execute()).map(toCrewRecord),
+    );
+
+    api.get(
+      '/crew/:accountId',
+      { schema: { summary: 'One person', params: AccountParams, response: { 200: CrewRecord } } },
+      async ({ params }) => toCrewRecord(await getPerson(database.db, params.accountId)),
+    );
+
+    api.put(
+      '/crew/:accountId',
+      {
+        schema: {
+          summary: 'Add, update or deactivate a person',
+          params: AccountParams,
+          body: CrewInput,
+          response: { 200: CrewRecord },
+        },
+      },
+      ({ params, body }) => savePerson(services, params.accountId, body),
+    );
+
+    api.post(
+      '/crew/:accountId/activation-codes',
+      {
+        schema: {
+          summary: 'Issue a single-use activation code',
+          params: AccountParams,
+          response: { 200: IssuedActivationCode },
+        },
+      },
+      ({ params }) => database.transact((trx) => issueCode(trx, params.accountId, options.reusableCodes)),
+    );
+  },
+
+  start({ database, log }) {
+    const removeExpired = () =>
+      database.transact(async (trx) => {
+        await endSessions(trx, (eb) => eb('expires_ms', '<=', trx.now));
+        await trx.deleteFrom('activation_codes').where('expires_ms', '<=', trx.now).execute();
+      });
+    return repeat(removeExpired, MINUTE_MS, log);
+  },
+};

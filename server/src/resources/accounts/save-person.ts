@@ -1,0 +1,52 @@
+import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
+import { invalidField } from '../../platform/errors';
+import { readPlaces, requirePlace } from '../../platform/places/directory';
+import type { Services } from '../../platform/resource';
+import { refreshOffsets } from '../rosters/refresh';
+import { noteAlteration } from '../sync/alterations';
+import { basesBefore } from './bases';
+import { findPerson, newRevision, toCrewRecord } from './crew';
+import { hashPassword } from './passwords';
+import { endSessions } from './sessions';
+
+/** A password or `active` that is left out keeps its stored value. */
+export async function savePerson({ database, options }: Services, accountId: string, input: CrewInput) {
+  const baseAirport = requirePlace(await readPlaces(database.db), input.baseAirport, 'baseAirport').code;
+  if (options.crewSystem && (input.password ?? input.crewPassword)) {
+    throw invalidField(input.password ? 'password' : 'crewPassword', 'is not kept, since the crew system checks it');
+  }
+  const values = {
+    employee_no: input.employeeNo,
+    display_name: input.displayName,
+    base_airport: baseAirport,
+    active: input.active === undefined ? undefined : Number(input.active),
+    password_hash: input.password && (await hashPassword(input.password)),
+    crew_password_hash: input.crewPassword && (await hashPassword(input.crewPassword)),
+  };
+  return database.transact(async (trx) => {
+    // With two unique columns, PostgreSQL's upsert can fail when two requests add the same person at once.
+    await trx.lock(`account ${normalizeIdentifier(accountId)}`, 'exclusive');
+    const earlier = await findPerson(trx, accountId);
+    const history = earlier && JSON.stringify(basesBefore(earlier, { ...input, baseAirport }, trx.now));
+    const person = await trx
+      .insertInto('crew')
+      .values({ id: accountId, folded_id: normalizeIdentifier(accountId), revision: newRevision(), ...values })
+      .onConflict((conflict) => conflict.column('folded_id').doUpdateSet({ ...values, former_bases: history }))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if (!person.active) {
+      await trx.deleteFrom('activation_codes').where('account_id', '=', person.id).execute();
+      await endSessions(trx, (eb) => eb('account_id', '=', person.id));
+    }
+    const isRenamed =
+      earlier && (earlier.display_name !== person.display_name || earlier.employee_no !== person.employee_no);
+    if (isRenamed) noteAlteration(trx, person.id, { documents: ['me'] });
+    const hasMoved = earlier && (earlier.base_airport !== baseAirport || earlier.former_bases !== history);
+    if (hasMoved) {
+      noteAlteration(trx, person.id, { documents: ['me', 'places'] });
+      // A report with no job is at the base, so its local time follows a move.
+      await refreshOffsets(trx, person);
+    }
+    return toCrewRecord(person);
+  });
+}

@@ -1,0 +1,52 @@
+import { ATTACHMENT_TYPES, HOUR_MS } from '@crewsched/core';
+import { Attachment, IdParams } from '@crewsched/core/contract';
+import multipart from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { Readable } from 'node:stream';
+import { repeat } from '../../platform/repeat';
+import type { Api, Resource, Services } from '../../platform/resource';
+import { discardUnusedUploads, getAttachment, readChunks } from './store';
+import { UPLOAD_LIMITS, receiveUpload } from './upload';
+
+/** As RFC 8187 has it, which also keeps the name from ending the header or its parameter. */
+const encodeName = (name: string) =>
+  encodeURIComponent(name).replace(/['()*]/g, (char) => `%${char.charCodeAt(0).toString(16).toUpperCase()}`);
+
+const routesFor = (callerOf: (request: FastifyRequest) => string | null) => async (api: Api, services: Services) => {
+  const { db } = services.database;
+  await api.register(multipart, { limits: UPLOAD_LIMITS });
+
+  api.post(
+    '/attachments',
+    {
+      schema: {
+        summary: 'Upload a JPEG, PNG, HEIC or PDF of up to 20 MB',
+        description:
+          'A multipart form with the part `file`, and optionally a field `name` that overrides its file name. ' +
+          'An upload that no message or notice uses within 7 days is discarded.',
+        consumes: ['multipart/form-data'],
+        response: { 200: Attachment },
+      },
+    },
+    (request) => receiveUpload(services, request, callerOf(request)),
+  );
+
+  api.get(
+    '/attachments/:id',
+    { schema: { summary: "A file's content", params: IdParams, produces: ATTACHMENT_TYPES }, compress: false },
+    async (request, reply) => {
+      const attachment = await getAttachment(db, request.params.id, callerOf(request));
+      reply.type(attachment.mimeType).headers({
+        'content-length': attachment.sizeBytes,
+        'content-disposition': `attachment; filename*=UTF-8''${encodeName(attachment.name)}`,
+      });
+      return Readable.from(readChunks(db, attachment), { objectMode: false });
+    },
+  );
+};
+
+export const attachments: Resource = {
+  crew: routesFor(({ session }) => session.accountId),
+  office: routesFor(() => null),
+  start: ({ database, now, log }) => repeat(() => discardUnusedUploads(database.db, now()), HOUR_MS, log),
+};

@@ -1,0 +1,119 @@
+import {
+  ATTACHMENT_TYPES,
+  MAX_ATTACHMENT_BYTES,
+  nameForType,
+  type Attachment,
+  type AttachmentType,
+} from '@crewsched/core';
+import type { MultipartFile } from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+import { fileTypeFromBuffer } from 'file-type';
+import { randomUUID } from 'node:crypto';
+import type { Queries } from '../../platform/database/database';
+import { ApiError, invalidField } from '../../platform/errors';
+import type { Services } from '../../platform/resource';
+import { UNUSED_UPLOAD_LIFE_MS, toAttachment } from './store';
+
+const CHUNK_BYTES = 512 * 1024;
+const FORM_OVERHEAD_BYTES = 64 * 1024;
+const MAX_NAME_LENGTH = 200;
+
+export const UPLOAD_LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 8, fieldSize: 4096 };
+
+/** Other names that the sniffer has for the same formats. */
+const ALIASES: Record<string, AttachmentType> = { 'image/heif': 'image/heic', 'image/apng': 'image/png' };
+
+const tooLarge = () => new ApiError('TOO_LARGE', 'File too large (max 20 MB)');
+
+async function sniff(head: Buffer): Promise<AttachmentType | undefined> {
+  const mime = (await fileTypeFromBuffer(head).catch(() => undefined))?.mime ?? '';
+  return ALIASES[mime] ?? ATTACHMENT_TYPES.find((type) => type === mime);
+}
+
+/** Composed, since Apple's file systems split が in two, and without folders or characters that disguise a name. */
+function tidyName(sent: string): string {
+  const base = sent.normalize('NFC').split(/[/\\]/).at(-1) ?? '';
+  const visible = base.replace(/[\p{Cc}\p{Surrogate}\p{Bidi_Control}]/gu, '').trim();
+  return [...visible].slice(0, MAX_NAME_LENGTH).join('') || 'file';
+}
+
+/** What the form parser throws is the sender's fault, such as a phone that lost its signal halfway. */
+async function* fromSender<Item>(parsed: AsyncIterable<Item>): AsyncGenerator<Item> {
+  try {
+    yield* parsed;
+  } catch (error) {
+    throw error instanceof ApiError ? error : invalidField('file', 'must be the one file of a complete form');
+  }
+}
+
+async function* inChunks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let pieces: Buffer[] = [];
+  let length = 0;
+  for await (const piece of stream) {
+    pieces.push(piece);
+    length += piece.length;
+    if (length < CHUNK_BYTES) continue;
+    yield Buffer.concat(pieces);
+    [pieces, length] = [[], 0];
+  }
+  if (length > 0) yield Buffer.concat(pieces);
+}
+
+/** A file of the wrong type is read to its end and not kept: a phone that is cut off mid-send never sees the reply. */
+async function storeContent(db: Queries, id: string, { file }: MultipartFile) {
+  // The parser would cut the file at the limit and read on.
+  file.once('limit', () => file.destroy(tooLarge()));
+  let type: AttachmentType | undefined;
+  let position = 0;
+  for await (const bytes of inChunks(fromSender(file))) {
+    if (position === 0) type = await sniff(bytes);
+    if (type) await db.insertInto('attachment_chunks').values({ attachment_id: id, position, bytes }).execute();
+    position += bytes.length;
+  }
+  if (file.truncated) throw tooLarge();
+  if (!type) throw new ApiError('UNSUPPORTED_TYPE', 'Only JPEG, PNG, HEIC and PDF files can be sent');
+  return { type, sizeBytes: position };
+}
+
+async function readForm(db: Queries, id: string, request: FastifyRequest) {
+  let content: Awaited<ReturnType<typeof storeContent>> | undefined;
+  let partName = '';
+  let givenName = '';
+  for await (const part of fromSender(request.parts())) {
+    if (part.type === 'field') {
+      if (part.fieldname === 'name') givenName = String(part.value);
+    } else if (part.fieldname === 'file') {
+      partName = part.filename ?? '';
+      content = await storeContent(db, id, part);
+    } else {
+      part.file.resume();
+    }
+  }
+  if (!content) throw invalidField('file', 'is required');
+  return { ...content, name: nameForType(tidyName(givenName || partName), content.type) };
+}
+
+/** Nobody learns the id until the last chunk is in, so half an upload is never seen, and a crash's is discarded. */
+export async function receiveUpload(
+  { database: { db }, now }: Services,
+  request: FastifyRequest,
+  uploaderId: string | null,
+): Promise<Attachment> {
+  if (!request.isMultipart()) throw invalidField('file', 'must be sent as multipart/form-data');
+  if (Number(request.headers['content-length']) > MAX_ATTACHMENT_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
+
+  const id = randomUUID();
+  const blank = { name: '', mime_type: '', size_bytes: 0, discard_ms: now() + UNUSED_UPLOAD_LIFE_MS };
+  await db
+    .insertInto('attachments')
+    .values({ id, uploader_id: uploaderId, ...blank })
+    .execute();
+  try {
+    const { name, type, sizeBytes } = await readForm(db, id, request);
+    const finished = db.updateTable('attachments').set({ name, mime_type: type, size_bytes: sizeBytes });
+    return toAttachment(await finished.where('id', '=', id).returningAll().executeTakeFirstOrThrow());
+  } catch (error) {
+    await db.deleteFrom('attachments').where('id', '=', id).execute();
+    throw error;
+  }
+}

@@ -1,0 +1,124 @@
+import {
+  ContactCategory,
+  Conversation,
+  ConversationRequest,
+  IdParams,
+  Message,
+  MessageSearch,
+  Paging,
+  StaffMessageInput,
+  StaffReadInput,
+} from '@crewsched/core/contract';
+import { z } from 'zod';
+import type { Resource } from '../../platform/resource';
+import { readContactCategories, saveContactCategories } from './contacts';
+import { getConversation, listConversations, openConversation, toConversation } from './conversations';
+import { markMessagesRead, postMessage, searchMessages } from './messages';
+
+const ContactCategories = z.array(ContactCategory).max(200);
+
+export const chat: Resource = {
+  crew(api, { database }) {
+    const { db } = database;
+
+    api.get(
+      '/contact-categories',
+      { schema: { summary: 'Which desk handles each kind of inquiry', response: { 200: ContactCategories } } },
+      () => readContactCategories(db),
+    );
+
+    api.get(
+      '/conversations',
+      {
+        schema: {
+          summary: "The person's conversations, latest first",
+          querystring: Paging,
+          response: { 200: z.array(Conversation) },
+        },
+      },
+      ({ session, query }) => listConversations(db, session.accountId, query),
+    );
+
+    api.post(
+      '/conversations',
+      {
+        schema: {
+          summary: 'Start a conversation, or find the one with that desk on that topic',
+          body: ConversationRequest,
+          response: { 200: Conversation },
+        },
+      },
+      ({ session, body }) => database.transact((trx) => openConversation(trx, session.accountId, body)),
+    );
+
+    api.get(
+      '/conversations/:id',
+      { schema: { summary: 'One conversation', params: IdParams, response: { 200: Conversation } } },
+      async ({ session, params }) => toConversation(await getConversation(db, params.id, session.accountId)),
+    );
+
+    api.get(
+      '/conversations/:id/messages',
+      {
+        schema: {
+          summary: 'History, newest first. With q, only messages that hold it, whatever its case or width',
+          params: IdParams,
+          querystring: MessageSearch,
+          response: { 200: z.array(Message) },
+        },
+      },
+      async ({ session, params, query }) =>
+        searchMessages(db, await getConversation(db, params.id, session.accountId), query),
+    );
+  },
+
+  office(api, { database }) {
+    api.put(
+      '/contact-categories',
+      {
+        schema: { summary: 'Replace the Contact Guide', body: ContactCategories, response: { 200: ContactCategories } },
+      },
+      ({ body }) => database.transact((trx) => saveContactCategories(trx, body)),
+    );
+
+    api.post(
+      '/conversations/:id/messages',
+      {
+        schema: {
+          summary: 'Send a message to the crew member',
+          params: IdParams,
+          body: StaffMessageInput,
+          response: { 200: Message },
+        },
+      },
+      ({ params, body }) => database.transact((trx) => postMessage(trx, params.id, null, body)),
+    );
+
+    api.post(
+      '/conversations/:id/read',
+      {
+        schema: {
+          summary: "Put read ticks on the crew member's messages",
+          params: IdParams,
+          body: StaffReadInput.nullish(),
+          response: { 204: z.undefined() },
+        },
+      },
+      async ({ params, body }, reply) => {
+        await database.transact((trx) => markMessagesRead(trx, params.id, null, body?.upTo));
+        return reply.code(204).send();
+      },
+    );
+  },
+
+  start({ database, hub }) {
+    hub.onFrame('send', async (frame, { accountId }) => ({
+      type: 'ack',
+      clientId: frame.clientId ?? null,
+      message: await database.transact((trx) => postMessage(trx, frame.conversationId, accountId, frame)),
+    }));
+    hub.onFrame('read', ({ conversationId, upTo }, { accountId }) =>
+      database.transact((trx) => markMessagesRead(trx, conversationId, accountId, upTo)),
+    );
+  },
+};

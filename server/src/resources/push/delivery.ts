@@ -1,0 +1,86 @@
+import { MINUTE_MS, type Alert } from '@crewsched/core';
+import { setImmediate } from 'node:timers/promises';
+import type { PushPlatform, PushSender } from '../../platform/push/sender';
+import { repeat } from '../../platform/repeat';
+import type { Services } from '../../platform/resource';
+import { dropExpired, fanOut, settlePushes, takeDuePushes, type PushRow } from './outbox';
+
+const POLL_MS = 250;
+const FIRST_RETRY_MS = 10_000;
+const LONGEST_RETRY_MS = 10 * MINUTE_MS;
+
+/** Jitter spreads out the phones of a notice that all failed together. */
+const backoffMs = (tries: number) =>
+  Math.round(Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS) * (1 + Math.random() / 4));
+
+/** Sends one batch, and tells whether there was one. */
+async function sendBatch({ database, now, log }: Services, platform: PushPlatform, sender: PushSender) {
+  const pushes = await takeDuePushes(database, platform);
+  if (pushes.length === 0) return false;
+
+  // Read now, so that a phone signed out of since the event gets nothing.
+  const sessionIds = pushes.map(({ session_id }) => session_id);
+  const sessions = await database.db
+    .selectFrom('sessions')
+    .select(['id', 'push_token', 'push_language'])
+    .where('id', 'in', sessionIds)
+    .where('expires_ms', '>', now())
+    .execute();
+  const phones = new Map(sessions.map((session) => [session.id, session]));
+  const failures = new Map<string, number>();
+
+  async function send({ id, alert_id, session_id, alert, expires_ms, tries }: PushRow) {
+    const { push_token: token, push_language: language } = phones.get(session_id) ?? {};
+    if (!token || expires_ms <= now()) return { id };
+    const outcome = await sender.send({
+      token,
+      language: language ?? 'en',
+      alert: JSON.parse(alert) as Alert,
+      expiresAt: expires_ms,
+      collapseId: alert_id,
+    });
+    if (outcome.kind === 'unregistered') {
+      await database.db.updateTable('sessions').set({ push_token: null }).where('push_token', '=', token).execute();
+    }
+    if ('reason' in outcome) failures.set(outcome.reason, (failures.get(outcome.reason) ?? 0) + 1);
+    return outcome.kind === 'retry' ? { id, retryInMs: Math.max(backoffMs(tries), outcome.afterMs ?? 0) } : { id };
+  }
+
+  await settlePushes(database, await Promise.all(pushes.map(send)));
+  failures.forEach((count, reason) => log.warn({ platform, reason, count }, 'pushes were not accepted'));
+  return true;
+}
+
+/** The vendors' libraries load only where there are keys for them. */
+async function createSenders({ options: { push: { apns, fcm } = {} }, now }: Services) {
+  const senders = new Map<PushPlatform, PushSender>();
+  if (apns) senders.set('ios', (await import('../../platform/push/apns')).createApnsSender(apns));
+  if (fcm) senders.set('android', (await import('../../platform/push/fcm')).createFcmSender(fcm, now));
+  return senders;
+}
+
+export async function startDelivery(services: Services): Promise<() => Promise<void>> {
+  const { database, log } = services;
+  const senders = await createSenders(services);
+  let isStopping = false;
+
+  const keepDoing = (step: () => Promise<boolean>) =>
+    repeat(
+      async () => {
+        while (!isStopping && (await step())) await setImmediate();
+      },
+      POLL_MS,
+      log,
+    );
+
+  // Each vendor has a loop of its own, so that one's outage does not hold up the other's pushes.
+  const stops = [...senders].map(([platform, sender]) => keepDoing(() => sendBatch(services, platform, sender)));
+  if (senders.size > 0) stops.push(keepDoing(() => fanOut(database)));
+  stops.push(repeat(() => dropExpired(database), 10 * MINUTE_MS, log));
+
+  return async () => {
+    isStopping = true;
+    await Promise.all(stops.map((stop) => stop()));
+    await Promise.all([...senders.values()].map((sender) => sender.close()));
+  };
+}

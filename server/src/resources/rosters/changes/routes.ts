@@ -1,0 +1,66 @@
+import { ApprovalRequest, IdParams, OfficeChangeQuery, Paging, ScheduleChange } from '@crewsched/core/contract';
+import { Readable } from 'node:stream';
+import { z } from 'zod';
+import { sendJson, sendVersioned } from '../../../platform/http/replies';
+import type { Resource } from '../../../platform/resource';
+import { createApprover } from './approval';
+import { listAllChanges, listOwnChanges } from './lists';
+import { getChangeRow } from './store';
+
+const Changes = z.array(ScheduleChange);
+
+export const changes: Resource = {
+  crew(api, services) {
+    const { db } = services.database;
+    const approve = createApprover(services);
+
+    api.get(
+      '/changes',
+      {
+        schema: {
+          summary: 'Every pending change, then the newest settled ones. With `before`, older settled ones',
+          querystring: Paging,
+          response: { 200: Changes },
+        },
+      },
+      ({ session, query }, reply) =>
+        sendVersioned(reply, session.revision, () => listOwnChanges(db, session.accountId, query)),
+    );
+
+    api.get(
+      '/changes/:id',
+      { schema: { summary: 'One change', params: IdParams, response: { 200: ScheduleChange } } },
+      async ({ session, params }, reply) =>
+        sendJson(reply, (await getChangeRow(db, session.accountId, params.id)).json),
+    );
+
+    api.post(
+      '/changes/:id/approve',
+      {
+        schema: {
+          summary: 'Approve a change with the crew-system password',
+          description: '403 for a wrong password, 409 for a superseded change, and 423 during a lockout.',
+          params: IdParams,
+          body: ApprovalRequest,
+          response: { 200: ScheduleChange },
+        },
+      },
+      ({ session, params, body }) => approve(session.accountId, params.id, body.password),
+    );
+  },
+
+  office(api, { database: { db } }) {
+    api.get(
+      '/changes',
+      {
+        schema: {
+          summary: "Everybody's changes, newest first. With status=PENDING, who has not approved yet",
+          querystring: OfficeChangeQuery,
+          response: { 200: Changes },
+        },
+      },
+      async ({ query }, reply) =>
+        sendJson(reply, Readable.from(await listAllChanges(db, query), { objectMode: false })),
+    );
+  },
+};

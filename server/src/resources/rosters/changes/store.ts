@@ -1,0 +1,49 @@
+import type { ScheduleChange } from '@crewsched/core';
+import { nextNumber } from '../../../platform/database/counters';
+import type { Queries, Trx } from '../../../platform/database/database';
+import { notFound } from '../../../platform/errors';
+import { readableCode } from '../../../platform/secrets';
+import { noteAlteration } from '../../sync/alterations';
+import { linkFlights, noteNewFlights } from '../flights/links';
+
+/** Random, so that an id that crew or staff have quoted never names another change after a restore. */
+export const newChangeId = () => `CHG-${readableCode(10)}`;
+
+export const parseChange = ({ json }: { json: string }) => JSON.parse(json) as ScheduleChange;
+
+export const changesOf = (db: Queries, accountId: string) =>
+  db.selectFrom('changes').where('account_id', '=', accountId);
+
+export async function getChangeRow(db: Queries, accountId: string, id: string) {
+  const row = await changesOf(db, accountId).select(['json', 'seq']).where('id', '=', id).executeTakeFirst();
+  if (!row) throw notFound('Change');
+  return row;
+}
+
+/** Oldest first. */
+export async function readPending(db: Queries, accountId: string): Promise<ScheduleChange[]> {
+  const rows = await changesOf(db, accountId).select('json').where('status', '=', 'PENDING').orderBy('seq').execute();
+  return rows.map(parseChange);
+}
+
+export async function insertChange(trx: Trx, change: ScheduleChange): Promise<void> {
+  const { id, userId, status } = change;
+  const days = [...change.before, ...change.after];
+  noteAlteration(trx, userId, { changeIds: [id] });
+  await noteNewFlights(trx, userId, days);
+  await linkFlights(trx, userId, id, days);
+  const seq = await nextNumber(trx, 'changes');
+  await trx
+    .insertInto('changes')
+    .values({ id, seq, account_id: userId, status, json: JSON.stringify(change) })
+    .execute();
+}
+
+export async function updateChange(trx: Trx, change: ScheduleChange): Promise<void> {
+  noteAlteration(trx, change.userId, { changeIds: [change.id] });
+  await trx
+    .updateTable('changes')
+    .set({ status: change.status, json: JSON.stringify(change) })
+    .where('id', '=', change.id)
+    .execute();
+}

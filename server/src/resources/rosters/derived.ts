@@ -1,0 +1,33 @@
+// The fields of a day that the server works out. None of them is content, so none ever needs approval.
+import { flightKey, placeOfStep, type DayStepKind, type DutyDay, type Job } from '@crewsched/core';
+import { offsetAt } from '../../platform/zones/offsets';
+
+export type PlainJob = Omit<Job, 'startOffsetMin' | 'endOffsetMin'>;
+export type PlainDay = Omit<DutyDay, `${DayStepKind}OffsetMin` | 'hasMemo' | 'jobs'> & { jobs: PlainJob[] };
+
+export const flightKeysOf = ({ jobs }: PlainDay) => [
+  ...new Set(jobs.flatMap(({ flightId }) => (flightId ? flightKey(flightId) : []))),
+];
+
+export const placeCodesOf = (days: PlainDay[]) =>
+  days.flatMap(({ jobs }) => jobs.flatMap(({ depAirport, arrAirport }) => [depAirport, arrAirport]));
+
+export function derive(day: PlainDay, baseZone: () => string, flightsWithMemo: ReadonlySet<string>): DutyDay {
+  const { jobs } = day;
+  function offsetOf(kind: DayStepKind) {
+    const utc = day[`${kind}Utc`];
+    return utc ? offsetAt(placeOfStep(kind, utc, jobs)?.zone ?? baseZone(), utc) : null;
+  }
+  return {
+    ...day,
+    jobs: jobs.map((job) => ({
+      ...job,
+      startOffsetMin: offsetAt(job.depTz, job.startUtc),
+      endOffsetMin: offsetAt(job.arrTz, job.endUtc),
+    })),
+    pickupOffsetMin: offsetOf('pickup'),
+    reportOffsetMin: offsetOf('report'),
+    releaseOffsetMin: offsetOf('release'),
+    hasMemo: flightKeysOf(day).some((key) => flightsWithMemo.has(key)),
+  };
+}

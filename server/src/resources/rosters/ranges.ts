@@ -1,0 +1,38 @@
+import { MAX_RANGE_DAYS, addDays, daysBetween, type DateRange } from '@crewsched/core';
+import { invalidField } from '../../platform/errors';
+
+export function checkRange({ from, to }: DateRange): void {
+  if (to < from) throw invalidField('to', 'is before from');
+  if (daysBetween(from, to) >= MAX_RANGE_DAYS) throw invalidField('to', `makes a range of over ${MAX_RANGE_DAYS} days`);
+}
+
+export const overlaps = (a: DateRange, b: DateRange) => a.from <= b.to && b.from <= a.to;
+
+/** From the first of the dates to the last. */
+export function spanOf(dates: Iterable<string>): DateRange | undefined {
+  const sorted = [...dates].sort();
+  const [from, to] = [sorted.at(0), sorted.at(-1)];
+  return from && to ? { from, to } : undefined;
+}
+
+/** Adds to an ordered list of ranges, joining those that touch. */
+export function addRange(ranges: DateRange[], added: DateRange): DateRange[] {
+  const widened = { from: addDays(added.from, -1), to: addDays(added.to, 1) };
+  const touching = [added, ...ranges.filter((range) => overlaps(range, widened))];
+  return [
+    ...ranges.filter(({ to }) => to < widened.from),
+    spanOf(touching.flatMap(({ from, to }) => [from, to])) ?? widened,
+    ...ranges.filter(({ from }) => from > widened.to),
+  ];
+}
+
+/** The fewest ranges that hold just these dates, in order. */
+export function rangesOf(dates: Iterable<string>): DateRange[] {
+  const ranges: DateRange[] = [];
+  for (const date of [...new Set(dates)].sort()) {
+    const last = ranges.at(-1);
+    if (last && addDays(last.to, 1) === date) last.to = date;
+    else ranges.push({ from: date, to: date });
+  }
+  return ranges;
+}

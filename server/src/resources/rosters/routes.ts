@@ -1,0 +1,62 @@
+import { DateRange, DutyDay, RosterInput, RosterOutcome, RosterPreview } from '@crewsched/core/contract';
+import { z } from 'zod';
+import { sendVersioned } from '../../platform/http/replies';
+import type { Resource } from '../../platform/resource';
+import { AccountParams } from '../accounts/routes';
+import { previewRoster, publishRoster, readLastSent } from './publish';
+import { checkRange } from './ranges';
+import { prepareScheduleRead } from './store';
+
+const Days = z.array(DutyDay);
+
+export const rosters: Resource = {
+  crew(api, { database }) {
+    const readSchedule = prepareScheduleRead(database);
+
+    api.get(
+      '/schedule',
+      { schema: { summary: 'The approved roster, by date', querystring: DateRange, response: { 200: Days } } },
+      ({ session, query }, reply) => {
+        checkRange(query);
+        return sendVersioned(reply, session.revision, () => readSchedule(session.accountId, query));
+      },
+    );
+  },
+
+  office(api, { database }) {
+    api.put(
+      '/crew/:accountId/roster',
+      {
+        schema: {
+          summary: 'Send the roster wanted for a range of dates',
+          description:
+            'With dryRun=true nothing is stored, and the reply also holds the days that the person would see.',
+          params: AccountParams,
+          querystring: z.strictObject({ dryRun: z.enum(['true', 'false']).optional() }),
+          body: RosterInput,
+          response: { 200: z.union([RosterPreview, RosterOutcome]) },
+        },
+      },
+      ({ params, query, body }) =>
+        database.transact((trx) =>
+          (query.dryRun === 'true' ? previewRoster : publishRoster)(trx, params.accountId, body),
+        ),
+    );
+
+    api.get(
+      '/crew/:accountId/roster',
+      {
+        schema: {
+          summary: 'What the office last sent: the approved roster with the pending changes applied',
+          params: AccountParams,
+          querystring: DateRange,
+          response: { 200: Days },
+        },
+      },
+      ({ params, query }) => {
+        checkRange(query);
+        return database.transact((trx) => readLastSent(trx, params.accountId, query));
+      },
+    );
+  },
+};

@@ -1,0 +1,94 @@
+// Each person's log of what their latest revisions altered.
+import { sql } from 'kysely';
+import type { Queries, Trx } from '../../platform/database/database';
+import { sendFrame } from '../../platform/sockets/send-frame';
+import { lockPerson, newRevision } from '../accounts/crew';
+
+/** Each flight that the office sends is a revision, so this is room for about three months of them. */
+export const REVISIONS_KEPT = 250;
+
+export interface Alteration {
+  /** Those whose approved days differ. */
+  dates: string[];
+  changeIds: string[];
+  /** Flights whose record differs, or that are newly on a date of the roster or of a pending change. */
+  flightKeys: string[];
+  documents: ('me' | 'places')[];
+}
+
+const unique = <Item>(items: Item[]) => [...new Set(items)];
+
+const merge = (alterations: Partial<Alteration>[]): Alteration => ({
+  dates: unique(alterations.flatMap(({ dates = [] }) => dates)),
+  changeIds: unique(alterations.flatMap(({ changeIds = [] }) => changeIds)),
+  flightKeys: unique(alterations.flatMap(({ flightKeys = [] }) => flightKeys)),
+  documents: unique(alterations.flatMap(({ documents = [] }) => documents)),
+});
+
+const logOf = (db: Queries, accountId: string) => db.selectFrom('alterations').where('account_id', '=', accountId);
+
+async function addRevision(trx: Trx, accountId: string, alteration: Alteration): Promise<void> {
+  const person = await lockPerson(trx, accountId);
+  const revision = newRevision();
+  await trx.updateTable('crew').set({ revision }).where('id', '=', accountId).execute();
+  const { position } = await trx
+    .insertInto('alterations')
+    .values({
+      account_id: accountId,
+      position: logOf(trx, accountId).select(sql<number>`coalesce(max(position), 0) + 1`.as('next')),
+      from_revision: person.revision,
+      to_revision: revision,
+      summary: JSON.stringify(alteration),
+    })
+    .returning('position')
+    .executeTakeFirstOrThrow();
+  if (position <= REVISIONS_KEPT) return;
+  await trx
+    .deleteFrom('alterations')
+    .where('account_id', '=', accountId)
+    .where('position', '<=', position - REVISIONS_KEPT)
+    .execute();
+}
+
+async function addRevisions(trx: Trx, noted: Map<string, Partial<Alteration>[]>): Promise<void> {
+  const alerts = trx.broadcasts.filter((broadcast) => 'frame' in broadcast && broadcast.frame.type === 'alert');
+  const alerted = new Set(alerts.flatMap(({ to }) => (to === 'everyone' ? [] : to.accountId)));
+  for (const [accountId, alterations] of noted) {
+    await addRevision(trx, accountId, merge(alterations));
+    if (!alerted.has(accountId)) sendFrame(trx, { accountId }, { type: 'roster_updated' });
+  }
+}
+
+const notedByTransaction = new WeakMap<Trx, Map<string, Partial<Alteration>[]>>();
+
+/**
+ * Every function that writes what a phone keeps calls this. As the transaction ends, the person gets one new revision,
+ * and one frame unless they have been alerted.
+ */
+export function noteAlteration(trx: Trx, accountId: string, alteration: Partial<Alteration>): void {
+  if (Object.values(alteration).every((list) => list.length === 0)) return;
+  const noted = notedByTransaction.get(trx) ?? new Map<string, Partial<Alteration>[]>();
+  if (noted.size === 0) {
+    notedByTransaction.set(trx, noted);
+    trx.beforeCommit.push(() => addRevisions(trx, noted));
+  }
+  noted.set(accountId, [...(noted.get(accountId) ?? []), alteration]);
+}
+
+/** All that altered between two revisions, if the log leads from one to the other with no step missing. */
+export async function readAlteration(
+  db: Queries,
+  accountId: string,
+  from: string,
+  to: string,
+): Promise<Alteration | undefined> {
+  const log = logOf(db, accountId);
+  const first = log.select('position').where('from_revision', '=', from);
+  const steps = await log.selectAll().where('position', '>=', first).orderBy('position').execute();
+  let reached = from;
+  for (const step of steps) {
+    if (step.from_revision !== reached) return undefined;
+    reached = step.to_revision;
+  }
+  return reached === to ? merge(steps.map(({ summary }) => JSON.parse(summary) as Alteration)) : undefined;
+}
