@@ -72,7 +72,7 @@ function inReadingOrder(rows: JobRow[], days: Partial<Sides<DutyDay>>): JobRow[]
 }
 
 /** Sets one date's days beside each other. A free day stands beside the first day that has nothing else beside it. */
-function lineUp(days: Sides<DutyDay[]>, counterparts: Sides<Map<DutyDay, DutyDay | undefined>>) {
+function placeSideBySide(days: Sides<DutyDay[]>, counterparts: Sides<Map<DutyDay, DutyDay | undefined>>) {
   const isFree = (side: Side) => (day: DutyDay) => !counterparts[side].has(day);
   const lines: Omit<DutyComparison, 'fields' | 'rows'>[] = [];
   for (const before of days.before.filter((day) => counterparts.before.has(day))) {
@@ -131,7 +131,7 @@ export function compareChange(change: ChangeContent, roster: DutyDay[], context:
   const timelines = onBothSides((side) => buildTimeline(whereabouts[side], rangeOf(change)));
   const dates = datesIn(rangeOf(change)).map((date): DateComparison => {
     const facts = onBothSides((side) => timelines[side].get(date));
-    const compared = lineUp(
+    const compared = placeSideBySide(
       onBothSides((side) => days[side].get(date) ?? []),
       counterparts,
     ).map((line) => ({

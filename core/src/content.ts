@@ -47,11 +47,13 @@ const DAY_CLASSES = {
   version: 'derived',
 } as const satisfies Record<keyof DutyDay | keyof DayInput, FieldClass>;
 
-type Decided<Classes> = { [Field in keyof Classes]: Classes[Field] extends 'derived' ? never : Field }[keyof Classes];
+type UnderivedField<Classes> = {
+  [Field in keyof Classes]: Classes[Field] extends 'derived' ? never : Field;
+}[keyof Classes];
 
-export type JobField = Decided<typeof JOB_CLASSES>;
+export type JobField = UnderivedField<typeof JOB_CLASSES>;
 /** Days are compared date by date, and their jobs one by one. */
-export type DayField = Exclude<Decided<typeof DAY_CLASSES>, 'date' | 'jobs'>;
+export type DayField = Exclude<UnderivedField<typeof DAY_CLASSES>, 'date' | 'jobs'>;
 
 const fieldsClassed = <Field extends string>(classes: Record<Field, FieldClass>, wanted: FieldClass) =>
   (Object.keys(classes) as Field[]).filter((field) => classes[field] === wanted && !['date', 'jobs'].includes(field));
@@ -61,9 +63,9 @@ const DAY_CONTENT = fieldsClassed<DayField>(DAY_CLASSES, 'content');
 export const DAY_FIELDS = [...DAY_CONTENT, ...fieldsClassed<DayField>(DAY_CLASSES, 'information')];
 
 /** A value with its spelling taken out. */
-type Meaning = string | number | boolean | null;
+type ComparableValue = string | number | boolean | null;
 
-function jobMeaning(job: Job, field: JobField): Meaning {
+function comparableJobValue(job: Job, field: JobField): ComparableValue {
   if (field === 'startUtc' || field === 'endUtc') return Date.parse(job[field]);
   if (field === 'flightNo') return job.flightNo && flightNumberKey(job.flightNo);
   if (field === 'flightId') return givenFlightId(job);
@@ -73,28 +75,31 @@ function jobMeaning(job: Job, field: JobField): Meaning {
   return job[field];
 }
 
-const lodgingMeaning = ({ hotel, phone, address }: Lodging) =>
+const comparableLodging = ({ hotel, phone, address }: Lodging) =>
   JSON.stringify({ hotel, phone, address } satisfies Required<Lodging>);
 
-function dayMeaning(day: DutyDay, field: DayField): Meaning {
-  if (field === 'stay') return day.stay && lodgingMeaning(day.stay);
+function comparableDayValue(day: DutyDay, field: DayField): ComparableValue {
+  if (field === 'stay') return day.stay && comparableLodging(day.stay);
   const value = day[field];
   return typeof value === 'string' && field.endsWith('Utc') ? Date.parse(value) : value;
 }
 
 export const differingJobFields = (a: Job, b: Job) =>
-  JOB_FIELDS.filter((field) => a[field] !== b[field] && jobMeaning(a, field) !== jobMeaning(b, field));
+  JOB_FIELDS.filter((field) => a[field] !== b[field] && comparableJobValue(a, field) !== comparableJobValue(b, field));
 
 /** Against a side that lacks the day, every field that is set differs. */
 export const differingDayFields = (a: DutyDay | undefined, b: DutyDay | undefined) =>
-  DAY_FIELDS.filter((field) => (a && b ? dayMeaning(a, field) !== dayMeaning(b, field) : (a ?? b)?.[field]));
+  DAY_FIELDS.filter((field) =>
+    a && b ? comparableDayValue(a, field) !== comparableDayValue(b, field) : (a ?? b)?.[field],
+  );
 
-export const jobContent = (job: Job) => JSON.stringify(JOB_FIELDS.map((field) => jobMeaning(job, field)));
+export const jobContent = (job: Job) => JSON.stringify(JOB_FIELDS.map((field) => comparableJobValue(job, field)));
 
 const fingerprint = (days: DutyDay[], fields: DayField[]) =>
   days
     .map(
-      (day) => JSON.stringify(fields.map((field) => dayMeaning(day, field))) + day.jobs.map(jobContent).sort().join(),
+      (day) =>
+        JSON.stringify(fields.map((field) => comparableDayValue(day, field))) + day.jobs.map(jobContent).sort().join(),
     )
     .sort()
     .join();

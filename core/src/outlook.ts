@@ -5,7 +5,7 @@ import type { DutyDay, ScheduleChange } from './contract';
 import { addDays, inRange, jstDate } from './dates';
 import { changeCovers, withChanges } from './days';
 import { asDuty, dutiesIn, type Duty, type Step } from './duty';
-import { isCalledFrom, isWaiting, summonsOf, turnUpsOf } from './standby';
+import { isCalledFrom, isWaiting, callOutStepOf, turnUpStepsOf } from './standby';
 
 /** No duty runs longer, so none reaches further from its date. */
 export const LONGEST_DUTY_DAYS = 3;
@@ -25,12 +25,12 @@ export interface Outlook {
 }
 
 /** Some offices send a call-out as a second duty. Without its calls, the standby would only seem to end early. */
-function callsOutOf(standby: Duty, days: DutyDay[], context: RosterContext): Step[] {
+function callsFromStandby(standby: Duty, days: DutyDay[], context: RosterContext): Step[] {
   if (!isWaiting(standby, context)) return [];
   const reach = { from: standby.day.date, to: addDays(standby.day.date, LONGEST_DUTY_DAYS) };
   const nearby = days.filter(({ date }) => inRange(date, reach));
-  const called = dutiesIn(nearby, context).find((duty) => isCalledFrom(standby, summonsOf(duty, context)));
-  return called ? turnUpsOf(called, context) : [];
+  const called = dutiesIn(nearby, context).find((duty) => isCalledFrom(standby, callOutStepOf(duty, context)));
+  return called ? turnUpStepsOf(called, context) : [];
 }
 
 /** The earliest of the steps that `pick` takes, one from each unfinished duty. */
@@ -41,10 +41,12 @@ function earliest(now: number, days: DutyDay[], context: RosterContext, pick: (d
     const duty = asDuty(day, context);
     const step = duty && duty.end.epochMs > now ? pick(duty) : undefined;
     if (!duty || !step || (found && found.step.epochMs <= step.epochMs)) continue;
-    const laterCalls = turnUpsOf(duty, context).filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(step));
+    const laterCalls = turnUpStepsOf(duty, context).filter(
+      (call) => duty.steps.indexOf(call) > duty.steps.indexOf(step),
+    );
     found = { duty, step, laterCalls, onDuty: duty.start.epochMs <= now && step.epochMs > now };
   }
-  return found && { ...found, laterCalls: [...found.laterCalls, ...callsOutOf(found.duty, days, context)] };
+  return found && { ...found, laterCalls: [...found.laterCalls, ...callsFromStandby(found.duty, days, context)] };
 }
 
 const ahead = (now: number) => (step: Step) => step.epochMs > now;
@@ -55,9 +57,9 @@ function missedCall(now: number, proposed: Duty, approvedDays: DutyDay[], contex
   const begun = approvedDays
     .flatMap((day) => (day.date <= addDays(jstDate(now), LONGEST_DUTY_DAYS) && asDuty(day, context)) || [])
     .filter(({ ready, end }) => ready.epochMs <= now && end.epochMs >= proposed.ready.epochMs);
-  const answered = begun.flatMap((duty) => turnUpsOf(duty, context)).filter(({ epochMs }) => epochMs <= now);
-  const isAtWork = begun.some((duty) => !isWaiting(duty, context) && !turnUpsOf(duty, context).some(ahead(now)));
-  return turnUpsOf(proposed, context).find(
+  const answered = begun.flatMap((duty) => turnUpStepsOf(duty, context)).filter(({ epochMs }) => epochMs <= now);
+  const isAtWork = begun.some((duty) => !isWaiting(duty, context) && !turnUpStepsOf(duty, context).some(ahead(now)));
+  return turnUpStepsOf(proposed, context).find(
     ({ epochMs }) => !isAtWork && epochMs <= now && !answered.some((call) => call.epochMs === epochMs),
   );
 }
@@ -90,5 +92,5 @@ export const nextCallWith = (changes: ScheduleChange[], now: number, days: DutyD
     now,
     withChanges(days, changes),
     context,
-    (duty) => missedCall(now, duty, days, context) ?? turnUpsOf(duty, context).find(ahead(now)),
+    (duty) => missedCall(now, duty, days, context) ?? turnUpStepsOf(duty, context).find(ahead(now)),
   );

@@ -82,15 +82,15 @@ function candidatePairs(befores: DatedJob[], afters: DatedJob[], maxGapMs: numbe
 /** A flight is carried on by the leg that goes somewhere, and not by its return to the ramp. */
 const turnsBack = ({ before, after }: JobPair) => Number(goesElsewhere(before.job) !== goesElsewhere(after.job));
 const startGap = ({ before, after }: JobPair) => Math.abs(before.startMs - after.startMs);
-const unlikeness = ({ before, after, fields }: JobPair) => fields.length + Number(before.date !== after.date);
-const sidelessKey = ({ before, after }: JobPair) => [fingerprint(before), fingerprint(after)].sort().join();
+const differenceCount = ({ before, after, fields }: JobPair) => fields.length + Number(before.date !== after.date);
+const tieBreakKey = ({ before, after }: JobPair) => [fingerprint(before), fingerprint(after)].sort().join();
 
 /** The nearest start wins. Ties break in a way that neither the input's order nor swapping the sides can alter. */
 const closestFirst = (a: JobPair, b: JobPair) =>
   turnsBack(a) - turnsBack(b) ||
   startGap(a) - startGap(b) ||
-  unlikeness(a) - unlikeness(b) ||
-  compareText(sidelessKey(a), sidelessKey(b));
+  differenceCount(a) - differenceCount(b) ||
+  compareText(tieBreakKey(a), tieBreakKey(b));
 
 /** Takes each candidate in turn, unless one of its sides is already paired. */
 function takePairs<Item, Pair extends Sides<Item>>(candidates: Pair[], unpaired: Sides<Set<Item>>): Pair[] {

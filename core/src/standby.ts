@@ -7,7 +7,7 @@ import { travels } from './jobs';
 const LONGEST_NOTICE_MS = 3 * HOUR_MS;
 
 /** What the person would be called from standby to do first: be picked up, report or depart. */
-export function summonsOf({ day, steps }: Duty, context: RosterContext): Step | undefined {
+export function callOutStepOf({ day, steps }: Duty, context: RosterContext): Step | undefined {
   const departure = steps.find(({ job }) => job && travels(job));
   const standby = steps.findLast(
     ({ kind, job, epochMs }) =>
@@ -22,8 +22,8 @@ export function summonsOf({ day, steps }: Duty, context: RosterContext): Step | 
 }
 
 /** The duty's calls, and the departure that stands in for one where the person is called out with no report. */
-export function turnUpsOf(duty: Duty, context: RosterContext): Step[] {
-  const turnUps = [...callsOf(duty), summonsOf(duty, context)];
+export function turnUpStepsOf(duty: Duty, context: RosterContext): Step[] {
+  const turnUps = [...callsOf(duty), callOutStepOf(duty, context)];
   return duty.steps.filter((step) => turnUps.includes(step));
 }
 
@@ -34,4 +34,4 @@ export const isCalledFrom = ({ start, end }: Duty, summons: Step | undefined) =>
 export const isWaiting = (duty: Duty, context: RosterContext) =>
   (duty.day.jobs.length
     ? duty.day.jobs.some((job) => isStandbyJob(job, duty.day, context))
-    : dutyGroup(duty.day, context) === 'STANDBY') && !summonsOf(duty, context);
+    : dutyGroup(duty.day, context) === 'STANDBY') && !callOutStepOf(duty, context);

@@ -27,7 +27,10 @@ export async function bundleServer(outdir = fromRoot('dist')) {
   for (const name of readdirSync(outdir)) if (name.endsWith('.js')) rmSync(join(outdir, name));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: { crewsched: 'server/src/commands/cli.ts' },
+    entryPoints: {
+      crewsched: 'server/src/commands/cli.ts',
+      'sqlite-writer-thread': 'server/src/platform/database/sqlite-writer-thread.js',
+    },
     outdir,
     bundle: true,
     // Each import() becomes a file of its own, so that a command loads only what it uses.

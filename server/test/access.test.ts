@@ -44,10 +44,15 @@ const CREW_ROUTES = {
   'GET /attachments/{id}': { gets: 404 },
 };
 
-let server, owner, other, ids, operations;
+let server;
+let owner;
+let other;
+let ids;
+let operations;
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, other] = [await server.addCrew('OWNER'), await server.addCrew('OTHER')];
+  owner = await server.addCrew('OWNER');
+  other = await server.addCrew('OTHER');
   const desk = rosterDesk(server.office, owner);
   await desk.send([flyingDay(DATE)]);
   await ok(server.office.put(`/flights/${FLIGHT_ID}`, flightDetails(DATE)));

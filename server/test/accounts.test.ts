@@ -30,7 +30,8 @@ describe('activation', () => {
   });
 
   test('answers every failure alike, and spends the code only on success', async () => {
-    const [request, other] = [await invite('A200'), await invite('A201')];
+    const request = await invite('A200');
+    const other = await invite('A201');
     for (const wrong of [{ accountId: 'nobody' }, { password: 'wrong' }, { code: 'AAAAAAAA' }, { code: other.code }]) {
       expect(await activate({ ...request, ...wrong })).toMatchObject(REFUSED);
     }
@@ -53,7 +54,8 @@ describe('activation', () => {
   });
 
   test('throttles guessing at one account, and nobody else at that address', async () => {
-    const [target, colleague] = [await invite('A400'), await invite('A401')];
+    const target = await invite('A400');
+    const colleague = await invite('A401');
     for (let guess = 0; guess < 10; guess += 1) {
       expect((await activate({ ...target, code: `AAAAAAA${guess}` })).status).toBe(401);
     }
@@ -93,7 +95,8 @@ describe('a session', () => {
   test("ends at sign-out, which leaves the person's other phone alone", async () => {
     const phone = await server.addCrew();
     const tablet = await server.signIn(phone.id);
-    const [phoneSocket, tabletSocket] = [await phone.connect(), await tablet.connect()];
+    const phoneSocket = await phone.connect();
+    const tabletSocket = await tablet.connect();
     expect((await phone.post('/auth/sign-out')).status).toBe(204);
     expect(await phoneSocket.closed).toBe(4401);
     expect(await phone.get('/me')).toMatchObject({ status: 401, body: { code: 'UNAUTHORIZED' } });
@@ -102,7 +105,8 @@ describe('a session', () => {
 
   test('ends for good when the office deactivates the person', async () => {
     const crew = await server.addCrew();
-    const [socket, code] = [await crew.connect(), await server.issueCode(crew.id)];
+    const socket = await crew.connect();
+    const code = await server.issueCode(crew.id);
     await server.putCrew(crew.id, { active: false });
     expect(await socket.closed).toBe(4401);
     expect(await server.putCrew(crew.id)).toMatchObject({ active: false });

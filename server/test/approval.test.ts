@@ -3,7 +3,10 @@ import { OfficeEvent } from '@crewsched/core/contract';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { PASSWORD, dayOff, flyingDay, flyingMonth, ok, rosterDesk, startTestServer } from './support';
 
-let server, crew, desk, changeId;
+let server;
+let crew;
+let desk;
+let changeId;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
@@ -20,7 +23,8 @@ const ownEvents = async () =>
   (await ok(server.office.get('/events?limit=1000'))).filter(({ accountId }) => accountId === crew.id);
 
 test("approval reaches the person's other phones and the office's feed", async () => {
-  const [socket, etag] = [await (await server.signIn(crew.id)).connect(), await desk.etag()];
+  const socket = await (await server.signIn(crew.id)).connect();
+  const etag = await desk.etag();
   expect(await ok(desk.approve(changeId))).toMatchObject({ status: 'APPROVED', approvedAt: '2027-01-20T03:00:00Z' });
   await socket.next('roster_updated');
   expect(await desk.etag()).not.toBe(etag);

@@ -7,7 +7,8 @@ import { MEGABYTE, ok, pdfFile, pngFile, startTestServer, upload } from './suppo
 const JPEG = Buffer.from('ffd8ffe000104a46494600010100000100010000ffd9', 'hex');
 const heif = (brand) => Buffer.from(`\0\0\0\x18ftyp${brand}\0\0\0\0mif1heic`);
 
-let server, crew;
+let server;
+let crew;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => void (crew = await server.addCrew()));
@@ -85,7 +86,8 @@ test('a request with no file, or a broken form, is told so', async () => {
 test('only the people in a conversation can fetch its files, or send them on', async () => {
   const other = await server.addCrew();
   const open = async (person) => (await ok(person.post('/conversations', { desk: 'Documents' }))).id;
-  const [own, staffs] = [await ok(upload(crew, pdfFile())), await ok(upload(server.office, pdfFile()))];
+  const own = await ok(upload(crew, pdfFile()));
+  const staffs = await ok(upload(server.office, pdfFile()));
   const statusFor = async (client, { id }) => (await client.get(`/attachments/${id}`)).status;
   expect(await statusFor(crew, staffs)).toBe(404);
   await ok(server.office.post(`/conversations/${await open(crew)}/messages`, { attachmentId: staffs.id }));
@@ -101,7 +103,8 @@ test('only the people in a conversation can fetch its files, or send them on', a
 });
 
 test('an upload that no message uses is discarded after a week', async () => {
-  const [used] = [await ok(upload(crew, pdfFile())), await ok(upload(crew, pdfFile()))];
+  const used = await ok(upload(crew, pdfFile()));
+  await ok(upload(crew, pdfFile()));
   const socket = await crew.connect();
   const { id } = await ok(crew.post('/conversations', { desk: 'Documents' }));
   socket.send({ type: 'send', conversationId: id, attachmentId: used.id });

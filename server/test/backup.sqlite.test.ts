@@ -20,7 +20,12 @@ const scratch = temporaryDir();
 const backup = join(scratch, 'nightly.db');
 const pdf = Buffer.concat([Buffer.from('%PDF-1.7\n'), randomBytes(2_000_000)]);
 
-let command, source, crew, desk, attachment, tablesAtBackup;
+let command;
+let source;
+let crew;
+let desk;
+let attachment;
+let tablesAtBackup;
 
 function readTables(file) {
   const db = new Sqlite(file, { readonly: true });
@@ -121,7 +126,8 @@ test.each([
   ['not a crewsched backup', (file) => writeFileSync(file, '')],
   ['newer release', fromNewerRelease],
 ])('a spoilt backup is refused: %s', (message, spoil) => {
-  const [file, dataDir] = [join(scratch, 'spoilt.db'), join(scratch, 'never-made')];
+  const file = join(scratch, 'spoilt.db');
+  const dataDir = join(scratch, 'never-made');
   copyFileSync(backup, file);
   spoil(file);
   expect(refusalOf(['restore', file, '--data', dataDir])).toContain(message);

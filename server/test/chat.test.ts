@@ -7,7 +7,10 @@ import { flyingDay, ok, rosterDesk, startTestServer } from './support';
 
 const GUIDE = [{ id: 'pay', label: '手当', desk: 'Payroll', hours: '09:00–17:00' }];
 
-let server, crew, socket, id;
+let server;
+let crew;
+let socket;
+let id;
 beforeAll(async () => {
   server = await startTestServer();
   await ok(server.office.put('/contact-categories', GUIDE));
@@ -58,8 +61,10 @@ test("a conversation quotes a notice or the person's own change, and the office 
 });
 
 test('unread counts and read ticks follow what each side has read, and never go back', async () => {
-  const [first, second] = [await say('one'), await say('two')];
-  const [third, fourth] = [await reply('three'), await reply('four', { senderId: '佐藤' })];
+  const first = await say('one');
+  const second = await say('two');
+  const third = await reply('three');
+  const fourth = await reply('four', { senderId: '佐藤' });
   expect(Message.parse(fourth)).toMatchObject({ seq: 4, senderId: '佐藤', fromCrew: false });
   expect(await ok(crew.get('/conversations'))).toMatchObject([{ unreadCount: 2, lastMessage: { text: 'four' } }]);
   await socket.drain();

@@ -69,7 +69,8 @@ test('twenty kill -9s during publishing, approval and chat lose nothing acknowle
     const events = await readPages(server.office, '/events', ({ seq }) => `&after=${seq}`);
     for (const person of people) {
       const desk = deskOf(person);
-      const [schedule, pending] = [await desk.schedule(RANGE), await desk.pending()];
+      const schedule = await desk.schedule(RANGE);
+      const pending = await desk.pending();
       const approved = editionOf(schedule);
       expect(approved).toBeGreaterThanOrEqual(person.approved);
       expect(pending.length).toBeLessThanOrEqual(1);

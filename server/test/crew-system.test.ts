@@ -6,7 +6,12 @@ import { PASSWORD, dayOff, flyingDay, rosterDesk, startTestServer } from './supp
 
 const verdict = (response, { password }) => response.end(JSON.stringify({ valid: password === PASSWORD }));
 
-let server, crew, desk, changeId, answer, questions;
+let server;
+let crew;
+let desk;
+let changeId;
+let answer;
+let questions;
 const log = [];
 const crewSystem = createServer(async (request, response) => {
   const question = await json(request);
@@ -26,7 +31,8 @@ afterAll(async () => {
   crewSystem.close();
 });
 beforeEach(async () => {
-  [answer, questions] = [verdict, []];
+  answer = verdict;
+  questions = [];
   crew = await server.addCrew(undefined, { password: undefined });
   desk = rosterDesk(server.office, crew);
   await desk.send([flyingDay('2027-02-10')]);
@@ -57,7 +63,8 @@ test.each([
 ])('%s is an outage, which costs no try and no code', async (_name, fault) => {
   const activation = { accountId: crew.id, password: PASSWORD, code: await server.issueCode(crew.id) };
   const outage = { status: 503, body: { code: 'CREW_SYSTEM_UNAVAILABLE' } };
-  [answer, questions] = [fault, []];
+  answer = fault;
+  questions = [];
   for (let tries = 0; tries < 11; tries += 1) {
     expect(await desk.approve(changeId)).toMatchObject(outage);
     expect(await server.anonymous.post('/auth/activate', activation)).toMatchObject(outage);

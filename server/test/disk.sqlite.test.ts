@@ -6,7 +6,10 @@ import { FEBRUARY, flyingMonth, ok, rosterDesk, startTestServer } from './suppor
 const YEAR = { from: '2027-01-01', to: '2027-12-31' };
 const log = [];
 
-let server, crew, desk, schedule;
+let server;
+let crew;
+let desk;
+let schedule;
 beforeAll(async () => {
   server = await startTestServer({ log: { write: (line) => log.push(line) } });
   crew = await server.addCrew();

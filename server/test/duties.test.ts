@@ -8,7 +8,9 @@ const tenth = (line, fields?) => dutyOn(feb(10), line, fields);
 const MORNING = 'DOM, report 05:30, CS011 HND 06:30 ITM 07:35, CS014 ITM 08:15 HND 09:25, release 09:55';
 const NIGHT = 'INT, report 22:35, CS849 HND 24:05 BKK 31:05, release 31:35';
 
-let server, crew, desk;
+let server;
+let crew;
+let desk;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {

@@ -4,7 +4,11 @@ import { dayOff, flightDetails, flyingDay, leg, ok, rosterDesk, startTestServer 
 
 const DATE = '2027-02-10';
 
-let server, crew, desk, flightId, day;
+let server;
+let crew;
+let desk;
+let flightId;
+let day;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {

@@ -9,7 +9,8 @@ import { OFFICE_KEY, createClient, flyingMonth, ok, rosterDesk, startTestServer,
 const SCRIPT = '_expo/static/js/web/entry-0123456789abcdef0123456789abcdef.js';
 const webRoot = temporaryDir();
 
-let server, site;
+let server;
+let site;
 beforeAll(async () => {
   const files = {
     'index.html': 'page',
@@ -77,7 +78,8 @@ describe('the API', () => {
     const crew = await server.addCrew();
     await rosterDesk(server.office, crew).send(flyingMonth('2027-02'));
     const read = (encoding) => crew.get('/schedule?from=2027-02-01&to=2027-02-28', { 'accept-encoding': encoding });
-    const [packed, plain] = [await read('gzip'), await read('identity')];
+    const packed = await read('gzip');
+    const plain = await read('identity');
     expect([packed, plain].map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', null]);
     expect(packed.body).toEqual(plain.body);
   });
@@ -137,7 +139,8 @@ describe('the rate limit', () => {
 
   test('counts each phone, the office and strangers apart', async () => {
     const limited = await startOwnServer({ rateLimit: 4 });
-    const [busy, quiet] = [await limited.addCrew(), await limited.addCrew()];
+    const busy = await limited.addCrew();
+    const quiet = await limited.addCrew();
     expect(await statuses(5, () => busy.get('/me'))).toEqual([200, 200, 200, 200, 429]);
     expect(await statuses(3, () => limited.anonymous.get('/me'))).toEqual([401, 401, 429]);
     expect((await quiet.get('/me')).status).toBe(200);

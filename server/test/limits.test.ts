@@ -21,7 +21,11 @@ import { buildCommand } from './support/command';
 const HEAP_MB = 192;
 const YEAR = { from: '2090-01-01', to: addDays('2090-01-01', 365) };
 
-let command, storage, server, crew, desk;
+let command;
+let storage;
+let server;
+let crew;
+let desk;
 beforeAll(async () => {
   [command, storage] = await Promise.all([buildCommand(), createStorage()]);
   server = await command.serve(storage, {}, [`--max-old-space-size=${HEAP_MB}`]);
@@ -113,7 +117,8 @@ test.each([
 });
 
 test('a socket that sends too large a frame, or a flood of them, is closed', async () => {
-  const [large, flooder] = [await crew.connect(), await crew.connect()];
+  const large = await crew.connect();
+  const flooder = await crew.connect();
   large.send('x'.repeat(MEGABYTE));
   const { id } = await ok(crew.post('/conversations', { desk: 'Scheduling' }));
   for (let frame = 0; frame < 5000; frame += 1) flooder.send({ type: 'send', conversationId: id, text: 'Hello' });

@@ -6,7 +6,8 @@ import { SLICE_ROWS } from '../src/platform/database/search';
 import { saveNotice } from '../src/resources/notices/store';
 import { ok, pdfFile, startTestServer, upload } from './support';
 
-let server, crew;
+let server;
+let crew;
 beforeEach(async () => {
   server = await startTestServer();
   crew = await server.addCrew();

@@ -2,7 +2,8 @@ import { Holiday } from '@crewsched/core/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { ok, startTestServer } from './support';
 
-let server, crew;
+let server;
+let crew;
 beforeAll(async () => {
   server = await startTestServer();
   crew = await server.addCrew();

@@ -67,8 +67,10 @@ test('the approved roster plus the pending changes is always what the office las
     server.clock.set(jst(addDays(WINDOW.from, -1), '00:30'));
     const crew = await server.addCrew();
     const desk = rosterDesk(server.office, crew);
-    const [sent, issued] = [new Map(), new Map()];
-    let [approved, pending] = [[], []];
+    const sent = new Map();
+    const issued = new Map();
+    let approved = [];
+    let pending = [];
 
     for (const step of script) {
       // The dates on which the schedule may differ after this step.
@@ -101,7 +103,8 @@ test('the approved roster plus the pending changes is always what the office las
         for (const { date } of preview.corrections) seen.add(isOver(date) ? 'corrected' : 'informed');
       }
 
-      const [previous, changes] = [approved, await ok(crew.get('/changes?limit=200'))];
+      const previous = approved;
+      const changes = await ok(crew.get('/changes?limit=200'));
       approved = await desk.schedule(WINDOW);
       pending = changes.filter(({ status }) => status === 'PENDING');
 

@@ -11,7 +11,9 @@ const febDays = (first, last, time, fields) =>
 const departures = (days) => days.map((day) => [day.date, day.jobs[0]?.startUtc]);
 const on = (days, date) => days.find((day) => day.date === date);
 
-let server, crew, desk;
+let server;
+let crew;
+let desk;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
@@ -26,7 +28,8 @@ describe('with February published', () => {
   });
 
   test('February again, with its jobs in another order, does nothing', async () => {
-    const [etag, socket] = [await desk.etag(), await crew.connect()];
+    const etag = await desk.etag();
+    const socket = await crew.connect();
     const again = flyingMonth('2027-02').map((day) => ({ ...day, id: 'x', version: 9, jobs: day.jobs.toReversed() }));
     expect(await desk.send(again)).toEqual(NOTHING);
     expect(await desk.etag()).toBe(etag);
@@ -51,7 +54,8 @@ describe('with February published', () => {
   });
 
   test('a change waits for approval, and then replaces the day', async () => {
-    const [before, socket] = [await desk.schedule(), await crew.connect()];
+    const before = await desk.schedule();
+    const socket = await crew.connect();
     const details = { desk: 'Scheduling', reason: 'Aircraft swap', respondBy: '2027-02-08T18:00:00+09:00' };
     const { changeId } = await desk.send([flyingDay(feb(10), '08:30')], details);
     expect((await socket.next('alert')).alert).toEqual({ type: 'schedule_change', targetId: changeId });
@@ -184,7 +188,8 @@ describe('with February published', () => {
   test('a dry run gives the outcome and the days, and stores nothing', async () => {
     const old = await desk.send([flyingDay(feb(27), '08:00')]);
     server.clock.set(jst(feb(27), '05:00'));
-    const [etag, socket] = [await desk.etag(), await crew.connect()];
+    const etag = await desk.etag();
+    const socket = await crew.connect();
     const days = [flyingDay(feb(26), '10:20'), flyingDay(feb(27), '12:00'), flyingDay(feb(28)), dayOff(MARCH.from)];
 
     const preview = RosterPreview.parse(await desk.preview(days));
@@ -331,7 +336,8 @@ describe('what the server fills in', () => {
 
   test("a report with no job is at the base's local time, and follows a move to another base", async () => {
     await desk.send([{ date: feb(10), dutyCode: 'MED', reportUtc: jst(feb(10), '18:00'), jobs: [] }]);
-    const [before, etag] = [await desk.schedule(), await desk.etag()];
+    const before = await desk.schedule();
+    const etag = await desk.etag();
     await server.putCrew(crew.id, { baseAirport: 'BKK' });
     expect([before, await desk.schedule()]).toMatchObject([[{ reportOffsetMin: 540 }], [{ reportOffsetMin: 420 }]]);
     expect(await desk.etag()).not.toBe(etag);

@@ -3,7 +3,8 @@ import { checkOptions, listenHost } from '../src/platform/options';
 import { OFFICE_KEY, createStorage, ok, startTestServer } from './support';
 import { buildCommand } from './support/command';
 
-let command, storage;
+let command;
+let storage;
 beforeAll(async () => {
   [command, storage] = await Promise.all([buildCommand(), createStorage()]);
 });

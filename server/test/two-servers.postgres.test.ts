@@ -9,7 +9,13 @@ import { startCluster } from './support/cluster';
 const PATIENTLY = { timeout: 30_000 };
 
 // These tests stop PostgreSQL, so they have a cluster to themselves.
-let cluster, a, b, crewOnA, crewOnB, desk, changeId;
+let cluster;
+let a;
+let b;
+let crewOnA;
+let crewOnB;
+let desk;
+let changeId;
 const running = [];
 
 async function start(options) {
@@ -117,7 +123,8 @@ test('both recover when PostgreSQL restarts, and nobody is signed out meanwhile'
 /** A way to the cluster whose open connections can be made to fall silent, with no reset. */
 async function startRelay() {
   const url = new URL(cluster.url);
-  const [port, pipes] = [Number(url.port), []];
+  const port = Number(url.port);
+  const pipes = [];
   const relay = createServer((near) => {
     const far = connect(port, url.hostname);
     near.pipe(far).pipe(near);

@@ -30,7 +30,8 @@ test('stored duties, pending changes and flights follow a new tz database, with 
     );
   }
   await setVersion('2025c');
-  const [stale, etag] = [await read(), await desk.etag()];
+  const stale = await read();
+  const etag = await desk.etag();
   stale.forEach((part, index) => expect(part).not.toEqual(current[index]));
 
   await server.restart();

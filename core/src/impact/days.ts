@@ -33,7 +33,7 @@ export function freeDayImpacts({ dates }: Comparison, told: Impact[], context: R
 }
 
 /** A duty that now ends after a day off has begun, or needs the person before one is over. */
-export function intrusions(comparison: Comparison, roster: DutyDay[], context: RosterContext): Impact[] {
+export function shortenedDayOffImpacts(comparison: Comparison, roster: DutyDay[], context: RosterContext): Impact[] {
   const days = daysByDate(withChanges(roster, [comparison.change]));
   const edgesOf = (duty: Duty) => [
     { step: duty.ready, date: jstDate(duty.ready.epochMs) },

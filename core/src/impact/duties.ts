@@ -6,7 +6,7 @@ import { daysByDate } from '../days';
 import { callsOf, closingJob, freeDayAmong, type Duty, type Step } from '../duty';
 import { groupBy, leastBy } from '../lists';
 import type { Sides } from '../pairing';
-import { isCalledFrom, isWaiting, summonsOf } from '../standby';
+import { isCalledFrom, isWaiting, callOutStepOf } from '../standby';
 import { between, during, numbered, type Impact, type NumberedDuty } from './impact';
 
 const stepOfKind = ({ steps }: Duty, kind: Step['kind']) => steps.find((step) => step.kind === kind);
@@ -19,7 +19,7 @@ interface Subject extends NumberedDuty {
 }
 
 function callOutOf({ duty, ordinal, former }: Subject, standbys: Duty[], context: RosterContext) {
-  const summons = summonsOf(duty, context);
+  const summons = callOutStepOf(duty, context);
   if (!summons) return undefined;
   const standby = former ?? standbys.find((candidate) => isCalledFrom(candidate, summons));
   if (!standby || !isWaiting(standby, context)) return undefined;
@@ -64,8 +64,8 @@ function timeImpacts(
   compareWithFirst(former.steps, duty.ready);
 
   // After standby, the time that matters is when the person must leave it.
-  const summons = summonsOf(duty, context);
-  const formerSummons = summonsOf(former, context);
+  const summons = callOutStepOf(duty, context);
+  const formerSummons = callOutStepOf(former, context);
   if (summons && formerSummons && summons !== duty.ready) {
     const isComparable = summons.kind === formerSummons.kind || summons.epochMs < formerSummons.epochMs;
     if (isComparable) compare('start', formerSummons, summons);

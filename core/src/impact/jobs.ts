@@ -14,7 +14,7 @@ const timingOf = (items: DatedJob[]) =>
     ...items.flatMap(({ startMs, job }) => [startMs, Date.parse(job.endUtc)]),
   );
 
-function alterations({ before, after, fields }: JobPair, isShiftTold: boolean): Impact[] {
+function alterations({ before, after, fields }: JobPair, isCoveredByDutyShift: boolean): Impact[] {
   const differs = (...wanted: JobField[]) => wanted.some((field) => fields.includes(field));
   const isRerouted = differs('depAirport', 'arrAirport');
   const isReplaced = differs('flightNo') || (differs('jobCode') && !after.job.flightNo);
@@ -23,7 +23,7 @@ function alterations({ before, after, fields }: JobPair, isShiftTold: boolean): 
     isRerouted && 'rerouted',
     differs('deadhead') && 'deadhead',
     isReplaced && 'replaced',
-    isRetimed && !isRerouted && !isReplaced && !isShiftTold && 'retimed',
+    isRetimed && !isRerouted && !isReplaced && !isCoveredByDutyShift && 'retimed',
     differs('place') && 'venue',
     differs('depTz', 'arrTz') && !isRerouted && !isRetimed && 'clock',
   ] as const;
@@ -43,7 +43,7 @@ export function jobImpacts({ jobs, whereabouts }: Comparison, told: Impact[]): I
   const shifted = dutiesOf('shift');
 
   /** The duty's own shift has given each time that moved by much. */
-  function isShiftTold({ before, after }: JobPair) {
+  function isCoveredByDutyShift({ before, after }: JobPair) {
     const duty = shifted.get(after.day);
     const isSmall = (edge: 'startUtc' | 'endUtc') =>
       Math.abs(minutesBetween(before.job[edge], after.job[edge])) < SMALL_SHIFT_MIN;
@@ -61,7 +61,7 @@ export function jobImpacts({ jobs, whereabouts }: Comparison, told: Impact[]): I
       whole.has(day) || !workDays.has(day) ? [] : [{ kind, jobs: group.map(({ job }) => job), ...timingOf(group) }],
     );
   return [
-    ...jobs.pairs.flatMap((pair) => (pair.fields.length ? alterations(pair, isShiftTold(pair)) : [])),
+    ...jobs.pairs.flatMap((pair) => (pair.fields.length ? alterations(pair, isCoveredByDutyShift(pair)) : [])),
     ...listed('jobsRemoved', jobs.removed, dutiesOf('dutyRemoved')),
     ...listed('jobsAdded', jobs.added, dutiesOf('dutyAdded')),
   ];

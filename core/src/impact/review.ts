@@ -12,7 +12,7 @@ import { addDays, datesIn } from '../dates';
 import { rangeOf, withChanges, type ChangeContent } from '../days';
 import { flightMinutes } from '../totals';
 import { isNightAway } from '../whereabouts';
-import { freeDayImpacts, intrusions, passportImpacts, wordingImpacts } from './days';
+import { freeDayImpacts, shortenedDayOffImpacts, passportImpacts, wordingImpacts } from './days';
 import { dutyImpacts } from './duties';
 import { throughout, type Impact } from './impact';
 import { jobImpacts } from './jobs';
@@ -45,7 +45,12 @@ function totalImpacts({ change, whereabouts }: Comparison, context: RosterContex
 }
 
 /** Stays and rests as this change alone leaves them, and then whatever the other pending changes would add to that. */
-function surroundings(comparison: Comparison, roster: DutyDay[], others: ChangeContent[], context: RosterContext) {
+function stayAndRestImpacts(
+  comparison: Comparison,
+  roster: DutyDay[],
+  others: ChangeContent[],
+  context: RosterContext,
+) {
   const { change, duties } = comparison;
   const impactsIn = (whereabouts: Comparison['whereabouts']) => [
     ...stayImpacts(whereabouts, context),
@@ -66,7 +71,7 @@ function surroundings(comparison: Comparison, roster: DutyDay[], others: ChangeC
 }
 
 /** A new stay says where its duty ends, and a call-out that the standby's code has gone. */
-function withoutEchoes(impacts: Impact[]): Impact[] {
+function withoutImpliedImpacts(impacts: Impact[]): Impact[] {
   const arrivals = new Set(
     impacts.flatMap((one) => (one.kind === 'stayAdded' && !one.needsOthers ? one.stay.arrival : [])),
   );
@@ -104,9 +109,9 @@ export function reviewChange(
   const impacts: Impact[] = [
     ...own,
     ...(untold.length ? [{ kind: 'details' as const, ...throughout(untold) }] : []),
-    ...intrusions(comparison, roster, context),
-    ...surroundings(comparison, roster, others, context),
+    ...shortenedDayOffImpacts(comparison, roster, context),
+    ...stayAndRestImpacts(comparison, roster, others, context),
     ...totalImpacts(comparison, context),
   ];
-  return { dates: comparison.dates, impacts: withoutEchoes(impacts) };
+  return { dates: comparison.dates, impacts: withoutImpliedImpacts(impacts) };
 }

@@ -24,7 +24,7 @@ export function stayImpacts(whereabouts: Sides<Whereabouts>, context: RosterCont
   const gone = new Set(whereabouts.before.stays);
   const dated = [...gone].flatMap((stay) => datesOf(stay).map((date) => ({ date, stay })));
   const formerByDate = groupBy(dated, ({ date }) => date);
-  function takeFormer(stay: Stay, isAlike: (former: Stay) => boolean) {
+  function takeMatchingStay(stay: Stay, isAlike: (former: Stay) => boolean) {
     const former = datesOf(stay)
       .flatMap((date) => formerByDate.get(date) ?? [])
       .find((other) => gone.has(other.stay) && overlap(stay, other.stay) && isAlike(other.stay))?.stay;
@@ -33,14 +33,14 @@ export function stayImpacts(whereabouts: Sides<Whereabouts>, context: RosterCont
   }
 
   const impacts = whereabouts.after.stays
-    .map((stay) => ({ stay, former: takeFormer(stay, (other) => !staysDiffer(stay, other, context)) }))
+    .map((stay) => ({ stay, former: takeMatchingStay(stay, (other) => !staysDiffer(stay, other, context)) }))
     .flatMap(({ stay, former }): Impact[] => {
       if (!former)
         return [
           {
             kind: 'stayAdded',
             stay,
-            former: takeFormer(stay, (other) => staysDiffer(stay, other, context)),
+            former: takeMatchingStay(stay, (other) => staysDiffer(stay, other, context)),
             ...spanOf(stay),
           },
         ];

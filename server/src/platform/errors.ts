@@ -24,15 +24,16 @@ export class ApiError extends Error {
   constructor(
     code: keyof typeof STATUS_BY_CODE,
     message: string,
-    details: Pick<ApiErrorBody, 'triesLeft' | 'retryAfterSec'> = {},
+    { cause, ...details }: Pick<ApiErrorBody, 'triesLeft' | 'retryAfterSec'> & ErrorOptions = {},
   ) {
-    super(message);
+    super(message, { cause });
     this.status = STATUS_BY_CODE[code];
     this.body = { code, message, ...details };
   }
 }
 
-export const invalidField = (field: string, problem: string) => new ApiError('INVALID_REQUEST', `${field}: ${problem}`);
+export const invalidField = (field: string, problem: string, options?: ErrorOptions) =>
+  new ApiError('INVALID_REQUEST', `${field}: ${problem}`, options);
 
 /** Names a day of a roster in a refusal: by its date, and then by its turn among those sent for that date. */
 export const dayKey = (date: string, earlierOnDate: number) => (earlierOnDate ? `${date}#${earlierOnDate + 1}` : date);

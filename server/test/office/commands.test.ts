@@ -84,7 +84,8 @@ describe('import', () => {
   describe("a duty that falls beyond its file's rows", () => {
     const homeward = (report: string, start: string, end: string) =>
       `C1001,2030-02-28,INT,${report},CS105,LAX,${start},HND,${end}`;
-    const [morning, evening] = [homeward('06:00', '07:30', '12:00'), homeward('20:00', '21:30', '02:00')];
+    const morning = homeward('06:00', '07:30', '12:00');
+    const evening = homeward('20:00', '21:30', '02:00');
     const march = () => file('C1001,2030-03-01,OFF', ',2030-03-02,OFF');
 
     test("survives the next month's file, in either order and when run again", async () => {
@@ -155,7 +156,8 @@ describe('import', () => {
 
   test('unapproved lists the most urgent first, as text that a spreadsheet will not run', async () => {
     await server.putCrew('C1002', { displayName: '=Ono, Hiroshi' });
-    const [soon, late] = ['C1002,2030-02-04,', 'C1001,2030-03-04,'];
+    const soon = 'C1002,2030-02-04,';
+    const late = 'C1001,2030-03-04,';
     await run('import', file(`${soon}OFF`, `${late}OFF`));
     for (const row of [soon, late]) await run('import', file(`${row}SBY`));
 

@@ -15,14 +15,15 @@ import {
 } from '@crewsched/core';
 import { fileTypeFromBuffer } from 'file-type';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { DEMO_CODES } from '../../src/demo/codes';
-import { startDemo } from '../../src/demo/demo';
-import { generateDays } from '../../src/demo/generate';
-import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../src/demo/people';
-import { firstRoster } from '../../src/demo/seed';
-import { FIRST_CHANGED_DAY, sendDemoEvent } from '../../src/demo/send';
-import { connectOffice, readSentRoster } from '../../src/office-cli/client';
-import { createClient, crewClient, jst, ok, startTestServer } from '../support';
+import { DEMO_CODES } from '../../src/commands/demo/codes';
+import { startDemo } from '../../src/commands/demo/demo';
+import { flightsOf } from '../../src/commands/demo/flights';
+import { generateDays } from '../../src/commands/demo/generate';
+import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../src/commands/demo/people';
+import { firstRoster } from '../../src/commands/demo/seed';
+import { FIRST_CHANGED_DAY, delayed, sendDemoEvent } from '../../src/commands/demo/send';
+import { connectOffice, readSentRoster } from '../../src/commands/office/client';
+import { createClient, createClock, crewClient, jst, ok, rosterDesk, startTestServer, syncSince } from '../support';
 import { crewsched } from './support';
 
 type Demo = Awaited<ReturnType<typeof startDemo>>;
@@ -266,4 +267,26 @@ test('a real installation has no demo accounts, and demo-send leaves it alone', 
   const { error } = await crewsched(['demo-send', 'notice', '--url', server.url, '--key', server.options.officeKey]);
   expect(error).toMatch(/not the demo/);
   expect(await ok(crew.get('/notices'))).toEqual([]);
+});
+
+test('the sync of a change to a four-leg day is at most 10 KB, with its retimed flights', async () => {
+  const clock = createClock();
+  const demo = await startDemo({ port: 0, now: clock.now });
+  onTestFinished(demo.close);
+  const office = createClient(`${demo.url}/api/office`, demo.officeKey);
+  const attendant = await signIn(demo);
+  const desk = rosterDesk(office, attendant);
+  const { days } = await syncSince(attendant);
+  const fourLegs = days.findLast(({ jobs }) => jobs.filter((job) => job.flightNo).length === 4);
+  clock.set(jst(addDays(fourLegs.date, -2), '12:00'));
+  const { cursor } = await syncSince(attendant);
+
+  const { changeId } = await desk.send([delayed(fourLegs)]);
+  const { after } = await desk.change(changeId);
+  for (const { id, flight } of flightsOf(after[0], DEMO_PEOPLE[0])) await ok(office.put(`/flights/${id}`, flight));
+
+  const delta = await syncSince(attendant, cursor);
+  expect(delta.changes).toMatchObject([{ id: changeId }]);
+  expect(delta.flights).toHaveLength(4);
+  expect(Buffer.byteLength(JSON.stringify(delta))).toBeLessThanOrEqual(10_000);
 });

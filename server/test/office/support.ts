@@ -23,7 +23,8 @@ export function saved(content: string | Uint8Array): string {
 
 /** Runs a command in this process. `error` is the message that it would have failed with. */
 export async function crewsched(args: string[], key = OFFICE_KEY) {
-  const [out, remarks]: [string[], string[]] = [[], []];
+  const out: string[] = [];
+  const remarks: string[] = [];
   vi.spyOn(console, 'log').mockImplementation((text) => void out.push(text));
   vi.spyOn(console, 'error').mockImplementation((text) => void remarks.push(text));
   vi.stubEnv('CREWSCHED_OFFICE_KEY', key);

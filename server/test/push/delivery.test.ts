@@ -8,7 +8,8 @@ import { startApns, startFcm } from './vendors';
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 20 });
 
 async function setUp({ withKeys = true } = {}) {
-  const [apple, google] = [await startApns(), await startFcm()];
+  const apple = await startApns();
+  const google = await startFcm();
   const push = { apns: apple.settings, fcm: google.settings };
   const server = await startTestServer(withKeys ? { push } : {});
   onTestFinished(() => server.close());

@@ -31,7 +31,10 @@ async function freePort() {
 
 /** A throwaway PostgreSQL on loopback. */
 export async function startCluster() {
-  const [dir, owner, port, password] = [temporaryDir(), clusterOwner(), await freePort(), randomUUID()];
+  const dir = temporaryDir();
+  const owner = clusterOwner();
+  const port = await freePort();
+  const password = randomUUID();
   if (owner) chownSync(dir, owner.uid, owner.gid);
   const run = (name: string, ...args: string[]) =>
     promisify(execFile)(programPath(name), ['--pgdata=data', ...args], { ...owner, cwd: dir }).catch((error) => {

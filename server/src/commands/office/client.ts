@@ -25,9 +25,15 @@ async function overNetwork(request: Request): Promise<Response> {
     return new Response(response.body && (await response.arrayBuffer()), response);
   } catch (error) {
     const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
-    throw new Refusal(`No answer from ${new URL(request.url).origin}: ${message || code}`);
+    throw new Refusal(`No answer from ${new URL(request.url).origin}: ${message || code}`, { cause: error });
   }
 }
+
+const notOurServer = (base: string, { status }: Response, options?: ErrorOptions) =>
+  new Refusal(
+    `${new URL(base).origin} did not answer as a crewsched server does (HTTP ${status}). Check --url.`,
+    options,
+  );
 
 /** Calls paths under `base`. A body goes as JSON unless it is FormData. */
 export function createClient(base: string, token: string | undefined, transport: Transport = overNetwork) {
@@ -45,15 +51,13 @@ export function createClient(base: string, token: string | undefined, transport:
         }),
       );
       if (response.status === 204) return undefined as Reply;
-      const reply: unknown = await response.json().catch(() => undefined);
-      if (response.ok && reply !== undefined) return reply as Reply;
+      const reply: unknown = await response.json().catch((cause: unknown) => {
+        throw notOurServer(base, response, { cause });
+      });
+      if (response.ok) return reply as Reply;
 
       const { code, message, retryAfterSec = 1 } = (reply ?? {}) as Partial<ApiErrorBody>;
-      if (!code || !message) {
-        throw new Refusal(
-          `${new URL(base).origin} did not answer as a crewsched server does (HTTP ${response.status}). Check --url.`,
-        );
-      }
+      if (!code || !message) throw notOurServer(base, response);
       if (code === 'UNAUTHORIZED') throw new Refusal('The server did not accept the key. Check CREWSCHED_OFFICE_KEY.');
       if (code !== 'RATE_LIMITED' || waits === MAX_RATE_WAITS) throw new ServerRefusal(code, message);
       await setTimeout(Math.min(retryAfterSec, MAX_RATE_WAIT_SEC) * 1000);

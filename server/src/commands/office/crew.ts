@@ -23,7 +23,7 @@ export async function loadCrew(office: Client, file: string, { sheet, dryRun }: 
     }
     await office.put(crewPath(accountId), input).catch((error: Error) => {
       const where = error instanceof ServerRefusal ? `line ${line}: ` : '';
-      throw new Refusal(`${where}${error.message}\nIt is safe to run the same command again.`);
+      throw new Refusal(`${where}${error.message}\nIt is safe to run the same command again.`, { cause: error });
     });
     return [];
   });

@@ -97,6 +97,7 @@ export async function importRoster(office: Client, file: string, options: Import
   await forEachWithProgress(options.dryRun ? 'Previewed' : 'Sent', rosters, send).catch((error: Error) => {
     throw new Refusal(
       `${error.message}\nStopped after ${totals.people} of ${counted(rosters.length, 'person', 'people')}. It is safe to run the same command again.`,
+      { cause: error },
     );
   });
   const summary = `${counted(totals.people, 'person', 'people')}: ${counted(totals.published, 'day')} published, ${counted(totals.changes, 'change')} to approve, ${totals.superseded} superseded.`;

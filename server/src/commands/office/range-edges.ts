@@ -55,9 +55,12 @@ function withRowDates(days: DutyDay[], times: TimeBasis, codes: CodeDefinition[]
   });
 }
 
-const flightsOf = ({ jobs }: DayInput) => jobs.flatMap(({ flightNo }) => (flightNo ? flightNumberKey(flightNo) : []));
+const flightNumbersOf = ({ jobs }: DayInput) =>
+  jobs.flatMap(({ flightNo }) => (flightNo ? flightNumberKey(flightNo) : []));
 
-const sharesFlight = (a: DayInput, b: DayInput) => flightsOf(a).some((flight) => flightsOf(b).includes(flight));
+/** Wider than core's `isSameFlight`: a file that sends a number again replaces its duty, however far it has moved. */
+const sharesFlightNumber = (a: DayInput, b: DayInput) =>
+  flightNumbersOf(a).some((flight) => flightNumbersOf(b).includes(flight));
 
 function overlaps({ start, end }: Duty, day: DayInput): boolean {
   const bounds = boundsOf(day);
@@ -66,12 +69,12 @@ function overlaps({ start, end }: Duty, day: DayInput): boolean {
 }
 
 /** Whether one of the file's duties takes the place of a stored one on its date, whichever file that came from. */
-function supplants(own: DatedDuty, stored: StoredDuty, { times, keepsToJstDates }: RowDating): boolean {
+function takesPlaceOf(own: DatedDuty, stored: StoredDuty, { times, keepsToJstDates }: RowDating): boolean {
   const speaksForJstDate = isTimed(own) ? keepsToJstDates : own.countsBack || leavesRowDate(own);
   // A duty with no jobs is stored with no place, so its local date is not known.
   const isSameBareDuty =
     times === 'local' && own.day.dutyCode === stored.day.dutyCode && own.day.jobs.length + stored.day.jobs.length === 0;
-  return speaksForJstDate || isSameBareDuty || sharesFlight(own.day, stored.day) || overlaps(stored, own.day);
+  return speaksForJstDate || isSameBareDuty || sharesFlightNumber(own.day, stored.day) || overlaps(stored, own.day);
 }
 
 function isReplaced(stored: StoredDuty, roster: PersonRoster, dating: RowDating): boolean {
@@ -79,11 +82,11 @@ function isReplaced(stored: StoredDuty, roster: PersonRoster, dating: RowDating)
   const isCovered = inRange(stored.rowDate, roster.rowRange);
   const ownOn = (ownDate: string) => roster.duties.filter(({ day }) => day.date === ownDate);
   if (inRange(date, roster)) {
-    return isCovered || ownOn(date).some((own) => supplants(own, stored, dating));
+    return isCovered || ownOn(date).some((own) => takesPlaceOf(own, stored, dating));
   }
   // Just outside the range, it must be one that the file has retimed onto the edge, or has dropped.
   const isRetimed = ownOn(date < roster.from ? roster.from : roster.to).some(({ day }) =>
-    sharesFlight(day, stored.day),
+    sharesFlightNumber(day, stored.day),
   );
   return isCovered && (isRetimed || (stored.rowDate !== date && !dating.countsBack));
 }

@@ -9,7 +9,9 @@ const SLOW_FROM_BYTES = 2 * MEGABYTE;
 
 export async function readTableFile<Column extends string>(path: string, shape: TableShape<Column>, sheet?: string) {
   const bytes = await buffer(createReadStream(path, { end: MAX_FILE_BYTES })).catch((error: NodeJS.ErrnoException) => {
-    throw new Refusal(`Cannot read ${path}: ${error.code === 'ENOENT' ? 'there is no such file' : error.message}`);
+    throw new Refusal(`Cannot read ${path}: ${error.code === 'ENOENT' ? 'there is no such file' : error.message}`, {
+      cause: error,
+    });
   });
   if (bytes.length > MAX_FILE_BYTES)
     throw new Refusal(`The file is over ${MAX_FILE_BYTES / MEGABYTE} MB. Split it by person.`);

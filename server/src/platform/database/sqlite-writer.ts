@@ -1,34 +1,12 @@
 import type { QueryResult } from 'kysely';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { Worker } from 'node:worker_threads';
-
-// After some failures, such as a full disk, SQLite has already rolled back. Doing so again would hide the cause.
-const RUN_STATEMENTS = `
-  const { parentPort, workerData } = require('node:worker_threads');
-  const db = new (require(workerData.library))(workerData.file);
-  db.exec('pragma synchronous = full; pragma foreign_keys = on');
-  function run({ sql, parameters }) {
-    if (sql === 'rollback' && !db.inTransaction) return { rows: [] };
-    const statement = db.prepare(sql);
-    if (statement.reader) return { rows: statement.all(parameters) };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-  }
-  parentPort.on('message', (query) => {
-    if (query === null) return db.close(), parentPort.close();
-    try {
-      parentPort.postMessage({ result: run(query) });
-    } catch ({ message, code }) {
-      parentPort.postMessage({ failure: { message, code } });
-    }
-  });`;
-
-type Answer<Row> = { result: QueryResult<Row> } | { failure: { message: string; code?: string } };
+import type { Answer, WriterMessage } from './sqlite-writer-messages';
 
 /** The one connection that writes. It has a thread of its own, so that no reader waits while a commit reaches the disk. */
 export function startWriter(file: string) {
-  const library = createRequire(import.meta.url).resolve('better-sqlite3');
-  const thread = new Worker(RUN_STATEMENTS, { eval: true, execArgv: [], workerData: { library, file } });
+  const thread = new Worker(new URL('sqlite-writer-thread.js', import.meta.url), { execArgv: [], workerData: file });
+  const send = (message: WriterMessage) => thread.postMessage(message);
   // A server that can no longer write must end, so that it is started again.
   thread.on('error', (error) => {
     throw error;
@@ -46,14 +24,14 @@ export function startWriter(file: string) {
     takeTurn,
     /** Only during a turn. */
     async run<Row>(sql: string, parameters: readonly unknown[] = []): Promise<QueryResult<Row>> {
-      thread.postMessage({ sql, parameters });
+      send({ sql, parameters });
       const [answer] = (await once(thread, 'message')) as [Answer<Row>];
       if ('failure' in answer) throw Object.assign(new Error(answer.failure.message), answer.failure);
       return answer.result;
     },
     async close() {
       await takeTurn();
-      thread.postMessage(null);
+      send('close');
       await once(thread, 'exit');
     },
   };

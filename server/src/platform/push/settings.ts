@@ -18,12 +18,12 @@ const APNS_VARIABLES = [
 
 const ServiceAccount = z.object({ project_id: z.string(), client_email: z.string(), private_key: z.string() });
 
-/** A parser's own error could quote the key, so only the variable and the file are named. */
+/** A parser's own error could quote the key, so the message, which is all that is printed, leaves it out. */
 function readKeyFile<T>(variable: string, path: string, expected: string, parse: (text: string) => T): T {
   try {
     return parse(readFileSync(path, 'utf8'));
-  } catch {
-    throw new Error(`${variable}: cannot read ${path} as ${expected}`);
+  } catch (cause) {
+    throw new Error(`${variable}: cannot read ${path} as ${expected}`, { cause });
   }
 }
 

@@ -19,8 +19,10 @@ const CLOSE_POLICY = 1008;
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
-    return undefined;
+  } catch (error) {
+    // What is not JSON is refused like any other frame of the wrong shape.
+    if (error instanceof SyntaxError) return undefined;
+    throw error;
   }
 }
 

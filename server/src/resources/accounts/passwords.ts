@@ -22,8 +22,11 @@ async function askCrewSystem({ url, key }: CrewSystemOptions, question: object):
     redirect: 'error',
     signal: AbortSignal.timeout(CREW_SYSTEM_TIMEOUT_MS),
   });
-  // The reply might echo the password, so none of it goes into an error.
-  const verdict = Verdict.safeParse(await response.json().catch(() => undefined));
+  const reply = await response.json().catch((error: unknown) => {
+    // A syntax error quotes the reply, which might echo the password.
+    if (!(error instanceof SyntaxError)) throw error;
+  });
+  const verdict = Verdict.safeParse(reply);
   if (response.status !== 200 || !verdict.success) throw new Error(`status ${response.status}, and no verdict`);
   return verdict.data.valid;
 }

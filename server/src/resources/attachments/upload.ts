@@ -25,9 +25,14 @@ const ALIASES: Record<string, AttachmentType> = { 'image/heif': 'image/heic', 'i
 
 const tooLarge = () => new ApiError('TOO_LARGE', 'File too large (max 20 MB)');
 
-async function sniff(head: Buffer): Promise<AttachmentType | undefined> {
-  const mime = (await fileTypeFromBuffer(head).catch(() => undefined))?.mime ?? '';
-  return ALIASES[mime] ?? ATTACHMENT_TYPES.find((type) => type === mime);
+/** The sniffer throws on some damaged files. That is the `cause` of their having no type. */
+async function detectType(head: Buffer): Promise<{ type?: AttachmentType; cause?: unknown }> {
+  try {
+    const mime = (await fileTypeFromBuffer(head))?.mime ?? '';
+    return { type: ALIASES[mime] ?? ATTACHMENT_TYPES.find((type) => type === mime) };
+  } catch (cause) {
+    return { cause };
+  }
 }
 
 /** Composed, since Apple's file systems split が in two, and without folders or characters that disguise a name. */
@@ -38,11 +43,13 @@ function tidyName(sent: string): string {
 }
 
 /** What the form parser throws is the sender's fault, such as a phone that lost its signal halfway. */
-async function* fromSender<Item>(parsed: AsyncIterable<Item>): AsyncGenerator<Item> {
+async function* refusingBrokenForm<Item>(parsed: AsyncIterable<Item>): AsyncGenerator<Item> {
   try {
     yield* parsed;
   } catch (error) {
-    throw error instanceof ApiError ? error : invalidField('file', 'must be the one file of a complete form');
+    throw error instanceof ApiError
+      ? error
+      : invalidField('file', 'must be the one file of a complete form', { cause: error });
   }
 }
 
@@ -54,7 +61,8 @@ async function* inChunks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> 
     length += piece.length;
     if (length < CHUNK_BYTES) continue;
     yield Buffer.concat(pieces);
-    [pieces, length] = [[], 0];
+    pieces = [];
+    length = 0;
   }
   if (length > 0) yield Buffer.concat(pieces);
 }
@@ -63,15 +71,17 @@ async function* inChunks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> 
 async function storeContent(db: Queries, id: string, { file }: MultipartFile) {
   // The parser would cut the file at the limit and read on.
   file.once('limit', () => file.destroy(tooLarge()));
-  let type: AttachmentType | undefined;
+  let detected: Awaited<ReturnType<typeof detectType>> = {};
   let position = 0;
-  for await (const bytes of inChunks(fromSender(file))) {
-    if (position === 0) type = await sniff(bytes);
-    if (type) await db.insertInto('attachment_chunks').values({ attachment_id: id, position, bytes }).execute();
+  for await (const bytes of inChunks(refusingBrokenForm(file))) {
+    if (position === 0) detected = await detectType(bytes);
+    if (detected.type)
+      await db.insertInto('attachment_chunks').values({ attachment_id: id, position, bytes }).execute();
     position += bytes.length;
   }
   if (file.truncated) throw tooLarge();
-  if (!type) throw new ApiError('UNSUPPORTED_TYPE', 'Only JPEG, PNG, HEIC and PDF files can be sent');
+  const { type, cause } = detected;
+  if (!type) throw new ApiError('UNSUPPORTED_TYPE', 'Only JPEG, PNG, HEIC and PDF files can be sent', { cause });
   return { type, sizeBytes: position };
 }
 
@@ -79,7 +89,7 @@ async function readForm(db: Queries, id: string, request: FastifyRequest) {
   let content: Awaited<ReturnType<typeof storeContent>> | undefined;
   let partName = '';
   let givenName = '';
-  for await (const part of fromSender(request.parts())) {
+  for await (const part of refusingBrokenForm(request.parts())) {
     if (part.type === 'field') {
       if (part.fieldname === 'name') givenName = String(part.value);
     } else if (part.fieldname === 'file') {

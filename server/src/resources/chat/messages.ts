@@ -10,12 +10,12 @@ import { raiseAlert } from '../push/alerts';
 import { lockConversation, nextActivity, toMessage, type ConversationRow } from './conversations';
 
 /** A crew member's account ID, or null for staff. */
-type Party = string | null;
+type CrewIdOrStaff = string | null;
 
 const messagesIn = (db: Queries, { id }: ConversationRow) =>
   db.selectFrom('messages').where('conversation_id', '=', id);
 
-async function getPlace(db: Queries, conversation: ConversationRow, messageId: string, field: string) {
+async function getMessagePosition(db: Queries, conversation: ConversationRow, messageId: string, field: string) {
   const place = await messagesIn(db, conversation).select(['id', 'seq']).where('id', '=', messageId).executeTakeFirst();
   if (!place) throw invalidField(field, 'is not a message in this conversation');
   return place;
@@ -23,7 +23,7 @@ async function getPlace(db: Queries, conversation: ConversationRow, messageId: s
 
 /** Newest first. */
 export async function searchMessages(db: Queries, conversation: ConversationRow, { q, before, limit }: MessageSearch) {
-  const top = before ? (await getPlace(db, conversation, before, 'before')).seq : conversation.last_seq + 1;
+  const top = before ? (await getMessagePosition(db, conversation, before, 'before')).seq : conversation.last_seq + 1;
   const rows = await searchInSlices(top, limit, async (below, wanted) => {
     const lowest = below - SLICE_ROWS;
     const matches = messagesIn(db, conversation)
@@ -49,7 +49,7 @@ async function announce(trx: Trx, { id, account_id: accountId, ...row }: Convers
   await raiseAlert(trx, { accountId }, { type: 'chat', targetId: id });
 }
 
-export async function postMessage(trx: Trx, conversationId: string, sender: Party, input: StaffMessageInput) {
+export async function postMessage(trx: Trx, conversationId: string, sender: CrewIdOrStaff, input: StaffMessageInput) {
   const { text = null, attachmentId = null, clientId = null } = input;
   if (text === null && attachmentId === null) throw invalidField('text', 'or attachmentId is required');
   const fromCrew = sender !== null;
@@ -94,11 +94,16 @@ export async function postMessage(trx: Trx, conversationId: string, sender: Part
 }
 
 /** Reading never goes backwards, so a late or repeated receipt does nothing. Without `upTo`, all is read. */
-export async function markMessagesRead(trx: Trx, conversationId: string, reader: Party, upTo?: string): Promise<void> {
+export async function markMessagesRead(
+  trx: Trx,
+  conversationId: string,
+  reader: CrewIdOrStaff,
+  upTo?: string,
+): Promise<void> {
   const conversation = await lockConversation(trx, conversationId, reader);
   const messages = messagesIn(trx, conversation);
   const place = upTo
-    ? await getPlace(trx, conversation, upTo, 'upTo')
+    ? await getMessagePosition(trx, conversation, upTo, 'upTo')
     : await messages.select(['id', 'seq']).where('seq', '=', conversation.last_seq).executeTakeFirst();
   if (!place || place.seq <= (reader === null ? conversation.staff_read_seq : conversation.crew_read_seq)) return;
 

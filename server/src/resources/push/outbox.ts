@@ -28,7 +28,7 @@ export async function queueAlert(trx: Trx, to: Audience, alert: Alert): Promise<
 }
 
 /** Servers take turns at the outbox, and never while they wait for a vendor. */
-const inTurn = <Result>(database: Database, work: (trx: Trx) => Promise<Result>) =>
+const withOutboxLock = <Result>(database: Database, work: (trx: Trx) => Promise<Result>) =>
   database.transact(async (trx) => {
     await trx.lock('push outbox', 'exclusive');
     return work(trx);
@@ -36,7 +36,7 @@ const inTurn = <Result>(database: Database, work: (trx: Trx) => Promise<Result>)
 
 /** Turns the oldest waiting alert into a push for each phone, and tells whether there was one. */
 export const fanOut = (database: Database) =>
-  inTurn(database, async (trx) => {
+  withOutboxLock(database, async (trx) => {
     const oldest = trx.selectFrom('alerts').select('id').orderBy('expires_ms').limit(1);
     const taken = await trx.deleteFrom('alerts').where('id', 'in', oldest).returningAll().executeTakeFirst();
     if (!taken) return false;
@@ -63,7 +63,7 @@ export const fanOut = (database: Database) =>
   });
 
 export const takeDuePushes = (database: Database, platform: PushPlatform) =>
-  inTurn(database, (trx) => {
+  withOutboxLock(database, (trx) => {
     const due = trx.selectFrom('pushes').select('id').where('platform', '=', platform).where('due_ms', '<=', trx.now);
     return trx
       .updateTable('pushes')
@@ -75,7 +75,7 @@ export const takeDuePushes = (database: Database, platform: PushPlatform) =>
 
 /** A push with no `retryInMs` is finished with. */
 export const settlePushes = (database: Database, results: { id: string; retryInMs?: number }[]) =>
-  inTurn(database, async (trx) => {
+  withOutboxLock(database, async (trx) => {
     for (const { id, retryInMs } of results) {
       await (retryInMs === undefined
         ? trx.deleteFrom('pushes').where('id', '=', id).execute()
@@ -89,7 +89,7 @@ export const settlePushes = (database: Database, results: { id: string; retryInM
 
 /** Also keeps the outbox small on a server that has no keys. */
 export const dropExpired = (database: Database) =>
-  inTurn(database, async (trx) => {
+  withOutboxLock(database, async (trx) => {
     await trx.deleteFrom('alerts').where('expires_ms', '<=', trx.now).execute();
     await trx.deleteFrom('pushes').where('expires_ms', '<=', trx.now).execute();
   });

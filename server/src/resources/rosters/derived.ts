@@ -12,7 +12,11 @@ export const flightKeysOf = ({ jobs }: PlainDay) => [
 export const placeCodesOf = (days: PlainDay[]) =>
   days.flatMap(({ jobs }) => jobs.flatMap(({ depAirport, arrAirport }) => [depAirport, arrAirport]));
 
-export function derive(day: PlainDay, baseZone: () => string, flightsWithMemo: ReadonlySet<string>): DutyDay {
+export function withDerivedFields(
+  day: PlainDay,
+  baseZone: () => string,
+  flightsWithMemo: ReadonlySet<string>,
+): DutyDay {
   const { jobs } = day;
   function offsetOf(kind: DayStepKind) {
     const utc = day[`${kind}Utc`];

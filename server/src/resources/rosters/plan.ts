@@ -42,7 +42,7 @@ export interface RosterPlan {
 
 const BLANK: DutyDay[] = [];
 
-function lookUp(days: DutyDay[]): (date: string) => DutyDay[] {
+function daysOnDate(days: DutyDay[]): (date: string) => DutyDay[] {
   const byDate = daysByDate(days);
   return (date) => byDate.get(date) ?? BLANK;
 }
@@ -58,7 +58,7 @@ const sharesWork = (a: DutyDay, b: DutyDay) =>
   a.jobs.some((job) => b.jobs.some((other) => isSameFlight(job, other)));
 
 /** Every version of a person's days that a plan weighs. */
-class Versions {
+class DayVersions {
   readonly approved;
   readonly lastSent;
   readonly sent;
@@ -68,9 +68,9 @@ class Versions {
     readonly range: DateRange,
     days: DutyDay[],
   ) {
-    this.approved = lookUp(state.approved);
-    this.lastSent = lookUp(lastSentDays(state));
-    this.sent = lookUp(days);
+    this.approved = daysOnDate(state.approved);
+    this.lastSent = daysOnDate(lastSentDays(state));
+    this.sent = daysOnDate(days);
   }
 
   /** What the office now wants on a date, numbered to follow the approved days. */
@@ -86,7 +86,7 @@ class Versions {
   tripsOn = (dates: Iterable<string>) => new Set([...dates].flatMap(this.allOn).flatMap((day) => day.tripId ?? []));
 }
 
-function sortSentDates(versions: Versions, published: DateRange[], now: number) {
+function sortSentDates(versions: DayVersions, published: DateRange[], now: number) {
   const firstPublished: DaysByDate = new Map();
   const corrected: DaysByDate = new Map();
   const altered = new Set<string>();
@@ -106,7 +106,7 @@ function sortSentDates(versions: Versions, published: DateRange[], now: number) 
  * New dates that take over a flight or a trip from a changed day. Published at once, they would put the flight on the
  * schedule twice, or half a trip. Each maps to the changed date that it depends on.
  */
-function findTakeovers(versions: Versions, newDays: DutyDay[], changedDates: string[]): Map<string, string> {
+function findTakeovers(versions: DayVersions, newDays: DutyDay[], changedDates: string[]): Map<string, string> {
   const takeovers = new Map<string, string>();
   // A Set's loop also visits what is added during it, so a trip follows a flight that it holds.
   const sources = new Set(changedDates);
@@ -122,7 +122,7 @@ function findTakeovers(versions: Versions, newDays: DutyDay[], changedDates: str
 }
 
 export function planRoster(state: RosterState, range: DateRange, days: DutyDay[], now: number): RosterPlan {
-  const versions = new Versions(state, range, days);
+  const versions = new DayVersions(state, range, days);
   const { firstPublished, corrected, altered } = sortSentDates(versions, state.published, now);
   const standing = new Map(state.pending.map((change) => [change, datesAlteredBy(change)]));
 

@@ -11,7 +11,8 @@ export const overlaps = (a: DateRange, b: DateRange) => a.from <= b.to && b.from
 /** From the first of the dates to the last. */
 export function spanOf(dates: Iterable<string>): DateRange | undefined {
   const sorted = [...dates].sort();
-  const [from, to] = [sorted.at(0), sorted.at(-1)];
+  const from = sorted.at(0);
+  const to = sorted.at(-1);
   return from && to ? { from, to } : undefined;
 }
 

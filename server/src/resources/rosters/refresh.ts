@@ -4,7 +4,7 @@ import type { Trx } from '../../platform/database/database';
 import { readPlaces, requirePlace, type FindPlace } from '../../platform/places/directory';
 import { toCrewRecord, type Person } from '../accounts/crew';
 import { readPending, updateChange } from './changes/store';
-import { derive, type PlainDay } from './derived';
+import { withDerivedFields, type PlainDay } from './derived';
 import { flightsWithMemo } from './flights/links';
 import { readDays, replaceDays } from './store';
 
@@ -13,7 +13,7 @@ export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], fin
   // Looked up only if a day needs it: a base that has closed leaves the data set.
   const baseZone = (date: string) => () => requirePlace(findPlace, baseOn(record, date), 'baseAirport').zone;
   const memos = await flightsWithMemo(trx, days);
-  return days.map((day) => derive(day, baseZone(day.date), memos));
+  return days.map((day) => withDerivedFields(day, baseZone(day.date), memos));
 }
 
 /** Brings offsets and memo marks up to date, in the range and in pending changes. */

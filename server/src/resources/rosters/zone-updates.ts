@@ -4,7 +4,7 @@ import { inBatches } from '../../platform/database/batches';
 import { readPlaces } from '../../platform/places/directory';
 import type { Resource, Services } from '../../platform/resource';
 import { TZ_VERSION } from '../../platform/zones/offsets';
-import { lockFlights, parseFlight, readFlight, saveFlight } from './flights/store';
+import { lockFlights, parseFlight, toFlight, saveFlight } from './flights/store';
 import { refreshOffsets } from './refresh';
 import { lockRoster } from './store';
 import { markOffsetsCurrent, offsetsAreCurrent } from './zone-version';
@@ -27,7 +27,7 @@ async function updateOffsets({ database, now }: Services): Promise<void> {
       for (const flight of stored.map(parseFlight)) {
         // A closed airport leaves the data set, and takes its zone with it.
         if (!findPlace(flight.depAirport) || !findPlace(flight.arrAirport)) continue;
-        await saveFlight(trx, readFlight(flight.id, flight, findPlace), 'id');
+        await saveFlight(trx, toFlight(flight.id, flight, findPlace), 'id');
       }
     });
   }

@@ -14,10 +14,15 @@ function separatorOf(lines: string[], isColumnName: (cell: string) => boolean) {
 }
 
 function checkSize(text: string, separator: string) {
-  let [rows, cells, rowStart] = [0, 0, 0];
+  let rows = 0;
+  let cells = 0;
+  let rowStart = 0;
   for (let index = 0; index < text.length; index++) {
     if (text[index] === separator) cells++;
-    else if (text[index] === '\n') [rows, rowStart] = [rows + 1, index];
+    else if (text[index] === '\n') {
+      rows++;
+      rowStart = index;
+    }
     if (index - rowStart > MAX_ROW_LENGTH)
       throw new Refusal(`line ${rows + 1}: is over ${MAX_ROW_LENGTH} characters long`);
   }
@@ -61,7 +66,8 @@ export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boole
       },
     });
   } catch (error) {
-    if (error instanceof CsvError) throw new Refusal(`line ${line}: has a quotation mark that is not closed properly`);
+    if (error instanceof CsvError)
+      throw new Refusal(`line ${line}: has a quotation mark that is not closed properly`, { cause: error });
     throw error;
   }
   return rows;

@@ -1,8 +1,8 @@
 // Turns the rows of one date into the days that the API takes.
 import { boundsOf, jstDate, toInstant, type DayInput, type JobInput } from '@crewsched/core';
 import { groupIntoDuties } from './duty-rows';
-import { refuseTime, type FileClock, type Placed } from './instants';
-import { placePickup } from './pickup';
+import { refuseTime, type FileClock, type ResolvedTime } from './instants';
+import { resolvePickup } from './pickup';
 import { checkPlausible } from './plausibility';
 import type { Problems } from './problems';
 import { statedAirport, timetableOf, type TimedJob, type Timetable } from './timetable';
@@ -26,9 +26,9 @@ export interface DatedDuty {
 
 const NO_TIMES: Timetable = { jobs: [], jobsBeforeReport: 0, times: [] };
 
-const instantOrNull = (time?: Placed) => (time ? toInstant(time.epochMs) : null);
+const instantOrNull = (time?: ResolvedTime) => (time ? toInstant(time.epochMs) : null);
 
-const datingCell = ({ report, jobs }: WrittenDuty) => report ?? jobs[0]?.start;
+const firstTimeCell = ({ report, jobs }: WrittenDuty) => report ?? jobs[0]?.start;
 
 const toJobInput = ({ written, start, end }: TimedJob): JobInput => ({
   jobCode: written.jobCode,
@@ -52,7 +52,7 @@ function toDatedDuty(duty: WrittenDuty, clock: FileClock, isFreeCode: FreeCodeTe
     date: datedBy ? jstDate(datedBy.epochMs) : (freeDate ?? rowDate),
     dutyCode: duty.dutyCode,
     tripId: duty.tripId ?? null,
-    pickupUtc: instantOrNull(duty.pickup && placePickup(duty.pickup, timetable, clock, rowDate)),
+    pickupUtc: instantOrNull(duty.pickup && resolvePickup(duty.pickup, timetable, clock, rowDate)),
     reportUtc: instantOrNull(timetable.report),
     releaseUtc: instantOrNull(timetable.release),
     passportRequired: duty.passportRequired,
@@ -68,14 +68,14 @@ function toDatedDuty(duty: WrittenDuty, clock: FileClock, isFreeCode: FreeCodeTe
     jobLines: duty.jobs.map((job) => job.line),
     rowDate,
     assumesBase: timetable.times.length > 0 && !statedAirport(duty),
-    countsBack: datingCell(duty)?.time.dayShift === -1,
+    countsBack: firstTimeCell(duty)?.time.dayShift === -1,
     isWholeDay: freeDate !== undefined,
   };
 }
 
 /** A row that seems to come before the duty above it may be meant to follow it, after midnight. */
-function checkTurn(written: WrittenDuty, { day, startMs }: DatedDuty, above?: DatedDuty) {
-  const cell = datingCell(written);
+function checkDutyOrder(written: WrittenDuty, { day, startMs }: DatedDuty, above?: DatedDuty) {
+  const cell = firstTimeCell(written);
   if (!cell || startMs === undefined || above?.startMs === undefined || startMs >= above.startMs) return;
   const hasDayMark = cell.time.dayShift !== undefined || cell.time.date !== undefined;
   if (hasDayMark || (written.hasOwnDate && (written.report || day.date !== above.day.date))) return;
@@ -91,7 +91,7 @@ export function dutiesOfRowDate(rows: WrittenRow[], clock: FileClock, isFreeCode
     problems.attempt(dutyRows[0].line, () => {
       const written = joinRows(dutyRows);
       const duty = toDatedDuty(written, clock, isFreeCode);
-      checkTurn(written, duty, duties.at(-1));
+      checkDutyOrder(written, duty, duties.at(-1));
       duties.push(duty);
     });
   }

@@ -75,7 +75,8 @@ export function readDate(tidied: string, order: DateOrder): string {
 function readingOf(tidied: string, order: DateOrder): string | undefined {
   try {
     return readDate(tidied, order);
-  } catch {
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
     return undefined;
   }
 }

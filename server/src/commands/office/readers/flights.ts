@@ -5,7 +5,7 @@ import { readWith } from './cells';
 import { Refusal } from './problems';
 
 /** "Nozomi 21" and "Ferry 1" can be read both ways, and the row's deadhead decides. */
-export interface Service {
+export interface FlightOrTrain {
   number?: string;
   name?: string;
 }
@@ -16,7 +16,7 @@ const WORDS_THEN_NUMBER = /^\p{L}[\p{L} ・'-]*(\d{1,4} ?号?)?$/u;
 /** More than a carrier's code, or "TBD". */
 const WORD = /[a-z]{4}|[^ -~便]{2}/i;
 
-export function readService(tidied: string): Service {
+export function readFlightOrTrain(tidied: string): FlightOrTrain {
   const checked = (text: string) => readWith(JobInput.shape.flightNo.unwrap().unwrap(), text);
   const compact = normalizeIdentifier(tidied).replace(/ |便$/g, '');
   return {
@@ -26,9 +26,9 @@ export function readService(tidied: string): Service {
 }
 
 /** Nobody operates one, so its row need not say that it is a deadhead. */
-export const isTrain = ({ name }: Service) => /\d ?号$/.test(name ?? '');
+export const isTrain = ({ name }: FlightOrTrain) => /\d ?号$/.test(name ?? '');
 
-export function flightNoOf({ number, name }: Service, deadhead: boolean): string {
+export function flightNoOf({ number, name }: FlightOrTrain, deadhead: boolean): string {
   const flightNo = deadhead ? (name ?? number) : number;
   if (flightNo) return flightNo;
   const advice = name ? '. For a train or bus, set "deadhead" to yes' : ", or one train's name";

@@ -59,7 +59,7 @@ export function headingReader<Column extends string>({
   }
 
   /** The missing column that an unknown heading holds the name of, or is one slip from. */
-  function likenessOf(heading: string, present: (Column | undefined)[]) {
+  function resembledColumn(heading: string, present: (Column | undefined)[]) {
     const key = keysOf(heading).loose;
     const likenesses = all.flatMap((column) => {
       const name = keysOf(column).loose;
@@ -72,5 +72,5 @@ export function headingReader<Column extends string>({
     return likenesses.find(({ isMisspelt }) => isMisspelt) ?? likenesses.at(-1);
   }
 
-  return { columnsNamed, likenessOf };
+  return { columnsNamed, resembledColumn };
 }

@@ -14,7 +14,7 @@ export interface FileClock {
   fixedOffsetMin?: number;
 }
 
-export interface Placed {
+export interface ResolvedTime {
   cell: TimeCell;
   airport: string;
   epochMs: number;
@@ -38,13 +38,13 @@ const offsetText = (offsetMin: number) =>
   `${offsetMin < 0 ? '-' : '+'}${hoursAndMinutes(Math.abs(offsetMin)).padStart(5, '0')}`;
 
 /** On the day that the cell gives. Else the first such time from `earliestMs` on, or with none, on the row's date. */
-export function placeTime(
+export function resolveTime(
   cell: TimeCell,
   airport: string,
   clock: FileClock,
   rowDate: string,
   earliestMs?: number,
-): Placed {
+): ResolvedTime {
   const { minutes, dayShift, date, offsetMin, isLocal } = cell.time;
   const fixedOffset = offsetMin ?? (isLocal ? undefined : clock.fixedOffsetMin);
   const offsetOf = (epochMs: number) => fixedOffset ?? localOffset(airport, epochMs, clock);

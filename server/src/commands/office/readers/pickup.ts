@@ -1,6 +1,6 @@
 // A pick-up is counted back from the report or job that it leads to, on that one's clock.
 import { DAY_MS, HOUR_MS, leastBy } from '@crewsched/core';
-import { durationText, placeTime, refuseTime, type FileClock, type Placed } from './instants';
+import { durationText, resolveTime, refuseTime, type FileClock, type ResolvedTime } from './instants';
 import { quote } from './problems';
 import type { Timetable } from './timetable';
 import type { TimeCell } from './written-duty';
@@ -9,21 +9,21 @@ import type { TimeCell } from './written-duty';
 const MAX_INFERRED_LEAD_MS = 4 * HOUR_MS;
 
 /** The report and the jobs before it. With no report, the jobs down to the pick-up's own row. */
-function timesLedTo(cell: TimeCell, { report, jobs, jobsBeforeReport }: Timetable): Placed[] {
+function timesAfterPickup(cell: TimeCell, { report, jobs, jobsBeforeReport }: Timetable): ResolvedTime[] {
   const starts = jobs.map(({ start }) => start);
   if (report) return [...starts.slice(0, jobsBeforeReport), report];
   return starts.filter((start, index) => index === 0 || start.cell.line <= cell.line);
 }
 
-const named = ({ cell }: Placed) => `${cell.column} ${quote(cell.text)} on line ${cell.line}`;
+const named = ({ cell }: ResolvedTime) => `${cell.column} ${quote(cell.text)} on line ${cell.line}`;
 
-export function placePickup(cell: TimeCell, timetable: Timetable, clock: FileClock, rowDate: string): Placed {
-  const targets = timesLedTo(cell, timetable);
+export function resolvePickup(cell: TimeCell, timetable: Timetable, clock: FileClock, rowDate: string): ResolvedTime {
+  const targets = timesAfterPickup(cell, timetable);
   const lastTarget = targets.at(-1);
   if (!lastTarget) throw refuseTime(cell, 'needs a report or a job to follow it');
 
   const readings = targets.flatMap((target, index) => {
-    const firstWithin = (spanMs: number) => placeTime(cell, target.airport, clock, rowDate, target.epochMs - spanMs);
+    const firstWithin = (spanMs: number) => resolveTime(cell, target.airport, clock, rowDate, target.epochMs - spanMs);
     // When the clocks go forward, 24 hours hold some clock times twice.
     const near = firstWithin(DAY_MS / 2);
     const pickup = near.epochMs <= target.epochMs ? near : firstWithin(DAY_MS);

@@ -1,6 +1,6 @@
 // Refuses the times of a duty that are more likely a slip than meant.
 import { HOUR_MS, jstDate } from '@crewsched/core';
-import { durationText, refuseTime, type Placed } from './instants';
+import { durationText, refuseTime, type ResolvedTime } from './instants';
 import { quote } from './problems';
 import { MAX_WAIT_MS, type Timetable } from './timetable';
 
@@ -11,7 +11,7 @@ const MAX_INFERRED_BREAK_MS = 8 * HOUR_MS;
 const MAX_LEG_MS = 20 * HOUR_MS;
 
 /** Offices date such a duty by its report or by its start, and the wrong guess would move it by a day. */
-function checkReportDay(report: Placed, first: Placed) {
+function checkReportDay(report: ResolvedTime, first: ResolvedTime) {
   if (!report.rolledOver || !first.isInferred) return;
   throw refuseTime(
     report.cell,
@@ -19,7 +19,7 @@ function checkReportDay(report: Placed, first: Placed) {
   );
 }
 
-function checkStep(time: Placed, previous: Placed, first: Placed, endsFlight: boolean) {
+function checkStep(time: ResolvedTime, previous: ResolvedTime, first: ResolvedTime, endsFlight: boolean) {
   const { cell } = time;
   const elapsed = time.epochMs - previous.epochMs;
   const after = () =>

@@ -39,9 +39,10 @@ export class Problems {
 export class LineRefusal extends Refusal {
   constructor(
     readonly line: number,
-    cause: string,
+    message: string,
+    options?: ErrorOptions,
   ) {
-    super(cause);
+    super(message, options);
   }
 }
 
@@ -50,6 +51,8 @@ export function inCell<Result>(line: number, column: string, text: string, read:
   try {
     return read(text);
   } catch (error) {
-    throw error instanceof Refusal ? new LineRefusal(line, `${column} ${quote(text)} ${error.message}`) : error;
+    throw error instanceof Refusal
+      ? new LineRefusal(line, `${column} ${quote(text)} ${error.message}`, { cause: error })
+      : error;
   }
 }

@@ -4,7 +4,7 @@ import type { DateOrder } from './dates';
 import { toPersonRoster, type PersonRoster } from './person-roster';
 import { Problems, Refusal, quote } from './problems';
 import { TIME_COLUMNS, type RosterColumn } from './roster-columns';
-import { readRows, type Airline } from './roster-rows';
+import { readRows, type ServerLists } from './roster-rows';
 import type { Table } from './table';
 import { freeCodeTest } from './whole-day';
 
@@ -49,7 +49,11 @@ function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems
 }
 
 /** Every person's roster, or a refusal that lists every problem in the file. */
-export function readRosters(table: Table<RosterColumn>, options: RosterFileOptions, airline: Airline): PersonRoster[] {
+export function readRosters(
+  table: Table<RosterColumn>,
+  options: RosterFileOptions,
+  airline: ServerLists,
+): PersonRoster[] {
   const problems = new Problems();
   checkStatedBasis(table, options.times, problems);
   const rules = {

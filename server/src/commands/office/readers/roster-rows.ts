@@ -5,7 +5,7 @@ import type { FindPlace } from '../../../platform/places/directory';
 import { accountFinder } from './accounts';
 import { cellReader, isDitto, readPlace, readWith, readYesNo, tidy } from './cells';
 import { readDate, settleDateOrder, type DateOrder } from './dates';
-import { flightNoOf, isTrain, readService } from './flights';
+import { flightNoOf, isTrain, readFlightOrTrain } from './flights';
 import { createTextReaders } from './free-text';
 import type { TableRow } from './grid';
 import { Refusal, inCell, type Problems } from './problems';
@@ -18,7 +18,7 @@ const FLIGHT_JOB_CODE = 'FLT';
 const RIDE_JOB_CODE = 'DH';
 
 /** What the server knows, which a file's words are checked against. */
-export interface Airline {
+export interface ServerLists {
   crew: CrewRecord[];
   codes: CodeDefinition[];
   findPlace: FindPlace;
@@ -27,12 +27,12 @@ export interface Airline {
 type Row = TableRow<RosterColumn>;
 
 /** A month's file repeats the same few dates, times and codes many thousands of times. */
-function remembered<Result>(read: (text: string) => Result) {
+function memoized<Result>(read: (text: string) => Result) {
   const results = new Map<string, Result>();
   return (text: string) => results.get(text) ?? (results.set(text, read(text)).get(text) as Result);
 }
 
-function createReaders(rows: Row[], airline: Airline, dateOrder: DateOrder | undefined, problems: Problems) {
+function createReaders(rows: Row[], airline: ServerLists, dateOrder: DateOrder | undefined, problems: Problems) {
   const firstLines = new Map<string, number>();
   const writtenTimes = new Set<string>();
   for (const row of rows) {
@@ -41,7 +41,7 @@ function createReaders(rows: Row[], airline: Airline, dateOrder: DateOrder | und
     if (text && !isDitto(text) && !firstLines.has(text)) firstLines.set(text, row.line);
   }
   const order = dateOrder ?? settleDateOrder(firstLines, problems);
-  const date = remembered((text) => readDate(text, order));
+  const date = memoized((text) => readDate(text, order));
   const dropsZeros = hasDroppedZeros([...writtenTimes].map(tidy));
   const findPerson = accountFinder(airline.crew);
   const definedCodes = new Map(airline.codes.map(({ code }) => [foldForSearch(code), code]));
@@ -50,21 +50,21 @@ function createReaders(rows: Row[], airline: Airline, dateOrder: DateOrder | und
   return {
     ...createTextReaders(),
     date,
-    person: remembered((text) => {
+    person: memoized((text) => {
       const person = findPerson(text);
       if (!person) throw new Refusal('is not on the server. Add the person first, with "crewsched crew load"');
       return person;
     }),
-    time: remembered((text) => readTime(text, { readDate: date, dropsZeros })),
-    code: remembered(
+    time: memoized((text) => readTime(text, { readDate: date, dropsZeros })),
+    code: memoized(
       (text) =>
         (exactCodes.has(text) ? text : definedCodes.get(foldForSearch(text))) ?? readWith(JobInput.shape.jobCode, text),
     ),
-    trip: remembered((text) => readWith(DayInput.shape.tripId.unwrap().unwrap(), text)),
-    service: remembered(readService),
-    aircraft: remembered((text) => readWith(JobInput.shape.aircraftType.unwrap().unwrap(), text)),
-    airport: remembered((text) => readPlace(text, airline.findPlace).code),
-    isDeadheadCode: remembered(isDeadheadCode),
+    trip: memoized((text) => readWith(DayInput.shape.tripId.unwrap().unwrap(), text)),
+    service: memoized(readFlightOrTrain),
+    aircraft: memoized((text) => readWith(JobInput.shape.aircraftType.unwrap().unwrap(), text)),
+    airport: memoized((text) => readPlace(text, airline.findPlace).code),
+    isDeadheadCode: memoized(isDeadheadCode),
   };
 }
 type Readers = ReturnType<typeof createReaders>;
@@ -125,7 +125,7 @@ function readRow(row: Row, readers: Readers, rowDate: string, dutyCode: string):
 }
 
 /** Reads a column in which a blank continues the row above. It gives undefined while the cell above stands refused. */
-function continuing<Value>(column: RosterColumn, read: (text: string) => Value, problems: Problems) {
+function fillDownReader<Value>(column: RosterColumn, read: (text: string) => Value, problems: Problems) {
   let above: { value?: Value } | undefined;
   return ({ line, cell }: Row) => {
     const text = tidy(cell(column));
@@ -138,14 +138,14 @@ function continuing<Value>(column: RosterColumn, read: (text: string) => Value, 
 /** Each person's rows, in the file's order. */
 export function readRows(
   table: Table<RosterColumn>,
-  airline: Airline,
+  airline: ServerLists,
   dateOrder: DateOrder | undefined,
   problems: Problems,
 ) {
   const readers = createReaders(table.rows, airline, dateOrder, problems);
-  const personOf = continuing('account', readers.person, problems);
-  const dateOf = continuing('date', readers.date, problems);
-  const dutyCodeOf = continuing('duty', readers.code, problems);
+  const personOf = fillDownReader('account', readers.person, problems);
+  const dateOf = fillDownReader('date', readers.date, problems);
+  const dutyCodeOf = fillDownReader('duty', readers.code, problems);
   const byPerson = new Map<CrewRecord, WrittenRow[]>();
   const refusedDates = new Set<string>();
 

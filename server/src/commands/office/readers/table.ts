@@ -52,7 +52,7 @@ function toTable<Column extends string>(grid: GridRow[], shape: HeaderRules<Colu
       table.headings[column] = heading;
     } else if (heading) {
       // Ignoring a misspelt column would drop its values without a word.
-      const like = shape.likenessOf(heading, header.columns);
+      const like = shape.resembledColumn(heading, header.columns);
       if (like?.isMisspelt) {
         problems.add(
           headerLine,

@@ -1,6 +1,6 @@
 // Puts a duty's times in order, and finds where among its jobs the report comes.
 import { HOUR_MS } from '@crewsched/core';
-import { placeTime, refuseTime, type FileClock, type Placed } from './instants';
+import { resolveTime, refuseTime, type FileClock, type ResolvedTime } from './instants';
 import type { DutyTimes, TimeCell, WrittenJob } from './written-duty';
 
 /** The longest that a report or release is taken to be from the work next to it. */
@@ -10,17 +10,17 @@ const USUAL_WAIT_MS = 3 * HOUR_MS;
 
 export interface TimedJob {
   written: WrittenJob;
-  start: Placed;
-  end: Placed;
+  start: ResolvedTime;
+  end: ResolvedTime;
 }
 
 export interface Timetable {
-  report?: Placed;
+  report?: ResolvedTime;
   jobs: TimedJob[];
-  release?: Placed;
+  release?: ResolvedTime;
   jobsBeforeReport: number;
   /** All of the above, in the order in which they were read. */
-  times: Placed[];
+  times: ResolvedTime[];
 }
 
 export const statedAirport = ({ jobs: [first], airport }: DutyTimes) => (first ? (first.from ?? first.to) : airport);
@@ -34,24 +34,24 @@ const jobsAboveReport = ({ jobs, report }: DutyTimes) => jobs.filter(({ line }) 
 
 /** One reading of a duty, however unlikely. */
 export function layOut(duty: DutyTimes, clock: FileClock, jobsBeforeReport = jobsAboveReport(duty)): Timetable {
-  const times: Placed[] = [];
+  const times: ResolvedTime[] = [];
   const here = () => times.at(-1)?.airport ?? statedAirport(duty) ?? clock.base;
-  function add(time: Placed): Placed {
+  function add(time: ResolvedTime): ResolvedTime {
     times.push(time);
     return time;
   }
   const addNext = (cell: TimeCell, airport = here()) =>
-    add(placeTime(cell, airport, clock, duty.rowDate, times.at(-1)?.epochMs));
+    add(resolveTime(cell, airport, clock, duty.rowDate, times.at(-1)?.epochMs));
   const addJob = (written: WrittenJob): TimedJob => ({
     written,
     start: addNext(written.start, written.from),
     end: addNext(written.end, written.to),
   });
-  function addReport(cell: TimeCell, jobBefore?: TimedJob): Placed {
+  function addReport(cell: TimeCell, jobBefore?: TimedJob): ResolvedTime {
     const airport = duty.jobs[jobsBeforeReport]?.from ?? here();
-    const onRowDate = placeTime(cell, airport, clock, duty.rowDate);
+    const onRowDate = resolveTime(cell, airport, clock, duty.rowDate);
     if (!jobBefore || onRowDate.epochMs >= freeToReportFrom(jobBefore)) return add(onRowDate);
-    return add({ ...placeTime(cell, airport, clock, duty.rowDate, freeToReportFrom(jobBefore)), rolledOver: true });
+    return add({ ...resolveTime(cell, airport, clock, duty.rowDate, freeToReportFrom(jobBefore)), rolledOver: true });
   }
 
   const earlier = duty.jobs.slice(0, jobsBeforeReport).map(addJob);

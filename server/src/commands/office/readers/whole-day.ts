@@ -10,7 +10,7 @@ import {
   rosterContext,
   type CodeDefinition,
 } from '@crewsched/core';
-import { localOffset, placeTime, type FileClock } from './instants';
+import { localOffset, resolveTime, type FileClock } from './instants';
 import { LineRefusal } from './problems';
 import { statedAirport } from './timetable';
 import type { TimeCell, WrittenDuty, WrittenJob } from './written-duty';
@@ -31,8 +31,8 @@ export function freeCodeTest(codes: CodeDefinition[]): FreeCodeTest {
 /** The date that two times span whole: where they are, in Japan, or on the file's clock. */
 function dateSpanned(opens: TimeCell, closes: TimeCell, duty: WrittenDuty, clock: FileClock): string | undefined {
   const airport = statedAirport(duty) ?? clock.base;
-  const startMs = placeTime(opens, airport, clock, duty.rowDate).epochMs;
-  const endMs = placeTime(closes, airport, clock, duty.rowDate, startMs + HOUR_MS).epochMs;
+  const startMs = resolveTime(opens, airport, clock, duty.rowDate).epochMs;
+  const endMs = resolveTime(closes, airport, clock, duty.rowDate, startMs + HOUR_MS).epochMs;
   for (const offsetMin of [undefined, JST_OFFSET_MIN, clock.fixedOffsetMin]) {
     const wall = (epochMs: number) => epochMs + (offsetMin ?? localOffset(airport, epochMs, clock)) * MINUTE_MS;
     const shortfall = wall(startMs) + DAY_MS - wall(endMs);

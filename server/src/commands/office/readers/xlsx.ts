@@ -11,7 +11,8 @@ const MAX_PARTS = 2000;
 /** Unpacks the XML parts, counting real bytes: the sizes that a zip declares can be false. */
 function unpack(bytes: Uint8Array): Map<string, Buffer> {
   const parts = new Map<string, Buffer>();
-  let [unpackedBytes, partCount] = [0, 0];
+  let unpackedBytes = 0;
+  let partCount = 0;
   const unzip = new Unzip((entry) => {
     if (++partCount > MAX_PARTS) throw new Refusal(`The workbook has over ${MAX_PARTS} parts.`);
     if (!/\.(xml|rels)$/.test(entry.name)) return;
@@ -41,7 +42,8 @@ const columnNumber = (letters: string) =>
 
 /** The reader fills in the whole rectangle up to the furthest cell, however few cells hold anything. */
 function cellsSpanned(xml: string): number {
-  let [rows, columns] = [0, 1];
+  let rows = 0;
+  let columns = 1;
   for (const [, address = '', rest = ''] of xml.matchAll(/\sr\s*=\s*["']([^"'<>]*)["']([^<>]{0,200})/g)) {
     const [, letters = '', digits] = /^([A-Z]*)(\d+)$/.exec(address) ?? [];
     const row = Number(digits);
@@ -84,7 +86,8 @@ function cellText(cell: unknown): string {
   // A time is a binary fraction of a day, so 06:40 can arrive as 06:39:59.999.
   const epochMs = Math.round(cell.getTime() / 1000) * 1000;
   if (Number.isNaN(epochMs)) return '#NUM!';
-  const [date, clock] = [toInstant(epochMs).slice(0, 10), toInstant(epochMs).slice(11, 19)];
+  const date = toInstant(epochMs).slice(0, 10);
+  const clock = toInstant(epochMs).slice(11, 19);
   const hours = DAY_ZEROS.map((zero) => Math.floor((epochMs - zero) / HOUR_MS)).find(
     (count) => count >= 0 && count < MAX_TIME_CELL_HOURS,
   );
@@ -100,6 +103,8 @@ export async function readSheets(bytes: Uint8Array): Promise<{ name: string; row
     }));
   } catch (error) {
     if (error instanceof Refusal) throw error;
-    throw new Refusal('The file is damaged, or is not an Excel workbook. Save it again as .xlsx or CSV.');
+    throw new Refusal('The file is damaged, or is not an Excel workbook. Save it again as .xlsx or CSV.', {
+      cause: error,
+    });
   }
 }

@@ -7,7 +7,7 @@ import { readPlaces } from '../../../platform/places/directory';
 import type { Resource } from '../../../platform/resource';
 import { checkRange } from '../ranges';
 import { listOwnFlights } from './lists';
-import { readFlight, saveFlight } from './store';
+import { toFlight, saveFlight } from './store';
 
 export const flights: Resource = {
   crew(api, { database: { db } }) {
@@ -59,7 +59,7 @@ export const flights: Resource = {
         },
       },
       async ({ params, body }) => {
-        const flight = readFlight(params.id, body, await readPlaces(database.db));
+        const flight = toFlight(params.id, body, await readPlaces(database.db));
         await database.transact((trx) => saveFlight(trx, flight, 'flight_key'));
         return flight;
       },

@@ -13,8 +13,9 @@ import { refreshDerived } from '../refresh';
 import { noteOffsetsWritten } from '../zone-version';
 import { currentLinks } from './links';
 
-export function readFlight(id: string, input: z.output<typeof FlightInput>, findPlace: FindPlace): Flight {
-  const [stdUtc, staUtc] = [toUtc(input.stdUtc), toUtc(input.staUtc)];
+export function toFlight(id: string, input: z.output<typeof FlightInput>, findPlace: FindPlace): Flight {
+  const stdUtc = toUtc(input.stdUtc);
+  const staUtc = toUtc(input.staUtc);
   if (staUtc < stdUtc) throw invalidField('staUtc', 'is before stdUtc');
   const from = requirePlace(findPlace, input.depAirport, 'depAirport');
   const to = requirePlace(findPlace, input.arrAirport, 'arrAirport');
