@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { noImportCircle } from './scripts/lib/no-import-circle.mjs';
 
 /** In the app, a folder imports only from its own layer and those after it. */
 const APP_LAYERS = [['app'], ['components'], ['hooks'], ['services', 'stores'], ['lib', 'theme', 'constants']];
@@ -10,6 +11,11 @@ const layerZones = APP_LAYERS.slice(1).map((folders, index) => ({
   from: APP_LAYERS.slice(0, index + 1).flatMap((layer) => layer.map((folder) => `mobile/${folder}`)),
   message: `Imports run one way: ${APP_LAYERS.map((layer) => layer.join(', ')).join(' → ')}.`,
 }));
+
+const serverZones = [
+  { target: 'server/src/resources', from: ['server/src/commands'] },
+  { target: 'server/src/platform', from: ['server/src/commands', 'server/src/resources'] },
+].map((zone) => ({ ...zone, message: 'Imports run one way: commands → resources → platform.' }));
 
 const workspaceZones = [
   { target: 'core/src', from: ['server', 'mobile'] },
@@ -31,7 +37,7 @@ export default defineConfig(
       'import/ignore': ['node_modules'],
     },
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...workspaceZones] }],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...serverZones, ...workspaceZones] }],
       'import/namespace': 'off',
       'no-restricted-syntax': [
         'error',
@@ -39,7 +45,21 @@ export default defineConfig(
           selector: `CallExpression > MemberExpression.callee[property.name=/${LOCAL_TIME}/]`,
           message: "The device's zone must never touch a time. Use core's dates and clock.",
         },
+        {
+          selector:
+            ':matches(VariableDeclarator[id.type=ArrayPattern], AssignmentExpression[left.type=ArrayPattern]) > :matches(ArrayExpression, [expression.type=ArrayExpression])',
+          message: 'Declare or assign one value a line.',
+        },
       ],
+      'one-var': ['error', 'never'],
+    },
+  },
+  {
+    files: ['{core,server}/src/**'],
+    plugins: { local: { rules: { 'no-import-circle': noImportCircle } } },
+    rules: {
+      'local/no-import-circle': 'error',
+      'preserve-caught-error': ['error', { requireCatchParameter: true }],
     },
   },
   {
