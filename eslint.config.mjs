@@ -55,7 +55,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['{core,server}/src/**'],
+    files: ['{core,server}/src/**', 'mobile/**/*.{ts,tsx}'],
+    ignores: TESTS,
     plugins: { local: { rules: { 'no-import-circle': noImportCircle } } },
     rules: {
       'local/no-import-circle': 'error',
@@ -77,6 +78,19 @@ export default defineConfig(
           allowTypeImports: true,
           message: 'zod 4 would add 105 KB to the web build. Forms use zod/v3.',
         })),
+      ],
+    },
+  },
+  {
+    files: ['mobile/{app,components,hooks,lib}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/i18n'], importNames: ['i18n'], message: 'Take `t` from useTranslation, and hand it on.' },
+          ],
+        },
       ],
     },
   },

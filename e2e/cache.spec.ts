@@ -26,7 +26,7 @@ import {
 } from './support/steps';
 
 const ninth = (page: Page) => page.getByTestId('day-2027-02-09');
-const saved = (page: Page) => expect.poll(() => storedText(page)).toContain('/updatedAt');
+const saved = (page: Page) => expect.poll(() => storedText(page)).toContain('/sync');
 
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
@@ -86,7 +86,7 @@ test.describe('with February cached', () => {
   }) => {
     await desk.approve((await desk.send([], { from: '2027-02-09', to: '2027-02-09' })).changeId);
     let refreshes = 0;
-    page.on('request', (request) => (refreshes += Number(request.url().includes('/api/schedule'))));
+    page.on('request', (request) => (refreshes += Number(request.url().includes('/api/sync'))));
     await returnAfter(page, server, 3);
     await expect(page.getByTestId('next-report')).toContainText('in 19 h 57 min');
     expect(refreshes).toBe(0);
@@ -100,7 +100,7 @@ test.describe('with February cached', () => {
     await expect(page.getByTestId('badge-changes')).toHaveText('1');
   });
 
-  test('a refresh with nothing new gets only 304s, and redraws no row', async ({ page }) => {
+  test('a refresh with nothing new gets only its cursor, and redraws no row', async ({ page }) => {
     // Rows around the view are drawn after the first paint, and the launch's own refresh must be over.
     await expect(page.getByTestId('day-2027-02-07')).toBeAttached();
     await fontsLoaded(page);
@@ -114,15 +114,10 @@ test.describe('with February cached', () => {
       });
       return records;
     });
-    const statuses = [];
-    page.on(
-      'response',
-      (reply) =>
-        /\/api\/(me$|codes|places|holidays|changes|flights|schedule)/.test(reply.url()) &&
-        statuses.push(reply.status()),
-    );
+    const replies = [];
+    page.on('response', async (reply) => replies.push(Object.keys(await reply.json())));
     await button(page, 'Refresh').click();
-    await expect.poll(() => statuses).toEqual(Array(7).fill(304));
+    await expect.poll(() => replies).toEqual([['cursor']]);
     await expect(button(page, 'Refresh')).not.toHaveAttribute('aria-busy', 'true');
     expect(await changed.evaluate((records) => records.map(({ target }) => target.textContent))).toEqual([]);
   });
@@ -130,7 +125,7 @@ test.describe('with February cached', () => {
   test('a late reply never overwrites a newer one', async ({ page, desk }) => {
     const move = async (time) => desk.approve((await desk.send([flyingDay('2027-02-09', time)])).changeId);
     await move('11:00');
-    const late = await holdReplies(page, /\/api\/schedule/);
+    const late = await holdReplies(page, /\/api\/sync/);
     await button(page, 'Refresh').click();
     await late.answered;
     late.letNewOnesPass();
@@ -198,7 +193,7 @@ test.describe('with February cached', () => {
   test("the next person on the phone sees nothing of the last one's", async ({ page, server, crew }) => {
     const next = await server.addCrew('C2002');
     await rosterDesk(server.office, next).send([dayOff('2027-02-09')]);
-    const late = await holdReplies(page, /\/api\/schedule/);
+    const late = await holdReplies(page, /\/api\/sync/);
     await rosterDesk(server.office, crew).send([flyingDay('2027-02-10', '08:30')]);
     await button(page, 'Refresh').click();
     await late.answered;

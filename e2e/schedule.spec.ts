@@ -233,7 +233,8 @@ test('the calendar shows codes, times, trips, holidays and totals, and swipes', 
   );
   await expect(block('02-09')).toHaveCSS('background-color', 'rgb(241, 235, 254)');
   await expect(block('02-08')).toHaveCSS('background-color', 'rgb(228, 246, 236)');
-  const [first, second] = [await block('02-12').boundingBox(), await block('02-13').boundingBox()];
+  const first = await block('02-12').boundingBox();
+  const second = await block('02-13').boundingBox();
   expect(first.x + first.width).toBeCloseTo(second.x, 0);
   await expect(page.getByTestId('totals')).toHaveText('28:20Flight time37:10Duty time6Landings22Days off3Nights away');
 

@@ -2,20 +2,23 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { startUpgradedServer } from '../server/test/released';
+import { RELEASED, startUpgradedServer } from '../server/test/released';
 import { PASSWORD, button, expect, test as base } from './support';
-import { approveWith, blockSockets, showDate, storedText } from './support/steps';
+import { bubble, composer } from './support/messaging';
+import { approveWith, blockSockets, exportMonth, showDate, storedText } from './support/steps';
 
 const fixture = (name: string) => JSON.parse(readFileSync(new URL(`released/${name}`, import.meta.url), 'utf8'));
 
 const STORED_ROWS: Record<string, string> = fixture('local-storage.json');
 const EVENT_IDS: string[] = fixture('event-ids.json');
 
+const AFTER_THE_LOCKOUT = Date.parse(RELEASED.writtenAt) + 20 * 60_000;
+
 const webRoot = process.env.WEB_ROOT ?? fileURLToPath(new URL('../dist/web', import.meta.url));
 
 const test = base.extend({
   baseURL: async ({}, provide) => {
-    const server = await startUpgradedServer({ webRoot });
+    const server = await startUpgradedServer({ webRoot, now: () => AFTER_THE_LOCKOUT });
     await provide(server.url);
     await server.close();
   },
@@ -35,6 +38,7 @@ async function shownDay(page: Page, date: string) {
 
 /** The released rows have no `pickupUtc`, so the word shows that the server's have taken their place. */
 async function launchAndRefresh(page: Page) {
+  await page.clock.setSystemTime(AFTER_THE_LOCKOUT);
   await page.goto('/');
   await expect.poll(() => storedText(page)).toContain('pickupUtc');
 }
@@ -58,6 +62,20 @@ test('with the server out of reach, the released roster, settings and pending ch
   await expect(page.getByTestId('impact')).toContainText('1 h 30 min earlier');
 });
 
+test('so do the lockout, the draft and the unsent message', async ({ page }) => {
+  // No request is answered. One that failed would keep the approval sheet from opening.
+  await page.route('**/api/**', () => undefined);
+  await blockSockets(page);
+  await page.goto(`/changes/${RELEASED.pendingChanges.C1001}`);
+  await button(page, 'Approve').click();
+  await expect(page.getByText('Too many attempts')).toBeVisible();
+
+  const [, conversationId] = /"conversationId":"(.+?)"/.exec(STORED_ROWS['crewsched/1/cache/C1001/typed'])!;
+  await page.goto(`/chat/${conversationId}`);
+  await expect(composer(page)).toHaveValue('Shall I take a taxi');
+  await expect(bubble(page, 'The bus has not come')).toContainText('Not sent');
+});
+
 test('after a refresh nothing is marked as updated, and the pending change is approved', async ({ page }) => {
   const updateMarks = page.getByText(/^(Updated|Staff updated)/);
   await launchAndRefresh(page);
@@ -77,6 +95,5 @@ test('after a refresh nothing is marked as updated, and the pending change is ap
 
 test('the exported month has the released event ids', async ({ page }) => {
   await launchAndRefresh(page);
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export month (.ics)').click()]);
-  expect(readFileSync(await download.path(), 'utf8').match(/(?<=^UID:)\S+/gm)).toEqual(EVENT_IDS);
+  expect((await exportMonth(page)).join('\n').match(/(?<=^UID:)\S+/gm)).toEqual(EVENT_IDS);
 });

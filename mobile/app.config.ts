@@ -37,6 +37,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/mark.png', color: '#7132F5' }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
   ],
+  experiments: { typedRoutes: true, reactCompiler: true },
   extra: { serverUrl: process.env.CREWSCHED_SERVER_URL },
 };
 

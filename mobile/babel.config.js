@@ -1,5 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  // Jest cannot run import() as Metro does.
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-};
+module.exports = { presets: ['babel-preset-expo'] };

@@ -12,7 +12,6 @@ const project = (platform) => ({
   ],
   moduleNameMapper: {
     '\\.html$': '<rootDir>/test/support/bundledAsset.js',
-    '^react-native-svg$': '<rootDir>/components/icons/svg.js',
     '^@/(.*)$': '<rootDir>/$1',
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/node_modules/@react-native/babel-preset/'],

@@ -14,7 +14,9 @@ export const CODES = [
 
 /** Four days: out to Los Angeles in the evening, a stay, and home on the fourth morning. */
 export function losAngelesTrip(date: string): DayInput[] {
-  const [second, third, fourth] = [addDays(date, 1), addDays(date, 2), addDays(date, 3)];
+  const second = addDays(date, 1);
+  const third = addDays(date, 2);
+  const fourth = addDays(date, 3);
   const shared = { dutyCode: 'INT', tripId: `LAX-${date}`, passportRequired: true, mealProvided: true };
   const out = { flightNo: 'CS106', arrAirport: 'LAX', endUtc: jst(second, '08:55') };
   const home = { flightNo: 'CS105', depAirport: 'LAX', arrAirport: 'HND', endUtc: jst(fourth, '05:20') };

@@ -1,1 +1,68 @@
-export { RootStack as default } from '@/components/navigation/RootStack';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertHost } from '@/components/alerts/AlertHost';
+import { FaultScreen } from '@/components/session/FaultScreen';
+import { SessionProvider } from '@/components/session/SessionProvider';
+import { useLaunch } from '@/components/session/useLaunch';
+import { ToastHost } from '@/components/ui';
+import { languageOf } from '@/lib/i18n';
+import { useAccount } from '@/services/session/account';
+import { announceLanguage } from '@/services/shell';
+import { PaletteProvider, usePalette } from '@/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export const ErrorBoundary = FaultScreen;
+
+const SIGNED_IN_SCREENS = [
+  '(tabs)',
+  'changes/[id]',
+  'flights/[id]',
+  'notices/[id]',
+  'chat/[id]',
+  'contacts',
+  'settings',
+];
+
+function Screens({ signedIn }: { signedIn: boolean }) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  useEffect(() => announceLanguage(languageOf(t)), [t]);
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+      unstable_screenErrorBoundary={FaultScreen}
+    >
+      <Stack.Protected guard={signedIn}>
+        {SIGNED_IN_SCREENS.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+      <Stack.Protected guard={!signedIn}>
+        <Stack.Screen name="activate" />
+      </Stack.Protected>
+      <Stack.Protected guard={__DEV__}>
+        <Stack.Screen name="dev/gallery" />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
+export default function RootLayout() {
+  const isReady = useLaunch();
+  const session = useAccount((account) => account.session);
+  if (!isReady) return null;
+  return (
+    <PaletteProvider>
+      <StatusBar style="auto" />
+      <SessionProvider key={session?.userId} session={session}>
+        <Screens signedIn={session !== null} />
+        {session && <AlertHost />}
+      </SessionProvider>
+      <ToastHost />
+    </PaletteProvider>
+  );
+}

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('ActivationScreen');
+export { ActivationScreen as default } from '@/components/account/ActivationScreen';

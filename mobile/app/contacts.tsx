@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('ContactGuideScreen');
+export { ContactGuideScreen as default } from '@/components/chat/ContactGuideScreen';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('SettingsScreen');
+export { SettingsScreen as default } from '@/components/account/SettingsScreen';

@@ -1,15 +1,28 @@
-const under = (list: string) => (id: string) => `${list}/${encodeURIComponent(id)}`;
+import type { Alert } from '@crewsched/core';
+import type { Href } from 'expo-router';
 
 export const routes = {
   schedule: '/',
-  scheduleAt: (date: string) => `/?date=${date}`,
+  scheduleAt: (date: string): Href => ({ pathname: '/', params: { date } }),
   changes: '/changes',
-  change: under('/changes'),
-  flight: under('/flights'),
+  change: (id: string): Href => ({ pathname: '/changes/[id]', params: { id } }),
+  flight: (id: string): Href => ({ pathname: '/flights/[id]', params: { id } }),
   notices: '/notices',
-  notice: under('/notices'),
+  notice: (id: string): Href => ({ pathname: '/notices/[id]', params: { id } }),
   chat: '/chat',
-  conversation: under('/chat'),
+  conversation: (id: string): Href => ({ pathname: '/chat/[id]', params: { id } }),
   contacts: '/contacts',
   settings: '/settings',
+} as const;
+
+/** Each screen goes on to its list if the server has no such target. */
+const ALERT_ROUTES = {
+  // With no target, it announces newly published dates.
+  schedule_change: { screen: routes.change, untargeted: routes.schedule },
+  flight_memo: { screen: routes.flight, untargeted: routes.schedule },
+  chat: { screen: routes.conversation, untargeted: routes.chat },
+  notice: { screen: routes.notice, untargeted: routes.notices },
 };
+
+export const routeOfAlert = ({ type, targetId }: Alert): Href =>
+  targetId ? ALERT_ROUTES[type].screen(targetId) : ALERT_ROUTES[type].untargeted;

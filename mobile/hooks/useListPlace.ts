@@ -1,8 +1,9 @@
 import { monthOf } from '@crewsched/core';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useRoster } from '@/hooks/useRoster';
+import { daysOfMonth } from '@/lib/roster';
 import { firstDateOf, lastDateOf, type ScheduleRow } from '@/stores/listRows';
-import { useRoster } from '@/stores/roster';
 import { useListRows } from './useListRows';
 import { useSettledOpening } from './useSettledOpening';
 
@@ -19,7 +20,7 @@ function indexOfDate(rows: ScheduleRow[], date: string) {
  */
 export function useListPlace(openAt: string) {
   const latest = useListRows();
-  const isFilled = useRoster((state) => state.months[monthOf(openAt)] !== undefined);
+  const isFilled = daysOfMonth(useRoster(), monthOf(openAt)) !== undefined;
   const list = useRef<FlashListRef<ScheduleRow>>(null);
   const [shown, setShown] = useState(() => ({
     rows: latest,

@@ -1,14 +1,15 @@
 import isEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
+import { useRoster } from '@/hooks/useRoster';
+import { type Roster } from '@/lib/roster';
 import { useToday } from '@/stores/clock';
 import { buildRows, type ScheduleRow } from '@/stores/listRows';
-import { useRoster, type RosterState } from '@/stores/roster';
 
 /** Gives back the same array until a row appears, goes or turns into a gap. */
 function steadyRows(today: string) {
-  let lastState: RosterState | undefined;
+  let lastState: Roster | undefined;
   let rows: ScheduleRow[] = [];
-  return (state: RosterState) => {
+  return (state: Roster) => {
     const fresh = state === lastState ? rows : buildRows(state, today);
     lastState = state;
     return (rows = isEqual(fresh, rows) ? rows : fresh);
@@ -17,5 +18,5 @@ function steadyRows(today: string) {
 
 export function useListRows() {
   const today = useToday();
-  return useRoster(useMemo(() => steadyRows(today), [today]));
+  return useMemo(() => steadyRows(today), [today])(useRoster());
 }

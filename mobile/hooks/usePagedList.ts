@@ -1,25 +1,14 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { nextCursor, pagePath } from '@/lib/paging';
-import { request } from '@/services/api';
-import { queryClient } from '@/services/queryClient';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import type { pagesQuery } from '@/services/queries/pages';
 
-/** A list that the server gives newest first, a page at a time. `items` is undefined until the first has come. */
-export function usePagedList<Item extends { id: string }>(key: QueryKey, path: string, search: Record<string, string>) {
-  const query = useInfiniteQuery(
-    {
-      queryKey: [...key, search],
-      queryFn: ({ pageParam }) => request<Item[]>(pagePath(path, { ...search, before: pageParam })),
-      initialPageParam: '',
-      getNextPageParam: nextCursor,
-    },
-    queryClient,
-  );
+/** `items` is undefined until the first page has come. */
+export function usePagedList<Item extends { id: string }>(options: ReturnType<typeof pagesQuery<Item>>) {
+  const { data, error, isFetching, hasNextPage, isFetchNextPageError, fetchNextPage, refetch } =
+    useInfiniteQuery(options);
   return {
-    items: useMemo(() => query.data?.pages.flat(), [query.data]),
-    error: query.isFetching ? null : query.error,
-    hasMore: query.hasNextPage,
-    loadMore: () => void (query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
-    reload: () => (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    items: data?.pages.flat(),
+    error: isFetching ? null : error,
+    loadMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    reload: () => (isFetchNextPageError ? fetchNextPage() : refetch()),
   };
 }

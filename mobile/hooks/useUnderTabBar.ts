@@ -16,7 +16,9 @@ export function useUnderTabBar() {
       contentContainerStyle: { paddingHorizontal: space.lg, paddingBottom: bottom + size.tabBar + space.xxl },
       scrollEventThrottle: 16,
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-        const [offset, atMs, before] = [nativeEvent.contentOffset.y, Date.now(), last.current];
+        const offset = nativeEvent.contentOffset.y;
+        const atMs = Date.now();
+        const before = last.current;
         const down = offset > before.offset;
         const steps = down === before.down && atMs - before.atMs < STREAM.gapMs ? before.steps + 1 : 1;
         last.current = { offset, atMs, down, steps };

@@ -7,15 +7,15 @@ import {
   type DutyDay,
   type Holiday,
   type Impact,
-  type Moment,
   type RosterContext,
   type ScheduleChange,
   type Step,
   type TripDay,
   type ZoneMode,
 } from '@crewsched/core';
+import type { TFunction } from 'i18next';
 import { dayLabel, joinFacts, spokenDate, timeOnDate } from './format';
-import { currentLanguage, t } from './i18n';
+import { languageOf } from './i18n';
 import { dateNamer, plainSentence } from './impactText';
 import { asSentences, spokenDuty, spokenTime } from './speech';
 import { jobName, stayLabel, stepLabel, stepPhrase } from './stepText';
@@ -33,9 +33,7 @@ export interface DateDetails {
   context: RosterContext;
 }
 
-type TimeText = (moment: Moment, mode: ZoneMode, date: string) => string;
-
-export function tripLabel(trip: TripDay | undefined): string | undefined {
+export function tripLabel(t: TFunction, trip: TripDay | undefined): string | undefined {
   const { day, length } = trip ?? {};
   if (!day) return undefined;
   return length ? t('duty.tripDayOf', { day, length }) : t('duty.tripDay', { day });
@@ -51,32 +49,42 @@ export function carriedStep(facts: DateFacts | undefined, date: string): Step | 
 }
 
 /** The parts of other dates' duties that fall on this one. */
-export function spillLabels(facts: DateFacts | undefined, mode: ZoneMode, date: string, time: TimeText = timeOnDate) {
+export function spillLabels(
+  t: TFunction,
+  facts: DateFacts | undefined,
+  mode: ZoneMode,
+  date: string,
+  time = timeOnDate,
+) {
   const carried = carriedStep(facts, date);
   const early = facts?.beginsEarly;
   const ending =
     carried?.job && travels(carried.job)
-      ? t('duty.arrivesAt', { name: jobName(carried.job), airport: carried.airport, time: time(carried, mode, date) })
-      : carried && stepLabel(carried, time(carried, mode, date));
+      ? t('duty.arrivesAt', {
+          name: jobName(carried.job),
+          airport: carried.airport,
+          time: time(t, carried, mode, date),
+        })
+      : carried && stepLabel(t, carried, time(t, carried, mode, date));
   const beginning =
     early &&
     t('duty.beginsEarly', {
-      day: dayLabel(early.day.date),
-      step: stepPhrase(early.ready, time(early.ready, mode, date)),
+      day: dayLabel(t, early.day.date),
+      step: stepPhrase(t, early.ready, time(t, early.ready, mode, date)),
     });
   return { ending, beginning };
 }
 
-export function markerLabels(details: DateDetails, mode: ZoneMode, now: number) {
+export function markerLabels(t: TFunction, details: DateDetails, mode: ZoneMode, now: number) {
   const { date, pendingChange, pendingImpacts = [], updates, context } = details;
-  function label(marker: string, impacts: Impact[], nameDate: typeof dayLabel) {
-    const sentences = impacts.map((impact) => plainSentence(impact, { mode, context, now, nameDate }));
+  function label(marker: string, impacts: Impact[], nameDate: (date: string) => string) {
+    const sentences = impacts.map((impact) => plainSentence(t, impact, { mode, context, now, nameDate }));
     return joinFacts([marker, sentences.join(`${t('speech.separator').trim()}\n`)]);
   }
   return {
     pending:
-      pendingChange && label(t('pending.marker'), headlinesFor(date, pendingImpacts, now), dateNamer(pendingChange)),
-    updated: updates && label(t('updated.marker'), updates, dayLabel),
+      pendingChange && label(t('pending.marker'), headlinesFor(date, pendingImpacts, now), dateNamer(t, pendingChange)),
+    updated: updates && label(t('updated.marker'), updates, (named) => dayLabel(t, named)),
   };
 }
 
@@ -87,22 +95,22 @@ interface Occasion {
   blankText?: string;
 }
 
-export function dateSentence(details: DateDetails, { mode, now, isToday, blankText }: Occasion) {
+export function dateSentence(t: TFunction, details: DateDetails, { mode, now, isToday, blankText }: Occasion) {
   const { date, days, facts, context } = details;
-  const { ending, beginning } = spillLabels(facts, mode, date, spokenTime);
-  const { pending, updated } = markerLabels(details, mode, now);
+  const { ending, beginning } = spillLabels(t, facts, mode, date, spokenTime);
+  const { pending, updated } = markerLabels(t, details, mode, now);
   const stay = idleStay(facts);
   const duties = days.flatMap((day) => {
     const stayAfter = facts?.duties?.[day.id]?.stayAfter;
-    return [spokenDuty(day, mode), stayAfter && stayLabel(stayAfter, context), day.stay?.hotel, day.note];
+    return [spokenDuty(t, day, mode), stayAfter && stayLabel(t, stayAfter, context), day.stay?.hotel, day.note];
   });
-  return asSentences([
-    spokenDate(date),
+  return asSentences(t, [
+    spokenDate(t, date),
     isToday && t('schedule.today'),
-    details.holiday?.[currentLanguage()],
-    tripLabel(facts?.trip),
+    details.holiday?.[languageOf(t)],
+    tripLabel(t, facts?.trip),
     ending,
-    stay && stayLabel(stay, context),
+    stay && stayLabel(t, stay, context),
     days.length > 1 && t('duty.count', { value: days.length }),
     ...duties,
     blankText,

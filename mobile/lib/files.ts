@@ -1,5 +1,5 @@
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES } from '@crewsched/core';
-import { t } from './i18n';
+import type { TFunction } from 'i18next';
 
 /** A file on this device. A browser cannot read one back by its URI, so there it also carries its content. */
 export interface LocalFile {
@@ -16,7 +16,7 @@ export interface PickedFile extends LocalFile {
 export const isImage = ({ mimeType }: { mimeType: string }) => mimeType.startsWith('image/');
 
 /** Why a file cannot be sent, if it cannot. The server checks again, by content. */
-export function objectionTo({ mimeType, sizeBytes }: PickedFile): string | undefined {
+export function objectionTo(t: TFunction, { mimeType, sizeBytes }: PickedFile): string | undefined {
   if (sizeBytes > MAX_ATTACHMENT_BYTES) return t('files.tooLarge');
   if (!ATTACHMENT_TYPES.some((type) => type === mimeType)) return t('files.wrongType');
 }

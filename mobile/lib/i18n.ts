@@ -1,4 +1,5 @@
-import { createInstance, type ParseKeys } from 'i18next';
+import { createInstance, type TFunction } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import en from '@/locales/en.json';
 import ja from '@/locales/ja.json';
 
@@ -10,23 +11,15 @@ declare module 'i18next' {
 
 export type Language = 'en' | 'ja';
 
+/** Screens take `t` from `useTranslation` and hand it on. React Compiler would keep text made from this in the old language. */
 export const i18n = createInstance();
 
-void i18n.init({
+void i18n.use(initReactI18next).init({
   resources: { en: { translation: en }, ja: { translation: ja satisfies typeof en } },
   lng: 'en',
   initAsync: false,
+  // React never reads text as markup.
+  interpolation: { escapeValue: false },
 });
 
-const templates = new Map<string, string>();
-
-/** i18next finds each template, and its plural form, once. Its full path for every call took a third of a redraw. */
-export const t = ((key: ParseKeys, values?: Record<string, string | number | undefined>) => {
-  const count = values?.count as number | undefined;
-  const name = `${i18n.language} ${key} ${count}`;
-  const template = templates.get(name) ?? i18n.t(key, { count, skipInterpolation: true });
-  templates.set(name, template);
-  return values ? template.replace(/{{(\w+)}}/g, (_, field: string) => String(values[field] ?? '')) : template;
-}) as typeof i18n.t;
-
-export const currentLanguage = () => i18n.language as Language;
+export const languageOf = (t: TFunction) => t('languageCode') as Language;

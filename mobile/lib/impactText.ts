@@ -12,6 +12,7 @@ import {
   jobStart,
   localDatesOf,
   minutesBetween,
+  monthOf,
   readClock,
   type ChangeContent,
   type Impact,
@@ -25,9 +26,8 @@ import {
   type SummaryLine,
   type ZoneMode,
 } from '@crewsched/core';
-import type { ParseKeys } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 import { dayLabel, durationLabel, fullDate, joinFacts, routeLabel, waitLabel } from './format';
-import { t } from './i18n';
 import { airportWithCity, callsPhrase, cityName, jobName, stepPhrase, timeAndPlace, timePhrase } from './stepText';
 
 /** Who reads a summary, and when. */
@@ -43,96 +43,99 @@ export interface Reader {
 export type Sentence = string[];
 
 /** A day of the month alone would be ambiguous in a change that crosses a month's end. */
-export const dateNamer = ({ fromDate, toDate }: Pick<ChangeContent, 'fromDate' | 'toDate'>) =>
-  fromDate.slice(0, 7) === toDate.slice(0, 7) ? dayLabel : fullDate;
+export const dateNamer =
+  (t: TFunction, { fromDate, toDate }: Pick<ChangeContent, 'fromDate' | 'toDate'>) =>
+  (date: string) =>
+    (monthOf(fromDate) === monthOf(toDate) ? dayLabel : fullDate)(t, date);
 
 type SentenceKey = ParseKeys extends infer Key ? (Key extends `impact.${infer Name}` ? Name : never) : never;
 
 /** A template stresses what stands between asterisks. Those in staff's own words hide as NUL, which no text may hold. */
-function say(key: SentenceKey, words: Record<string, string | number>): string {
+function say(t: TFunction, key: SentenceKey, words: Record<string, string | number>): string {
   const hidden = Object.entries(words).map(([name, value]) => [name, String(value).replaceAll('*', '\0')]);
   return t(`impact.${key}`, Object.fromEntries(hidden)) as string;
 }
 
-const listOf = (items: string[]) => items.join(t('common.comma'));
+const listOf = (t: TFunction, items: string[]) => items.join(t('common.comma'));
 
-const shiftLabel = (minutes: number) =>
-  t(minutes < 0 ? 'impact.earlier' : 'impact.later', { length: durationLabel(Math.abs(minutes)) });
+const shiftLabel = (t: TFunction, minutes: number) =>
+  t(minutes < 0 ? 'impact.earlier' : 'impact.later', { length: durationLabel(t, Math.abs(minutes)) });
 
 /** A duty goes by the day of its report, else of its start. */
-function dutyWords({ duty, ordinal }: NumberedDuty, reader: Reader) {
+function dutyWords(t: TFunction, { duty, ordinal }: NumberedDuty, reader: Reader) {
   const { date } = readClock(duty.steps.find(({ kind }) => kind === 'report') ?? duty.start, reader.mode);
   const day = reader.nameDate(date);
   return { day: ordinal ? t('impact.dutyOfDate', { day, ordinal }) : day, style: { ...reader, date } };
 }
 
-const hasPassed = (step: Step, { now }: Reader) => now !== undefined && step.epochMs <= now && t('impact.hasPassed');
+const hasPassed = (t: TFunction, step: Step, { now }: Reader) =>
+  now !== undefined && step.epochMs <= now && t('impact.hasPassed');
 
-function shiftText(shift: ShiftImpact, reader: Reader): string {
+function shiftText(t: TFunction, shift: ShiftImpact, reader: Reader): string {
   const { before, after, edge, minutes } = shift;
-  const { day, style } = dutyWords(shift, reader);
+  const { day, style } = dutyWords(t, shift, reader);
   const isSameStep = before.kind === after.kind && after.kind !== 'jobStart' && after.kind !== 'jobEnd';
   const newDate = readClock(after, reader.mode).date;
   const crossesMidnight = readClock(before, reader.mode).date !== newDate;
-  const time = timeAndPlace(after, crossesMidnight ? reader : style);
-  const text = say(crossesMidnight ? 'shiftAcrossMidnight' : newDate === style.date ? 'shift' : 'shiftOvernight', {
+  const time = timeAndPlace(t, after, crossesMidnight ? reader : style);
+  const text = say(t, crossesMidnight ? 'shiftAcrossMidnight' : newDate === style.date ? 'shift' : 'shiftOvernight', {
     subject: t(`impact.subject.${isSameStep ? (after.kind as 'pickup' | 'report' | 'release') : edge}`),
-    shift: shiftLabel(minutes),
+    shift: shiftLabel(t, minutes),
     day,
-    before: timePhrase(before, reader),
-    after: isSameStep ? time : stepPhrase(after, time),
+    before: timePhrase(t, before, reader),
+    after: isSameStep ? time : stepPhrase(t, after, time),
   });
   const isMissed = edge === 'start' && shift.duty.end.epochMs > (reader.now ?? Infinity);
-  return joinFacts([text, isMissed && hasPassed(after, reader)], '');
+  return joinFacts([text, isMissed && hasPassed(t, after, reader)], '');
 }
 
-function smallShiftsText(shifts: ShiftImpact[], reader: Reader): string {
+function smallShiftsText(t: TFunction, shifts: ShiftImpact[], reader: Reader): string {
   const items = shifts.map(({ after, minutes }) =>
-    t('impact.smallShift', { step: stepPhrase(after, timePhrase(after, reader)), shift: shiftLabel(minutes) }),
+    t('impact.smallShift', { step: stepPhrase(t, after, timePhrase(t, after, reader)), shift: shiftLabel(t, minutes) }),
   );
-  return say('smallShifts', { shifts: items.join(t('common.semicolon')) });
+  return say(t, 'smallShifts', { shifts: items.join(t('common.semicolon')) });
 }
 
-function callOutText(impact: Extract<Impact, { kind: 'callOut' }>, reader: Reader): string {
+function callOutText(t: TFunction, impact: Extract<Impact, { kind: 'callOut' }>, reader: Reader): string {
   const { calls, duty, standby } = impact;
   const [first = duty.ready] = calls;
-  const { day, style } = dutyWords(impact, reader);
+  const { day, style } = dutyWords(t, impact, reader);
   const waitMs = first.epochMs - (reader.now ?? Infinity);
   const minutes = first === duty.ready ? minutesBetween(standby.ready.utc, first.utc) : 0;
   // To someone whose standby has begun, nothing starts later.
   const isCompared = minutes < 0 || (minutes > 0 && standby.ready.epochMs > (reader.now ?? Infinity));
   return joinFacts(
     [
-      say('callOut', { day, calls: callsPhrase(calls, style) }),
-      waitMs > 0 && waitMs < DAY_MS && say('inLength', { length: durationLabel(Math.ceil(waitMs / MINUTE_MS)) }),
-      isCompared && say('thanStandby', { shift: shiftLabel(minutes) }),
-      hasPassed(first, reader),
+      say(t, 'callOut', { day, calls: callsPhrase(t, calls, style) }),
+      waitMs > 0 && waitMs < DAY_MS && say(t, 'inLength', { length: durationLabel(t, Math.ceil(waitMs / MINUTE_MS)) }),
+      isCompared && say(t, 'thanStandby', { shift: shiftLabel(t, minutes) }),
+      hasPassed(t, first, reader),
     ],
     '',
   );
 }
 
-function dutyAddedText(impact: Extract<Impact, { kind: 'dutyAdded' }>, reader: Reader): string {
+function dutyAddedText(t: TFunction, impact: Extract<Impact, { kind: 'dutyAdded' }>, reader: Reader): string {
   const { duty, replaces, earlierByMin } = impact;
   const { date } = duty.day;
   // A day off is a date of the roster, whatever the clock.
   const { day, style } = replaces
     ? { day: reader.nameDate(date), style: { ...reader, date } }
-    : dutyWords(impact, reader);
-  const calls = callsPhrase(callsOf(duty), style);
+    : dutyWords(t, impact, reader);
+  const calls = callsPhrase(t, callsOf(duty), style);
   return joinFacts(
     [
-      say(replaces === 'OFF' ? 'dutyOnDayOff' : replaces ? 'dutyOnLeave' : 'dutyAdded', { day, calls }),
-      earlierByMin !== undefined && say('thanBefore', { shift: shiftLabel(-earlierByMin) }),
+      say(t, replaces === 'OFF' ? 'dutyOnDayOff' : replaces ? 'dutyOnLeave' : 'dutyAdded', { day, calls }),
+      earlierByMin !== undefined && say(t, 'thanBefore', { shift: shiftLabel(t, -earlierByMin) }),
     ],
     '',
   );
 }
 
-const asLocal = (span: string, { arrival }: Stay) =>
+const asLocal = (t: TFunction, span: string, { arrival }: Stay) =>
   arrival.end.offsetMin === JST_OFFSET_MIN ? span : t('impact.span.local', { span });
 
-function staySpan(stay: Stay, { nameDate, now }: Reader): string {
+function staySpan(t: TFunction, stay: Stay, { nameDate, now }: Reader): string {
   const { from, to, nights } = localDatesOf(stay);
   const { offsetMin } = stay.arrival.end;
   if (nights === 1 && now !== undefined && dateAt(now, offsetMin) === from) return t('impact.span.tonight');
@@ -140,31 +143,32 @@ function staySpan(stay: Stay, { nameDate, now }: Reader): string {
     from: nameDate(from),
     to: to && nameDate(to),
   });
-  return asLocal(span, stay);
+  return asLocal(t, span, stay);
 }
 
-function alteredStayText({ stay, former }: Record<'stay' | 'former', Stay>, reader: Reader): string {
-  const city = cityName(stay.airport, reader.context);
+function alteredStayText(t: TFunction, { stay, former }: Record<'stay' | 'former', Stay>, reader: Reader): string {
+  const city = cityName(t, stay.airport, reader.context);
   const before = localDatesOf(former);
   const after = localDatesOf(stay);
   if (before.from !== after.from || !before.to || !after.to) {
-    return say('stayAltered', { city, span: staySpan(stay, reader), before: staySpan(former, reader) });
+    return say(t, 'stayAltered', { city, span: staySpan(t, stay, reader), before: staySpan(t, former, reader) });
   }
   return asLocal(
-    say('stayUntil', { city, before: reader.nameDate(before.to), after: reader.nameDate(after.to) }),
+    t,
+    say(t, 'stayUntil', { city, before: reader.nameDate(before.to), after: reader.nameDate(after.to) }),
     stay,
   );
 }
 
-function reroutedText({ before, after }: Sides<Job>, words: Record<string, string>): string {
+function reroutedText(t: TFunction, { before, after }: Sides<Job>, words: Record<string, string>): string {
   if (before.depAirport !== after.depAirport) {
-    return say('rerouted', { ...words, before: routeLabel(before), after: routeLabel(after) });
+    return say(t, 'rerouted', { ...words, before: routeLabel(before), after: routeLabel(after) });
   }
   const airports = { before: before.arrAirport, after: after.arrAirport };
-  return say(goesElsewhere(after) ? 'diverted' : 'turnedBack', { ...words, ...airports });
+  return say(t, goesElsewhere(after) ? 'diverted' : 'turnedBack', { ...words, ...airports });
 }
 
-function jobText(impact: Extract<Impact, Sides<Job>>, reader: Reader): string {
+function jobText(t: TFunction, impact: Extract<Impact, Sides<Job>>, reader: Reader): string {
   const { kind, before, after } = impact;
   const start = readClock(jobStart(after), reader.mode);
   const style = { ...reader, date: start.date };
@@ -172,95 +176,109 @@ function jobText(impact: Extract<Impact, Sides<Job>>, reader: Reader): string {
   const words = {
     name: jobName(after),
     day: reader.nameDate(style.date),
-    times: `${hasOneClock ? start.time : timePhrase(jobStart(after), style)} – ${timePhrase(jobEnd(after), style)}`,
+    times: `${hasOneClock ? start.time : timePhrase(t, jobStart(after), style)} – ${timePhrase(t, jobEnd(after), style)}`,
   };
-  if (kind === 'rerouted') return reroutedText(impact, words);
-  if (kind === 'deadhead') return say(after.deadhead ? 'deadhead' : 'operated', words);
-  if (kind === 'venue') return say(after.place ? 'venue' : 'noVenue', { ...words, place: after.place ?? '' });
-  return say(kind, { ...words, before: jobName(before) });
+  if (kind === 'rerouted') return reroutedText(t, impact, words);
+  if (kind === 'deadhead') return say(t, after.deadhead ? 'deadhead' : 'operated', words);
+  if (kind === 'venue') return say(t, after.place ? 'venue' : 'noVenue', { ...words, place: after.place ?? '' });
+  return say(t, kind, { ...words, before: jobName(before) });
 }
 
-function impactText(impact: Impact, reader: Reader): string {
+function impactText(t: TFunction, impact: Impact, reader: Reader): string {
   const { nameDate, context } = reader;
-  const days = listOf(impact.dates.map(nameDate));
+  const days = listOf(t, impact.dates.map(nameDate));
   switch (impact.kind) {
     case 'shift':
-      return shiftText(impact, reader);
+      return shiftText(t, impact, reader);
     case 'callOut':
-      return callOutText(impact, reader);
+      return callOutText(t, impact, reader);
     case 'dutyAdded':
-      return dutyAddedText(impact, reader);
+      return dutyAddedText(t, impact, reader);
     case 'newCall':
     case 'pickupRemoved':
     case 'reportRemoved': {
-      const { day, style } = dutyWords(impact, reader);
-      return say(impact.kind, { day, step: callsPhrase([impact.step], style) });
+      const { day, style } = dutyWords(t, impact, reader);
+      return say(t, impact.kind, { day, step: callsPhrase(t, [impact.step], style) });
     }
     case 'intoDayOff': {
       const [date = ''] = impact.dates;
       const key = impact.step === impact.duty.end ? 'intoDayOff' : 'beginsOnDayOff';
-      return say(key, { day: nameDate(date), step: callsPhrase([impact.step], { ...reader, date }) });
+      return say(t, key, { day: nameDate(date), step: callsPhrase(t, [impact.step], { ...reader, date }) });
     }
     case 'startPlace':
     case 'endPlace': {
       const { kind, before, step } = impact;
-      const after = inSameCity(before, impact.after, context) ? impact.after : airportWithCity(impact.after, context);
-      const { day, style } = dutyWords(impact, reader);
-      const time = timePhrase(step, style);
-      return say(step.kind === 'report' && kind === 'startPlace' ? 'reportPlace' : kind, { day, before, after, time });
+      const after = inSameCity(before, impact.after, context)
+        ? impact.after
+        : airportWithCity(t, impact.after, context);
+      const { day, style } = dutyWords(t, impact, reader);
+      const time = timePhrase(t, step, style);
+      return say(t, step.kind === 'report' && kind === 'startPlace' ? 'reportPlace' : kind, {
+        day,
+        before,
+        after,
+        time,
+      });
     }
     case 'dutyRemoved':
     case 'dutyMerged': {
-      const { day, style } = dutyWords(impact, reader);
-      const jobs = listOf(impact.duty.day.jobs.map(jobName)) || impact.duty.day.dutyCode;
-      return say(impact.kind, { day, jobs, time: timePhrase(impact.duty.start, style) });
+      const { day, style } = dutyWords(t, impact, reader);
+      const jobs = listOf(t, impact.duty.day.jobs.map(jobName)) || impact.duty.day.dutyCode;
+      return say(t, impact.kind, { day, jobs, time: timePhrase(t, impact.duty.start, style) });
     }
     case 'stayAltered':
-      return alteredStayText(impact, reader);
+      return alteredStayText(t, impact, reader);
     case 'stayAdded':
     case 'stayRemoved': {
-      const words = { city: cityName(impact.stay.airport, context), span: staySpan(impact.stay, reader) };
-      if (impact.kind === 'stayRemoved' || !impact.former) return say(impact.kind, words);
-      return say('stayMoved', { ...words, before: cityName(impact.former.airport, context) });
+      const words = { city: cityName(t, impact.stay.airport, context), span: staySpan(t, impact.stay, reader) };
+      if (impact.kind === 'stayRemoved' || !impact.former) return say(t, impact.kind, words);
+      return say(t, 'stayMoved', { ...words, before: cityName(t, impact.former.airport, context) });
     }
     case 'jobsRemoved':
     case 'jobsAdded':
-      return say(impact.kind, { days, jobs: listOf(impact.jobs.map((job) => `${jobName(job)} ${routeLabel(job)}`)) });
+      return say(t, impact.kind, {
+        days,
+        jobs: listOf(
+          t,
+          impact.jobs.map((job) => `${jobName(job)} ${routeLabel(job)}`),
+        ),
+      });
     case 'rerouted':
     case 'deadhead':
     case 'replaced':
     case 'retimed':
     case 'venue':
     case 'clock':
-      return jobText(impact, reader);
+      return jobText(t, impact, reader);
     case 'hotel':
-      return say('hotel', { days, hotel: joinFacts(Object.values(impact.day.stay ?? {})) });
+      return say(t, 'hotel', { days, hotel: joinFacts(Object.values(impact.day.stay ?? {})) });
     case 'note':
-      return say('note', { days, note: impact.day.note ?? '' });
+      return say(t, 'note', { days, note: impact.day.note ?? '' });
     case 'code':
-      return say('code', { days, before: impact.before, after: impact.after });
+      return say(t, 'code', { days, before: impact.before, after: impact.after });
     case 'rest': {
       const { before, after } = impact;
       const key = after < 0 ? 'overlap' : before === undefined || impact.needsOthers ? 'rest' : 'shorterRest';
-      const lengths = { before: waitLabel(before ?? 0), after: durationLabel(Math.abs(after)) };
-      return say(key, { day: dutyWords(impact, reader).day, ...lengths });
+      const lengths = { before: waitLabel(t, before ?? 0), after: durationLabel(t, Math.abs(after)) };
+      return say(t, key, { day: dutyWords(t, impact, reader).day, ...lengths });
     }
     case 'flightTime':
-      return say('flightTime', { before: hoursAndMinutes(impact.before), after: hoursAndMinutes(impact.after) });
+      return say(t, 'flightTime', { before: hoursAndMinutes(impact.before), after: hoursAndMinutes(impact.after) });
     case 'nightsAway':
-      return say(impact.more > 0 ? 'moreNightsAway' : 'fewerNightsAway', { value: Math.abs(impact.more) });
+      return say(t, impact.more > 0 ? 'moreNightsAway' : 'fewerNightsAway', { value: Math.abs(impact.more) });
     default:
-      return say(impact.kind, { days });
+      return say(t, impact.kind, { days });
   }
 }
 
 /** With no line, says that only details differ. */
-export function sentenceFor(line: SummaryLine | undefined, reader: Reader): Sentence {
+export function sentenceFor(t: TFunction, line: SummaryLine | undefined, reader: Reader): Sentence {
   if (!line) return [t('impact.none')];
   const text = Array.isArray(line)
-    ? smallShiftsText(line, reader)
-    : impactText(line, reader) + (line.needsOthers ? t('impact.ifBoth') : '');
+    ? smallShiftsText(t, line, reader)
+    : impactText(t, line, reader) + (line.needsOthers ? t('impact.ifBoth') : '');
   return text.split('*').map((part) => part.replaceAll('\0', '*'));
 }
 
-export const plainSentence = (line: SummaryLine | undefined, reader: Reader) => sentenceFor(line, reader).join('');
+export const plainSentence = (t: TFunction, line: SummaryLine | undefined, reader: Reader) =>
+  sentenceFor(t, line, reader).join('');

@@ -9,32 +9,32 @@ import {
   type Moment,
   type ZoneMode,
 } from '@crewsched/core';
+import type { TFunction } from 'i18next';
 import { joinFacts, zoneLabel } from './format';
-import { t } from './i18n';
 import { jobName, stepLabel } from './stepText';
 
-export function spokenTime(moment: Moment, mode: ZoneMode, dutyDate: string): string {
+export function spokenTime(t: TFunction, moment: Moment, mode: ZoneMode, dutyDate: string): string {
   const { time, dayShift } = readClock(moment, mode, dutyDate);
   const shift =
     dayShift !== 0 && t(dayShift < 0 ? 'time.daysEarlier' : 'time.daysLater', { count: Math.abs(dayShift) });
-  return joinFacts([time, zoneLabel(moment, mode), shift], ' ');
+  return joinFacts([time, zoneLabel(t, moment, mode), shift], ' ');
 }
 
-export const spokenJob = (job: Job, mode: ZoneMode, dutyDate: string) =>
+export const spokenJob = (t: TFunction, job: Job, mode: ZoneMode, dutyDate: string) =>
   t(job.depAirport === job.arrAirport ? 'speech.groundJob' : 'speech.flight', {
     name: joinFacts([jobName(job), job.deadhead && t('duty.deadhead'), job.place], ' '),
     from: job.depAirport,
     to: job.arrAirport,
-    start: spokenTime(jobStart(job), mode, dutyDate),
-    end: spokenTime(jobEnd(job), mode, dutyDate),
+    start: spokenTime(t, jobStart(job), mode, dutyDate),
+    end: spokenTime(t, jobEnd(job), mode, dutyDate),
   });
 
-export function spokenDuty(day: DutyDay, mode: ZoneMode): string {
+export function spokenDuty(t: TFunction, day: DutyDay, mode: ZoneMode): string {
   const steps = stepsOf(day).filter(({ kind }) => kind !== 'jobEnd');
-  return asSentences([
+  return asSentences(t, [
     day.dutyCode,
     ...steps.map((step) =>
-      step.job ? spokenJob(step.job, mode, day.date) : stepLabel(step, spokenTime(step, mode, day.date)),
+      step.job ? spokenJob(t, step.job, mode, day.date) : stepLabel(t, step, spokenTime(t, step, mode, day.date)),
     ),
     day.passportRequired && t('duty.passport'),
     day.mealProvided && t('duty.meal'),
@@ -42,4 +42,5 @@ export function spokenDuty(day: DutyDay, mode: ZoneMode): string {
   ]);
 }
 
-export const asSentences = (parts: Parameters<typeof joinFacts>[0]) => joinFacts(parts, t('speech.separator'));
+export const asSentences = (t: TFunction, parts: Parameters<typeof joinFacts>[0]) =>
+  joinFacts(parts, t('speech.separator'));

@@ -8,34 +8,35 @@ import {
   type Step,
   type ZoneMode,
 } from '@crewsched/core';
+import type { TFunction } from 'i18next';
 import { fullDate, zoneLabel } from './format';
-import { currentLanguage, t } from './i18n';
+import { languageOf } from './i18n';
 
 export const jobName = (job: Job) => job.flightNo ?? job.jobCode;
 
-export function cityName(airport: string, context: RosterContext): string {
+export function cityName(t: TFunction, airport: string, context: RosterContext): string {
   const place = context.placeOf(airport);
-  return (currentLanguage() === 'ja' && place?.cityJa) || place?.city || airport;
+  return (languageOf(t) === 'ja' && place?.cityJa) || place?.city || airport;
 }
 
-export function airportWithCity(airport: string, context: RosterContext): string {
-  const city = cityName(airport, context);
+export function airportWithCity(t: TFunction, airport: string, context: RosterContext): string {
+  const city = cityName(t, airport, context);
   return city === airport ? airport : t('duty.airportInCity', { airport, city });
 }
 
-export const stayLabel = ({ airport }: { airport: string }, context: RosterContext) =>
-  t('duty.stayIn', { city: cityName(airport, context) });
+export const stayLabel = (t: TFunction, { airport }: { airport: string }, context: RosterContext) =>
+  t('duty.stayIn', { city: cityName(t, airport, context) });
 
 /** Within a sentence: "report 07:30", or "CS053 departs 10:00". */
-export function stepPhrase({ kind, job }: Step, time: string): string {
+export function stepPhrase(t: TFunction, { kind, job }: Step, time: string): string {
   if (kind !== 'jobStart' && kind !== 'jobEnd') return t(`step.${kind}`, { time });
   const verb = job && travels(job) ? (kind === 'jobStart' ? 'departs' : 'arrives') : kind;
   return t(`step.${verb}`, { name: job && jobName(job), time });
 }
 
 /** On its own: "Report 07:30". */
-export const stepLabel = (step: Step, time: string) =>
-  step.kind === 'jobStart' || step.kind === 'jobEnd' ? stepPhrase(step, time) : t(`duty.${step.kind}At`, { time });
+export const stepLabel = (t: TFunction, step: Step, time: string) =>
+  step.kind === 'jobStart' || step.kind === 'jobEnd' ? stepPhrase(t, step, time) : t(`duty.${step.kind}At`, { time });
 
 /** How a sentence gives its times. */
 export interface TimeStyle {
@@ -46,25 +47,31 @@ export interface TimeStyle {
 }
 
 /** "07:30 JST", or "Thu 11, 00:30 JST". */
-export function timePhrase(moment: Moment, style: TimeStyle, zone = zoneLabel(moment, style.mode)): string {
+export function timePhrase(
+  t: TFunction,
+  moment: Moment,
+  style: TimeStyle,
+  zone = zoneLabel(t, moment, style.mode),
+): string {
   const { date, time } = readClock(moment, style.mode);
-  const { nameDate = fullDate } = style;
-  return date === style.date ? `${time} ${zone}` : t('time.dateAndTime', { date: nameDate(date), time, zone });
+  return date === style.date
+    ? `${time} ${zone}`
+    : t('time.dateAndTime', { date: style.nameDate?.(date) ?? fullDate(t, date), time, zone });
 }
 
 /** "07:30 JST at HND". A pick-up is from a hotel or home, so its airport is not named. */
-export function timeAndPlace(step: Step, style: TimeStyle): string {
-  if (!step.airport || step.kind === 'pickup') return timePhrase(step, style);
-  const time = timePhrase(step, style, style.mode === 'LCL' ? t('time.local') : undefined);
+export function timeAndPlace(t: TFunction, step: Step, style: TimeStyle): string {
+  if (!step.airport || step.kind === 'pickup') return timePhrase(t, step, style);
+  const time = timePhrase(t, step, style, style.mode === 'LCL' ? t('time.local') : undefined);
   return t('time.atPlace', { time, airport: step.airport });
 }
 
 /** "pick-up 07:00 JST, report 08:15 JST at JFK" */
-export const callsPhrase = (calls: Step[], style: TimeStyle) =>
+export const callsPhrase = (t: TFunction, calls: Step[], style: TimeStyle) =>
   calls
     .map((call, index) => {
       const earlier = calls[index - 1];
       const date = earlier ? readClock(earlier, style.mode).date : style.date;
-      return stepPhrase(call, timeAndPlace(call, { ...style, date }));
+      return stepPhrase(t, call, timeAndPlace(t, call, { ...style, date }));
     })
     .join(t('common.comma'));

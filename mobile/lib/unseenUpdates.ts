@@ -2,7 +2,6 @@
 import {
   anythingDiffers,
   boundsOf,
-  contentDiffers,
   datesAlteredBy,
   datesIn,
   daysByDate,
@@ -18,7 +17,7 @@ import {
 export type LastSeen = Record<string, DutyDay[] | undefined>;
 
 interface Copy {
-  months: Record<string, { data: DutyDay[] } | undefined>;
+  months: Record<string, DutyDay[] | undefined>;
   changes: ScheduleChange[];
 }
 
@@ -42,28 +41,19 @@ function newlyApproved(held: ScheduleChange[], fresh: ScheduleChange[]): Map<str
 export function trackUpdates(held: Copy & { lastSeen: LastSeen; published: DateRange[] }, fresh: Copy, now: number) {
   const lastSeen = new Map(Object.entries(held.lastSeen).filter(([date, days = []]) => isComing(date, days, now)));
   const approved = newlyApproved(held.changes, fresh.changes);
-  // The days can be a moment newer than the changes, when another phone approves during a refresh.
-  const isJustApproved = (date: string, days: DutyDay[]) =>
-    fresh.changes.some(
-      ({ status, before, after }) =>
-        status === 'PENDING' &&
-        contentDiffers(onDate(before, date), onDate(after, date)) &&
-        !anythingDiffers(onDate(after, date), days),
-    );
 
   for (const [month, row] of Object.entries(fresh.months)) {
     const heldRow = held.months[month];
     if (!row || !heldRow) continue;
-    const heldDays = daysByDate(heldRow.data);
-    const freshDays = daysByDate(row.data);
+    const heldDays = daysByDate(heldRow);
+    const freshDays = daysByDate(row);
     for (const date of datesIn(monthRange(month))) {
       const known = approved.get(date) ?? lastSeen.get(date) ?? heldDays.get(date) ?? [];
       const days = freshDays.get(date) ?? [];
       const isUpdate =
         isComing(date, [...known, ...days], now) &&
         held.published.some((range) => inRange(date, range)) &&
-        anythingDiffers(known, days) &&
-        !isJustApproved(date, days);
+        anythingDiffers(known, days);
       if (isUpdate) lastSeen.set(date, known);
       else lastSeen.delete(date);
     }

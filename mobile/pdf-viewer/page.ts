@@ -27,11 +27,11 @@ function report(status: PdfPageStatus) {
   else ReactNativeWebView.postMessage(status);
 }
 
-async function paint(page: PDFPageProxy, sheet: HTMLElement, canvas: HTMLCanvasElement) {
+async function paint(page: PDFPageProxy, frame: HTMLElement, canvas: HTMLCanvasElement) {
   const { width, height } = page.getViewport({ scale: 1 });
-  const wanted = (sheet.clientWidth * devicePixelRatio * ZOOM_RESERVE) / width;
+  const wanted = (frame.clientWidth * devicePixelRatio * ZOOM_RESERVE) / width;
   const viewport = page.getViewport({ scale: Math.min(wanted, Math.sqrt(MAX_CANVAS_PIXELS / (width * height))) });
-  sheet.style.aspectRatio = `${width} / ${height}`;
+  frame.style.aspectRatio = `${width} / ${height}`;
   canvas.width = viewport.width;
   canvas.height = viewport.height;
   await page.render({ canvas, viewport }).promise;
@@ -50,41 +50,42 @@ async function show(data: ArrayBuffer) {
   const observer = new IntersectionObserver(
     (entries) => {
       for (const { target, isIntersecting } of entries) {
-        const sheet = target as HTMLElement;
+        const frame = target as HTMLElement;
         if (!isIntersecting) {
-          sheet.replaceChildren();
+          frame.replaceChildren();
           continue;
         }
         const canvas = document.createElement('canvas');
-        sheet.replaceChildren(canvas);
+        frame.replaceChildren(canvas);
         pdf
-          .getPage(Number(sheet.dataset.page))
-          .then((page) => paint(page, sheet, canvas))
-          .catch(() => report('failed'));
+          .getPage(Number(frame.dataset.page))
+          .then((page) => paint(page, frame, canvas))
+          .catch(reportFailure);
       }
     },
     { root: document, rootMargin: '100% 0px' },
   );
   for (let number = 1; number <= pdf.numPages; number++) {
-    const sheet = document.body.appendChild(document.createElement('div'));
-    sheet.dataset.page = String(number);
-    sheet.style.aspectRatio = `${firstPage.width} / ${firstPage.height}`;
-    observer.observe(sheet);
+    const frame = document.body.appendChild(document.createElement('div'));
+    frame.dataset.page = String(number);
+    frame.style.aspectRatio = `${firstPage.width} / ${firstPage.height}`;
+    observer.observe(frame);
   }
+}
+
+function reportFailure(error: unknown) {
+  console.error(error);
+  report('failed');
 }
 
 const parts: BlobPart[] = [];
 
-function obey(command: PdfPageCommand) {
+function runCommand(command: PdfPageCommand) {
   if (command.type === 'part') parts.push(typeof command.data === 'string' ? fromBase64(command.data) : command.data);
-  else
-    new Blob(parts.splice(0))
-      .arrayBuffer()
-      .then(show)
-      .catch(() => report('failed'));
+  else new Blob(parts.splice(0)).arrayBuffer().then(show).catch(reportFailure);
 }
 
 // Android's WebView delivers the app's messages to the document, and as text.
-document.addEventListener('message', (event) => obey(JSON.parse((event as MessageEvent<string>).data)));
-addEventListener('message', (event) => event.origin === location.origin && obey(event.data));
+document.addEventListener('message', (event) => runCommand(JSON.parse((event as MessageEvent<string>).data)));
+addEventListener('message', (event) => event.origin === location.origin && runCommand(event.data));
 report('ready');

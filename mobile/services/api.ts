@@ -2,74 +2,97 @@ import type { ApiErrorBody } from '@crewsched/core';
 import { ApiError } from '@/lib/apiError';
 import { apiUrl } from '@/lib/apiUrl';
 import { noteServerTime } from '@/stores/clock';
-import type { Tagged } from '@/stores/roster';
-import { currentSession, useAccount } from '@/stores/session';
 
 const TIMEOUT_MS = 15_000;
+
+interface Caller {
+  token?: string;
+  /** Once it aborts, every call under way fails, so that no reply outlives its session. */
+  ended?: AbortSignal;
+  onUnauthorized?(): void;
+}
 
 interface Call {
   method?: 'GET' | 'POST' | 'PUT';
   body?: unknown;
-  etag?: string | null;
-  /** The session's token unless given. Null sends none. */
-  token?: string | null;
+}
+
+/** What one exchange with the server needs. */
+interface Line {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** Starts the wait afresh. */
+  moved(): void;
+  refusal(status: number, body: unknown): ApiError;
 }
 
 const isErrorBody = (body: unknown): body is ApiErrorBody =>
   typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 
-/** Turns a reply with an error status into an error. Only the API's own 401 ends the session, and only the one that it was for. */
-export function refusal(status: number, body: unknown, token: string | null | undefined): ApiError {
-  if (!isErrorBody(body)) return new ApiError(status >= 500 ? 'refused' : 'unreachable');
-  if (status === 401 && token && token === currentSession()?.token)
-    useAccount.setState({ session: null, expired: true });
-  return new ApiError('refused', status, body);
-}
+export const jsonOf = async (response: Response): Promise<unknown> =>
+  response.headers.get('Content-Type')?.startsWith('application/json') ? response.json() : undefined;
 
-async function exchange(path: string, { method = 'GET', body, etag, token }: Call) {
-  const url = apiUrl(path);
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
-  try {
-    const response = await fetch(url, {
-      method,
-      signal: controller.signal,
-      // A portal's redirect must not carry a password to another address.
-      redirect: 'error',
-      headers: {
-        ...(token && { Authorization: `Bearer ${token}` }),
-        ...(etag && { 'If-None-Match': etag }),
-        ...(body !== undefined && { 'Content-Type': 'application/json' }),
-      },
-      body: body === undefined ? undefined : JSON.stringify(body),
-    });
-    const isJson = response.headers.get('Content-Type')?.startsWith('application/json') && response.status !== 304;
-    const text = await response.text();
-    return { response, data: isJson ? (JSON.parse(text) as unknown) : undefined };
-  } catch {
-    throw new ApiError(controller.signal.aborted ? 'timeout' : 'unreachable');
-  } finally {
-    clearTimeout(timer);
+export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
+  const headers: Line['headers'] = token ? { Authorization: `Bearer ${token}` } : {};
+
+  /** Only the API's own 401 ends the session. */
+  function refusal(status: number, body: unknown): ApiError {
+    if (!isErrorBody(body)) return new ApiError(status >= 500 ? 'refused' : 'unreachable', { cause: `HTTP ${status}` });
+    if (status === 401) onUnauthorized?.();
+    return new ApiError('refused', { status, body });
   }
+
+  /** Fails once nothing has moved for `patienceMs`. */
+  async function exchange<Result>(patienceMs: number, run: (line: Line) => Promise<Result>): Promise<Result> {
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    function moved() {
+      clearTimeout(timer);
+      timer = setTimeout(abort, patienceMs);
+    }
+    function checkSession() {
+      if (ended?.aborted) throw new ApiError('unreachable', { cause: 'The session has ended' });
+    }
+
+    checkSession();
+    moved();
+    ended?.addEventListener('abort', abort);
+    try {
+      const result = await run({ headers, signal: controller.signal, moved, refusal });
+      checkSession();
+      return result;
+    } catch (cause) {
+      if (cause instanceof ApiError) throw cause;
+      throw new ApiError(controller.signal.aborted && !ended?.aborted ? 'timeout' : 'unreachable', { cause });
+    } finally {
+      clearTimeout(timer);
+      ended?.removeEventListener('abort', abort);
+    }
+  }
+
+  async function request<Data>(path: string, { method = 'GET', body }: Call = {}): Promise<Data> {
+    const json = JSON.stringify(body);
+    const sentAt = Date.now();
+    const { response, data } = await exchange(TIMEOUT_MS, async ({ signal }) => {
+      const reply = await fetch(apiUrl(path), {
+        method,
+        signal,
+        // A portal's redirect must not carry a password to another address.
+        redirect: 'error',
+        headers: { ...headers, ...(json && { 'Content-Type': 'application/json' }) },
+        body: json,
+      });
+      return { response: reply, data: await jsonOf(reply) };
+    });
+    if (response.status >= 400) throw refusal(response.status, data);
+    if (data === undefined && response.status !== 204) throw new ApiError('unreachable', { cause: 'Not JSON' });
+    // A reply that waited while the app was suspended tells nothing about the time.
+    if (Math.abs(Date.now() - sentAt) < TIMEOUT_MS) noteServerTime(Date.parse(response.headers.get('Date') ?? ''));
+    return data as Data;
+  }
+
+  return { request, exchange };
 }
 
-async function call<Data>(path: string, options: Call): Promise<Tagged<Data> | undefined> {
-  const session = currentSession();
-  const token = options.token === undefined ? session?.token : options.token;
-  const sentAt = Date.now();
-  const { response, data } = await exchange(path, { ...options, token });
-  // A reply that outlives its session must not reach the next person's screens.
-  if (options.token === undefined && currentSession() !== session) throw new ApiError('unreachable');
-  if (response.status >= 400) throw refusal(response.status, data, token);
-  if (data === undefined && response.status !== 304 && response.status !== 204) throw new ApiError('unreachable');
-  // A reply that waited while the app was suspended tells nothing about the time.
-  const isPrompt = Math.abs(Date.now() - sentAt) < TIMEOUT_MS;
-  if (isPrompt) noteServerTime(Date.parse(response.headers.get('Date') ?? ''));
-  return response.status === 304 ? undefined : { etag: response.headers.get('ETag'), data: data as Data };
-}
-
-export const request = async <Data>(path: string, options: Omit<Call, 'etag'> = {}) =>
-  (await call<Data>(path, options))?.data as Data;
-
-/** Resolves to undefined when the copy with that ETag is still current. */
-export const requestIfChanged = <Data>(path: string, etag: string | null | undefined) => call<Data>(path, { etag });
+export type Api = ReturnType<typeof createApi>;

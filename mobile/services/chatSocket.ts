@@ -1,14 +1,16 @@
 import type { ClientFrame, ServerFrame } from '@crewsched/core';
 import { apiUrl } from '@/lib/apiUrl';
+import { logError } from '@/lib/logError';
 
-/** `ready` comes after every connection and reconnection, and `dropped` when a ready one is lost. */
-export type SocketEvent = ServerFrame | { type: 'dropped' };
+/** `ready` comes after every connection and reconnection, `dropped` when a ready one is lost, and `blocked` when the first fails. */
+export type SocketEvent = ServerFrame | { type: 'dropped' | 'blocked' };
 
 export interface ChatSocket {
   open(token: string): void;
   close(): void;
   /** Reconnects at once if down, and checks the line if not. For when the network or the app has just come back. */
   nudge(): void;
+  isReady(): boolean;
   /** False when the frame was not sent. */
   send(frame: ClientFrame): boolean;
   subscribe(listener: (event: SocketEvent) => void): () => void;
@@ -48,7 +50,7 @@ export function createChatSocket(): ChatSocket {
     hangUp();
     // Jitter keeps a restarted server from meeting every phone at once.
     after(Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS) * (0.5 + Math.random() / 2), connect);
-    if (wasReady) emit({ type: 'dropped' });
+    if (failures === 1) emit({ type: wasReady ? 'dropped' : 'blocked' });
   }
 
   // React Native's WebSocket exposes no pong, and a dead line can look open for minutes.
@@ -61,7 +63,8 @@ export function createChatSocket(): ChatSocket {
     hangUp();
     try {
       socket = new WebSocket(apiUrl('/socket').replace(/^http/, 'ws'));
-    } catch {
+    } catch (error) {
+      logError(error);
       return retryLater();
     }
     after(REPLY_TIMEOUT_MS, retryLater);
@@ -69,7 +72,10 @@ export function createChatSocket(): ChatSocket {
     socket.onclose = retryLater;
     socket.onmessage = ({ data }) => {
       const frame = JSON.parse(String(data)) as ServerFrame;
-      if (frame.type === 'ready') [ready, failures] = [true, 0];
+      if (frame.type === 'ready') {
+        ready = true;
+        failures = 0;
+      }
       after(HEARTBEAT_MS, ping);
       emit(frame);
     };
@@ -77,7 +83,8 @@ export function createChatSocket(): ChatSocket {
 
   return {
     open(sessionToken) {
-      [token, failures] = [sessionToken, 0];
+      token = sessionToken;
+      failures = 0;
       connect();
     },
     close() {
@@ -88,6 +95,7 @@ export function createChatSocket(): ChatSocket {
       if (ready) ping();
       else if (token) connect();
     },
+    isReady: () => ready,
     send(frame) {
       if (ready) socket?.send(JSON.stringify(frame));
       return ready;
@@ -98,5 +106,3 @@ export function createChatSocket(): ChatSocket {
     },
   };
 }
-
-export const chatSocket = createChatSocket();

@@ -1,5 +1,7 @@
-export function onNetworkChange(listener: () => void): () => void {
+export function onNetworkChange(listener: (state: string) => void): () => void {
   const controller = new AbortController();
-  for (const event of ['online', 'offline']) window.addEventListener(event, listener, { signal: controller.signal });
+  for (const state of ['online', 'offline']) {
+    window.addEventListener(state, () => listener(state), { signal: controller.signal });
+  }
   return () => controller.abort();
 }

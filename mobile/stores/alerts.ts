@@ -1,17 +1,15 @@
 import type { Alert } from '@crewsched/core';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 
 /** `unavailable` is a place with no push at all, such as a browser, where no system setting would help. */
 export type PushStatus = 'on' | 'off' | 'unavailable';
 
 interface AlertState {
   banner: Alert | null;
+  /** Its messages need no banner, and count as read. */
+  conversationOnScreen: string | null;
   /** Undefined until the system has been asked. */
   pushStatus?: PushStatus;
-  /** Whether the server has taken this phone's token since launch. */
-  isRegistered: boolean;
 }
 
-export const useAlerts = create<AlertState>(() => ({ banner: null, isRegistered: false }));
-
-export const dismissBanner = () => useAlerts.setState({ banner: null });
+export const createAlerts = () => createStore<AlertState>(() => ({ banner: null, conversationOnScreen: null }));

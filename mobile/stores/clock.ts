@@ -11,6 +11,18 @@ export const useClock = create(() => ({ now: trueNow() }));
 
 export const tickClock = () => useClock.setState({ now: trueNow() });
 
+/** Moves the clock on at each minute, and then calls the listener. Returns the way to stop. */
+export function onEachMinute(listener: () => void): () => void {
+  const waitForMinute = () => setTimeout(tick, MINUTE_MS - (trueNow() % MINUTE_MS));
+  let timer = waitForMinute();
+  function tick() {
+    timer = waitForMinute();
+    tickClock();
+    listener();
+  }
+  return () => clearTimeout(timer);
+}
+
 export function noteServerTime(serverNow: number) {
   const differs = (ms: number) => Math.abs(ms) > SKEW_TOLERANCE_MS;
   if (!differs(serverNow - trueNow())) return;

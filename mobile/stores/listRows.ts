@@ -1,7 +1,7 @@
 import { addMonths, inRange, monthOf, monthRange, monthsIn, type DateRange } from '@crewsched/core';
-import { remember } from '@/lib/remember';
-import type { RosterState } from './roster';
-import { coverageOf, selectPendingOn, selectTimeline } from './rosterViews';
+import { weakMapMemoize } from 'reselect';
+import { coverageOf, daysOfMonth, type Roster } from '@/lib/roster';
+import { selectPendingOn, selectTimeline } from '@/lib/rosterViews';
 
 export interface Gap extends DateRange {
   kind: 'noDuties' | 'unpublished' | 'notDownloaded';
@@ -15,19 +15,19 @@ export const lastDateOf = (row: ScheduleRow) => (typeof row === 'string' ? row :
 
 const DAY_SUFFIXES = Array.from({ length: 31 }, (_, index) => `-${String(index + 1).padStart(2, '0')}`);
 
-const datesOfMonth = remember((month: string) =>
+const datesOfMonth = weakMapMemoize((month: string) =>
   DAY_SUFFIXES.slice(0, Number(monthRange(month).to.slice(8))).map((suffix) => month + suffix),
 );
 
 /** From the first published date to the month after the last, and always holding today. */
-export function selectSpan({ me }: RosterState, today: string): DateRange {
-  const dates = [today, me?.data.publishedFrom ?? today, me?.data.publishedThrough ?? today].sort();
+export function selectSpan({ me }: Roster, today: string): DateRange {
+  const dates = [today, me?.publishedFrom ?? today, me?.publishedThrough ?? today].sort();
   return { from: dates[0] ?? today, to: monthRange(addMonths(monthOf(dates[2] ?? today), 1)).to };
 }
 
-function gapKind(state: RosterState, date: string): Gap['kind'] | undefined {
+function gapKind(state: Roster, date: string): Gap['kind'] | undefined {
   const month = monthOf(date);
-  const days = state.months[month]?.data;
+  const days = daysOfMonth(state, month);
   if (selectPendingOn(state, date) || state.lastSeen?.[date] || selectTimeline(state, month).has(date))
     return undefined;
   const coverage = coverageOf(state, date);
@@ -36,15 +36,15 @@ function gapKind(state: RosterState, date: string): Gap['kind'] | undefined {
 }
 
 /** Every row is there from the start and is filled in later, since adding rows above would move the view. */
-export function buildRows(state: RosterState, today: string): ScheduleRow[] {
+export function buildRows(state: Roster, today: string): ScheduleRow[] {
   const span = selectSpan(state, today);
   const rows: ScheduleRow[] = [];
   for (const month of monthsIn(span)) {
-    const dates = datesOfMonth(month, month);
-    const [first = '', last = ''] = [dates[0], dates.at(-1)];
+    const dates = datesOfMonth(month);
+    const { from: first, to: last } = monthRange(month);
     const isPlain =
-      state.me?.data.publishedRanges.some((range) => range.from <= first && last <= range.to) &&
-      state.months[month]?.data.length !== 0 &&
+      state.me?.publishedRanges.some((range) => range.from <= first && last <= range.to) &&
+      daysOfMonth(state, month)?.length !== 0 &&
       !state.failedMonths.includes(month);
     if (isPlain) {
       rows.push(...dates);

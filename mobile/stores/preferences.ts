@@ -1,6 +1,9 @@
 import type { ZoneMode } from '@crewsched/core';
+import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
-import type { Language } from '@/lib/i18n';
+import { persist } from 'zustand/middleware';
+import { i18n, type Language } from '@/lib/i18n';
+import { rowStorage } from '@/services/disk';
 
 export interface Preferences {
   timeZoneMode: ZoneMode;
@@ -10,11 +13,26 @@ export interface Preferences {
   clockSkewMs: number;
 }
 
-export const usePreferences = create<Preferences>(() => ({
-  timeZoneMode: 'JST',
-  view: 'LIST',
-  language: 'system',
-  clockSkewMs: 0,
-}));
+const DEFAULTS: Preferences = { timeZoneMode: 'JST', view: 'LIST', language: 'system', clockSkewMs: 0 };
+
+export const usePreferences = create(
+  persist(() => DEFAULTS, { name: 'preferences', storage: rowStorage<Preferences>(), skipHydration: true }),
+);
 
 export const useZoneMode = () => usePreferences((preferences) => preferences.timeZoneMode);
+
+function applyLanguage() {
+  const { language } = usePreferences.getState();
+  const systemLanguage = getLocales()[0]?.languageCode === 'ja' ? 'ja' : 'en';
+  void i18n.changeLanguage(language === 'system' ? systemLanguage : language);
+}
+
+export function chooseLanguage(language: Preferences['language']): void {
+  usePreferences.setState({ language });
+  applyLanguage();
+}
+
+export async function restorePreferences(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+  applyLanguage();
+}

@@ -1,3 +1,3 @@
 import { create } from 'zustand';
 
-export const useTabBar = create(() => ({ shrunk: false, unreadMessages: 0 }));
+export const useTabBar = create(() => ({ shrunk: false }));

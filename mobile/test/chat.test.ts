@@ -1,28 +1,32 @@
-import { waitFor } from '@testing-library/react-native';
+import { QueryObserver } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { i18n } from '@/lib/i18n';
 import { PAGE_SIZE } from '@/lib/paging';
 import { unbrokenTail } from '@/lib/thread';
-import { request } from '@/services/api';
-import { retrySending, sendToDesk } from '@/services/chat/sending';
-import { startChatSync } from '@/services/chat/sync';
-import { enterConversation, loadOlderMessages } from '@/services/chat/threads';
-import { chatSocket } from '@/services/chatSocket';
+import { followEvents } from '@/services/events';
 import { uploadAttachment } from '@/services/files/transfers';
-import { setDraft, useChat } from '@/stores/chat';
+import { enterConversation, loadOlderMessages, threadQuery } from '@/services/queries/messages';
+import { retrySending, sendToDesk } from '@/services/sending';
+import { createSession, type Session } from '@/services/session/session';
 import { useToast } from '@/stores/toast';
-import type { createFakeSocket } from './support/fakeSocket';
+import { createFakeSocket } from './support/fakeSocket';
 
-jest.mock('@/services/chatSocket', () => ({ chatSocket: require('./support/fakeSocket').createFakeSocket() }));
-jest.mock('@/services/api');
 jest.mock('@/services/files/transfers');
 
-const socket = chatSocket as ReturnType<typeof createFakeSocket>;
-const unsent = () => useChat.getState().unsent;
-const shown = () => unbrokenTail(useChat.getState().threads.c!.messages).map(({ seq }) => seq);
-const repliesIn = () => new Promise(setImmediate);
-
-let history: any[], stop: () => void;
+let session: Session;
+let socket: ReturnType<typeof createFakeSocket>;
+let history: any[];
+let stop: () => Promise<void>;
 let launches = 0;
+
+const unsent = () =>
+  session.outbox.store
+    .getState()
+    .unsent.map((entry) => ({ ...entry, failure: entry.failure && i18n.t(entry.failure) }));
+const held = () => unbrokenTail(session.cache.getQueryData(threadQuery(session, 'c').queryKey)!.messages);
+const shown = () => held().map(({ seq }) => seq);
+/** Events that come within a second of each other are acted on together. */
+const repliesIn = () => jest.advanceTimersByTimeAsync(1100);
 
 function store(fields = {}) {
   const seq = history.length + 1;
@@ -30,31 +34,44 @@ function store(fields = {}) {
   return history.at(-1);
 }
 
-beforeEach(async () => {
-  history = [];
-  socket.sent.length = 0;
-  jest.mocked(request).mockImplementation(async (path) => {
-    if (!path.includes('/messages')) return { id: 'c', lastMessageAt: '' };
-    const before = new URLSearchParams(path.split('?')[1]).get('before');
-    return history
-      .slice(0, before ? Number(before.slice(1)) - 1 : undefined)
-      .slice(-PAGE_SIZE)
-      .reverse();
-  });
-  stop = startChatSync(`person ${++launches}`);
-  socket.open('token');
-  enterConversation('c');
+async function request(path: string): Promise<any> {
+  if (!path.includes('/messages')) return { cursor: '' };
+  const before = new URLSearchParams(path.split('?')[1]).get('before');
+  return history
+    .slice(0, before ? Number(before.slice(1)) - 1 : undefined)
+    .slice(-PAGE_SIZE)
+    .reverse();
+}
+
+/** With one conversation on screen. */
+async function launchAs(userId: string) {
+  const real = createSession({ token: 'token', userId }, () => undefined);
+  socket = createFakeSocket();
+  session = { ...real, socket, api: { ...real.api, request } };
+  await session.outbox.store.persist.rehydrate();
+  const stops = [
+    followEvents(session),
+    new QueryObserver(session.cache, threadQuery(session, 'c')).subscribe(() => undefined),
+    enterConversation(session, 'c'),
+  ];
+  stop = () => (stops.forEach((end) => end()), real.dispose());
   await repliesIn();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  history = [];
+  await launchAs(`person ${++launches}`);
 });
 
-afterEach(() => {
-  stop();
+afterEach(async () => {
+  await stop();
   jest.useRealTimers();
 });
 
 test('a send while the socket is down fails at once, keeps its text, and does not go by itself later', async () => {
   socket.emit({ type: 'dropped' });
-  await sendToDesk('c', { text: 'Hello' });
+  await sendToDesk(session, 'c', { text: 'Hello' });
   socket.emit({ type: 'ready' });
   await repliesIn();
   expect(unsent()).toMatchObject([{ text: 'Hello', failure: 'Connection required' }]);
@@ -62,14 +79,13 @@ test('a send while the socket is down fails at once, keeps its text, and does no
 });
 
 test('with no acknowledgement it times out, and two presses of Retry send the same clientId once', async () => {
-  jest.useFakeTimers();
-  const sending = sendToDesk('c', { text: 'Hello' });
+  const sending = sendToDesk(session, 'c', { text: 'Hello' });
   jest.advanceTimersByTime(15_000);
   await sending;
   const [{ clientId, failure }] = unsent();
   expect(failure).toBe('The server took too long to answer');
 
-  const retries = Promise.all([retrySending(clientId), retrySending(clientId)]);
+  const retries = Promise.all([retrySending(session, clientId), retrySending(session, clientId)]);
   socket.emit({ type: 'ack', clientId, message: store({ fromCrew: true, clientId }) });
   await retries;
   expect(socket.sent).toMatchObject([{ clientId }, { clientId }]);
@@ -77,7 +93,7 @@ test('with no acknowledgement it times out, and two presses of Retry send the sa
 });
 
 test('a message whose acknowledgement was lost stops showing as failed after the reconnect', async () => {
-  const sending = sendToDesk('c', { text: 'Hello' });
+  const sending = sendToDesk(session, 'c', { text: 'Hello' });
   store({ fromCrew: true, clientId: unsent()[0].clientId });
   socket.emit({ type: 'dropped' });
   await sending;
@@ -87,8 +103,8 @@ test('a message whose acknowledgement was lost stops showing as failed after the
 });
 
 test('a send that fails after its screen was left says so', async () => {
-  const sending = sendToDesk('c', { text: 'Hello' });
-  enterConversation('c')();
+  const sending = sendToDesk(session, 'c', { text: 'Hello' });
+  enterConversation(session, 'c')();
   socket.emit({ type: 'dropped' });
   await sending;
   expect(useToast.getState().toast).toEqual({ text: 'A chat message was not sent' });
@@ -97,9 +113,11 @@ test('a send that fails after its screen was left says so', async () => {
 test('a retry does not upload its file again', async () => {
   jest.mocked(uploadAttachment).mockResolvedValue({ id: 'a1' } as any);
   socket.emit({ type: 'dropped' });
-  await sendToDesk('c', { file: { uri: 'file:///a.pdf', name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 9 } });
+  await sendToDesk(session, 'c', {
+    file: { uri: 'file:///a.pdf', name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 9 },
+  });
   socket.emit({ type: 'ready' });
-  void retrySending(unsent()[0].clientId);
+  void retrySending(session, unsent()[0].clientId);
   expect(socket.sent).toMatchObject([{ attachmentId: 'a1' }]);
   expect(uploadAttachment).toHaveBeenCalledTimes(1);
   socket.emit({ type: 'dropped' });
@@ -112,7 +130,7 @@ test('after missing more than a page, no gap is shown, and paging back closes it
   await repliesIn();
   const all = history.map(({ seq }) => seq);
   expect(shown()).toEqual(all.slice(-PAGE_SIZE));
-  await loadOlderMessages('c');
+  await loadOlderMessages(session, 'c');
   expect(shown()).toEqual(all);
 });
 
@@ -128,16 +146,25 @@ test('staff get no read tick while the app is in the background', async () => {
 
 test('drafts and unsent messages outlive the app being closed, for that person only', async () => {
   socket.emit({ type: 'dropped' });
-  await sendToDesk('c', { text: 'Unsent' });
-  setDraft('c', 'Draft');
-  stop();
+  await sendToDesk(session, 'c', { text: 'Unsent' });
+  session.outbox.setDraft('c', 'Draft');
+  await stop();
 
-  stop = startChatSync('somebody else');
+  await launchAs('somebody else');
+  expect(session.outbox.store.getState()).toEqual({ unsent: [], drafts: {} });
+  await stop();
+
+  await launchAs(`person ${launches}`);
+  expect(unsent()).toMatchObject([{ text: 'Unsent', failure: 'The app was closed first' }]);
+  expect(session.outbox.store.getState().drafts).toEqual({ c: 'Draft' });
+});
+
+test('messages that a restored server has lost do not live on from the disk', async () => {
+  for (let count = 0; count < 3; count++) socket.emit({ type: 'message', message: store() });
   await repliesIn();
-  expect(useChat.getState()).toMatchObject({ unsent: [] });
-  stop();
-
-  stop = startChatSync(`person ${launches}`);
-  await waitFor(() => expect(unsent()).toMatchObject([{ text: 'Unsent', failure: 'The app was closed first' }]));
-  expect(useChat.getState().drafts).toEqual({ c: 'Draft' });
+  await stop();
+  history.length = 1;
+  store({ id: 'after the restore' });
+  await launchAs(`person ${launches}`);
+  expect(held().map(({ id }) => id)).toEqual(['m1', 'after the restore']);
 });

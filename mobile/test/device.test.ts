@@ -1,5 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addMonths, monthOf, monthRange } from '@crewsched/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { addNetworkStateListener } from 'expo-network';
@@ -7,16 +7,26 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { execFileSync } from 'node:child_process';
 import { Platform } from 'react-native';
+import { exportMonth } from '@/components/calendar/exportMonth';
 import { apiUrl } from '@/lib/apiUrl';
-import { exportMonth } from '@/services/calendarExport';
+import { i18n } from '@/lib/i18n';
+import { NO_ROSTER } from '@/lib/roster';
 import { createChatSocket } from '@/services/chatSocket';
-import { startLiveUpdates } from '@/services/liveUpdates';
-import { saveRoster } from '@/services/rosterDisk';
-import { loadMonths, refreshRoster } from '@/services/rosterSync';
-import { restoreSession, revokeOldTokens, signOut } from '@/services/session';
-import { useRoster, useSync } from '@/stores/roster';
-import { currentSession, useAccount } from '@/stores/session';
-import { activateAs, crewClient, dayOff, flyingDay, newCrew, server, today } from './support';
+import { followEvents } from '@/services/events';
+import { monthQuery } from '@/services/queries/months';
+import { SYNC_KEY } from '@/services/queries/roster';
+import { restoreAccount, revokeOldTokens, signOut } from '@/services/session/account';
+import {
+  activateAs,
+  crewClient,
+  currentSession,
+  dayOff,
+  flyingDay,
+  newCrew,
+  server,
+  syncAndSave,
+  today,
+} from './support';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -28,8 +38,7 @@ async function signedIn() {
   const person = await newCrew();
   await person.desk.send([flyingDay(today)]);
   await activateAs(person.crew);
-  await refreshRoster();
-  await saveRoster();
+  await syncAndSave();
   return { ...person, token: currentSession()!.token };
 }
 
@@ -44,19 +53,19 @@ test('the token is only in the keychain, tied to this device, and a reinstall do
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
   expect(await stored()).not.toContain(token);
-  await restoreSession();
+  await restoreAccount();
   expect(currentSession()?.token).toBe(token);
 
   await AsyncStorage.clear();
-  await restoreSession();
+  await restoreAccount();
   expect(currentSession()).toBeNull();
 });
 
 test('a locked keychain is not a sign-out', async () => {
   const { token } = await signedIn();
   jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('User interaction is not allowed'));
-  await expect(restoreSession()).rejects.toThrow();
-  expect(useAccount.getState().session?.token).toBe(token);
+  await expect(restoreAccount()).rejects.toThrow();
+  expect(currentSession().token).toBe(token);
   expect(await stored()).toContain('CS053');
 });
 
@@ -69,7 +78,7 @@ test('sign-out works offline, and the server is told later', async () => {
   expect(await stored()).not.toContain('CS053');
   expect((await thisPhone.get('/me')).status).toBe(200);
 
-  await restoreSession();
+  await restoreAccount();
   await revokeOldTokens();
   expect((await thisPhone.get('/me')).status).toBe(401);
 });
@@ -78,35 +87,35 @@ test('on a full phone, old months make room for a new change', async () => {
   const { desk } = await signedIn();
   const oldMonth = addMonths(monthOf(today), -12);
   await desk.send([dayOff(monthRange(oldMonth).from)]);
-  await refreshRoster();
-  loadMonths([oldMonth]);
+  await syncAndSave();
+  await currentSession().cache.query(monthQuery(currentSession(), oldMonth));
   await eventually(async () => expect(await stored()).toContain(`months/${oldMonth}`));
-  await saveRoster();
 
   const { changeId } = await desk.send([
     flyingDay(today, '10:00', { releaseUtc: new Date(Date.now() + 86_400_000).toISOString() }),
   ]);
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
-  await refreshRoster();
-  await saveRoster();
+  await syncAndSave();
   expect(await stored()).toContain(changeId);
   expect(await stored()).not.toContain(`months/${oldMonth}`);
-  expect(useSync.getState().saveFailed).toBe(false);
+  expect(currentSession().disk.status.getState().saveFailed).toBe(false);
 });
 
 test('a change of network brings a refresh', async () => {
-  const { token } = await signedIn();
-  const stop = startLiveUpdates(token);
-  const before = useRoster.getState().updatedAt;
+  await signedIn();
+  const syncState = () => currentSession().cache.getQueryState(SYNC_KEY)!;
+  const stop = followEvents(currentSession());
+  const before = syncState().data!.syncedAt;
   jest.mocked(addNetworkStateListener).mock.lastCall![0]({});
-  expect(useSync.getState().refreshing).toBe(true);
-  await eventually(() => expect(useRoster.getState().updatedAt).not.toBe(before));
+  expect(syncState().fetchStatus).toBe('fetching');
+  await eventually(() => expect(syncState().data!.syncedAt).not.toBe(before));
   stop();
 });
 
 test('a month goes to the share sheet as a calendar file, which sign-out removes', async () => {
   await signedIn();
-  await exportMonth(monthOf(today));
+  const days = await currentSession().cache.query(monthQuery(currentSession(), monthOf(today)));
+  await exportMonth(i18n.t, { ...NO_ROSTER, months: { [monthOf(today)]: days } }, monthOf(today));
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
   expect(options).toMatchObject({ mimeType: 'text/calendar' });
   expect(String(disk.get(uri))).toContain(`DTSTART:${today.replaceAll('-', '')}T000000Z`);

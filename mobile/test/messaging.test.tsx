@@ -7,10 +7,9 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { signOut } from '@/services/session';
-import { currentSession } from '@/stores/session';
+import { signOut } from '@/services/session/account';
 import { MEGABYTE, pdfFile, pngFile } from '../../server/test/support/files';
-import { activateAs, flyingDay, inDays, launchApp, newCrew, ok, server } from './support';
+import { activateAs, currentSession, flyingDay, inDays, launchApp, newCrew, ok, server } from './support';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
 jest.mock('expo-asset', () => ({

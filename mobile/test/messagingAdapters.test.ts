@@ -1,11 +1,11 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { createApi } from '@/services/api';
 import { deviceFiles } from '@/services/files/deviceFiles';
 import { postDocument } from '@/services/files/pdfPage';
 import { localCopyOf, uploadAttachment } from '@/services/files/transfers';
 import { pushGateway } from '@/services/push/gateway';
 import { alertFromPayload } from '@/services/push/payload';
-import { useAccount } from '@/stores/session';
 import { MEGABYTE, pdfFile } from '../../server/test/support/files';
 
 const { system } = Notifications as any;
@@ -63,7 +63,7 @@ test('an upload may take minutes while it moves, and times out when it stalls', 
     .mockImplementation(
       (_url, _file, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
     );
-  const uploading = uploadAttachment(picked, () => undefined);
+  const uploading = uploadAttachment(createApi(), picked, () => undefined);
   const { signal, onProgress } = upload.mock.calls[0][2];
   for (let step = 1; step < 10; step += 1) {
     jest.advanceTimersByTime(20_000);
@@ -83,17 +83,18 @@ describe('a download is not kept', () => {
       .spyOn(globalThis, 'fetch')
       .mockResolvedValueOnce({ ok: true, headers: new Map([['Content-Type', type]]), body } as any);
   }
-  const signOut = () => useAccount.setState({ session: null });
 
   test.each([
-    ['if it is cut short', '%PDF', 'application/pdf', undefined],
-    ["if it is a hotel portal's page", '<html/>  ', 'text/html', undefined],
-    ['if it ends after sign-out', '%PDF-1.4\n', 'application/pdf', signOut],
-  ])('%s', async (_name, text, type, meanwhile) => {
+    ['if it is cut short', '%PDF', 'application/pdf', false],
+    ["if it is a hotel portal's page", '<html/>  ', 'text/html', false],
+    ['if it ends after sign-out', '%PDF-1.4\n', 'application/pdf', true],
+  ])('%s', async (_name, text, type, signsOut) => {
     disk.clear();
-    useAccount.setState({ session: { token: 't', userId: 'u' } });
-    reply(text, type, meanwhile);
-    await expect(localCopyOf(attachment)).rejects.toMatchObject({ kind: 'unreachable' });
+    const session = new AbortController();
+    reply(text, type, () => signsOut && session.abort());
+    await expect(localCopyOf(createApi({ ended: session.signal }), attachment)).rejects.toMatchObject({
+      kind: 'unreachable',
+    });
     expect(disk.size).toBe(0);
   });
 });

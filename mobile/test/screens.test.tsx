@@ -1,7 +1,7 @@
 import { act, configure, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
-import { signOut } from '@/services/session';
+import { signOut } from '@/services/session/account';
 import { usePreferences } from '@/stores/preferences';
 import {
   PASSWORD,
@@ -34,7 +34,7 @@ beforeAll(() =>
 
 afterEach(async () => {
   await act(signOut);
-  act(() => usePreferences.setState(usePreferences.getInitialState()));
+  await act(async () => usePreferences.setState(usePreferences.getInitialState()));
 });
 
 test('activation leads to the schedule, with its zones, codes and calendar', async () => {
@@ -116,9 +116,7 @@ test('pulling down refreshes, and sign-out returns to Activation', async () => {
   const requests = jest.spyOn(globalThis, 'fetch');
   fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!, 'refresh');
   expect(screen.UNSAFE_getAllByType(RefreshControl).at(-1)!.props.refreshing).toBe(true);
-  await waitFor(() =>
-    expect(requests).toHaveBeenCalledWith(expect.stringContaining('/api/schedule?'), expect.anything()),
-  );
+  await waitFor(() => expect(requests).toHaveBeenCalledWith(expect.stringContaining('/api/sync?'), expect.anything()));
   requests.mockRestore();
 
   await press('Settings');

@@ -10,7 +10,7 @@ const samples = sampleChanges(300).map(({ person, days, proposed, change }) => {
   const { lead, lines } = summarize(reviewChange(change, days, [], context).impacts, now);
   return {
     lines: [lead, ...lines],
-    reader: { context, now, nameDate: dateNamer(change) },
+    reader: { context, now, nameDate: dateNamer(i18n.t, change) },
     starts: newStarts(days, proposed),
   };
 });
@@ -19,7 +19,7 @@ describe.each(['en', 'ja'])('in %s', (language) => {
   test.each(ZONE_MODES)('every sentence is whole, and each new start is given in %s', async (mode) => {
     await i18n.changeLanguage(language);
     for (const { lines, reader, starts } of samples) {
-      const text = lines.map((line) => plainSentence(line, { ...reader, mode })).join('\n');
+      const text = lines.map((line) => plainSentence(i18n.t, line, { ...reader, mode })).join('\n');
       expect(text).not.toMatch(/undefined|null|NaN|Infinity|[{}*]|impact\.| {2}| [,:]/);
       for (const { duty, minute } of starts) {
         const step = stepsOf(duty).find(({ epochMs }) => epochMs === msAt(minute))!;

@@ -1,4 +1,4 @@
-import { i18n, t } from '@/lib/i18n';
+import { i18n } from '@/lib/i18n';
 import en from '@/locales/en.json';
 import ja from '@/locales/ja.json';
 
@@ -6,7 +6,8 @@ const flatten = (tree: object, prefix = ''): [string, string][] =>
   Object.entries(tree).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value] as [string, string]] : flatten(value, `${prefix}${key}.`),
   );
-const [english, japanese] = [new Map(flatten(en)), new Map(flatten(ja))];
+const english = new Map(flatten(en));
+const japanese = new Map(flatten(ja));
 const JAPANESE_LETTER = /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u;
 
 /** The product's specification gives these word for word. */
@@ -35,7 +36,7 @@ test.each(FIXED_WORDING)('"%s" is there word for word, and in Japanese', (wordin
 
 test('so is the offline banner', () => {
   function banner(language: string) {
-    void i18n.changeLanguage(language);
+    const t = i18n.getFixedT(language);
     return t('sync.lastUpdated', { cause: t('sync.unreachable'), time: '13:18' });
   }
   expect(banner('en')).toBe('Offline – last updated 13:18');

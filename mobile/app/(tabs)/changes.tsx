@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('ChangeListScreen');
+export { ChangeListScreen as default } from '@/components/changes/ChangeListScreen';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('ConversationListScreen');
+export { ConversationListScreen as default } from '@/components/chat/ConversationListScreen';

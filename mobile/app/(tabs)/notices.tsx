@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('NoticeListScreen');
+export { NoticeListScreen as default } from '@/components/notices/NoticeListScreen';

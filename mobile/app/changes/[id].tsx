@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('ChangeScreen');
+export { ChangeScreen as default } from '@/components/changes/ChangeScreen';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('ConversationScreen');
+export { ConversationScreen as default } from '@/components/chat/ConversationScreen';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('Gallery');
+export { Gallery as default } from '@/components/ui/Gallery';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('FlightScreen');
+export { FlightScreen as default } from '@/components/flights/FlightScreen';

@@ -1,3 +1,1 @@
-import { deferred } from '@/components/navigation/deferred';
-
-export default deferred('NoticeScreen');
+export { NoticeScreen as default } from '@/components/notices/NoticeScreen';

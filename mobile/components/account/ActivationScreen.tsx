@@ -1,11 +1,11 @@
 import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { Banner, Button, Field, Icon, Page, PageScroll, Text, layout } from '@/components/ui';
-import { useActivationForm } from '@/hooks/useActivationForm';
-import { useText } from '@/hooks/useText';
-import { useAccount } from '@/stores/session';
-import { corner, size, space, themedSheet } from '@/theme';
+import { useAccount } from '@/services/session/account';
+import { corner, size, space, themedStyles } from '@/theme';
 import { LanguageSelector } from './LanguageSelector';
+import { useActivationForm } from './useActivationForm';
 
 const FIELDS = [
   ['accountId', { autoComplete: 'username', keyboardType: 'ascii-capable' }],
@@ -13,22 +13,22 @@ const FIELDS = [
   ['code', { autoComplete: 'one-time-code', keyboardType: 'ascii-capable', autoCapitalize: 'characters' }],
 ] as const;
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xl },
   mark: { width: size.tabBar, height: size.tabBar, borderRadius: corner.card, backgroundColor: palette.accent.tint },
   languages: { alignItems: 'center' },
 }));
 
 export function ActivationScreen() {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const expired = useAccount((account) => account.expired);
   const { control, setFocus, submit, busy, failure } = useActivationForm();
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Page>
-        <PageScroll contentContainerStyle={sheet.content}>
-          <View style={[layout.target, sheet.mark]}>
+        <PageScroll contentContainerStyle={styles.content}>
+          <View style={[layout.target, styles.mark]}>
             <Icon name="flight" tone="accent" size={space.xxl} />
           </View>
           <View style={layout.tightStack}>
@@ -63,7 +63,7 @@ export function ActivationScreen() {
           })}
           {failure ? <Banner urgent tone="danger" icon="warning" text={failure} /> : null}
           <Button label={t('activation.activate')} busy={busy} onPress={submit} />
-          <View style={sheet.languages}>
+          <View style={styles.languages}>
             <LanguageSelector />
           </View>
         </PageScroll>

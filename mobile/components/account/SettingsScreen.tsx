@@ -1,20 +1,20 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
 import { ZoneSelector } from '@/components/schedule/ZoneSelector';
 import { BackHeader, Button, Card, Page, PageScroll, SectionTitle, Sheet, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useText } from '@/hooks/useText';
+import { useRoster } from '@/hooks/useRoster';
 import { joinFacts } from '@/lib/format';
-import { signOut } from '@/services/session';
+import { signOut } from '@/services/session/account';
 import { useZoneMode } from '@/stores/preferences';
-import { useRoster } from '@/stores/roster';
 import { LanguageSelector } from './LanguageSelector';
 
 export function SettingsScreen() {
-  const t = useText();
+  const { t } = useTranslation();
   const mode = useZoneMode();
-  const me = useRoster((state) => state.me?.data);
+  const { me } = useRoster();
   const [confirming, setConfirming] = useState(false);
   return (
     <Page>

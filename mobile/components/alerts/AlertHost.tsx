@@ -1,14 +1,16 @@
 import { lockScreenText, type Alert } from '@crewsched/core';
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import type { IconName } from '@/components/icons/meanings';
 import { Icon, IconButton, Text, Touchable, layout } from '@/components/ui';
-import { useMessaging } from '@/hooks/useMessaging';
-import { useLanguage, useText } from '@/hooks/useText';
-import { openAlert } from '@/services/alerts';
-import { dismissBanner, useAlerts } from '@/stores/alerts';
-import { corner, depth, size, space, themedSheet } from '@/theme';
+import { routeOfAlert } from '@/constants/routes';
+import { useSession } from '@/hooks/useSession';
+import { languageOf } from '@/lib/i18n';
+import { corner, depth, size, space, themedStyles } from '@/theme';
 
 const VISIBLE_MS = 6000;
 
@@ -19,7 +21,7 @@ const ICONS: Record<Alert['type'], IconName> = {
   notice: 'notices',
 };
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   anchor: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   banner: {
     paddingRight: space.xs,
@@ -32,18 +34,26 @@ const useSheet = themedSheet((palette) => ({
 }));
 
 function AlertBanner({ alert }: { alert: Alert }) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const { title, body } = lockScreenText(alert, useLanguage());
+  const { alerts } = useSession();
+  const dismissBanner = useCallback(() => alerts.setState({ banner: null }), [alerts]);
+  const { title, body } = lockScreenText(alert, languageOf(t));
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
     const timer = setTimeout(dismissBanner, VISIBLE_MS);
     return () => clearTimeout(timer);
-  }, [alert, title]);
+  }, [alert, title, dismissBanner]);
+
+  function open() {
+    dismissBanner();
+    router.navigate(routeOfAlert(alert));
+  }
+
   return (
-    <View testID="alert-banner" style={[layout.column, layout.row, sheet.banner, { paddingTop: top }]}>
-      <Touchable onPress={() => openAlert(alert)} style={[layout.fill, layout.row, sheet.opener]}>
+    <View testID="alert-banner" style={[layout.column, layout.row, styles.banner, { paddingTop: top }]}>
+      <Touchable onPress={open} style={[layout.fill, layout.row, styles.opener]}>
         <Icon name={ICONS[alert.type]} tone="accent" size={size.iconLarge} />
         <View style={layout.fill}>
           <Text kind="strong">{title}</Text>
@@ -57,12 +67,11 @@ function AlertBanner({ alert }: { alert: Alert }) {
   );
 }
 
-/** Runs messaging, and shows a banner over any screen when an alert comes. */
+/** Shows a banner over any screen when an alert comes. */
 export function AlertHost() {
-  useMessaging();
-  const alert = useAlerts(({ banner }) => banner);
+  const alert = useStore(useSession().alerts, ({ banner }) => banner);
   return (
-    <View role="log" style={useSheet().anchor}>
+    <View role="log" style={useStyles().anchor}>
       {alert && <AlertBanner alert={alert} />}
     </View>
   );

@@ -1,8 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button, Card, Icon, SectionTitle, Text, layout } from '@/components/ui';
-import { useText } from '@/hooks/useText';
+import { useSession } from '@/hooks/useSession';
 import { pushGateway } from '@/services/push/gateway';
-import { useAlerts } from '@/stores/alerts';
+import { deviceQuery } from '@/services/queries/device';
 
 const LOOKS = {
   on: { name: 'alerts', tone: 'good' },
@@ -12,10 +15,10 @@ const LOOKS = {
 } as const;
 
 export function AlertSettings() {
-  const t = useText();
-  const status = useAlerts(({ pushStatus, isRegistered }) =>
-    pushStatus === 'on' && !isRegistered ? 'unconfirmed' : pushStatus,
-  );
+  const { t } = useTranslation();
+  const pushStatus = useStore(useSession().alerts, (alerts) => alerts.pushStatus);
+  const { data: registered } = useQuery(deviceQuery);
+  const status = pushStatus === 'on' && !registered?.token ? 'unconfirmed' : pushStatus;
   if (!status) return null;
   return (
     <Card>

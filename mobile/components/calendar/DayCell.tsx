@@ -8,22 +8,22 @@ import {
   type Moment,
   type ZoneMode,
 } from '@crewsched/core';
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useDate } from '@/hooks/useDate';
-import { useText } from '@/hooks/useText';
 import { carriedStep, dateSentence } from '@/lib/dateText';
 import { joinFacts } from '@/lib/format';
-import { t } from '@/lib/i18n';
+import { isBlank, type DateView } from '@/lib/rosterViews';
 import { asSentences } from '@/lib/speech';
-import { isBlank, type DateView } from '@/stores/rosterViews';
-import { corner, groupTones, size, space, themedSheet, usePalette } from '@/theme';
+import { corner, groupTones, size, space, themedStyles, usePalette } from '@/theme';
 
 /** Seven columns leave no room to grow. The day's card has the same facts at full size. */
 const MAX_SCALE = 1.15;
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   cell: { flex: 1, paddingBottom: space.xs },
   head: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', height: space.xl },
   number: {
@@ -49,7 +49,7 @@ const useSheet = themedSheet((palette) => ({
   line: { textAlign: 'center', maxWidth: '100%' },
 }));
 
-function linesOf({ date, days, facts, context, coverage }: DateView, mode: ZoneMode) {
+function linesOf(t: TFunction, { date, days, facts, context, coverage }: DateView, mode: ZoneMode) {
   const time = (moment: Moment) => clockText(readClock(moment, mode, date));
   const duties = days.flatMap((day) => asDuty(day, context) ?? []);
   const [first] = duties;
@@ -71,31 +71,31 @@ interface Props {
 }
 
 export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: Props) {
-  useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const palette = usePalette();
   const { view, now } = useDate(date);
   const { days, facts, pendingChange, updates, holiday, context, coverage } = view;
   const source = days.find((day) => asDuty(day, context)) ?? days[0] ?? (facts?.carriedOver ?? facts?.beginsEarly)?.day;
   const tone = groupTones[source ? dutyGroup(source, context) : facts?.stay ? 'FLIGHT' : 'OTHER'];
-  const lines = linesOf(view, mode).filter((line) => typeof line === 'string');
+  const lines = linesOf(t, view, mode).filter((line) => typeof line === 'string');
   const dayOfMonth = Number(date.slice(8));
   const blankText = isBlank(view) ? t(`blank.${coverage}`) : undefined;
-  const sentence = dateSentence(view, { mode, now, isToday, blankText });
+  const sentence = dateSentence(t, view, { mode, now, isToday, blankText });
   return (
     <Touchable
       testID={`cell-${date}`}
       // What is drawn comes first, so that a month is quick to hear and a cell can be named to voice control.
-      aria-label={asSentences([joinFacts([String(dayOfMonth), ...lines], ' '), sentence])}
+      aria-label={asSentences(t, [joinFacts([String(dayOfMonth), ...lines], ' '), sentence])}
       onPress={() => onPress(date)}
-      style={sheet.cell}
+      style={styles.cell}
     >
-      <View style={sheet.head}>
+      <View style={styles.head}>
         <Text
           kind="smallStrong"
           maxScale={MAX_SCALE}
           tone={isToday ? 'onAccent' : holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
-          style={[sheet.number, isToday && sheet.today, holiday && sheet.holiday]}
+          style={[styles.number, isToday && styles.today, holiday && styles.holiday]}
         >
           {dayOfMonth}
         </Text>
@@ -107,14 +107,14 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
       </View>
       <View
         style={[
-          sheet.block,
+          styles.block,
           (lines.length > 0 || coverage === 'loading') && { backgroundColor: palette[tone].tint },
-          facts?.trip && !facts.trip.isFirst && sheet.joinsLeft,
-          facts?.trip && !facts.trip.isLast && sheet.joinsRight,
-          pendingChange && sheet.pending,
+          facts?.trip && !facts.trip.isFirst && styles.joinsLeft,
+          facts?.trip && !facts.trip.isLast && styles.joinsRight,
+          pendingChange && styles.pending,
         ]}
       >
-        <Text kind="tiny" tone={tone} maxScale={MAX_SCALE} style={sheet.line}>
+        <Text kind="tiny" tone={tone} maxScale={MAX_SCALE} style={styles.line}>
           {lines.join('\n')}
         </Text>
       </View>

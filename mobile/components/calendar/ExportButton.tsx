@@ -1,14 +1,20 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Banner, Button } from '@/components/ui';
-import { useText } from '@/hooks/useText';
-import { exportMonth } from '@/services/calendarExport';
+import { useRoster } from '@/hooks/useRoster';
+import { logError } from '@/lib/logError';
+import { exportMonth } from './exportMonth';
 
 export function ExportButton({ month }: { month: string }) {
-  const t = useText();
+  const { t } = useTranslation();
+  const roster = useRoster();
   const [failed, setFailed] = useState(false);
   function share() {
     setFailed(false);
-    exportMonth(month).catch(() => setFailed(true));
+    exportMonth(t, roster, month).catch((error: unknown) => {
+      logError(error);
+      setFailed(true);
+    });
   }
   return (
     <>

@@ -1,7 +1,7 @@
 import { datesIn, monthRange, weekdayOf } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, layout } from '@/components/ui';
-import { useText } from '@/hooks/useText';
 import { weekdayName } from '@/lib/format';
 import { useToday } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
@@ -12,8 +12,9 @@ const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const styles = StyleSheet.create({ week: { flexDirection: 'row' } });
 
 export function MonthGrid({ month, onPickDate }: { month: string; onPickDate(date: string): void }) {
-  useText();
-  const [today, mode] = [useToday(), useZoneMode()];
+  const { t } = useTranslation();
+  const today = useToday();
+  const mode = useZoneMode();
   const dates = datesIn(monthRange(month));
   const lead = weekdayOf(`${month}-01`);
   const weeks = Array.from({ length: Math.ceil((lead + dates.length) / 7) }, (_, week) =>
@@ -24,7 +25,7 @@ export function MonthGrid({ month, onPickDate }: { month: string; onPickDate(dat
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} kind="tag" tone="muted" maxScale={1.15} style={[layout.fill, layout.centered]}>
-            {weekdayName(weekday)}
+            {weekdayName(t, weekday)}
           </Text>
         ))}
       </View>

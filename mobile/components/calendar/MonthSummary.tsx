@@ -1,13 +1,12 @@
 import { hoursAndMinutes, monthRange, totalsFor } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { deferred } from '@/components/navigation/deferred';
 import { Card, Text, layout } from '@/components/ui';
-import { useText } from '@/hooks/useText';
-import { useRoster } from '@/stores/roster';
-import { selectContext, selectDaysAround } from '@/stores/rosterViews';
+import { useRoster } from '@/hooks/useRoster';
+import { daysOfMonth } from '@/lib/roster';
+import { selectContext, selectDaysAround } from '@/lib/rosterViews';
 import { space } from '@/theme';
-
-const ExportButton = deferred('ExportButton', null);
+import { ExportButton } from './ExportButton';
 
 const styles = StyleSheet.create({
   totals: {
@@ -22,11 +21,11 @@ const styles = StyleSheet.create({
 });
 
 export function MonthSummary({ month }: { month: string }) {
-  const t = useText();
-  const isDownloaded = useRoster((state) => state.months[month] !== undefined);
-  const days = useRoster((state) => selectDaysAround(state, month));
-  const context = useRoster(selectContext);
-  if (!isDownloaded) return null;
+  const { t } = useTranslation();
+  const roster = useRoster();
+  if (!daysOfMonth(roster, month)) return null;
+  const days = selectDaysAround(roster, month);
+  const context = selectContext(roster);
   const { flightMin, dutyMin, landings, daysOff, nightsAway } = totalsFor(monthRange(month), days, context);
   const figures = [
     ['flightTime', hoursAndMinutes(flightMin)],

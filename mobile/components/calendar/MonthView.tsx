@@ -1,22 +1,22 @@
 import { addMonths, datesIn, monthRange } from '@crewsched/core';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Platform, RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { DateRow } from '@/components/schedule/DateRow';
 import { GapMessage } from '@/components/schedule/GapMessage';
 import { IconButton, Sheet, Text, layout } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useSwipe } from '@/hooks/useSwipe';
-import { useText } from '@/hooks/useText';
+import { useRoster } from '@/hooks/useRoster';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
 import { fullDate, joinFacts, longMonthName, shortDate } from '@/lib/format';
+import { coverageOf, daysOfMonth, type Roster } from '@/lib/roster';
 import type { Gap } from '@/stores/listRows';
-import { useRoster, type RosterState } from '@/stores/roster';
-import { coverageOf } from '@/stores/rosterViews';
 import { space } from '@/theme';
 import { MonthGrid } from './MonthGrid';
 import { MonthSummary } from './MonthSummary';
+import { useSwipe } from './useSwipe';
 
 const styles = StyleSheet.create({
   // Wider than the page's gutter, so that each cell is 44 px across on a 320 px phone.
@@ -28,22 +28,22 @@ const styles = StyleSheet.create({
 // A browser would otherwise take a sideways drag for itself, or select the cells' text.
 const SWIPE_ON_WEB = Platform.OS === 'web' && ({ touchAction: 'pan-y', userSelect: 'none' } as ViewStyle);
 
-function gapOfMonth(state: RosterState, month: string): Gap['kind'] | undefined {
-  const coverages = new Set(datesIn(monthRange(month)).map((date) => coverageOf(state, date)));
+function gapOfMonth(roster: Roster, month: string): Gap['kind'] | undefined {
+  const coverages = new Set(datesIn(monthRange(month)).map((date) => coverageOf(roster, date)));
   if (coverages.has('notDownloaded')) return 'notDownloaded';
   if (coverages.has('loading')) return undefined;
   if (!coverages.has('ready')) return 'unpublished';
-  return state.months[month]?.data.length ? undefined : 'noDuties';
+  return daysOfMonth(roster, month)?.length ? undefined : 'noDuties';
 }
 
-function Currency() {
-  const t = useText();
+function PublishedAndUpdated() {
+  const { t } = useTranslation();
   const updated = useUpdatedLabel();
-  const through = useRoster((state) => state.me?.data.publishedThrough);
+  const through = useRoster().me?.publishedThrough;
   return (
     <Text kind="small" tone="muted" style={layout.centered}>
       {joinFacts([
-        through && t('schedule.publishedThrough', { date: shortDate(through) }),
+        through && t('schedule.publishedThrough', { date: shortDate(t, through) }),
         updated && t('schedule.updated', { time: updated }),
       ])}
     </Text>
@@ -51,10 +51,10 @@ function Currency() {
 }
 
 export function MonthView({ month, onMonth }: { month: string; onMonth(month: string): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   const [picked, setPicked] = useState<string>();
   const isFocused = useIsFocused();
-  const gap = useRoster((state) => gapOfMonth(state, month));
+  const gap = gapOfMonth(useRoster(), month);
   const turn = useCallback((step: number) => onMonth(addMonths(month, step)), [month, onMonth]);
   const { panHandlers, offset, dragging } = useSwipe(turn);
   return (
@@ -63,7 +63,7 @@ export function MonthView({ month, onMonth }: { month: string; onMonth(month: st
         <View style={[layout.row, layout.spread]}>
           <IconButton icon="back" label={t('schedule.previousMonth')} onPress={() => turn(-1)} />
           <Text kind="subheading" role="heading" aria-level={2} aria-live="polite">
-            {longMonthName(month)}
+            {longMonthName(t, month)}
           </Text>
           <IconButton icon="forward" label={t('schedule.nextMonth')} onPress={() => turn(1)} />
         </View>
@@ -75,10 +75,10 @@ export function MonthView({ month, onMonth }: { month: string; onMonth(month: st
           <MonthGrid month={month} onPickDate={setPicked} />
         </Animated.View>
         {gap ? <GapMessage kind={gap} {...monthRange(month)} /> : <MonthSummary month={month} />}
-        <Currency />
+        <PublishedAndUpdated />
       </ScrollView>
       {picked !== undefined && isFocused && (
-        <Sheet title={fullDate(picked)} onClose={() => setPicked(undefined)}>
+        <Sheet title={fullDate(t, picked)} onClose={() => setPicked(undefined)}>
           <DateRow date={picked} />
         </Sheet>
       )}

@@ -1,19 +1,19 @@
 import { APPROVAL_TRIES, hoursAndMinutes, type ScheduleChange } from '@crewsched/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, Field, Sheet, Text, layout } from '@/components/ui';
-import { useApproval } from '@/hooks/useApproval';
-import { useReview } from '@/hooks/useChange';
-import { useText } from '@/hooks/useText';
 import { failureText } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
 import { plainSentence } from '@/lib/impactText';
 import { useToday } from '@/stores/clock';
 import { showToast } from '@/stores/toast';
 import { NextCallLines } from './NextCallLines';
+import { useApproval } from './useApproval';
+import { useReview } from './useChange';
 
 export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onClose(): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   const today = useToday();
   const { summary, reader } = useReview(change);
   const { approve, busy, outcome, triesLeft, lockedForSec } = useApproval(change.id);
@@ -37,14 +37,17 @@ export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onC
 
   const trouble =
     outcome?.kind === 'failed'
-      ? [failureText(outcome.error), t('approval.stillPending')]
+      ? [failureText(t, outcome.error), t('approval.stillPending')]
       : outcome?.kind === 'unknown'
         ? [t('failure.unreachable'), t('approval.unknown')]
         : outcome?.kind === 'superseded' && [t('changes.replaced'), t('approval.stillPending')];
 
   return (
-    <Sheet title={t('approval.title', { range: rangeLabel(change.fromDate, change.toDate, today) })} onClose={onClose}>
-      <Text kind="strong">{plainSentence(summary.lead, reader)}</Text>
+    <Sheet
+      title={t('approval.title', { range: rangeLabel(t, change.fromDate, change.toDate, today) })}
+      onClose={onClose}
+    >
+      <Text kind="strong">{plainSentence(t, summary.lead, reader)}</Text>
       <NextCallLines change={change} />
       <Field
         secret

@@ -1,24 +1,26 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AskButton } from '@/components/chat/AskButton';
 import { Banner, Button, PageFooter, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useText } from '@/hooks/useText';
-import { refreshRoster } from '@/services/rosterSync';
-import { useSync } from '@/stores/roster';
+import { useSession } from '@/hooks/useSession';
+import { useSyncFailure } from '@/hooks/useSync';
+import { syncNow } from '@/services/queries/sync';
 import { ApprovalSheet } from './ApprovalSheet';
 
 export function ChangeActions({ change }: { change: ScheduleChange }) {
-  const t = useText();
-  const offline = useSync((sync) => sync.failure === 'unreachable');
+  const { t } = useTranslation();
+  const session = useSession();
+  const offline = useSyncFailure() === 'unreachable';
   const [pressed, setPressed] = useState<'online' | 'offline'>();
   const { status, supersededBy } = change;
 
   function beginApproval() {
     setPressed(offline ? 'offline' : 'online');
-    if (offline) void refreshRoster();
+    if (offline) void syncNow(session);
   }
 
   return (

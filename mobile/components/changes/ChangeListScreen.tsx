@@ -1,26 +1,28 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SyncBanners } from '@/components/schedule/SyncBanners';
 import { Button, Empty, Failed, IconButton, Loading, Page, SectionTitle, TabHeader, layout } from '@/components/ui';
-import { useChangeHistory } from '@/hooks/useChange';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useText } from '@/hooks/useText';
+import { useRoster } from '@/hooks/useRoster';
+import { useSyncFailure } from '@/hooks/useSync';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
-import { useRoster, useSync } from '@/stores/roster';
-import { selectPending } from '@/stores/rosterViews';
+import { selectPending } from '@/lib/rosterViews';
 import { space } from '@/theme';
 import { ChangeCard } from './ChangeCard';
+import { useChangeHistory } from './useChange';
 
 type Item = ScheduleChange | 'toApprove' | 'nonePending' | 'history';
 
 const styles = StyleSheet.create({ title: { paddingVertical: space.sm } });
 
 export function ChangeListScreen() {
-  const t = useText();
-  const pending = useRoster(selectPending);
-  const isDownloaded = useRoster((state) => state.changes !== undefined);
-  const failed = useSync((sync) => sync.failure !== null);
+  const { t } = useTranslation();
+  const roster = useRoster();
+  const pending = selectPending(roster);
+  const isDownloaded = roster.changes !== undefined;
+  const failed = useSyncFailure() !== null;
   const { history, hasOlder, loadOlder, loadingOlder, olderError } = useChangeHistory();
   const pull = usePullToRefresh();
   const underTabBar = useUnderTabBar();

@@ -1,12 +1,11 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SyncBanners } from '@/components/schedule/SyncBanners';
 import { ZoneSelector } from '@/components/schedule/ZoneSelector';
 import { BackHeader, Failed, Loading, Page, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useChange, useReview } from '@/hooks/useChange';
-import { useText } from '@/hooks/useText';
 import { hasStatus } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
 import { useToday } from '@/stores/clock';
@@ -14,9 +13,10 @@ import { ChangeActions } from './ChangeActions';
 import { ChangeStanding } from './ChangeStanding';
 import { Comparison } from './Comparison';
 import { ImpactSummary } from './ImpactSummary';
+import { useChange, useReview } from './useChange';
 
 function Review({ change }: { change: ScheduleChange }) {
-  const t = useText();
+  const { t } = useTranslation();
   const { dates, summary, reader } = useReview(change);
   const header = (
     <View style={layout.stack}>
@@ -35,7 +35,7 @@ function Review({ change }: { change: ScheduleChange }) {
 }
 
 export function ChangeScreen() {
-  const t = useText();
+  const { t } = useTranslation();
   const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { change, error, retry } = useChange(id);
@@ -43,7 +43,7 @@ export function ChangeScreen() {
   return (
     <Page>
       <BackHeader
-        title={change ? rangeLabel(change.fromDate, change.toDate, today) : t('tabs.changes')}
+        title={change ? rangeLabel(t, change.fromDate, change.toDate, today) : t('tabs.changes')}
         parent={routes.changes}
       >
         <ZoneSelector />

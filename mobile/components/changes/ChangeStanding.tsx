@@ -1,12 +1,12 @@
 import { isOverdue, type ScheduleChange } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag, Text, layout } from '@/components/ui';
+import { useRoster } from '@/hooks/useRoster';
 import { joinFacts, officeTimeLabel } from '@/lib/format';
-import { t } from '@/lib/i18n';
+import { selectContext } from '@/lib/rosterViews';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
-import { useRoster } from '@/stores/roster';
-import { selectContext } from '@/stores/rosterViews';
 
 const TONES = { pending: 'warning', approved: 'good', replaced: 'muted', withdrawn: 'muted' } as const;
 
@@ -17,13 +17,16 @@ function standingOf({ status, supersededBy }: ScheduleChange): keyof typeof TONE
 
 /** A change's status, with the time that goes with it and who issued it. */
 export function ChangeStanding({ change }: { change: ScheduleChange }) {
-  const [now, mode, context] = [useNow(), useZoneMode(), useRoster(selectContext)];
+  const { t } = useTranslation();
+  const now = useNow();
+  const mode = useZoneMode();
+  const context = selectContext(useRoster());
   const standing = standingOf(change);
   const when = change.approvedAt
-    ? officeTimeLabel(change.approvedAt, mode)
+    ? officeTimeLabel(t, change.approvedAt, mode)
     : standing === 'pending' &&
       change.respondBy &&
-      t('changes.answerBy', { time: officeTimeLabel(change.respondBy, mode) });
+      t('changes.answerBy', { time: officeTimeLabel(t, change.respondBy, mode) });
   return (
     <View style={layout.tightStack}>
       <View style={layout.wrap}>
@@ -40,7 +43,7 @@ export function ChangeStanding({ change }: { change: ScheduleChange }) {
           {joinFacts([change.issuedBy, change.desk !== change.issuedBy && change.desk])}
         </Text>
         <Text kind="small" tone="muted">
-          {t('changes.issued', { time: officeTimeLabel(change.issuedAt, mode) })}
+          {t('changes.issued', { time: officeTimeLabel(t, change.issuedAt, mode) })}
         </Text>
       </View>
     </View>

@@ -1,16 +1,15 @@
 import { SIDES, type DateComparison } from '@crewsched/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, IconButton, Text, layout } from '@/components/ui';
-import { useText } from '@/hooks/useText';
-import { foldUnchanged, type ComparisonItem } from '@/lib/folding';
 import { joinFacts, rangeLabel } from '@/lib/format';
-import { t } from '@/lib/i18n';
 import { useToday } from '@/stores/clock';
-import { space, themedSheet } from '@/theme';
+import { space, themedStyles } from '@/theme';
 import { Pair } from './cells';
 import { DayPairs } from './DayPairs';
+import { foldUnchanged, type ComparisonItem } from './folding';
 
 /** Fewer differing days than this fit a screen or two, and need no stepper. */
 const STEPPER_FROM = 3;
@@ -18,7 +17,7 @@ const STEPPER_FROM = 3;
 /** A week's change is drawn whole, so that find-in-page and screen readers reach all of it. */
 const DRAWN_WHOLE = { days: 7, px: 2400 };
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   fold: { paddingBottom: space.lg },
   titles: { paddingVertical: space.sm, backgroundColor: palette.page },
   pinned: { position: 'absolute', top: 0, left: 0, right: 0, borderBottomWidth: 1, borderColor: palette.line },
@@ -26,9 +25,10 @@ const useSheet = themedSheet((palette) => ({
 }));
 
 function ColumnTitles({ pinned = false }) {
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <View aria-hidden={pinned} style={[sheet.titles, pinned && [layout.gutter, sheet.pinned]]}>
+    <View aria-hidden={pinned} style={[styles.titles, pinned && [layout.gutter, styles.pinned]]}>
       <Pair>
         {SIDES.map((side) => (
           <Text key={side} kind="smallStrong" tone="muted" style={layout.fill}>
@@ -41,8 +41,8 @@ function ColumnTitles({ pinned = false }) {
 }
 
 export function Comparison({ days, summary }: { days: DateComparison[]; summary: ReactElement }) {
-  useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const today = useToday();
   const list = useRef<FlashListRef<ComparisonItem>>(null);
   const [opened, setOpened] = useState<string[]>([]);
@@ -59,13 +59,13 @@ export function Comparison({ days, summary }: { days: DateComparison[]; summary:
 
   const renderItem = ({ item }: { item: ComparisonItem }) =>
     'hidden' in item ? (
-      <View style={sheet.fold}>
+      <View style={styles.fold}>
         <Banner
           tone="muted"
           icon="down"
           text={joinFacts([
             t('compare.unchangedDays', { count: item.hidden }),
-            rangeLabel(item.date, item.lastDate, today),
+            rangeLabel(t, item.date, item.lastDate, today),
           ])}
           actionLabel={t('compare.show')}
           onPress={() => setOpened([...opened, item.date])}
@@ -101,7 +101,7 @@ export function Comparison({ days, summary }: { days: DateComparison[]; summary:
         {pinned && <ColumnTitles pinned />}
       </View>
       {stops.length >= STEPPER_FROM && (
-        <View style={[layout.row, layout.gutter, sheet.stepper]}>
+        <View style={[layout.row, layout.gutter, styles.stepper]}>
           <Text kind="small" tone="muted" aria-live="polite" style={layout.fill}>
             {step < 0
               ? t('compare.differingDays', { value: stops.length })

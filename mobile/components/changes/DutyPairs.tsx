@@ -10,11 +10,11 @@ import {
   type ZoneMode,
 } from '@crewsched/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CodeChip } from '@/components/schedule/CodeChip';
 import { Text, layout } from '@/components/ui';
 import { fullDate } from '@/lib/format';
-import { t } from '@/lib/i18n';
 import { stayLabel } from '@/lib/stepText';
 import { Cell, CellText, Pair, marks } from './cells';
 import { FIELD_TEXT, type TextField } from './fieldText';
@@ -40,12 +40,13 @@ const rowsBefore = ({ rows, ...days }: DutyComparison, field: 'pickupUtc' | 'rep
   );
 
 export function DutyPairs({ date, duty, facts, mode, context, idleLines, blankCell }: Props) {
+  const { t } = useTranslation();
   const differs = (field: DayField) => duty.fields.includes(field);
 
   const linesOf = (side: Side, fields: TextField[]) =>
     fields.flatMap((field) => {
       const day = duty[side];
-      const text = day && FIELD_TEXT[field](day, mode, side === 'after' ? duty.before : undefined);
+      const text = day && FIELD_TEXT[field](t, day, mode, side === 'after' ? duty.before : undefined);
       return text ? <CellText key={field} side={side} differs={differs(field)} text={text} /> : [];
     });
 
@@ -74,7 +75,7 @@ export function DutyPairs({ date, duty, facts, mode, context, idleLines, blankCe
       return (
         <Cell key={side}>
           <Text kind="small" tone="info">
-            {t(side === 'before' ? 'compare.movedFrom' : 'compare.movedTo', { date: fullDate(moved) })}
+            {t(side === 'before' ? 'compare.movedFrom' : 'compare.movedTo', { date: fullDate(t, moved) })}
           </Text>
         </Cell>
       );
@@ -95,7 +96,7 @@ export function DutyPairs({ date, duty, facts, mode, context, idleLines, blankCe
   const staysAlter = staysDiffer(stays.before, stays.after, context);
   const stayLines = (side: Side) => [
     ...(stays[side]
-      ? [<CellText key="city" side={side} differs={staysAlter} text={stayLabel(stays[side], context)} />]
+      ? [<CellText key="city" side={side} differs={staysAlter} text={stayLabel(t, stays[side], context)} />]
       : []),
     ...linesOf(side, differs('stay') ? ['stay'] : []),
   ];

@@ -1,9 +1,9 @@
 import { weightOf, type Summary, type SummaryLine, type Weight } from '@crewsched/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName } from '@/components/icons/meanings';
 import { Button, Card, Icon, SectionTitle, Text, layout } from '@/components/ui';
-import { t } from '@/lib/i18n';
 import { plainSentence, sentenceFor, type Reader } from '@/lib/impactText';
 import type { ToneName } from '@/theme';
 
@@ -25,13 +25,14 @@ const LOOKS: Record<Weight, [IconName, ToneName]> = {
 };
 
 function Line({ line, reader }: { line: SummaryLine; reader: Reader }) {
+  const { t } = useTranslation();
   const weights = [line].flat().map(weightOf);
   const [icon, tone] = LOOKS[weights.find((weight) => weight !== 'minor') ?? 'minor'];
   return (
     <View style={layout.row}>
       <Icon name={icon} tone={tone} />
       <Text tone="muted">
-        {sentenceFor(line, reader).map((part, place) =>
+        {sentenceFor(t, line, reader).map((part, place) =>
           place % 2 ? (
             <Text key={place} kind="strong">
               {part}
@@ -46,6 +47,7 @@ function Line({ line, reader }: { line: SummaryLine; reader: Reader }) {
 }
 
 export function ImpactSummary({ summary, reader }: { summary: Summary; reader: Reader }) {
+  const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? summary.lines : summary.shown;
   const hidden = summary.lines.length - shown.length;
@@ -53,7 +55,7 @@ export function ImpactSummary({ summary, reader }: { summary: Summary; reader: R
     <Card testID="impact">
       <SectionTitle>{t('impact.title')}</SectionTitle>
       <Text testID="lead" kind="heading">
-        {plainSentence(summary.lead, reader)}
+        {plainSentence(t, summary.lead, reader)}
       </Text>
       {shown.map((line, index) => (
         <Line key={index} line={line} reader={reader} />

@@ -12,12 +12,13 @@ import {
   type Side,
   type ZoneMode,
 } from '@crewsched/core';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CodeChip } from '@/components/schedule/CodeChip';
 import { FlightLink } from '@/components/schedule/FlightLink';
 import { Text, layout } from '@/components/ui';
 import { fullDate, offsetLabel, zonesOfJob } from '@/lib/format';
-import { t } from '@/lib/i18n';
 import { asSentences, spokenJob } from '@/lib/speech';
 import { space, textScale } from '@/theme';
 import { Cell, Pair, Value, marks } from './cells';
@@ -39,7 +40,7 @@ const styles = StyleSheet.create({
 type StandingField = 'jobCode' | 'flightNo' | 'depAirport' | 'arrAirport' | 'startUtc' | 'endUtc';
 
 /** Every other field has a line when it differs, unless something else on the row accounts for it. */
-function extraLines(job: Job, side: Side, differing: JobField[]): string[] {
+function extraLines(t: TFunction, job: Job, side: Side, differing: JobField[]): string[] {
   const isSame = (field: JobField) => !differing.includes(field);
   const lines: Partial<Record<JobField, string | false>> = {
     aircraftType: t('compare.aircraft', { value: job.aircraftType ?? t('compare.none') }),
@@ -61,6 +62,7 @@ interface SideProps {
 }
 
 function JobSide({ row, duty, side, date, mode }: SideProps) {
+  const { t } = useTranslation();
   const item = row[side];
   if (!item) return <Cell />;
   const { job } = item;
@@ -73,14 +75,14 @@ function JobSide({ row, duty, side, date, mode }: SideProps) {
   );
   const time = (moment: Moment) => clockText(readClock(moment, mode, item.date)).replace(' ', '\u00a0');
   const isElsewhere = item.day !== duty[side];
-  const otherPlace = item.date === date ? t('compare.otherDuty') : fullDate(item.date);
+  const otherPlace = item.date === date ? t('compare.otherDuty') : fullDate(t, item.date);
   const verdict = isElsewhere
     ? t(side === 'after' ? 'compare.movedTo' : 'compare.movedFrom', { date: otherPlace })
     : (row.kind === 'removed' || row.kind === 'added' || (row.kind === 'changed' && side === 'after')) &&
       t(`compare.${row.kind}`);
   const gone = row.kind === 'removed' && marks.before;
-  const extras = extraLines(job, side, row.fields);
-  const label = asSentences([t(`compare.${side}`), verdict, spokenJob(job, mode, item.date), ...extras]);
+  const extras = extraLines(t, job, side, row.fields);
+  const label = asSentences(t, [t(`compare.${side}`), verdict, spokenJob(t, job, mode, item.date), ...extras]);
   return (
     <Cell tone={isElsewhere ? undefined : tone}>
       <View style={styles.columns}>
@@ -112,7 +114,7 @@ function JobSide({ row, duty, side, date, mode }: SideProps) {
           </Text>
           {mode === 'LCL' && (
             <Text kind="tiny" tone="muted">
-              {zonesOfJob(job)}
+              {zonesOfJob(t, job)}
             </Text>
           )}
           {job.place !== null && !differs('place') && (

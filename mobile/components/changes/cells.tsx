@@ -1,10 +1,10 @@
 // The parts that every row of a comparison is made of.
 import type { Side } from '@crewsched/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
-import { t } from '@/lib/i18n';
-import { corner, space, themedSheet, usePalette, type ToneName } from '@/theme';
+import { corner, space, themedStyles, usePalette, type ToneName } from '@/theme';
 
 /** Old values are struck through and new ones underlined, so that colour is never the only sign. */
 export const marks = StyleSheet.create({
@@ -12,7 +12,7 @@ export const marks = StyleSheet.create({
   after: { textDecorationLine: 'underline' },
 });
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   pair: { flexDirection: 'row', gap: space.sm },
   cell: {
     flex: 1,
@@ -30,7 +30,7 @@ const useSheet = themedSheet((palette) => ({
 /** One row across both columns, so that the two sides always line up. */
 export function Pair({ testID, children }: { testID?: string; children: ReactNode }) {
   return (
-    <View testID={testID} style={useSheet().pair}>
+    <View testID={testID} style={useStyles().pair}>
       {children}
     </View>
   );
@@ -38,9 +38,9 @@ export function Pair({ testID, children }: { testID?: string; children: ReactNod
 
 /** With no tone, the cell is the outline of something that this side lacks. */
 export function Cell({ tone, children }: { tone?: ToneName; children?: ReactNode }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const palette = usePalette();
-  return <View style={[sheet.cell, tone ? { backgroundColor: palette[tone].tint } : sheet.empty]}>{children}</View>;
+  return <View style={[styles.cell, tone ? { backgroundColor: palette[tone].tint } : styles.empty]}>{children}</View>;
 }
 
 export function Value({ side, differs, children }: { side: Side; differs: boolean; children: string }) {
@@ -53,6 +53,7 @@ export function Value({ side, differs, children }: { side: Side; differs: boolea
 }
 
 export function CellText({ side, differs, text }: { side: Side; differs: boolean; text: string }) {
+  const { t } = useTranslation();
   return (
     <Text kind={differs ? 'smallStrong' : 'small'} accessibilityLabel={`${t(`compare.${side}`)}: ${text}`}>
       <Value side={side} differs={differs}>

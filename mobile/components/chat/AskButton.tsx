@@ -1,5 +1,5 @@
 import { Button, layout } from '@/components/ui';
-import { useOpenChat } from '@/hooks/useOpenChat';
+import { useOpenChat } from './useOpenChat';
 
 /** Opens a chat with a desk that quotes a change or a notice. */
 export function AskButton({ label, ...about }: { label: string; desk: string; topicRef: string }) {

@@ -1,16 +1,17 @@
 import type { Message } from '@crewsched/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text, layout } from '@/components/ui';
 import { AttachmentButton } from '@/components/viewer/AttachmentButton';
 import { FileLabel } from '@/components/viewer/FileLabel';
-import { useText } from '@/hooks/useText';
+import { useSession } from '@/hooks/useSession';
 import { joinFacts } from '@/lib/format';
-import { retrySending } from '@/services/chat/sending';
-import { removeUnsent, type Unsent } from '@/stores/chat';
-import { corner, size, space, themedSheet } from '@/theme';
+import { retrySending } from '@/services/sending';
+import { type Unsent } from '@/stores/outbox';
+import { corner, size, space, themedStyles } from '@/theme';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   row: { paddingVertical: space.xs, gap: space.hair, alignItems: 'flex-start' },
   ownRow: { alignItems: 'flex-end' },
   bubble: {
@@ -38,10 +39,10 @@ interface BubbleProps {
 }
 
 function Bubble({ kind, file, text, children }: BubbleProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <View testID="message" style={[sheet.row, kind !== 'staff' && sheet.ownRow]}>
-      <View style={[sheet.bubble, sheet[kind]]}>
+    <View testID="message" style={[styles.row, kind !== 'staff' && styles.ownRow]}>
+      <View style={[styles.bubble, styles[kind]]}>
         {file}
         {text ? <Text selectable>{text}</Text> : null}
       </View>
@@ -51,8 +52,8 @@ function Bubble({ kind, file, text, children }: BubbleProps) {
 }
 
 export function MessageBubble({ message, time }: { message: Message; time: string }) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { fromCrew, senderId, text, attachment, readByPeer } = message;
   const tone = readByPeer ? 'accent' : 'muted';
   return (
@@ -61,7 +62,7 @@ export function MessageBubble({ message, time }: { message: Message; time: strin
       file={attachment && <AttachmentButton key={attachment.id} attachment={attachment} />}
       text={text}
     >
-      <View style={sheet.caption}>
+      <View style={styles.caption}>
         <Text kind="tiny" tone="muted">
           {joinFacts([!fromCrew && senderId, time])}
         </Text>
@@ -79,8 +80,9 @@ export function MessageBubble({ message, time }: { message: Message; time: strin
 }
 
 export function UnsentBubble({ entry: { clientId, text, file, progress = 0, failure } }: { entry: Unsent }) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const session = useSession();
   const percent = Math.round(progress * 100);
   const upload = file && (
     <>
@@ -93,9 +95,9 @@ export function UnsentBubble({ entry: { clientId, text, file, progress = 0, fail
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percent}
-          style={sheet.track}
+          style={styles.track}
         >
-          <View style={[sheet.progress, { width: `${percent}%` }]} />
+          <View style={[styles.progress, { width: `${percent}%` }]} />
         </View>
       )}
     </>
@@ -105,11 +107,16 @@ export function UnsentBubble({ entry: { clientId, text, file, progress = 0, fail
       {failure ? (
         <>
           <Text kind="smallStrong" tone="danger" role="alert" aria-live="assertive">
-            {joinFacts([t('chat.notSent'), failure])}
+            {joinFacts([t('chat.notSent'), t(failure)])}
           </Text>
           <View style={layout.row}>
-            <Button kind="quiet" label={t('chat.discard')} onPress={() => removeUnsent(clientId)} />
-            <Button kind="quiet" icon="refresh" label={t('common.retry')} onPress={() => void retrySending(clientId)} />
+            <Button kind="quiet" label={t('chat.discard')} onPress={() => session.outbox.remove(clientId)} />
+            <Button
+              kind="quiet"
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => void retrySending(session, clientId)}
+            />
           </View>
         </>
       ) : (

@@ -1,16 +1,16 @@
 import type { ContactCategory } from '@crewsched/core';
-import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { BackHeader, Card, Empty, Failed, Icon, Loading, Page, PageScroll, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useOpenChat } from '@/hooks/useOpenChat';
-import { useText } from '@/hooks/useText';
-import { request } from '@/services/api';
-import { queryClient } from '@/services/queryClient';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRoster } from '@/hooks/useRoster';
+import { useSyncError } from '@/hooks/useSync';
 import { size, usePalette } from '@/theme';
+import { useOpenChat } from './useOpenChat';
 
 function Categories({ categories }: { categories: ContactCategory[] }) {
-  const t = useText();
+  const { t } = useTranslation();
   const palette = usePalette();
   // The conversation takes the guide's place, so Back leads to the list.
   const { open, opening } = useOpenChat('replace');
@@ -44,18 +44,17 @@ function Categories({ categories }: { categories: ContactCategory[] }) {
 }
 
 export function ContactGuideScreen() {
-  const t = useText();
-  const { data, error, refetch } = useQuery(
-    { queryKey: ['contacts'], queryFn: () => request<ContactCategory[]>('/contact-categories') },
-    queryClient,
-  );
+  const { t } = useTranslation();
+  const { contacts } = useRoster();
+  const error = useSyncError();
+  const { onRefresh } = usePullToRefresh();
   return (
     <Page>
       <BackHeader title={t('contacts.title')} parent={routes.chat} />
-      {data ? (
-        <Categories categories={data} />
+      {contacts ? (
+        <Categories categories={contacts} />
       ) : error ? (
-        <Failed error={error} onRetry={() => void refetch()} />
+        <Failed error={error} onRetry={onRefresh} />
       ) : (
         <Loading />
       )}

@@ -1,21 +1,25 @@
 import { jstDate, toInstant, type Conversation } from '@crewsched/core';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Card, CountBadge, Tag, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useText } from '@/hooks/useText';
+import { useSession } from '@/hooks/useSession';
 import { briefStamp, topicLabel } from '@/lib/chatText';
-import { useChat } from '@/stores/chat';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 
 export function ConversationCard({ item: conversation }: { item: Conversation }) {
-  const t = useText();
-  const [now, mode] = [useNow(), useZoneMode()];
+  const { t } = useTranslation();
+  const now = useNow();
+  const mode = useZoneMode();
   const { id, contactDesk, lastMessage, lastMessageAt, unreadCount } = conversation;
-  const hasFailure = useChat(({ unsent }) => unsent.some((entry) => entry.conversationId === id && entry.failure));
-  const topic = topicLabel(conversation, jstDate(now));
-  const stamp = briefStamp(lastMessageAt, mode, toInstant(now));
+  const hasFailure = useStore(useSession().outbox.store, ({ unsent }) =>
+    unsent.some((entry) => entry.conversationId === id && entry.failure),
+  );
+  const topic = topicLabel(t, conversation, jstDate(now));
+  const stamp = briefStamp(t, lastMessageAt, mode, toInstant(now));
   const latest = lastMessage?.text ?? lastMessage?.attachment?.name ?? t('chat.nothingYet');
   return (
     <Card testID={`conversation-${id}`} onPress={() => router.push(routes.conversation(id))} style={layout.tightStack}>

@@ -1,16 +1,16 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { InboxList } from '@/components/inbox/InboxList';
 import { Button, Empty, Page, TabHeader } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useText } from '@/hooks/useText';
-import { loadMoreConversations, refreshConversations } from '@/services/chat/conversations';
-import { useChat } from '@/stores/chat';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useSession } from '@/hooks/useSession';
+import { conversationsQuery } from '@/services/queries/conversations';
 import { ConversationCard } from './ConversationCard';
 
 export function ConversationListScreen() {
-  const t = useText();
-  const conversations = useChat((chat) => (chat.conversationsRead ? chat.conversations : undefined));
-  const error = useChat((chat) => chat.conversationsError);
+  const { t } = useTranslation();
+  const list = usePagedList(conversationsQuery(useSession()));
   const openGuide = () => router.push(routes.contacts);
   return (
     <Page>
@@ -18,10 +18,7 @@ export function ConversationListScreen() {
         <Button kind="quiet" icon="compose" label={t('chat.new')} onPress={openGuide} />
       </TabHeader>
       <InboxList
-        items={conversations}
-        error={error}
-        loadMore={loadMoreConversations}
-        reload={refreshConversations}
+        {...list}
         Row={ConversationCard}
         empty={
           <Empty

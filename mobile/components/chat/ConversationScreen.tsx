@@ -1,31 +1,29 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StaleBanner } from '@/components/inbox/StaleBanner';
 import { BackHeader, Empty, Failed, IconButton, Loading, Page, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useConversation } from '@/hooks/useConversation';
-import { useText } from '@/hooks/useText';
 import { hasStatus } from '@/lib/apiError';
-import { loadOlderMessages, readThread } from '@/services/chat/threads';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
 import { MessageSearch } from './MessageSearch';
 import { TopicQuote } from './TopicQuote';
+import { useConversation } from './useConversation';
 
 export function ConversationScreen() {
-  const t = useText();
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { conversation, messages, unsent, loaded, error } = useConversation(id);
+  const { conversation, messages, unsent, loaded, error, loadOlder, reload } = useConversation(id);
   const [isSearching, setSearching] = useState(false);
-  const reload = () => void readThread(id);
   if (hasStatus(error, 404)) return <Redirect href={routes.chat} />;
 
   const hasRows = messages.length + unsent.length > 0;
   const history = hasRows ? (
-    <MessageList messages={messages} unsent={unsent} onReachOldest={() => void loadOlderMessages(id)} />
+    <MessageList messages={messages} unsent={unsent} onReachOldest={loadOlder} />
   ) : error ? (
     <Failed error={error} onRetry={reload} />
   ) : loaded ? (

@@ -1,10 +1,11 @@
 import type { Message } from '@crewsched/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text, layout } from '@/components/ui';
 import { dateWithYear, officeClock } from '@/lib/format';
-import type { Unsent } from '@/stores/chat';
+import { type Unsent } from '@/stores/outbox';
 import { useZoneMode } from '@/stores/preferences';
 import { space } from '@/theme';
 import { MessageBubble, UnsentBubble } from './Bubbles';
@@ -29,6 +30,7 @@ const styles = StyleSheet.create({
 });
 
 export function MessageList({ messages, unsent, onReachOldest }: Props) {
+  const { t } = useTranslation();
   const mode = useZoneMode();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
   const rows = useMemo(() => [...messages, ...(unsent ?? [])], [messages, unsent]);
@@ -44,7 +46,7 @@ export function MessageList({ messages, unsent, onReachOldest }: Props) {
       <>
         {(!previous || officeClock(previous.sentAt, mode).date !== date) && (
           <Text kind="tag" tone="muted" style={[layout.centered, styles.date]}>
-            {dateWithYear(date)}
+            {dateWithYear(t, date)}
           </Text>
         )}
         <MessageBubble message={item} time={`${time} ${zone}`} />

@@ -1,14 +1,14 @@
 import type { Conversation } from '@crewsched/core';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useText } from '@/hooks/useText';
 import { topicLabel } from '@/lib/chatText';
 import { useToday } from '@/stores/clock';
-import { corner, size, space, themedSheet } from '@/theme';
+import { corner, size, space, themedStyles } from '@/theme';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   quote: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -19,8 +19,8 @@ const useSheet = themedSheet((palette) => ({
 
 /** The change or notice that a conversation is about. */
 export function TopicQuote({ conversation }: { conversation: Conversation }) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const today = useToday();
   const { topic, topicRef } = conversation;
   if (!topic || !topicRef) return null;
@@ -29,12 +29,12 @@ export function TopicQuote({ conversation }: { conversation: Conversation }) {
     <Touchable
       testID="topic"
       onPress={() => router.push(routes[topic.kind](topicRef))}
-      style={[layout.row, layout.tall, sheet.quote]}
+      style={[layout.row, layout.tall, styles.quote]}
     >
       <Icon name={isChange ? 'change' : 'notices'} tone="info" size={size.iconSmall} />
       <View style={layout.fill}>
         <Text kind="smallStrong" tone="info" numberOfLines={2}>
-          {topicLabel(conversation, today)}
+          {topicLabel(t, conversation, today)}
         </Text>
         {isChange && (
           <Text kind="tiny" tone="muted">

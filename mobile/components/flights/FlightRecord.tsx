@@ -1,8 +1,8 @@
 import { hoursAndMinutes, type Flight } from '@crewsched/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, SectionTitle, Tag, Text, layout } from '@/components/ui';
-import { t } from '@/lib/i18n';
 import { LimitBar } from './LimitBar';
 import { RelatedLink } from './RelatedLink';
 
@@ -27,6 +27,7 @@ function Person({ name, role }: { name: string; role: string }) {
 }
 
 export function FlightRecord({ flight }: { flight: Flight }) {
+  const { t } = useTranslation();
   const { memo, crew, jumpSeat, links } = flight;
   return (
     <>

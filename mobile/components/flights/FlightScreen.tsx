@@ -1,16 +1,16 @@
 import { jobEnd, jobStart, type Flight } from '@crewsched/core';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SyncBanners } from '@/components/schedule/SyncBanners';
 import { ZoneSelector } from '@/components/schedule/ZoneSelector';
 import { BackHeader, Banner, Card, Empty, Failed, Loading, Page, PageScroll, Tag, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { useFlight } from '@/hooks/useFlight';
-import { useText } from '@/hooks/useText';
 import { dateWithYear, momentLabel } from '@/lib/format';
 import { useZoneMode } from '@/stores/preferences';
 import { FlightRecord } from './FlightRecord';
 import { FlightTimes } from './FlightTimes';
+import { useFlight } from './useFlight';
 
 const scheduledTimes = (flight: Flight) => ({
   departure: { utc: flight.stdUtc, offsetMin: flight.stdOffsetMin, airport: flight.depAirport },
@@ -18,7 +18,7 @@ const scheduledTimes = (flight: Flight) => ({
 });
 
 export function FlightScreen() {
-  const t = useText();
+  const { t } = useTranslation();
   const mode = useZoneMode();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { flight, job, day, onRoster, pendingChangeId, hasNoRecord, isRosterKnown, error, retry } = useFlight(id);
@@ -49,7 +49,7 @@ export function FlightScreen() {
             <FlightTimes {...times} dutyDate={day?.date ?? flight?.opDate ?? ''} />
             <View style={[layout.wrap, layout.tightStack]}>
               {aircraft ? <Tag label={t('compare.aircraft', { value: aircraft })} /> : null}
-              {flight && <Tag label={t('flight.opDate', { date: dateWithYear(flight.opDate) })} />}
+              {flight && <Tag label={t('flight.opDate', { date: dateWithYear(t, flight.opDate) })} />}
               {job?.deadhead && <Tag tone="info" label={t('duty.deadhead')} />}
             </View>
           </Card>
@@ -59,8 +59,8 @@ export function FlightScreen() {
             tone="warning"
             icon="warning"
             text={t('flight.rosterDiffers', {
-              start: momentLabel(jobStart(job), mode),
-              end: momentLabel(jobEnd(job), mode),
+              start: momentLabel(t, jobStart(job), mode),
+              end: momentLabel(t, jobEnd(job), mode),
             })}
           />
         )}

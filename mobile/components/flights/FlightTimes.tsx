@@ -1,9 +1,9 @@
 import { minutesBetween, readClock, type Moment } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ClockTime } from '@/components/schedule/ClockTime';
 import { Icon, Text, layout } from '@/components/ui';
 import { durationLabel, fullDate, zoneLabel } from '@/lib/format';
-import { t } from '@/lib/i18n';
 import { spokenTime } from '@/lib/speech';
 import { useZoneMode } from '@/stores/preferences';
 
@@ -20,13 +20,14 @@ interface Props {
 }
 
 export function FlightTimes({ dutyDate, ...moments }: Props) {
+  const { t } = useTranslation();
   const mode = useZoneMode();
   const end = (which: 'departure' | 'arrival') => (
     <View
       accessible
       role="group"
       testID={which}
-      aria-label={`${t(`flight.${which}`)} ${moments[which].airport} ${spokenTime(moments[which], mode, dutyDate)}`}
+      aria-label={`${t(`flight.${which}`)} ${moments[which].airport} ${spokenTime(t, moments[which], mode, dutyDate)}`}
       style={styles[which]}
     >
       <Text kind="title">{moments[which].airport}</Text>
@@ -34,10 +35,10 @@ export function FlightTimes({ dutyDate, ...moments }: Props) {
         <ClockTime moment={moments[which]} mode={mode} date={dutyDate} />
       </Text>
       <Text kind="small" tone="muted">
-        {fullDate(readClock(moments[which], mode).date)}
+        {fullDate(t, readClock(moments[which], mode).date)}
       </Text>
       <Text kind="small" tone="muted">
-        {zoneLabel(moments[which], mode)}
+        {zoneLabel(t, moments[which], mode)}
       </Text>
     </View>
   );
@@ -47,7 +48,7 @@ export function FlightTimes({ dutyDate, ...moments }: Props) {
       <View style={styles.between}>
         <Icon name="flight" tone="accent" />
         <Text kind="tag" tone="muted">
-          {durationLabel(minutesBetween(moments.departure.utc, moments.arrival.utc))}
+          {durationLabel(t, minutesBetween(moments.departure.utc, moments.arrival.utc))}
         </Text>
       </View>
       {end('arrival')}

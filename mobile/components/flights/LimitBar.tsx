@@ -1,12 +1,12 @@
 import { limitLevel } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag, Text, layout } from '@/components/ui';
-import { t } from '@/lib/i18n';
-import { corner, space, themedSheet, usePalette } from '@/theme';
+import { corner, space, themedStyles, usePalette } from '@/theme';
 
 const TONES = { none: 'muted', normal: 'accent', warning: 'warning', over: 'danger' } as const;
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   track: { height: space.sm, borderRadius: corner.pill, backgroundColor: palette.line, overflow: 'hidden' },
 }));
 
@@ -18,7 +18,9 @@ interface Props {
 }
 
 export function LimitBar({ name, planned, maximum, show }: Props) {
-  const [sheet, palette] = [useSheet(), usePalette()];
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
   const level = limitLevel(planned, maximum);
   const tone = TONES[level];
   const isHigh = level === 'warning' || level === 'over';
@@ -32,7 +34,7 @@ export function LimitBar({ name, planned, maximum, show }: Props) {
         </Text>
       </View>
       {level !== 'none' && (
-        <View style={sheet.track}>
+        <View style={styles.track}>
           <View
             style={[
               layout.fill,

@@ -1,15 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { Failed, IconButton, Loading, Page, Text, layout } from '@/components/ui';
 import { ApiError } from '@/lib/apiError';
-import { t } from '@/lib/i18n';
 
 const isSecure = (url: string) => URL.canParse(url) && new URL(url).protocol === 'https:';
 
 /** It shares no cookies, and is never given the session's token. */
 function Browser({ url, onClose }: { url: string; onClose(): void }) {
+  const { t } = useTranslation();
   const [host, setHost] = useState(new URL(url).host);
   const [failed, setFailed] = useState(false);
   return (

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { size as sizes, usePalette, type ToneName } from '@/theme';
-import { Outline } from './Outline';
 import { glyphs, type IconName } from './meanings';
+import { Outline } from './Outline';
 
 interface Props {
   name: IconName;

@@ -1,17 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
-import { useText } from '@/hooks/useText';
 import { failureText } from '@/lib/apiError';
 
 /** Goes above what was read earlier, when it could not be read again. */
 export function StaleBanner({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   if (!error) return null;
   return (
     <Banner
       urgent
       tone="warning"
       icon="offline"
-      text={failureText(error)}
+      text={failureText(t, error)}
       actionLabel={t('common.retry')}
       onPress={onRetry}
     />

@@ -1,15 +1,18 @@
 import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Text, Touchable, layout } from '@/components/ui';
 import { useMotion } from '@/hooks/useMotion';
-import { useText } from '@/hooks/useText';
-import { useRoster } from '@/stores/roster';
-import { selectPending } from '@/stores/rosterViews';
+import { usePagedList } from '@/hooks/usePagedList';
+import { useRoster } from '@/hooks/useRoster';
+import { useSession } from '@/hooks/useSession';
+import { selectPending } from '@/lib/rosterViews';
+import { conversationsQuery } from '@/services/queries/conversations';
 import { useTabBar } from '@/stores/tabBar';
-import { corner, depth, size, space, themedSheet } from '@/theme';
+import { corner, depth, size, space, themedStyles } from '@/theme';
 
 const TABS = [
   ['index', 'schedule', 'schedule'],
@@ -22,7 +25,7 @@ const TABS = [
 const SHRUNK_SCALE = 0.85;
 const IS_BLURRED = Platform.OS === 'ios';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   anchor: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',
@@ -42,28 +45,30 @@ const useSheet = themedSheet((palette) => ({
 }));
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const shrunk = useTabBar((bar) => bar.shrunk);
+  const { items: conversations } = usePagedList(conversationsQuery(useSession()));
   const counts = {
     schedule: 0,
-    changes: useRoster((roster) => selectPending(roster).length),
+    changes: selectPending(useRoster()).length,
     notices: 0,
-    chat: useTabBar((bar) => bar.unreadMessages),
+    chat: (conversations ?? []).reduce((total, { unreadCount }) => total + unreadCount, 0),
   };
   const [scale, scaleTo] = useMotion(1);
   useEffect(() => scaleTo(shrunk ? SHRUNK_SCALE : 1), [shrunk, scaleTo]);
   useEffect(() => useTabBar.setState({ shrunk: false }), [state.index]);
 
   return (
-    <View role="navigation" style={[sheet.anchor, { bottom: bottom + space.md }]}>
-      <Animated.View role="tablist" style={[layout.column, sheet.bar, { transform: [{ scale }] }]}>
-        {IS_BLURRED && <BlurView intensity={60} style={[StyleSheet.absoluteFill, sheet.blur]} />}
+    <View role="navigation" style={[styles.anchor, { bottom: bottom + space.md }]}>
+      <Animated.View role="tablist" style={[layout.column, styles.bar, { transform: [{ scale }] }]}>
+        {IS_BLURRED && <BlurView intensity={60} style={[StyleSheet.absoluteFill, styles.blur]} />}
         {TABS.map(([route, name, icon]) => {
           const current = state.routes[state.index]?.name === route;
           const tone = current ? 'accent' : 'muted';
-          const [label, count] = [t(`tabs.${name}`), counts[name]];
+          const label = t(`tabs.${name}`);
+          const count = counts[name];
           return (
             <Touchable
               key={route}
@@ -71,13 +76,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               aria-selected={current}
               aria-label={count ? t('tabs.withCount', { label, value: count }) : label}
               onPress={() => navigation.navigate(route)}
-              style={[sheet.tab, current && sheet.current]}
+              style={[styles.tab, current && styles.current]}
             >
               <Icon name={icon} tone={tone} size={size.iconLarge} />
               <Text kind="tiny" tone={tone} maxScale={1.2}>
                 {label}
               </Text>
-              <View style={sheet.badge}>
+              <View style={styles.badge}>
                 <CountBadge count={count} testID={`badge-${name}`} />
               </View>
             </Touchable>

@@ -1,19 +1,22 @@
 import { dateAt } from '@crewsched/core';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { Icon, IconButton, Labelled, Text, Touchable, layout, useInputStyle } from '@/components/ui';
-import { useLanguage, useText } from '@/hooks/useText';
 import { dateWithYear } from '@/lib/format';
+import { languageOf } from '@/lib/i18n';
 import { useToday } from '@/stores/clock';
 import { usePalette } from '@/theme';
 import type { DateFieldProps } from './dateFieldProps';
 
 export function DateField({ label, value, error, onChange }: DateFieldProps) {
-  const t = useText();
-  const [language, palette, today] = [useLanguage(), usePalette(), useToday()];
+  const { t } = useTranslation();
+  const language = languageOf(t);
+  const palette = usePalette();
+  const today = useToday();
   const [isPicking, setPicking] = useState(false);
-  const shown = value ? dateWithYear(value) : t('notices.anyDate');
+  const shown = value ? dateWithYear(t, value) : t('notices.anyDate');
 
   // Android's dialog goes back to its first date whenever one of these changes.
   const close = useCallback(() => setPicking(false), []);

@@ -1,30 +1,30 @@
-import type { Notice } from '@crewsched/core';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { InboxList } from '@/components/inbox/InboxList';
 import { Banner, Empty, IconButton, Page, TabHeader } from '@/components/ui';
-import { NO_SEARCH, type NoticeCriteria } from '@/hooks/useNoticeSearchForm';
 import { usePagedList } from '@/hooks/usePagedList';
-import { useText } from '@/hooks/useText';
+import { useSession } from '@/hooks/useSession';
 import { dateWithYear, joinFacts } from '@/lib/format';
-import { t as translate } from '@/lib/i18n';
-import { NOTICE_LISTS } from '@/services/notices';
+import { noticesQuery } from '@/services/queries/notices';
 import { NoticeCard } from './NoticeCard';
 import { NoticeSearchSheet } from './NoticeSearchSheet';
+import { NO_SEARCH, type NoticeCriteria } from './useNoticeSearchForm';
 
-const criteriaLabel = ({ from, to, q, sender }: NoticeCriteria) =>
+const criteriaLabel = (t: TFunction, { from, to, q, sender }: NoticeCriteria) =>
   joinFacts([
-    q && translate('notices.withKeyword', { value: q }),
-    sender && translate('notices.withSender', { value: sender }),
-    from && translate('notices.since', { date: dateWithYear(from) }),
-    to && translate('notices.until', { date: dateWithYear(to) }),
+    q && t('notices.withKeyword', { value: q }),
+    sender && t('notices.withSender', { value: sender }),
+    from && t('notices.since', { date: dateWithYear(t, from) }),
+    to && t('notices.until', { date: dateWithYear(t, to) }),
   ]);
 
 export function NoticeListScreen() {
-  const t = useText();
+  const { t } = useTranslation();
   const [criteria, setCriteria] = useState(NO_SEARCH);
   const [isEditing, setEditing] = useState(false);
-  const list = usePagedList<Notice>(NOTICE_LISTS, '/notices', criteria);
-  const searchedFor = criteriaLabel(criteria);
+  const list = usePagedList(noticesQuery(useSession(), criteria));
+  const searchedFor = criteriaLabel(t, criteria);
 
   function search(chosen: NoticeCriteria) {
     setCriteria(chosen);

@@ -1,5 +1,6 @@
 import type { Notice } from '@crewsched/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AskButton } from '@/components/chat/AskButton';
 import {
@@ -16,15 +17,14 @@ import {
 } from '@/components/ui';
 import { AttachmentButton } from '@/components/viewer/AttachmentButton';
 import { routes } from '@/constants/routes';
-import { useNotice } from '@/hooks/useNotice';
-import { useText } from '@/hooks/useText';
 import { hasStatus } from '@/lib/apiError';
 import { stampLabel } from '@/lib/chatText';
 import { joinFacts } from '@/lib/format';
 import { useZoneMode } from '@/stores/preferences';
+import { useNotice } from './useNotice';
 
 function Article({ notice: { id, title, senderName, publishedAt, body, attachments } }: { notice: Notice }) {
-  const t = useText();
+  const { t } = useTranslation();
   const mode = useZoneMode();
   return (
     <>
@@ -34,7 +34,7 @@ function Article({ notice: { id, title, senderName, publishedAt, body, attachmen
             {title}
           </Text>
           <Text kind="small" tone="muted">
-            {joinFacts([senderName, stampLabel(publishedAt, mode)])}
+            {joinFacts([senderName, stampLabel(t, publishedAt, mode)])}
           </Text>
         </View>
         <Text selectable>{body}</Text>
@@ -55,7 +55,7 @@ function Article({ notice: { id, title, senderName, publishedAt, body, attachmen
 }
 
 export function NoticeScreen() {
-  const t = useText();
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { notice, error, retry } = useNotice(id);
   if (hasStatus(error, 404)) return <Redirect href={routes.notices} />;

@@ -1,9 +1,9 @@
 import { MAX_SEARCH_LENGTH } from '@crewsched/core';
 import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Button, Field, Sheet } from '@/components/ui';
-import { useNoticeSearchForm, type NoticeCriteria } from '@/hooks/useNoticeSearchForm';
-import { useText } from '@/hooks/useText';
 import { DateField } from './DateField';
+import { useNoticeSearchForm, type NoticeCriteria } from './useNoticeSearchForm';
 
 interface Props {
   criteria: NoticeCriteria;
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function NoticeSearchSheet({ criteria, onSearch, onClose }: Props) {
-  const t = useText();
+  const { t } = useTranslation();
   const { control, submit } = useNoticeSearchForm(criteria, onSearch);
   return (
     <Sheet title={t('notices.search')} onClose={onClose}>

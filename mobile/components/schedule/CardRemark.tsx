@@ -1,5 +1,6 @@
 import type { Lodging, RosterContext, Stay } from '@crewsched/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/icons/meanings';
 import { Icon, Text, layout } from '@/components/ui';
@@ -31,11 +32,12 @@ interface StayProps {
 
 /** The office can book a hotel at the base too, and can leave a stay's hotel out. */
 export function StayRemark({ stay, lodging, context }: StayProps) {
+  const { t } = useTranslation();
   if (!stay && !lodging) return null;
   const contact = joinFacts([lodging?.phone, lodging?.address]);
   return (
     <CardRemark icon="rest">
-      <Text kind="smallStrong">{joinFacts([stay && stayLabel(stay, context), lodging?.hotel])}</Text>
+      <Text kind="smallStrong">{joinFacts([stay && stayLabel(t, stay, context), lodging?.hotel])}</Text>
       {contact ? (
         <Text selectable kind="small" tone="muted">
           {contact}

@@ -1,20 +1,20 @@
 import type { CodeDefinition } from '@crewsched/core';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Sheet, Tag, Text, Touchable, layout, useShowOverlay } from '@/components/ui';
-import { useText } from '@/hooks/useText';
-import { useRoster } from '@/stores/roster';
-import { selectContext } from '@/stores/rosterViews';
+import { useRoster } from '@/hooks/useRoster';
+import { selectContext } from '@/lib/rosterViews';
 import { groupTones } from '@/theme';
 
 type Code = Pick<CodeDefinition, 'code' | 'kind'>;
 
 const styles = StyleSheet.create({ chip: { maxWidth: '100%' } });
 
-const useDefinition = ({ code, kind }: Code) => useRoster((state) => selectContext(state).definitionOf(kind, code));
+const useDefinition = ({ code, kind }: Code) => selectContext(useRoster()).definitionOf(kind, code);
 
 function CodeExplanation({ code, kind, onClose }: Code & { onClose(): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   const { group = 'OTHER', description } = useDefinition({ code, kind }) ?? {};
   return (
     <Sheet title={code} onClose={onClose}>
@@ -29,7 +29,7 @@ function CodeExplanation({ code, kind, onClose }: Code & { onClose(): void }) {
 
 /** A duty or job code. A tap opens its explanation. */
 export const CodeChip = memo(function CodeChip({ code, kind, textStyle }: Code & { textStyle?: TextStyle }) {
-  const t = useText();
+  const { t } = useTranslation();
   const showOverlay = useShowOverlay();
   const group = useDefinition({ code, kind })?.group ?? 'OTHER';
   return (

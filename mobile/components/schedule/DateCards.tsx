@@ -1,9 +1,9 @@
 import type { ZoneMode } from '@crewsched/core';
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { dateSentence } from '@/lib/dateText';
-import { t } from '@/lib/i18n';
-import { isBlank, type DateView } from '@/stores/rosterViews';
+import { isBlank, type DateView } from '@/lib/rosterViews';
 import { space } from '@/theme';
 import { DayCard } from './DayCard';
 import { RestLine } from './RestLine';
@@ -21,10 +21,11 @@ interface Props {
 
 /** A card for each of a date's duties, with the rest before it. */
 export function DateCards({ view, ...reading }: Props) {
+  const { t } = useTranslation();
   const { date, days, facts, pendingChange, updates, coverage } = view;
   const blankText = isBlank(view) ? t(`blank.${coverage}`) : undefined;
   const occasion = { ...reading, blankText };
-  const sentence = dateSentence(view, occasion);
+  const sentence = dateSentence(t, view, occasion);
   const [firstRest, ...laterRests] = days.map(({ id }) => facts?.duties?.[id]?.restBefore);
   return (
     <>

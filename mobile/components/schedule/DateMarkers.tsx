@@ -1,19 +1,22 @@
 import type { ZoneMode } from '@crewsched/core';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { useSession } from '@/hooks/useSession';
 import { markerLabels } from '@/lib/dateText';
-import { t } from '@/lib/i18n';
-import { markUpdateSeen } from '@/services/rosterSync';
-import type { DateView } from '@/stores/rosterViews';
+import type { DateView } from '@/lib/rosterViews';
+import { markUpdatesSeen } from '@/services/queries/changes';
 import { space } from '@/theme';
 
 const styles = StyleSheet.create({ markers: { paddingBottom: space.sm, paddingTop: space.xs } });
 
 export function DateMarkers({ view, mode, now }: { view: DateView; mode: ZoneMode; now: number }) {
+  const { t } = useTranslation();
+  const session = useSession();
   const { pendingChange, date } = view;
-  const { pending, updated } = markerLabels(view, mode, now);
+  const { pending, updated } = markerLabels(t, view, mode, now);
   if (!pending && !updated) return null;
   return (
     <View style={[layout.tightStack, styles.markers]}>
@@ -23,7 +26,7 @@ export function DateMarkers({ view, mode, now }: { view: DateView; mode: ZoneMod
           icon="info"
           text={updated}
           actionLabel={t('updated.seen')}
-          onPress={() => markUpdateSeen(date)}
+          onPress={() => markUpdatesSeen(session, [date])}
         />
       ) : null}
       {pendingChange && pending ? (

@@ -1,17 +1,18 @@
 import { weekdayOf, type ZoneMode } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text, layout } from '@/components/ui';
 import { idleStay, spillLabels, tripLabel } from '@/lib/dateText';
 import { dayLabel, joinFacts } from '@/lib/format';
-import { currentLanguage, t } from '@/lib/i18n';
-import type { DateView } from '@/stores/rosterViews';
-import { space, themedSheet } from '@/theme';
+import { languageOf } from '@/lib/i18n';
+import type { DateView } from '@/lib/rosterViews';
+import { space, themedStyles } from '@/theme';
 import { CardRemark, StayRemark } from './CardRemark';
 import { CodeChip } from './CodeChip';
 import { DateMarkers } from './DateMarkers';
 import { DutyLines } from './DutyLines';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   card: { paddingVertical: space.xs, paddingHorizontal: space.md, gap: 0 },
   blank: { backgroundColor: palette.page, boxShadow: 'none', borderStyle: 'dashed' },
   today: { borderColor: palette.accent.ink, borderStyle: 'solid' },
@@ -38,23 +39,24 @@ interface Props {
 
 /** What concerns the whole date goes at the top of its first card, or the foot of its last. */
 export function DayCard({ view, index, mode, now, isToday, blankText, headingLabel }: Props) {
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const { date, days, facts, holiday, context } = view;
   const day = days[index];
   const own = day && facts?.duties?.[day.id];
   const isFirst = index === 0;
   const isLast = index >= days.length - 1;
   const stay = own?.stayAfter ?? idleStay(facts);
-  const { ending, beginning } = spillLabels(facts, mode, date);
+  const { ending, beginning } = spillLabels(t, facts, mode, date);
   const notes = joinFacts([
     isToday && t('schedule.today'),
     days.length > 1 && t('duty.ofDate', { ordinal: index + 1, value: days.length }),
-    tripLabel((own ?? facts)?.trip),
-    isFirst && holiday?.[currentLanguage()],
+    tripLabel(t, (own ?? facts)?.trip),
+    isFirst && holiday?.[languageOf(t)],
     blankText,
   ]);
   return (
-    <Card style={[sheet.card, blankText !== undefined && sheet.blank, isToday && sheet.today]}>
+    <Card style={[styles.card, blankText !== undefined && styles.blank, isToday && styles.today]}>
       <View style={layout.row}>
         <View style={[layout.wrap, layout.tall, layout.fill]}>
           <Text
@@ -64,7 +66,7 @@ export function DayCard({ view, index, mode, now, isToday, blankText, headingLab
             aria-label={headingLabel}
             tone={holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
           >
-            {dayLabel(date)}
+            {dayLabel(t, date)}
           </Text>
           {day && <CodeChip kind="DUTY" code={day.dutyCode} />}
           {notes ? (
@@ -76,7 +78,7 @@ export function DayCard({ view, index, mode, now, isToday, blankText, headingLab
         {FLAGS.map(([field, name]) => day?.[field] && <Icon key={name} name={name} label={t(`duty.${name}`)} />)}
       </View>
       {isFirst && ending ? (
-        <Text kind="small" tone="muted" style={sheet.line}>
+        <Text kind="small" tone="muted" style={styles.line}>
           {ending}
         </Text>
       ) : null}
@@ -90,7 +92,7 @@ export function DayCard({ view, index, mode, now, isToday, blankText, headingLab
         </CardRemark>
       ) : null}
       {isLast && beginning ? (
-        <Text kind="strong" style={sheet.line}>
+        <Text kind="strong" style={styles.line}>
           {beginning}
         </Text>
       ) : null}

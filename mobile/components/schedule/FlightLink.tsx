@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Touchable } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { spokenAs } from '@/lib/spokenAs';
+import { spokenAs } from './spokenAs';
 
 interface Props {
   job: Job;

@@ -1,8 +1,8 @@
 import { jobEnd, jobStart, type Job, type ZoneMode } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, layout } from '@/components/ui';
 import { routeLabel, zonesOfJob } from '@/lib/format';
-import { t } from '@/lib/i18n';
 import { spokenJob } from '@/lib/speech';
 import { ClockTime } from './ClockTime';
 import { CodeChip } from './CodeChip';
@@ -15,10 +15,11 @@ const styles = StyleSheet.create({
 });
 
 export function JobLine({ job, date, mode }: { job: Job; date: string; mode: ZoneMode }) {
+  const { t } = useTranslation();
   return (
     <View style={layout.wrap}>
       <CodeChip kind="JOB" code={job.jobCode} />
-      <FlightLink job={job} label={spokenJob(job, mode, date)} style={[layout.wrap, layout.tall, styles.body]}>
+      <FlightLink job={job} label={spokenJob(t, job, mode, date)} style={[layout.wrap, layout.tall, styles.body]}>
         <View style={styles.name}>
           <Text kind="strong">{routeLabel(job)}</Text>
           {job.place !== null && <Text kind="small">{job.place}</Text>}
@@ -39,7 +40,7 @@ export function JobLine({ job, date, mode }: { job: Job; date: string; mode: Zon
           </Text>
           {mode === 'LCL' && (
             <Text kind="tag" tone="muted">
-              {zonesOfJob(job)}
+              {zonesOfJob(t, job)}
             </Text>
           )}
         </View>

@@ -1,17 +1,16 @@
 import { monthOf } from '@crewsched/core';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { IconButton, SectionTitle, Sheet, Text, Touchable, layout } from '@/components/ui';
-import { useText } from '@/hooks/useText';
+import { useRoster } from '@/hooks/useRoster';
 import { monthLabel, monthName } from '@/lib/format';
 import { useToday } from '@/stores/clock';
 import { selectSpan } from '@/stores/listRows';
-import { useRoster } from '@/stores/roster';
-import { corner, size, themedSheet } from '@/theme';
+import { corner, size, themedStyles } from '@/theme';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   month: { width: '25%', borderRadius: corner.button },
   chosen: { backgroundColor: palette.accent.tint },
@@ -26,46 +25,46 @@ interface Props {
 }
 
 export function MonthPicker({ month, onPick, onClose }: Props) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const today = useToday();
-  const span = useRoster(useShallow((state) => selectSpan(state, today)));
+  const span = selectSpan(useRoster(), today);
   const [year, setYear] = useState(Number(month.slice(0, 4)));
   const months = Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
   return (
     <Sheet title={t('schedule.pickMonth')} onClose={onClose}>
       <View style={[layout.row, layout.spread, layout.tall]}>
-        <View style={sheet.arrow}>
+        <View style={styles.arrow}>
           {span.from < `${year}` && (
             <IconButton icon="back" label={t('schedule.previousYear')} onPress={() => setYear(year - 1)} />
           )}
         </View>
         <Text kind="heading">{year}</Text>
-        <View style={sheet.arrow}>
+        <View style={styles.arrow}>
           {span.to >= `${year + 1}` && (
             <IconButton icon="forward" label={t('schedule.nextYear')} onPress={() => setYear(year + 1)} />
           )}
         </View>
       </View>
-      <View style={sheet.grid}>
+      <View style={styles.grid}>
         {months.map((option) => {
           const outside = option < monthOf(span.from) || option > monthOf(span.to);
           return (
             <Touchable
               key={option}
-              aria-label={monthLabel(option)}
+              aria-label={monthLabel(t, option)}
               disabled={outside}
               onPress={() => onPick(option)}
-              style={[layout.target, sheet.month, option === month && sheet.chosen, outside && sheet.outside]}
+              style={[layout.target, styles.month, option === month && styles.chosen, outside && styles.outside]}
             >
               <Text kind="strong" tone={option === month ? 'accent' : undefined}>
-                {monthName(option)}
+                {monthName(t, option)}
               </Text>
             </Touchable>
           );
         })}
       </View>
-      <SectionTitle>{monthLabel(month)}</SectionTitle>
+      <SectionTitle>{monthLabel(t, month)}</SectionTitle>
       <MonthSummary month={month} />
     </Sheet>
   );

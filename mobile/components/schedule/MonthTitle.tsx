@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, Text, Touchable, layout } from '@/components/ui';
-import { useText } from '@/hooks/useText';
 import { monthLabel } from '@/lib/format';
 import { PINNED_TEXT_SCALE, size, textScale, typeScale } from '@/theme';
 
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({ title: { gap: 0, flexShrink: 1 } });
 
 /** Takes the same room in every month. A header that wrapped in only some would shift the list as it scrolls. */
 export function MonthTitle({ month, onPress }: { month: string; onPress(): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   const kind = useWindowDimensions().width < ROOM_FOR_LARGE_TITLE ? 'heading' : 'title';
   const minWidth = WIDEST_MONTH_EMS * typeScale[kind].fontSize * Math.min(textScale, PINNED_TEXT_SCALE) + size.icon;
   return (
@@ -24,7 +24,7 @@ export function MonthTitle({ month, onPress }: { month: string; onPress(): void 
       style={[layout.row, layout.tall, styles.title, { minWidth }]}
     >
       <Text kind={kind} maxScale={PINNED_TEXT_SCALE}>
-        {monthLabel(month)}
+        {monthLabel(t, month)}
       </Text>
       <Icon name="down" />
     </Touchable>

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Segmented, TabHeader, Tag, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useText } from '@/hooks/useText';
+import { useRoster } from '@/hooks/useRoster';
+import { selectPending } from '@/lib/rosterViews';
 import { useToday } from '@/stores/clock';
 import { usePreferences } from '@/stores/preferences';
-import { useRoster } from '@/stores/roster';
-import { selectPending } from '@/stores/rosterViews';
 import { PINNED_TEXT_SCALE, space, textScale } from '@/theme';
 import { MonthPicker } from './MonthPicker';
 import { MonthTitle } from './MonthTitle';
@@ -30,8 +30,8 @@ const styles = StyleSheet.create({
 });
 
 function PendingButton() {
-  const t = useText();
-  const pending = useRoster(selectPending);
+  const { t } = useTranslation();
+  const pending = selectPending(useRoster());
   const isNarrow = useWindowDimensions().width < ROOM_FOR_WORDS * textScale;
   const [first] = pending;
   if (!first) return null;
@@ -49,7 +49,7 @@ function PendingButton() {
 }
 
 export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDate(date: string): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   const today = useToday();
   const view = usePreferences((preferences) => preferences.view);
   const [picking, setPicking] = useState(false);

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { MonthView } from '@/components/calendar/MonthView';
 import { Page, layout } from '@/components/ui';
-import { useMonthsAround } from '@/hooks/useMonthsAround';
+import { useMonthsAround } from '@/hooks/useRoster';
 import { useSchedulePlace } from '@/hooks/useSchedulePlace';
 import { ScheduleHeader } from './ScheduleHeader';
 import { ScheduleList } from './ScheduleList';

@@ -1,19 +1,21 @@
 import { MINUTE_MS } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Banner } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useText } from '@/hooks/useText';
+import { useSession } from '@/hooks/useSession';
+import { useSyncFailure } from '@/hooks/useSync';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
 import { waitLabel } from '@/lib/format';
 import { usePreferences } from '@/stores/preferences';
-import { useSync } from '@/stores/roster';
 
 const CLOCK_WARNING_MS = 5 * MINUTE_MS;
 
 /** Says so whenever what is on screen may be out of date. */
 export function SyncBanners() {
-  const t = useText();
-  const failure = useSync((sync) => sync.failure);
-  const saveFailed = useSync((sync) => sync.saveFailed);
+  const { t } = useTranslation();
+  const failure = useSyncFailure();
+  const saveFailed = useStore(useSession().disk.status, (disk) => disk.saveFailed);
   const skewMs = usePreferences((preferences) => preferences.clockSkewMs);
   const updated = useUpdatedLabel();
   const { refreshing, onRefresh } = usePullToRefresh();
@@ -35,7 +37,7 @@ export function SyncBanners() {
           tone="warning"
           icon="time"
           text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', {
-            length: waitLabel(Math.round(Math.abs(skewMs) / MINUTE_MS)),
+            length: waitLabel(t, Math.round(Math.abs(skewMs) / MINUTE_MS)),
           })}
         />
       )}

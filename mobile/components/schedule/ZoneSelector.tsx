@@ -1,10 +1,10 @@
 import { ZONE_MODES } from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
 import { Segmented } from '@/components/ui';
-import { useText } from '@/hooks/useText';
 import { usePreferences, useZoneMode } from '@/stores/preferences';
 
 export function ZoneSelector() {
-  const t = useText();
+  const { t } = useTranslation();
   return (
     <Segmented
       label={t('time.zone')}

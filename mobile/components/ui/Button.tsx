@@ -1,7 +1,7 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, themedSheet, usePalette, type ToneName } from '@/theme';
+import { corner, size, space, themedStyles, usePalette, type ToneName } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,7 +16,7 @@ interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   base: {
     justifyContent: 'center',
     borderRadius: corner.button,
@@ -31,7 +31,7 @@ const useSheet = themedSheet((palette) => ({
 const LABEL_TONES = { primary: 'onAccent', secondary: undefined, quiet: 'accent' } as const;
 
 export function Button({ label, onPress, kind = 'primary', icon, busy = false, style }: ButtonProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const palette = usePalette();
   return (
     <Touchable
@@ -39,7 +39,7 @@ export function Button({ label, onPress, kind = 'primary', icon, busy = false, s
       aria-busy={busy}
       disabled={busy}
       onPress={onPress}
-      style={[layout.row, sheet.base, sheet[kind], style]}
+      style={[layout.row, styles.base, styles[kind], style]}
     >
       {busy ? (
         <ActivityIndicator aria-label={label} color={kind === 'primary' ? palette.onAccent : palette.accent.ink} />

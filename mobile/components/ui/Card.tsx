@@ -1,8 +1,8 @@
 import { View, type ViewProps } from 'react-native';
-import { corner, depth, space, themedSheet } from '@/theme';
+import { corner, depth, space, themedStyles } from '@/theme';
 import { Touchable } from './Touchable';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   card: {
     backgroundColor: palette.card,
     borderRadius: corner.card,
@@ -15,6 +15,6 @@ const useSheet = themedSheet((palette) => ({
 }));
 
 export function Card({ style, onPress, ...rest }: ViewProps & { onPress?(): void }) {
-  const styles = [useSheet().card, style];
-  return onPress ? <Touchable onPress={onPress} style={styles} {...rest} /> : <View style={styles} {...rest} />;
+  const cardStyle = [useStyles().card, style];
+  return onPress ? <Touchable onPress={onPress} style={cardStyle} {...rest} /> : <View style={cardStyle} {...rest} />;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useText } from '@/hooks/useText';
-import { corner, size, space, themedSheet, usePalette } from '@/theme';
+import { corner, size, space, themedStyles, usePalette } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { Text, textStyle } from './Text';
@@ -13,7 +13,7 @@ interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   input: {
     minHeight: size.control,
     paddingHorizontal: space.md,
@@ -30,7 +30,7 @@ const useSheet = themedSheet((palette) => ({
 }));
 
 /** The box of a field, for inputs that are not a Field. */
-export const useInputStyle = () => useSheet().input;
+export const useInputStyle = () => useStyles().input;
 
 /** An input with its label above and its error below. */
 export function Labelled({ label, error, children }: Pick<Props, 'label' | 'error'> & { children: ReactNode }) {
@@ -48,8 +48,8 @@ export function Labelled({ label, error, children }: Pick<Props, 'label' | 'erro
 }
 
 export function Field({ label, error, secret = false, ...input }: Props) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
   return (
     <Labelled label={label} error={error}>
@@ -61,11 +61,11 @@ export function Field({ label, error, secret = false, ...input }: Props) {
           autoCorrect={false}
           secureTextEntry={secret && !revealed}
           placeholderTextColor={usePalette().muted.ink}
-          style={[textStyle('body'), sheet.input, secret && sheet.withButton, Boolean(error) && sheet.invalid]}
+          style={[textStyle('body'), styles.input, secret && styles.withButton, Boolean(error) && styles.invalid]}
           {...input}
         />
         {secret && (
-          <View style={sheet.button}>
+          <View style={styles.button}>
             <IconButton
               icon={revealed ? 'conceal' : 'reveal'}
               label={t(revealed ? 'common.conceal' : 'common.reveal')}

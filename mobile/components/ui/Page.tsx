@@ -1,16 +1,16 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { routes } from '@/constants/routes';
-import { useText } from '@/hooks/useText';
-import { PINNED_TEXT_SCALE, space, themedSheet } from '@/theme';
+import { PINNED_TEXT_SCALE, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   header: { paddingVertical: space.sm, paddingRight: space.lg },
   tabHeader: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
@@ -30,7 +30,7 @@ const useSheet = themedSheet((palette) => ({
 export function Page({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View role="main" style={[useSheet().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View role="main" style={[useStyles().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={[layout.fill, layout.column]}>
         <OverlayHost>{children}</OverlayHost>
       </View>
@@ -53,38 +53,38 @@ export function PageScroll({ contentContainerStyle, ...rest }: ScrollViewProps) 
 /** A screen's main actions, kept in view under its content. */
 export function PageFooter({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
-  return <View style={[layout.gutter, useSheet().footer, { paddingBottom: bottom + space.md }]}>{children}</View>;
+  return <View style={[layout.gutter, useStyles().footer, { paddingBottom: bottom + space.md }]}>{children}</View>;
 }
 
 interface BackHeaderProps {
   title: string;
   /** Where Back leads when the screen was opened by a link or a notification. */
-  parent: string;
+  parent: Href;
   children?: ReactNode;
 }
 
 export function BackHeader({ title, parent, children }: BackHeaderProps) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const goBack = () => (router.canGoBack() ? router.back() : router.replace(parent));
   return (
-    <View style={[layout.wrap, sheet.header]}>
-      <View style={sheet.title}>
+    <View style={[layout.wrap, styles.header]}>
+      <View style={styles.title}>
         <IconButton icon="back" tone="accent" label={t('common.back')} onPress={goBack} />
         <Text kind="heading" role="heading" maxScale={PINNED_TEXT_SCALE}>
           {title}
         </Text>
       </View>
-      <View style={sheet.tools}>{children}</View>
+      <View style={styles.tools}>{children}</View>
     </View>
   );
 }
 
 export function TabHeader({ title, children }: { title: ReactNode; children?: ReactNode }) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   return (
-    <View style={[layout.wrap, sheet.tabHeader]}>
+    <View style={[layout.wrap, styles.tabHeader]}>
       {typeof title === 'string' ? (
         <Text kind="title" role="heading" maxScale={PINNED_TEXT_SCALE}>
           {title}
@@ -92,7 +92,7 @@ export function TabHeader({ title, children }: { title: ReactNode; children?: Re
       ) : (
         title
       )}
-      <View style={sheet.tools}>
+      <View style={styles.tools}>
         {children}
         <IconButton icon="account" label={t('settings.title')} onPress={() => router.push(routes.settings)} />
       </View>

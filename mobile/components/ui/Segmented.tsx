@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { PINNED_TEXT_SCALE, corner, space, themedSheet } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, space, themedStyles } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,7 +12,7 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -34,9 +34,9 @@ const useSheet = themedSheet((palette) => ({
 }));
 
 export function Segmented<Value extends string>({ label, options, labelOf, value, onChange }: Props<Value>) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <View role="group" aria-label={label} style={sheet.track}>
+    <View role="group" aria-label={label} style={styles.track}>
       {options.map((option) => (
         <Touchable
           key={option}
@@ -44,9 +44,9 @@ export function Segmented<Value extends string>({ label, options, labelOf, value
           aria-pressed={option === value}
           accessibilityState={{ selected: option === value }}
           onPress={() => onChange(option)}
-          style={[layout.target, sheet.option]}
+          style={[layout.target, styles.option]}
         >
-          <View style={[sheet.pill, option === value && sheet.chosen]}>
+          <View style={[styles.pill, option === value && styles.chosen]}>
             <Text kind="smallStrong" maxScale={PINNED_TEXT_SCALE} tone={option === value ? 'accent' : 'muted'}>
               {labelOf(option)}
             </Text>

@@ -1,16 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMotion } from '@/hooks/useMotion';
-import { useText } from '@/hooks/useText';
-import { corner, space, themedSheet } from '@/theme';
+import { corner, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.backdrop },
   panel: {
     flexShrink: 1,
@@ -21,10 +21,10 @@ const useSheet = themedSheet((palette) => ({
   head: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md, paddingBottom: space.xs },
 }));
 
-/** A bottom sheet. It is open for as long as it is rendered. */
+/** A bottom styles. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }) {
-  const t = useText();
-  const sheet = useSheet();
+  const { t } = useTranslation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [offset, moveTo] = useMotion(space.huge);
   useEffect(() => moveTo(0), [moveTo]);
@@ -39,17 +39,17 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={sheet.backdrop}>
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           accessibilityViewIsModal
           style={[
             layout.column,
-            sheet.panel,
+            styles.panel,
             { marginTop: insets.top + space.xl, transform: [{ translateY: offset }] },
           ]}
         >
-          <View style={[layout.row, sheet.head]}>
+          <View style={[layout.row, styles.head]}>
             <Text kind="heading" role="heading" style={layout.fill}>
               {title}
             </Text>

@@ -1,15 +1,15 @@
 // What a screen shows in place of its content.
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { useText } from '@/hooks/useText';
 import { failureText } from '@/lib/apiError';
-import { corner, size, space, themedSheet, usePalette } from '@/theme';
+import { corner, size, space, themedStyles, usePalette } from '@/theme';
 import { Button } from './Button';
 import { layout } from './layout';
 import { Text } from './Text';
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   block: { alignItems: 'center', gap: space.sm, paddingVertical: space.xxl, paddingHorizontal: space.lg },
   // About as tall as a day's card: a list keeps its place only while the rows above it change by less than a screen.
   skeleton: { height: 3 * size.control, borderRadius: corner.card, backgroundColor: palette.muted.tint },
@@ -24,7 +24,7 @@ interface EmptyProps {
 
 export function Empty({ icon, title, hint, action }: EmptyProps) {
   return (
-    <View style={useSheet().block}>
+    <View style={useStyles().block}>
       <Icon name={icon} size={space.xxl} />
       <Text kind="subheading" style={layout.centered}>
         {title}
@@ -40,17 +40,17 @@ export function Empty({ icon, title, hint, action }: EmptyProps) {
 }
 
 export function Failed({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const t = useText();
-  return <Empty icon="offline" title={failureText(error)} action={{ label: t('common.retry'), onPress: onRetry }} />;
+  const { t } = useTranslation();
+  return <Empty icon="offline" title={failureText(t, error)} action={{ label: t('common.retry'), onPress: onRetry }} />;
 }
 
 export function Loading() {
-  const t = useText();
+  const { t } = useTranslation();
   return (
-    <View style={useSheet().block}>
+    <View style={useStyles().block}>
       <ActivityIndicator aria-label={t('common.loading')} color={usePalette().accent.ink} />
     </View>
   );
 }
 
-export const Skeleton = () => <View testID="skeleton" style={useSheet().skeleton} />;
+export const Skeleton = () => <View testID="skeleton" style={useStyles().skeleton} />;

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { manualTextScale, themedSheet, typeScale, type TextKind, type ToneName } from '@/theme';
+import { manualTextScale, themedStyles, typeScale, type TextKind, type ToneName } from '@/theme';
 
 interface Props extends TextProps {
   /** `inherit` is for a span inside other text. */
@@ -11,7 +11,7 @@ interface Props extends TextProps {
 
 const kinds = StyleSheet.create(typeScale);
 
-const useInks = themedSheet(({ text, onAccent, muted, accent, warning, danger, good, info, calm }) => ({
+const useInks = themedStyles(({ text, onAccent, muted, accent, warning, danger, good, info, calm }) => ({
   base: { color: text, flexShrink: 1 },
   onAccent: { color: onAccent },
   muted: { color: muted.ink },

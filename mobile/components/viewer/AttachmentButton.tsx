@@ -2,16 +2,16 @@ import type { Attachment } from '@crewsched/core';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Touchable, useShowOverlay } from '@/components/ui';
-import { useLocalCopy } from '@/hooks/useLocalCopy';
 import { isImage } from '@/lib/files';
-import { corner, size, themedSheet } from '@/theme';
+import { corner, size, themedStyles } from '@/theme';
 import { FileLabel } from './FileLabel';
 import { FileViewer } from './FileViewer';
+import { useLocalCopy } from './useLocalCopy';
 
 /** Larger images wait for a tap, since crew are often on roaming data. */
 const PREVIEW_MAX_BYTES = 5 * 1024 * 1024;
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   preview: {
     width: size.column / 3,
     maxWidth: '100%',
@@ -23,7 +23,7 @@ const useSheet = themedSheet((palette) => ({
 
 /** A file in a message or a notice. Give it the attachment's id as its key, since lists reuse their rows. */
 export function AttachmentButton({ attachment }: { attachment: Attachment }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const showOverlay = useShowOverlay();
   const [hasPreview, setHasPreview] = useState(isImage(attachment) && attachment.sizeBytes <= PREVIEW_MAX_BYTES);
   const { file, error } = useLocalCopy(attachment, hasPreview);
@@ -35,7 +35,7 @@ export function AttachmentButton({ attachment }: { attachment: Attachment }) {
           accessibilityLabel=""
           cachePolicy="memory"
           onError={() => setHasPreview(false)}
-          style={sheet.preview}
+          style={styles.preview}
         />
       )}
       <FileLabel {...attachment} />

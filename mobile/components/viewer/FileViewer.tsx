@@ -2,23 +2,23 @@ import type { Attachment } from '@crewsched/core';
 import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Empty, Failed, IconButton, Loading, Page, Text, layout } from '@/components/ui';
-import { useLocalCopy } from '@/hooks/useLocalCopy';
-import { useText } from '@/hooks/useText';
 import { isImage } from '@/lib/files';
-import { space, themedSheet } from '@/theme';
+import { space, themedStyles } from '@/theme';
 import { PdfView } from './PdfView';
+import { useLocalCopy } from './useLocalCopy';
 
 const MAX_ZOOM = 5;
 
-const useSheet = themedSheet((palette) => ({
+const useStyles = themedStyles((palette) => ({
   head: { paddingLeft: space.lg, padding: space.sm, borderBottomWidth: 1, borderColor: palette.line },
 }));
 
 function Content({ attachment }: { attachment: Attachment }) {
-  const t = useText();
+  const { t } = useTranslation();
   const { file, error, retry } = useLocalCopy(attachment);
   const [isUnreadable, setUnreadable] = useState(false);
   const onFailure = useCallback(() => setUnreadable(true), []);
@@ -42,7 +42,7 @@ function Content({ attachment }: { attachment: Attachment }) {
 }
 
 export function FileViewer({ attachment, onClose }: { attachment: Attachment; onClose(): void }) {
-  const t = useText();
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const isInFront = useIsFocused();
   return (
@@ -55,7 +55,7 @@ export function FileViewer({ attachment, onClose }: { attachment: Attachment; on
       onRequestClose={onClose}
     >
       <Page>
-        <View style={[layout.row, useSheet().head]}>
+        <View style={[layout.row, useStyles().head]}>
           <Text kind="subheading" role="heading" numberOfLines={2} style={layout.fill}>
             {attachment.name}
           </Text>

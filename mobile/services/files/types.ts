@@ -16,3 +16,6 @@ export interface DeviceFiles {
   /** Removes downloads, the pickers' copies and cached images. */
   clear(): Promise<void>;
 }
+
+/** The cache folder of exported calendar files. */
+export const CALENDARS = 'calendars';

@@ -3,7 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { t } from '@/lib/i18n';
+import { i18n } from '@/lib/i18n';
 import { alertFromPayload } from './payload';
 import type { PushGateway } from './types';
 
@@ -33,7 +33,7 @@ export const pushGateway: PushGateway = {
     // Android shows its permission prompt only once a channel exists.
     if (Platform.OS === 'android') {
       await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-        name: t('alerts.channel'),
+        name: i18n.t('alerts.channel'),
         importance: Notifications.AndroidImportance.HIGH,
       });
     }

@@ -7,9 +7,10 @@ export function createFakeSocket() {
   const sent: ClientFrame[] = [];
   let ready = false;
   const socket: ChatSocket = {
-    open: () => emit({ type: 'ready' }),
+    open: () => emit({ type: 'ready', cursor: '' }),
     close: () => void (ready = false),
     nudge() {},
+    isReady: () => ready,
     send: (frame) => ready && sent.push(frame) > 0,
     subscribe(listener) {
       listeners.add(listener);

@@ -3,7 +3,8 @@ import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { createElement } from 'react';
-import { activate } from '@/services/session';
+import { syncNow } from '@/services/queries/sync';
+import { activate, useAccount } from '@/services/session/account';
 import { PASSWORD, clientsFor, crewClient } from '../../../server/test/support/clients';
 import { rosterDesk } from '../../../server/test/support/rosters';
 
@@ -25,6 +26,15 @@ export async function newCrew() {
 
 export async function activateAs({ id }: ReturnType<typeof crewClient>) {
   await activate({ accountId: id, password: PASSWORD, code: await server.issueCode(id) });
+}
+
+export const currentSession = () => useAccount.getState().session!;
+
+export async function syncAndSave(session = currentSession()) {
+  await syncNow(session);
+  // The persister saves a query's result from a timer.
+  await new Promise((resolve) => setTimeout(resolve, 5));
+  await session.disk.saved();
 }
 
 /** The whole app, from its real routes. renderRouter is not used, since under its fake timers no reply would arrive. */

@@ -1,6 +1,9 @@
 // Stands in for the native modules that every test needs. The network is real.
 Object.assign(globalThis, (globalThis as any).realNetwork);
 
+// The app notes each failed request, and these tests cause many.
+console.info = () => undefined;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

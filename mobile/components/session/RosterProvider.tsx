@@ -1,0 +1,69 @@
+import { firstKeptMonth, monthOf, type DutyDay } from '@crewsched/core';
+import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useState, type ReactNode } from 'react';
+import { AskForMonths, RosterContext } from '@/hooks/useRoster';
+import { useSession } from '@/hooks/useSession';
+import {
+  DOCUMENT_NAMES,
+  NEVER_SYNCED,
+  isKnownEmpty,
+  withNeighbours,
+  type Documents,
+  type Roster,
+  type SyncState,
+} from '@/lib/roster';
+import { monthQuery } from '@/services/queries/months';
+import { documentQuery } from '@/services/queries/roster';
+import { syncQuery } from '@/services/queries/sync';
+import { useToday } from '@/stores/clock';
+
+/** More than any office publishes ahead. Others are read from the disk when they are looked at. */
+const MONTHS_READ_UNASKED = 18;
+
+const DOCUMENT_QUERIES = DOCUMENT_NAMES.map(documentQuery);
+
+const byName = (results: UseQueryResult[]): Partial<Documents> =>
+  Object.fromEntries(DOCUMENT_NAMES.map((name, index) => [name, results[index]?.data]));
+
+/** A month stays failed while it is tried again, so that its rows do not flicker. */
+const outcomes = (results: UseQueryResult<DutyDay[]>[]) =>
+  results.map(({ data, errorUpdateCount }) => ({ days: data, hasFailed: !data && errorUpdateCount > 0 }));
+
+const extentOf = ({ keptFrom, filledMonths }: SyncState) => ({ keptFrom, filledMonths });
+
+/** Reads the roster's queries once for every screen, so that a month of cells does not watch them once each. */
+export function RosterProvider({ children }: { children: ReactNode }) {
+  const session = useSession();
+  const today = useToday();
+  const documents = useQueries({ queries: DOCUMENT_QUERIES, combine: byName });
+  const { data: extent = NEVER_SYNCED } = useQuery({ ...syncQuery(session), enabled: false, select: extentOf });
+
+  // Months are only added at the end, so each keeps its place in `outcomes`, and its days their identity.
+  const [watched, setWatched] = useState<string[]>([]);
+  const askFor = useCallback((months: string[]) => {
+    setWatched((held) => (months.every((month) => held.includes(month)) ? held : [...new Set([...held, ...months])]));
+  }, []);
+  const ahead = extent.filledMonths.filter((month) => month >= firstKeptMonth(today)).slice(0, MONTHS_READ_UNASKED);
+  const unasked = [...withNeighbours(monthOf(today)), ...ahead];
+  if (unasked.some((month) => !watched.includes(month))) askFor(unasked);
+
+  const firstMonth = monthOf(documents.me?.publishedFrom ?? '');
+  const loaded = useQueries({
+    queries: watched.map((month) => ({
+      ...monthQuery(session, month),
+      enabled: month >= firstMonth && !isKnownEmpty(extent, month),
+    })),
+    combine: outcomes,
+  });
+  const roster: Roster = {
+    ...documents,
+    extent,
+    months: Object.fromEntries(watched.map((month, index) => [month, loaded[index]?.days])),
+    failedMonths: watched.filter((_month, index) => loaded[index]?.hasFailed),
+  };
+  return (
+    <AskForMonths value={askFor}>
+      <RosterContext value={roster}>{children}</RosterContext>
+    </AskForMonths>
+  );
+}

@@ -1,0 +1,118 @@
+// What screens read from the roster. Results keep their identity until their inputs change, so rows do not redraw.
+import {
+  buildTimeline,
+  changeCovers,
+  daysByDate,
+  monthOf,
+  monthRange,
+  monthsIn,
+  mostUrgentFirst,
+  rangeAround,
+  reviewChange,
+  rosterContext,
+  whereaboutsOf,
+  type CodeDefinition,
+  type CrewUser,
+  type DutyDay,
+  type Holiday,
+  type Place,
+  type RosterContext,
+  type ScheduleChange,
+} from '@crewsched/core';
+import { weakMapMemoize } from 'reselect';
+import type { DateDetails } from './dateText';
+import { NO_DAYS, coverageOf, daysOfMonth, withNeighbours, type Coverage, type Roster } from './roster';
+
+const NO_CHANGES: ScheduleChange[] = [];
+
+const context = weakMapMemoize((me?: CrewUser, codes?: CodeDefinition[], places?: Place[]) =>
+  rosterContext(codes ?? [], me, places),
+);
+export const selectContext = ({ me, codes, places }: Roster) => context(me, codes, places);
+
+const pending = weakMapMemoize((changes: ScheduleChange[], rules: RosterContext) =>
+  mostUrgentFirst(
+    changes.filter((change) => change.status === 'PENDING'),
+    rules,
+  ),
+);
+export const selectPending = (roster: Roster) => pending(roster.changes ?? NO_CHANGES, selectContext(roster));
+
+const joined = weakMapMemoize((...months: DutyDay[][]) => months.flat());
+export const selectDays = (roster: Roster, months: string[]) =>
+  joined(...months.map((month) => daysOfMonth(roster, month) ?? NO_DAYS));
+
+/** A month with its neighbours, so that trips and rests are seen across its ends. */
+export const selectDaysAround = (roster: Roster, month: string) => selectDays(roster, withNeighbours(month));
+
+const review = weakMapMemoize(
+  (change: ScheduleChange, days: DutyDay[], allPending: ScheduleChange[], rules: RosterContext) =>
+    reviewChange(
+      change,
+      days,
+      allPending.filter(({ id }) => id !== change.id),
+      rules,
+    ),
+);
+export const selectReview = (roster: Roster, change: ScheduleChange) =>
+  review(
+    change,
+    selectDays(roster, monthsIn(rangeAround(change))),
+    change.status === 'PENDING' ? selectPending(roster) : NO_CHANGES,
+    selectContext(roster),
+  );
+
+/** The pending change that would alter a date, or where the person is on it. */
+export const selectPendingOn = (roster: Roster, date: string) =>
+  selectPending(roster).find(
+    (change) =>
+      changeCovers(change, date) && selectReview(roster, change).dates.some((day) => day.date === date && day.differs),
+  );
+
+const timeline = weakMapMemoize((days: DutyDay[], rules: RosterContext, month: string) =>
+  buildTimeline(whereaboutsOf(days, rules), monthRange(month)),
+);
+export const selectTimeline = (roster: Roster, month: string) =>
+  timeline(selectDaysAround(roster, month), selectContext(roster), month);
+
+const holidays = weakMapMemoize((list?: Holiday[]) => new Map(list?.map((holiday) => [holiday.date, holiday])));
+
+const dated = weakMapMemoize(daysByDate<DutyDay>);
+
+const updates = weakMapMemoize(
+  (before: DutyDay[], after: DutyDay[], around: DutyDay[], rules: RosterContext, date: string) =>
+    reviewChange({ fromDate: date, toDate: date, before, after }, around, [], rules).impacts.filter(({ dates }) =>
+      dates.includes(date),
+    ),
+);
+
+export interface DateView extends DateDetails {
+  coverage: Coverage;
+}
+
+/** Each list of parts gets one holder, in which the first view made of them is kept. */
+const holderFor = weakMapMemoize((..._parts: unknown[]): { view?: DateView } => ({}));
+
+export function selectDate(roster: Roster, date: string): DateView {
+  const month = monthOf(date);
+  const rules = selectContext(roster);
+  const daysHeld = daysOfMonth(roster, month);
+  const days = dated(daysHeld ?? NO_DAYS).get(date) ?? NO_DAYS;
+  const pendingChange = selectPendingOn(roster, date);
+  const lastSeen = roster.lastSeen?.[date];
+  const view = {
+    context: rules,
+    facts: selectTimeline(roster, month).get(date),
+    days,
+    pendingChange,
+    pendingImpacts: pendingChange && selectReview(roster, pendingChange).impacts,
+    updates: lastSeen && daysHeld && updates(lastSeen, days, selectDaysAround(roster, month), rules, date),
+    holiday: holidays(roster.holidays).get(date),
+    coverage: coverageOf(roster, date),
+    date,
+  };
+  return (holderFor(...Object.values(view)).view ??= view);
+}
+
+export const isBlank = ({ days, facts }: DateView) =>
+  days.length === 0 && !facts?.stay && !facts?.carriedOver && !facts?.beginsEarly;

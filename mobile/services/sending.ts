@@ -1,0 +1,84 @@
+import type { ClientFrame } from '@crewsched/core';
+import { ApiError, failureKey } from '@/lib/apiError';
+import { i18n } from '@/lib/i18n';
+import { logError } from '@/lib/logError';
+import type { Unsent } from '@/stores/outbox';
+import { showToast } from '@/stores/toast';
+import type { ChatSocket } from './chatSocket';
+import { uploadAttachment } from './files/transfers';
+import type { Session } from './session/session';
+
+const ACK_TIMEOUT_MS = 15_000;
+
+type SendFrame = Extract<ClientFrame, { type: 'send' }>;
+
+function acknowledged(socket: ChatSocket, frame: SendFrame) {
+  return new Promise<void>((resolve, reject) => {
+    function finish(error?: ApiError) {
+      clearTimeout(timer);
+      stopListening();
+      if (error) reject(error);
+      else resolve();
+    }
+    const timer = setTimeout(() => {
+      finish(new ApiError('timeout'));
+      socket.nudge();
+    }, ACK_TIMEOUT_MS);
+    const stopListening = socket.subscribe((event) => {
+      if (event.type === 'dropped') finish(new ApiError('unreachable'));
+      if (event.type === 'ack' && event.clientId === frame.clientId) finish();
+      if (event.type === 'error' && event.clientId === frame.clientId) finish(new ApiError('refused', { body: event }));
+    });
+    if (!socket.send(frame)) {
+      finish(new ApiError('unreachable'));
+      socket.nudge();
+    }
+  });
+}
+
+function explain(error: unknown): Unsent['failure'] {
+  const code = error instanceof ApiError ? error.body?.code : undefined;
+  if (code === 'TOO_LARGE') return 'files.tooLarge';
+  if (code === 'UNSUPPORTED_TYPE') return 'files.wrongType';
+  return code === 'RATE_LIMITED' ? 'failure.busy' : failureKey(error);
+}
+
+async function deliver(
+  { api, socket, outbox, alerts }: Session,
+  { clientId, conversationId, text, file, attachmentId }: Unsent,
+) {
+  outbox.update(clientId, { failure: undefined, progress: undefined });
+  try {
+    if (file && !attachmentId) {
+      ({ id: attachmentId } = await uploadAttachment(api, file, (progress) => outbox.update(clientId, { progress })));
+      if (!outbox.find(clientId)) return;
+      outbox.update(clientId, { attachmentId });
+    }
+    await acknowledged(socket, { type: 'send', conversationId, clientId, text, attachmentId });
+    outbox.remove(clientId);
+  } catch (error) {
+    logError(error);
+    // The server drops an upload that waits too long for its message, so after a refusal the file goes up again.
+    const isRefusal = error instanceof ApiError && error.kind === 'refused';
+    outbox.update(clientId, { failure: explain(error), ...(isRefusal && { attachmentId: undefined }) });
+    const isOutOfSight = alerts.getState().conversationOnScreen !== conversationId;
+    if (outbox.find(clientId) && isOutOfSight) showToast(i18n.t('chat.failedElsewhere'));
+  }
+}
+
+export function sendToDesk(
+  session: Session,
+  conversationId: string,
+  content: Pick<Unsent, 'text' | 'file'>,
+): Promise<void> {
+  const clientId = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  const entry = { clientId, conversationId, ...content };
+  session.outbox.add(entry);
+  return deliver(session, entry);
+}
+
+/** A retry keeps its clientId, by which the server knows a message that it already has. */
+export async function retrySending(session: Session, clientId: string): Promise<void> {
+  const entry = session.outbox.find(clientId);
+  if (entry?.failure) await deliver(session, entry);
+}

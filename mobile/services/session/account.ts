@@ -1,0 +1,113 @@
+// Who is signed in. A session begins and ends nowhere else.
+import type { ActivationReply, ActivationRequest } from '@crewsched/core';
+import { create } from 'zustand';
+import { hasStatus } from '@/lib/apiError';
+import { logError } from '@/lib/logError';
+import { tickClock } from '@/stores/clock';
+import { restorePreferences } from '@/stores/preferences';
+import { createApi } from '../api';
+import { CACHE_FOLDER, removeRows } from '../disk';
+import { deviceFiles } from '../files/deviceFiles';
+import { pushGateway } from '../push/gateway';
+import { restoreRoster } from '../queries/restore';
+import { documentKey } from '../queries/roster';
+import { syncNow } from '../queries/sync';
+import { readVault, writeVault } from '../vault';
+import { createSession, type Credentials, type Session } from './session';
+
+interface Secrets {
+  session: Credentials | null;
+  /** Tokens signed out of while offline. The server is told when it can be reached, and then stops pushing. */
+  toRevoke: string[];
+}
+
+interface Account extends Secrets {
+  session: Session | null;
+  /** False until the device has been read. */
+  restored: boolean;
+  /** True when the server, not the person, ended the last session. */
+  expired: boolean;
+  /** Resolves once nothing of the last session is left on the phone. */
+  wiped?: Promise<unknown>;
+}
+
+export const useAccount = create<Account>(() => ({ restored: false, session: null, expired: false, toRevoke: [] }));
+
+function saveSecrets(): Promise<void> {
+  const { session, toRevoke } = useAccount.getState();
+  const secrets: Secrets = { session: session && { token: session.token, userId: session.userId }, toRevoke };
+  return writeVault(JSON.stringify(secrets)).catch(logError);
+}
+
+function parseSecrets(stored: string | null): Partial<Secrets> {
+  try {
+    return { ...JSON.parse(stored ?? '{}') };
+  } catch (error) {
+    // Its message could quote a token.
+    logError(new Error(`The stored session is unreadable (${(error as Error).name})`));
+    return {};
+  }
+}
+
+const wipeDevice = () =>
+  Promise.all(
+    [removeRows(CACHE_FOLDER), deviceFiles.clear(), pushGateway.unregister()].map((step) => step.catch(logError)),
+  );
+
+/** Reads the disk before any screen is drawn, and asks the server what is new while the first is. */
+async function beginSession(credentials: Credentials): Promise<Session> {
+  const session = createSession(credentials, () => void endSession(session, { expired: true }));
+  await Promise.all([
+    restoreRoster(session),
+    session.outbox.store.persist.rehydrate(),
+    session.lockout.persist.rehydrate(),
+  ]);
+  tickClock();
+  useAccount.setState({ restored: true, session, expired: false });
+  void syncNow(session);
+  return session;
+}
+
+async function endSession(session: Session, outcome: Partial<Account>): Promise<void> {
+  if (useAccount.getState().session !== session) return;
+  const wiped = session.dispose().then(wipeDevice);
+  useAccount.setState({ ...outcome, session: null, wiped });
+  await Promise.all([saveSecrets(), wiped]);
+}
+
+/** Rejects if the keychain cannot be read yet. */
+export async function restoreAccount(): Promise<void> {
+  const [stored] = await Promise.all([readVault(), restorePreferences()]);
+  const { session, toRevoke = [] } = parseSecrets(stored);
+  useAccount.setState({ toRevoke });
+  if (session) await beginSession(session);
+  // The app may have been closed in the middle of a sign-out.
+  else useAccount.setState({ restored: true, session: null, wiped: wipeDevice() });
+}
+
+export async function activate(body: ActivationRequest): Promise<void> {
+  const { token, user } = await createApi().request<ActivationReply>('/auth/activate', { method: 'POST', body });
+  await useAccount.getState().wiped;
+  const session = await beginSession({ token, userId: user.id });
+  session.cache.setQueryData(documentKey('me'), user);
+  await saveSecrets();
+}
+
+export async function revokeOldTokens(): Promise<void> {
+  for (const token of useAccount.getState().toRevoke) {
+    try {
+      await createApi({ token }).request('/auth/sign-out', { method: 'POST' });
+    } catch (error) {
+      if (!hasStatus(error, 401)) return logError(error);
+    }
+    useAccount.setState(({ toRevoke }) => ({ toRevoke: toRevoke.filter((other) => other !== token) }));
+    await saveSecrets();
+  }
+}
+
+export async function signOut(): Promise<void> {
+  const { session, toRevoke } = useAccount.getState();
+  if (!session) return;
+  await endSession(session, { toRevoke: [...toRevoke, session.token] });
+  await revokeOldTokens();
+}

@@ -1,0 +1,55 @@
+// Rows that release 0.1.0 left on the phone are brought up to date as they are read, so an upgrade works offline.
+import {
+  upgradeChange,
+  upgradeDay,
+  type CrewUser,
+  type DutyDay,
+  type Place,
+  type ScheduleChange,
+} from '@crewsched/core';
+import type { PersistedQuery } from '@tanstack/query-persist-client-core';
+import { NEVER_SYNCED } from '@/lib/roster';
+import { readRow } from '../disk';
+
+const airportsOf = (cityId: string, city: string, cityJa: string, codes: string[]) =>
+  codes.map((code): Place => ({ code, zone: 'Asia/Tokyo', name: code, nameJa: null, cityId, city, cityJa }));
+
+/** It kept no places, and had these two cities built in. */
+const FORMAT_1_PLACES = [
+  ...airportsOf('TYO', 'Tokyo', '東京', ['HND', 'NRT']),
+  ...airportsOf('OSA', 'Osaka', '大阪', ['ITM', 'KIX', 'UKB']),
+];
+
+const LOADED = {
+  status: 'success',
+  fetchStatus: 'idle',
+  dataUpdateCount: 1,
+  error: null,
+  errorUpdateCount: 0,
+  errorUpdatedAt: 0,
+  fetchFailureCount: 0,
+  fetchFailureReason: null,
+  fetchMeta: null,
+  isInvalidated: false,
+} as const;
+
+function upgradeData(name: string, data: unknown): unknown {
+  if (name === 'me') return { formerBases: [], ...(data as Omit<CrewUser, 'formerBases'>) } satisfies CrewUser;
+  if (name === 'changes') return (data as ScheduleChange[]).map(upgradeChange);
+  return name.startsWith('months/') ? (data as DutyDay[]).map(upgradeDay) : data;
+}
+
+async function standInFor(folder: string, name: string): Promise<unknown> {
+  const syncedAt = name === 'sync' || name === 'places' ? await readRow<number>(`${folder}updatedAt`) : undefined;
+  // Once a sync has been saved, a row that is missing is damaged, and must be fetched.
+  if (!syncedAt || (await readRow(`${folder}sync`))) return undefined;
+  return name === 'places' ? FORMAT_1_PLACES : { ...NEVER_SYNCED, syncedAt };
+}
+
+export async function readQueryRow(folder: string, name: string): Promise<PersistedQuery | undefined> {
+  const row = await readRow<PersistedQuery | { data: unknown }>(folder + name);
+  if (row && 'state' in row) return row;
+  const data = row ? upgradeData(name, row.data) : await standInFor(folder, name);
+  const state = { ...LOADED, data, dataUpdatedAt: Date.now() };
+  return data ? { buster: '', queryHash: name, queryKey: name.split('/'), state } : undefined;
+}
