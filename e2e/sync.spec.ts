@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import {
   CODES,
   FEBRUARY,
+  NOW,
   PASSWORD,
   button,
   expect,
@@ -63,7 +64,7 @@ test('a launch, a change, an approval, 38 flights and ten network events each co
   expect([flights.length, ofFlights.length <= 5]).toEqual([38, true]);
 
   const events = () => page.evaluate(() => Array.from({ length: 10 }, () => dispatchEvent(new Event('online'))));
-  expect(await requestsDuring(page, events)).toEqual(['/sync']);
+  expect(await requestsDuring(page, events)).toEqual([]);
 });
 
 test('a correction to an old month on the disk, and a new explanation, arrive by sync', async ({
@@ -119,6 +120,31 @@ test('the Contact Guide, unsent messages, and notices and chats once loaded are 
   await expect(bubble(page, 'Report moved to 05:00')).toBeVisible();
   await expect(bubble(page, 'On my way')).toContainText('Not sent');
   await expect(page.getByText('Connection required')).toBeVisible();
+});
+
+test("putting the phone's clock back does not stop it from syncing", async ({ page, launch, desk }) => {
+  await desk.send(february(), FEBRUARY);
+  await Promise.all([socketReady(page), launch()]);
+  await expect(card(page, 9)).toBeVisible();
+  await page.clock.setSystemTime(Date.parse(NOW) - 3_600_000);
+  await desk.send([flyingDay(feb(9), '08:30')]);
+  await expect(card(page, 9)).toContainText('Change pending');
+});
+
+test('a replaced change stays marked until its replacement has come', async ({ page, launch, desk }) => {
+  await desk.send(february(), FEBRUARY);
+  await desk.send([flyingDay(feb(9), '08:30')]);
+  await blockSockets(page);
+  await launch();
+  await card(page, 9)
+    .getByText(/^Change pending/)
+    .click();
+  await desk.send([flyingDay(feb(9), '07:00')]);
+  await page.route(/\/api\/sync/, (route) => route.abort());
+  await approveWith(page, PASSWORD);
+  await expect(page.getByRole('dialog')).toContainText('Replaced by newer change');
+  await page.goto('/');
+  await expect(card(page, 9)).toContainText('Change pending');
 });
 
 test('a screen that failed recovers by itself', async ({ page, launch, desk, server }) => {

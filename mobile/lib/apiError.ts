@@ -9,7 +9,7 @@ import type { TFunction } from 'i18next';
 type ApiFailure = 'unreachable' | 'timeout' | 'refused' | 'misconfigured';
 
 /** `internal` is a fault of the app's own, for which neither the server nor the line is to blame. */
-export type FailureKind = ApiFailure | 'internal';
+type FailureKind = ApiFailure | 'internal';
 
 export class ApiError extends Error {
   readonly status?: number;

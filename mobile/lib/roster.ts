@@ -4,10 +4,11 @@ import type { LastSeen } from './unseenUpdates';
 
 export const SYNCED_DOCUMENTS = ['me', 'codes', 'places', 'holidays', 'contacts', 'flights', 'changes'] as const;
 
-export const DOCUMENT_NAMES = [...SYNCED_DOCUMENTS, 'lastSeen'] as const;
+export const DOCUMENT_NAMES = [...SYNCED_DOCUMENTS, 'lastSeen', 'extent'] as const;
 
 export interface Documents extends Required<Pick<SyncReply, (typeof SYNCED_DOCUMENTS)[number]>> {
   lastSeen: LastSeen;
+  extent: Extent;
 }
 
 /** From `keptFrom` on, the phone has been told of every month. Those that it does not list hold no days. */
@@ -16,30 +17,33 @@ interface Extent {
   filledMonths: string[];
 }
 
-export interface SyncState extends Extent {
+export interface SyncState {
   cursor?: string;
-  syncedAt?: number;
+  syncedAt: number;
 }
-
-export const NEVER_SYNCED: SyncState = { keptFrom: '9999-12', filledMonths: [] };
 
 export type Months = Record<string, DutyDay[] | undefined>;
 
 export interface Roster extends Partial<Documents> {
-  extent: Extent;
   months: Months;
   /** Months whose download failed, as against those still on their way. */
   failedMonths: string[];
 }
 
-export const NO_ROSTER: Roster = { extent: NEVER_SYNCED, months: {}, failedMonths: [] };
+export const NO_ROSTER: Roster = { months: {}, failedMonths: [] };
 
 export const NO_DAYS: DutyDay[] = [];
 
 export const withNeighbours = (month: string) => [-1, 0, 1].map((offset) => addMonths(month, offset));
 
-export const isKnownEmpty = ({ keptFrom, filledMonths }: Extent, month: string) =>
-  month >= keptFrom && !filledMonths.includes(month);
+export const isKnownEmpty = (extent: Extent | undefined, month: string) =>
+  extent !== undefined && month >= extent.keptFrom && !extent.filledMonths.includes(month);
+
+/** Undefined if that alters nothing. */
+export function withMonthsFilled(extent: Extent | undefined, months: string[]): Extent | undefined {
+  const added = months.filter((month) => isKnownEmpty(extent, month));
+  return extent && added.length ? { ...extent, filledMonths: [...extent.filledMonths, ...added].sort() } : undefined;
+}
 
 /** Undefined while the month is not loaded. */
 export const daysOfMonth = ({ months, extent }: Roster, month: string) =>

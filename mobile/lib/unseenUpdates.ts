@@ -23,7 +23,7 @@ interface Copy {
 
 const onDate = (days: DutyDay[], date: string) => days.filter((day) => day.date === date);
 
-export const isComing = (date: string, days: DutyDay[], now: number) =>
+const isComing = (date: string, days: DutyDay[], now: number) =>
   date >= jstDate(now) || days.some((day) => (boundsOf(day)?.endMs ?? 0) > now);
 
 /** What each date became by the approvals that the held copy does not know of. The server lists the newest first. */

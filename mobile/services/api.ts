@@ -15,6 +15,7 @@ interface Caller {
 interface Call {
   method?: 'GET' | 'POST' | 'PUT';
   body?: unknown;
+  cancelled?: AbortSignal;
 }
 
 /** What one exchange with the server needs. */
@@ -43,7 +44,11 @@ export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
   }
 
   /** Fails once nothing has moved for `patienceMs`. */
-  async function exchange<Result>(patienceMs: number, run: (line: Line) => Promise<Result>): Promise<Result> {
+  async function exchange<Result>(
+    patienceMs: number,
+    run: (line: Line) => Promise<Result>,
+    cancelled?: AbortSignal,
+  ): Promise<Result> {
     const controller = new AbortController();
     const abort = () => controller.abort();
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -58,6 +63,7 @@ export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
     checkSession();
     moved();
     ended?.addEventListener('abort', abort);
+    cancelled?.addEventListener('abort', abort);
     try {
       const result = await run({ headers, signal: controller.signal, moved, refusal });
       checkSession();
@@ -71,20 +77,24 @@ export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
     }
   }
 
-  async function request<Data>(path: string, { method = 'GET', body }: Call = {}): Promise<Data> {
+  async function request<Data>(path: string, { method = 'GET', body, cancelled }: Call = {}): Promise<Data> {
     const json = JSON.stringify(body);
     const sentAt = Date.now();
-    const { response, data } = await exchange(TIMEOUT_MS, async ({ signal }) => {
-      const reply = await fetch(apiUrl(path), {
-        method,
-        signal,
-        // A portal's redirect must not carry a password to another address.
-        redirect: 'error',
-        headers: { ...headers, ...(json && { 'Content-Type': 'application/json' }) },
-        body: json,
-      });
-      return { response: reply, data: await jsonOf(reply) };
-    });
+    const { response, data } = await exchange(
+      TIMEOUT_MS,
+      async ({ signal }) => {
+        const reply = await fetch(apiUrl(path), {
+          method,
+          signal,
+          // A portal's redirect must not carry a password to another address.
+          redirect: 'error',
+          headers: { ...headers, ...(json && { 'Content-Type': 'application/json' }) },
+          body: json,
+        });
+        return { response: reply, data: await jsonOf(reply) };
+      },
+      cancelled,
+    );
     if (response.status >= 400) throw refusal(response.status, data);
     if (data === undefined && response.status !== 204) throw new ApiError('unreachable', { cause: 'Not JSON' });
     // A reply that waited while the app was suspended tells nothing about the time.

@@ -33,7 +33,7 @@ export async function removeRows(folder: string, matches: (name: string) => bool
   if (keys.length) await AsyncStorage.multiRemove(keys);
 }
 
-/** A zustand store as one row. On a full phone it still holds until the app closes, and the roster's save says why. */
+/** A zustand store as one row. On a full phone it still holds until the app closes. */
 export const rowStorage = <State>(ended?: AbortSignal): PersistStorage<State> => ({
   getItem: (key) => readRow<State>(key).then((state) => (state ? { state } : null)),
   setItem: (key, { state }) => ended?.aborted || writeRow(key, state).catch(logError),

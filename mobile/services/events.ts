@@ -1,6 +1,6 @@
-// The only place where socket, push, network and foreground events reach the cache. Each is a hint, never the data.
+// The only place where socket, push, network and foreground events reach the cache.
 import { MINUTE_MS, type Alert } from '@crewsched/core';
-import { focusManager } from '@tanstack/react-query';
+import { QueryObserver, focusManager } from '@tanstack/react-query';
 import debounce from 'es-toolkit/compat/debounce';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
@@ -9,10 +9,10 @@ import { i18n } from '@/lib/i18n';
 import { logError } from '@/lib/logError';
 import { onEachMinute, tickClock, trueNow } from '@/stores/clock';
 import type { SocketEvent } from './chatSocket';
-import { onNetworkChange } from './network';
+import { onNetworkEvent } from './network';
 import { pushGateway } from './push/gateway';
 import { CONVERSATIONS_KEY } from './queries/conversations';
-import { registerDevice } from './queries/device';
+import { deviceQuery, registerDevice } from './queries/device';
 import { THREADS_KEY, noteStaffRead, receiveMessage } from './queries/messages';
 import { NOTICES_KEY } from './queries/notices';
 import { readAfresh } from './queries/pages';
@@ -35,7 +35,6 @@ const inBursts = (act: () => unknown) => debounce(act, 1000, { leading: true, ma
 export function followEvents(session: Session): () => void {
   const { alerts, cache, socket } = session;
   const heardAt = new Map<string, number>();
-  let network: string | undefined;
 
   const syncState = () => cache.getQueryState(SYNC_KEY);
   const hasFailed = () => syncState()?.status === 'error';
@@ -121,10 +120,9 @@ export function followEvents(session: Session): () => void {
     return syncNow(session);
   });
 
-  function onNetwork(state: string) {
-    // Android reports every change of signal, with the same state.
-    if (state !== network || hasFailed()) reconnect();
-    network = state;
+  function onNetwork(hasChanged: boolean) {
+    if (hasChanged) reconnect();
+    else if (hasFailed()) syncRoster();
   }
 
   function onForeground() {
@@ -150,8 +148,9 @@ export function followEvents(session: Session): () => void {
     socket.subscribe(onSocketEvent),
     pushGateway.onReceive(onPush),
     pushGateway.onTap(onPushTapped),
-    onNetworkChange(onNetwork),
+    onNetworkEvent(onNetwork),
     onEachMinute(onMinute),
+    new QueryObserver(cache, deviceQuery).subscribe(({ data }) => data === null && register()),
     ...[syncRoster, syncShared, readConversations, readNotices, readThreads, reconnect].map(({ cancel }) => cancel),
   ];
   i18n.on('languageChanged', register);
@@ -161,6 +160,7 @@ export function followEvents(session: Session): () => void {
   return () => {
     for (const stop of stops) stop();
     appState.remove();
+    focusManager.setFocused(undefined);
     i18n.off('languageChanged', register);
     socket.close();
   };

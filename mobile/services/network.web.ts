@@ -1,7 +1,10 @@
-export function onNetworkChange(listener: (state: string) => void): () => void {
+export function onNetworkEvent(listener: (hasChanged: boolean) => void): () => void {
   const controller = new AbortController();
-  for (const state of ['online', 'offline']) {
-    window.addEventListener(state, () => listener(state), { signal: controller.signal });
+  let last = navigator.onLine ? 'online' : 'offline';
+  function report({ type }: Event) {
+    listener(type !== last);
+    last = type;
   }
+  for (const type of ['online', 'offline']) window.addEventListener(type, report, { signal: controller.signal });
   return () => controller.abort();
 }

@@ -9,6 +9,7 @@ import { uploadAttachment } from './files/transfers';
 import type { Session } from './session/session';
 
 const ACK_TIMEOUT_MS = 15_000;
+const PROGRESS_STEPS = 20;
 
 type SendFrame = Extract<ClientFrame, { type: 'send' }>;
 
@@ -47,10 +48,15 @@ async function deliver(
   { api, socket, outbox, alerts }: Session,
   { clientId, conversationId, text, file, attachmentId }: Unsent,
 ) {
+  // In steps, since each update is written to the disk.
+  function showProgress(fraction: number) {
+    const progress = Math.round(fraction * PROGRESS_STEPS) / PROGRESS_STEPS;
+    if (progress !== outbox.find(clientId)?.progress) outbox.update(clientId, { progress });
+  }
   outbox.update(clientId, { failure: undefined, progress: undefined });
   try {
     if (file && !attachmentId) {
-      ({ id: attachmentId } = await uploadAttachment(api, file, (progress) => outbox.update(clientId, { progress })));
+      ({ id: attachmentId } = await uploadAttachment(api, file, showProgress));
       if (!outbox.find(clientId)) return;
       outbox.update(clientId, { attachmentId });
     }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { rowStorage } from '@/services/disk';
 
-export interface Lockout {
+interface Lockout {
   triesLeft: number;
   lockedUntil: number | null;
 }

@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import { i18n, type Language } from '@/lib/i18n';
 import { rowStorage } from '@/services/disk';
 
-export interface Preferences {
+interface Preferences {
   timeZoneMode: ZoneMode;
   view: 'LIST' | 'CALENDAR';
   language: Language | 'system';

@@ -101,12 +101,31 @@ test('on a full phone, old months make room for a new change', async () => {
   expect(currentSession().disk.status.getState().saveFailed).toBe(false);
 });
 
-test('a change of network brings a refresh', async () => {
+test('a month that could not be read during a sync is not taken for current later', async () => {
+  const { desk } = await signedIn();
+  const oldMonth = addMonths(monthOf(today), -12);
+  const read = () => currentSession().cache.query(monthQuery(currentSession(), oldMonth));
+  await desk.send([dayOff(`${oldMonth}-10`)]);
+  await syncAndSave();
+  await read();
+  await syncAndSave();
+  currentSession().cache.removeQueries(monthQuery(currentSession(), oldMonth));
+
+  await desk.send([flyingDay(`${oldMonth}-10`)]);
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('disk I/O error'));
+  await syncAndSave();
+  expect(await read()).toMatchObject([{ dutyCode: 'DOM' }]);
+});
+
+test('a change of network brings a refresh, and the state that it already had does not', async () => {
   await signedIn();
   const syncState = () => currentSession().cache.getQueryState(SYNC_KEY)!;
   const stop = followEvents(currentSession());
   const before = syncState().data!.syncedAt;
-  jest.mocked(addNetworkStateListener).mock.lastCall![0]({});
+  const [report] = jest.mocked(addNetworkStateListener).mock.lastCall!;
+  for (let event = 0; event < 10; event++) report({ isConnected: false });
+  expect(syncState().fetchStatus).toBe('idle');
+  report({ isConnected: true });
   expect(syncState().fetchStatus).toBe('fetching');
   await eventually(() => expect(syncState().data!.syncedAt).not.toBe(before));
   stop();

@@ -1,12 +1,13 @@
 // Random sends, approvals, restarts and failing saves against the real server. The phone must always end up equal to it.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { monthOf, monthRange, withChanges } from '@crewsched/core';
+import { monthOf, monthRange, monthsIn, withChanges } from '@crewsched/core';
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { isKnownEmpty } from '@/lib/roster';
 import { approveChange } from '@/services/approval';
 import { monthQuery } from '@/services/queries/months';
-import { restoreRoster } from '@/services/queries/restore';
+import { restoreFirstScreen } from '@/services/queries/restore';
 import { documentKey } from '@/services/queries/roster';
 import { syncFromScratch } from '@/services/queries/sync';
 import { createSession } from '@/services/session/session';
@@ -41,7 +42,7 @@ test('whatever is cut short, one more sync leaves the phone with what the server
     const { crew, desk } = await newCrew();
     async function launch() {
       const launched = createSession({ token: crew.token, userId: crew.id }, () => undefined);
-      await restoreRoster(launched);
+      await restoreFirstScreen(launched);
       return launched;
     }
     let session = await launch();
@@ -72,6 +73,12 @@ test('whatever is cut short, one more sync leaves the phone with what the server
       await session.dispose();
       jest.mocked(AsyncStorage.setItem).mockImplementation(write);
       session = await launch();
+      // No month may pass for empty while the disk holds days for it.
+      const extent = session.cache.getQueryData(documentKey('extent'));
+      const published = session.cache.getQueryData(documentKey('me'))?.publishedRanges ?? [];
+      for (const month of published.flatMap(monthsIn).filter((one) => isKnownEmpty(extent, one) && !pending().length)) {
+        expect((await session.disk.read(`months/${month}`))?.state.data ?? []).toEqual([]);
+      }
     }
 
     await syncAndSave(session);

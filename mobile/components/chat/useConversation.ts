@@ -12,8 +12,9 @@ import { enterConversation, loadOlderMessages, threadQuery } from '@/services/qu
 export function useConversation(id: string) {
   const session = useSession();
   const { data: conversation } = useQuery(conversationQuery(session, id));
-  const { data: thread, error, refetch } = useQuery(threadQuery(session, id));
-  const { mutate: loadOlder, error: olderError } = useMutation({ mutationFn: () => loadOlderMessages(session, id) });
+  const { data: thread, dataUpdatedAt, error, refetch } = useQuery(threadQuery(session, id));
+  const { mutate: loadOlder, ...older } = useMutation({ mutationFn: () => loadOlderMessages(session, id) });
+  const olderError = older.submittedAt >= dataUpdatedAt ? older.error : null;
   const unsent = useStore(
     session.outbox.store,
     useShallow((outbox) => outbox.unsent.filter(({ conversationId }) => conversationId === id)),

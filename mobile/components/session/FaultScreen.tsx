@@ -18,8 +18,7 @@ export function FaultScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => SplashScreen.hide(), []);
 
   function goBack() {
-    if (router.canDismiss()) router.dismissTo(routes.schedule);
-    else router.navigate(routes.schedule);
+    if (session) router[router.canDismiss() ? 'dismissTo' : 'navigate'](routes.schedule);
     void retry();
   }
 
@@ -33,7 +32,7 @@ export function FaultScreen({ error, retry }: ErrorBoundaryProps) {
       <Page>
         <PageScroll>
           <Empty icon="warning" title={t('fault.title')} hint={t('fault.hint')} />
-          <Button label={t('fault.back')} onPress={goBack} />
+          <Button label={t(session ? 'fault.back' : 'common.retry')} onPress={goBack} />
           {session && (
             <Button
               kind="secondary"

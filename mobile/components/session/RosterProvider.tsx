@@ -3,21 +3,12 @@ import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query
 import { useCallback, useState, type ReactNode } from 'react';
 import { AskForMonths, RosterContext } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
-import {
-  DOCUMENT_NAMES,
-  NEVER_SYNCED,
-  isKnownEmpty,
-  withNeighbours,
-  type Documents,
-  type Roster,
-  type SyncState,
-} from '@/lib/roster';
+import { DOCUMENT_NAMES, isKnownEmpty, withNeighbours, type Documents, type Roster } from '@/lib/roster';
 import { monthQuery } from '@/services/queries/months';
 import { documentQuery } from '@/services/queries/roster';
-import { syncQuery } from '@/services/queries/sync';
 import { useToday } from '@/stores/clock';
 
-/** More than any office publishes ahead. Others are read from the disk when they are looked at. */
+/** The three before this one, and over a year ahead. Others are read from the disk when they are looked at. */
 const MONTHS_READ_UNASKED = 18;
 
 const DOCUMENT_QUERIES = DOCUMENT_NAMES.map(documentQuery);
@@ -29,21 +20,21 @@ const byName = (results: UseQueryResult[]): Partial<Documents> =>
 const outcomes = (results: UseQueryResult<DutyDay[]>[]) =>
   results.map(({ data, errorUpdateCount }) => ({ days: data, hasFailed: !data && errorUpdateCount > 0 }));
 
-const extentOf = ({ keptFrom, filledMonths }: SyncState) => ({ keptFrom, filledMonths });
-
 /** Reads the roster's queries once for every screen, so that a month of cells does not watch them once each. */
 export function RosterProvider({ children }: { children: ReactNode }) {
   const session = useSession();
   const today = useToday();
   const documents = useQueries({ queries: DOCUMENT_QUERIES, combine: byName });
-  const { data: extent = NEVER_SYNCED } = useQuery({ ...syncQuery(session), enabled: false, select: extentOf });
+  const { extent } = documents;
 
   // Months are only added at the end, so each keeps its place in `outcomes`, and its days their identity.
   const [watched, setWatched] = useState<string[]>([]);
   const askFor = useCallback((months: string[]) => {
     setWatched((held) => (months.every((month) => held.includes(month)) ? held : [...new Set([...held, ...months])]));
   }, []);
-  const ahead = extent.filledMonths.filter((month) => month >= firstKeptMonth(today)).slice(0, MONTHS_READ_UNASKED);
+  const ahead = (extent?.filledMonths ?? [])
+    .filter((month) => month >= firstKeptMonth(today))
+    .slice(0, MONTHS_READ_UNASKED);
   const unasked = [...withNeighbours(monthOf(today)), ...ahead];
   if (unasked.some((month) => !watched.includes(month))) askFor(unasked);
 
@@ -57,7 +48,6 @@ export function RosterProvider({ children }: { children: ReactNode }) {
   });
   const roster: Roster = {
     ...documents,
-    extent,
     months: Object.fromEntries(watched.map((month, index) => [month, loaded[index]?.days])),
     failedMonths: watched.filter((_month, index) => loaded[index]?.hasFailed),
   };

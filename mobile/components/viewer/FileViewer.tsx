@@ -7,6 +7,7 @@ import { Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Empty, Failed, IconButton, Loading, Page, Text, layout } from '@/components/ui';
 import { isImage } from '@/lib/files';
+import { logError } from '@/lib/logError';
 import { space, themedStyles } from '@/theme';
 import { PdfView } from './PdfView';
 import { useLocalCopy } from './useLocalCopy';
@@ -21,7 +22,10 @@ function Content({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation();
   const { file, error, retry } = useLocalCopy(attachment);
   const [isUnreadable, setUnreadable] = useState(false);
-  const onFailure = useCallback(() => setUnreadable(true), []);
+  const onFailure = useCallback((cause?: unknown) => {
+    logError(new Error('A file could not be shown', { cause }));
+    setUnreadable(true);
+  }, []);
 
   if (!file) return error ? <Failed error={error} onRetry={retry} /> : <Loading />;
   if (isUnreadable) return <Empty icon="warning" title={t('files.unreadable')} hint={t('files.unreadableHint')} />;

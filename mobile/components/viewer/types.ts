@@ -3,5 +3,5 @@ import type { LocalFile } from '@/lib/files';
 export interface PdfViewProps {
   file: LocalFile;
   label: string;
-  onFailure(): void;
+  onFailure(cause?: unknown): void;
 }

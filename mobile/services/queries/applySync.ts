@@ -16,13 +16,13 @@ import {
   type SyncReply,
 } from '@crewsched/core';
 import { notifyManager } from '@tanstack/react-query';
-import { NEVER_SYNCED, isKnownEmpty, type Documents, type Months, type SyncState } from '@/lib/roster';
+import { isKnownEmpty, withMonthsFilled, type Documents, type Months } from '@/lib/roster';
 import { trackUpdates } from '@/lib/unseenUpdates';
 import { trueNow } from '@/stores/clock';
 import { restoreQueries, rowNameOf } from '../session/cache';
 import type { Session } from '../session/session';
 import { DEVICE_KEY } from './device';
-import { LOOKUPS_KEY, MONTHS_KEY, SYNC_KEY, documentKey, monthKey } from './roster';
+import { MONTHS_KEY, documentKey, heldMonth, monthKey } from './roster';
 
 /** Newest first. One that has just been settled stays, however old, since its screen may be open. */
 function mergeChanges(held: ScheduleChange[], fresh: ScheduleChange[]): ScheduleChange[] {
@@ -66,47 +66,47 @@ function freshDocuments(
   return { me, codes, places, holidays, contacts, changes, flights, lastSeen: hasUpdates ? lastSeen : undefined };
 }
 
-export async function applySync(session: Session, reply: SyncReply, cancelled: AbortSignal): Promise<SyncState> {
+export async function applySync(session: Session, reply: SyncReply, cancelled: AbortSignal): Promise<void> {
   const { cache, disk } = session;
-  const { cursor, whole, ranges = [] } = reply;
-  const syncState = () => cache.getQueryData(SYNC_KEY) ?? NEVER_SYNCED;
+  const { whole, ranges = [] } = reply;
+  const extent = () => cache.getQueryData(documentKey('extent'));
   const touched = [...new Set(ranges.flatMap(monthsIn))].sort();
   const sent = groupBy(reply.days ?? [], ({ date }) => monthOf(date));
+  const rowsOf = (months: Iterable<string>) => [...months].map((month) => rowNameOf(monthKey(month)));
 
-  await restoreQueries(session, touched.filter((month) => !isKnownEmpty(syncState(), month)).map(monthKey));
-  // Nothing says what became of the other months while the cursor was lost.
-  const sentRows = [...sent.keys()].map((month) => rowNameOf(monthKey(month)));
-  const isDoubtful = (row: string) => row.startsWith(`${rowNameOf(MONTHS_KEY)}/`) && !sentRows.includes(row);
-  if (whole) await disk.remove(isDoubtful);
-  const before = syncState();
-  if (cancelled.aborted) return before;
+  await restoreQueries(session, touched.filter((month) => !isKnownEmpty(extent(), month)).map(monthKey));
+  // A month that this reply cannot bring up to date must not be read from the disk later, as if it were current.
+  const unreadRows = rowsOf(touched.filter((month) => !heldMonth(session, month)));
+  const sentRows = rowsOf(sent.keys());
+  const isDoubtful = (row: string) =>
+    whole ? row.startsWith(`${rowNameOf(MONTHS_KEY)}/`) && !sentRows.includes(row) : unreadRows.includes(row);
+  if (whole || unreadRows.length) await disk.remove(isDoubtful);
+  if (cancelled.aborted) return;
 
   const held: Months = {};
   const fresh: Months = {};
   for (const month of touched) {
-    held[month] = cache.getQueryData(monthKey(month)) ?? (isKnownEmpty(before, month) ? [] : undefined);
-    // A month that the phone lacks is read whole when it is looked at.
+    held[month] = heldMonth(session, month);
     const base = whole ? [] : held[month];
     fresh[month] = base && replaceDays(base, ranges, sent.get(month) ?? []);
   }
+  const filledMonths = [...sent.keys()];
+  const documents = {
+    ...freshDocuments(session, reply, { held, fresh }),
+    extent: whole && touched[0] ? { keptFrom: touched[0], filledMonths } : withMonthsFilled(extent(), filledMonths),
+  } satisfies Partial<Documents>;
+  // A restored server may have lost the push token too.
+  const registeredToken = cache.getQueryData(DEVICE_KEY)?.token;
+  const hasLostToken = whole && registeredToken && registeredToken !== reply.me?.pushToken;
 
   notifyManager.batch(() => {
-    for (const [name, data] of Object.entries(freshDocuments(session, reply, { held, fresh }))) {
-      cache.setQueryData([name], data);
-    }
-    for (const month of whole ? sent.keys() : touched) {
+    for (const [name, data] of Object.entries(documents)) cache.setQueryData([name], data);
+    for (const month of whole ? filledMonths : touched) {
       // A read of the month that is under way may be older than this.
       if (fresh[month]) void cache.cancelQueries({ queryKey: monthKey(month) });
       cache.setQueryData(monthKey(month), fresh[month]);
     }
-    if (whole) void cache.resetQueries({ predicate: ({ queryHash }) => isDoubtful(queryHash) });
-    // A restored server may have lost the push token too.
-    if (whole && cache.getQueryData(DEVICE_KEY)?.token !== reply.me?.pushToken && before.cursor)
-      cache.setQueryData(DEVICE_KEY, null);
-    if (cursor !== before.cursor) void cache.invalidateQueries({ queryKey: LOOKUPS_KEY });
+    void cache.resetQueries({ predicate: ({ queryHash }) => isDoubtful(queryHash) });
+    if (hasLostToken) cache.setQueryData(DEVICE_KEY, null);
   });
-
-  const keptFrom = (whole && touched[0]) || before.keptFrom;
-  const filledMonths = [...new Set([...(whole ? [] : before.filledMonths), ...sent.keys()])].sort();
-  return { cursor, syncedAt: trueNow(), keptFrom, filledMonths };
 }

@@ -1,10 +1,10 @@
 import { SETTLED_CHANGES_KEPT, datesAlteredBy, monthOf, monthsIn, rangeOf, type ScheduleChange } from '@crewsched/core';
 import { infiniteQueryOptions, notifyManager, queryOptions } from '@tanstack/react-query';
-import { NEVER_SYNCED, isKnownEmpty } from '@/lib/roster';
+import { withMonthsFilled } from '@/lib/roster';
 import { NOT_KEPT, restoreQueries } from '../session/cache';
 import type { Session } from '../session/session';
 import { replaceDays } from './applySync';
-import { LOOKUPS_KEY, SYNC_KEY, documentKey, monthKey } from './roster';
+import { LOOKUPS_KEY, documentKey, heldMonth, monthKey } from './roster';
 
 export const changePath = (id: string) => `/changes/${encodeURIComponent(id)}`;
 
@@ -37,16 +37,17 @@ export function markUpdatesSeen({ cache }: Session, dates: string[]): void {
 
 /** Shows what the server has just said of a change, without waiting for a sync that may never get through. */
 export async function applySettledChange(session: Session, change: ScheduleChange): Promise<void> {
+  // Until its replacement has come, a replaced change is all that marks its dates as changing.
+  if (change.supersededBy) return;
   const { cache } = session;
   const months = change.status === 'APPROVED' ? monthsIn(rangeOf(change)) : [];
   await restoreQueries(session, months.map(monthKey));
   const changes = cache.getQueryData(documentKey('changes'));
   if (!changes?.some(({ id, status }) => id === change.id && status === 'PENDING')) return;
 
-  const synced = cache.getQueryData(SYNC_KEY) ?? NEVER_SYNCED;
   notifyManager.batch(() => {
     for (const month of months) {
-      const held = cache.getQueryData(monthKey(month)) ?? (isKnownEmpty(synced, month) ? [] : undefined);
+      const held = heldMonth(session, month);
       const approved = change.after.filter(({ date }) => monthOf(date) === month);
       cache.setQueryData(monthKey(month), held && replaceDays(held, [rangeOf(change)], approved));
     }
@@ -55,6 +56,6 @@ export async function applySettledChange(session: Session, change: ScheduleChang
       documentKey('changes'),
       changes.map((held) => (held.id === change.id ? change : held)),
     );
-    cache.setQueryData(SYNC_KEY, { ...synced, filledMonths: [...new Set([...synced.filledMonths, ...months])].sort() });
+    cache.setQueryData(documentKey('extent'), (extent) => withMonthsFilled(extent, months));
   });
 }

@@ -6,7 +6,7 @@ import { i18n, languageOf } from '@/lib/i18n';
 import { pushGateway } from '../push/gateway';
 import type { Session } from '../session/session';
 
-/** What the server has last taken. */
+/** What the server has last taken. Null once it is found to have lost that. */
 export const deviceQuery = queryOptions<DeviceRegistration | null>({ queryKey: ['device'], queryFn: skipToken });
 
 export const DEVICE_KEY = deviceQuery.queryKey;

@@ -1,10 +1,9 @@
 import { jstDate, monthOf, type DutyDay } from '@crewsched/core';
 import { queryOptions } from '@tanstack/react-query';
 import { yearHolding } from '@/lib/years';
-import { isKnownEmpty } from '@/lib/roster';
 import { trueNow } from '@/stores/clock';
 import type { Session } from '../session/session';
-import { SYNC_KEY, monthKey } from './roster';
+import { SYNC_KEY, heldMonth, monthKey } from './roster';
 import { latestSync } from './sync';
 
 const YEAR_KEPT_MS = 5 * 60_000;
@@ -13,8 +12,8 @@ const YEAR_KEPT_MS = 5 * 60_000;
 async function readMonth(session: Session, month: string): Promise<DutyDay[]> {
   const { api, cache } = session;
   const synced = await latestSync(session);
-  const held = cache.getQueryData(monthKey(month));
-  if (held || isKnownEmpty(synced, month)) return held ?? [];
+  const held = heldMonth(session, month);
+  if (held) return held;
 
   const { from, to } = yearHolding(month, jstDate(trueNow()));
   const year = await cache.query({

@@ -8,7 +8,7 @@ import { DEVICE_KEY } from './device';
 import { SYNC_KEY, documentKey, monthKey } from './roster';
 
 /** What the first screen needs. Only the months around today, so that launch costs the same however long the roster is. */
-export const restoreRoster = (session: Session) =>
+export const restoreFirstScreen = (session: Session) =>
   restoreQueries(session, [
     SYNC_KEY,
     ...DOCUMENT_NAMES.map(documentKey),

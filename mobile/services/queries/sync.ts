@@ -3,26 +3,40 @@ import type { SyncReply } from '@crewsched/core';
 import { queryOptions } from '@tanstack/react-query';
 import { ApiError, isPassing } from '@/lib/apiError';
 import { SYNCED_DOCUMENTS, type SyncState } from '@/lib/roster';
+import { trueNow } from '@/stores/clock';
+import { OUTBOX_ROW } from '@/stores/outbox';
+import { rowNameOf } from '../session/cache';
 import type { Session } from '../session/session';
 import { applySync } from './applySync';
-import { SYNC_KEY, documentKey } from './roster';
+import { readAfresh } from './pages';
+import { LOOKUPS_KEY, SYNC_KEY, documentKey } from './roster';
 
 /** With a document lost, the phone does not hold what its cursor says. */
 export const heldCursor = ({ cache }: Session) =>
-  SYNCED_DOCUMENTS.every((name) => cache.getQueryData(documentKey(name)))
+  [...SYNCED_DOCUMENTS, 'extent' as const].every((name) => cache.getQueryData(documentKey(name)))
     ? cache.getQueryData(SYNC_KEY)?.cursor
     : undefined;
+
+async function requestSync({ api }: Session, since: string | undefined, cancelled: AbortSignal) {
+  const sentAt = Date.now();
+  const reply = await api.request<SyncReply | null>(since ? `/sync?since=${encodeURIComponent(since)}` : '/sync', {
+    cancelled,
+  });
+  if (typeof reply?.cursor !== 'string') throw new ApiError('unreachable', { cause: 'Not a sync reply' });
+  // A reply that waited while the app was suspended is as old as its request.
+  const state: SyncState = { cursor: reply.cursor, syncedAt: trueNow() - Math.max(Date.now() - sentAt, 0) };
+  return { reply, state };
+}
 
 export const syncQuery = (session: Session) =>
   queryOptions({
     queryKey: SYNC_KEY,
     async queryFn({ signal }) {
       const since = heldCursor(session);
-      const reply = await session.api.request<SyncReply | null>(
-        since ? `/sync?since=${encodeURIComponent(since)}` : '/sync',
-      );
-      if (typeof reply?.cursor !== 'string') throw new ApiError('unreachable', { cause: 'Not a sync reply' });
-      return applySync(session, reply, signal);
+      const { reply, state } = await requestSync(session, since, signal);
+      await applySync(session, reply, signal);
+      if (reply.cursor !== since) void readAfresh(session, LOOKUPS_KEY);
+      return state;
     },
   });
 
@@ -64,7 +78,16 @@ export async function syncNext(session: Session): Promise<void> {
 
 /** For a copy that the app cannot draw. It stays until the new one has come, and a failure rejects. */
 export async function syncFromScratch(session: Session): Promise<void> {
-  await session.cache.cancelQueries({ queryKey: SYNC_KEY });
-  session.cache.setQueryData(SYNC_KEY, (held) => held && { ...held, cursor: undefined });
-  await session.cache.query(syncQuery(session));
+  const { cache, disk } = session;
+  await cache.cancelQueries({ queryKey: SYNC_KEY });
+  await cache.query({
+    queryKey: SYNC_KEY,
+    async queryFn({ signal }) {
+      const { reply, state } = await requestSync(session, undefined, signal);
+      await disk.remove((name) => name !== OUTBOX_ROW);
+      void cache.resetQueries({ predicate: ({ queryHash }) => queryHash !== rowNameOf(SYNC_KEY) });
+      await applySync(session, reply, signal);
+      return state;
+    },
+  });
 }

@@ -9,7 +9,7 @@ import { createApi } from '../api';
 import { CACHE_FOLDER, removeRows } from '../disk';
 import { deviceFiles } from '../files/deviceFiles';
 import { pushGateway } from '../push/gateway';
-import { restoreRoster } from '../queries/restore';
+import { restoreFirstScreen } from '../queries/restore';
 import { documentKey } from '../queries/roster';
 import { syncNow } from '../queries/sync';
 import { readVault, writeVault } from '../vault';
@@ -58,7 +58,7 @@ const wipeDevice = () =>
 async function beginSession(credentials: Credentials): Promise<Session> {
   const session = createSession(credentials, () => void endSession(session, { expired: true }));
   await Promise.all([
-    restoreRoster(session),
+    restoreFirstScreen(session),
     session.outbox.store.persist.rehydrate(),
     session.lockout.persist.rehydrate(),
   ]);

@@ -25,6 +25,8 @@ export function createCache({ persister }: DiskCopy): QueryClient {
         queryKeyHashFn: rowNameOf,
         persister: persister.persisterFn,
         gcTime: Infinity,
+        // With 0, what was read before the phone's clock was put back would count as fresh.
+        staleTime: -Infinity,
         // "Offline" is for our own requests to decide, and events.ts says when to read again.
         networkMode: 'always',
         refetchOnWindowFocus: false,

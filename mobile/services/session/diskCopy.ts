@@ -7,7 +7,7 @@ import { SYNCED_DOCUMENTS } from '@/lib/roster';
 import { trueNow } from '@/stores/clock';
 import { OUTBOX_ROW } from '@/stores/outbox';
 import { cacheFolderOf, removeRows, rowNames, writeRow } from '../disk';
-import { readQueryRow } from './queryRows';
+import { FORMAT_1_SYNC_ROW, readQueryRow } from './queryRows';
 
 /** Android allows 6 MB in all. Older months are fetched when they are looked at. */
 const MONTHS_BACK_ON_DISK = 24;
@@ -19,7 +19,7 @@ const MESSAGING_KEPT_MS = 90 * DAY_MS;
  * Rows are written in this order, and then any others. So a save that is cut short hides no update or pending change,
  * and leaves a cursor from which the next sync brings what is missing.
  */
-const ROSTER_ROWS: string[] = ['lastSeen', 'months', ...SYNCED_DOCUMENTS, 'sync'];
+const ROSTER_ROWS: string[] = ['lastSeen', 'months', 'extent', ...SYNCED_DOCUMENTS, 'sync', FORMAT_1_SYNC_ROW];
 
 function turnOf(name: string): number {
   const turn = ROSTER_ROWS.indexOf(name.split('/')[0] ?? '');

@@ -8,8 +8,9 @@ import {
   type ScheduleChange,
 } from '@crewsched/core';
 import type { PersistedQuery } from '@tanstack/query-persist-client-core';
-import { NEVER_SYNCED } from '@/lib/roster';
 import { readRow } from '../disk';
+
+export const FORMAT_1_SYNC_ROW = 'updatedAt';
 
 const airportsOf = (cityId: string, city: string, cityJa: string, codes: string[]) =>
   codes.map((code): Place => ({ code, zone: 'Asia/Tokyo', name: code, nameJa: null, cityId, city, cityJa }));
@@ -40,10 +41,10 @@ function upgradeData(name: string, data: unknown): unknown {
 }
 
 async function standInFor(folder: string, name: string): Promise<unknown> {
-  const syncedAt = name === 'sync' || name === 'places' ? await readRow<number>(`${folder}updatedAt`) : undefined;
+  const syncedAt = name === 'sync' || name === 'places' ? await readRow<number>(folder + FORMAT_1_SYNC_ROW) : undefined;
   // Once a sync has been saved, a row that is missing is damaged, and must be fetched.
   if (!syncedAt || (await readRow(`${folder}sync`))) return undefined;
-  return name === 'places' ? FORMAT_1_PLACES : { ...NEVER_SYNCED, syncedAt };
+  return name === 'places' ? FORMAT_1_PLACES : { syncedAt };
 }
 
 export async function readQueryRow(folder: string, name: string): Promise<PersistedQuery | undefined> {

@@ -29,7 +29,7 @@ function parseJson(text: string): unknown {
 function serveSocket(socket: WebSocket, request: FastifyRequest, services: Services, limits: Limits): void {
   const { database, sessions, hub, log } = services;
   const reply = (frame: ServerFrame) => deliver(socket, JSON.stringify(frame));
-  // Only a refused token closes with 4401, since the app signs out on that.
+  // Only a refused token closes with 4401, so that a client may sign out on it.
   const helloTimer = setTimeout(() => socket.close(CLOSE_POLICY), HELLO_TIMEOUT_MS);
   socket.once('close', () => clearTimeout(helloTimer));
   let token: string | undefined;
