@@ -5,7 +5,7 @@ import { useSession } from '@/hooks/useSession';
 import { dateWithYear, rangeLabel } from '@/lib/format';
 import { syncNow } from '@/services/queries/sync';
 import { useToday } from '@/stores/clock';
-import type { Gap } from '@/stores/listRows';
+import type { Gap } from './listRows';
 
 /** Three different reasons for an empty stretch, which crew must be able to tell apart. */
 export function GapMessage({ kind, from, to }: Gap) {

@@ -7,8 +7,8 @@ import { IconButton, SectionTitle, Sheet, Text, Touchable, layout } from '@/comp
 import { useRoster } from '@/hooks/useRoster';
 import { monthLabel, monthName } from '@/lib/format';
 import { useToday } from '@/stores/clock';
-import { selectSpan } from '@/stores/listRows';
 import { corner, size, themedStyles } from '@/theme';
+import { selectSpan } from './rosterOutline';
 
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,21 +1,29 @@
 import { monthOf } from '@crewsched/core';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { memo } from 'react';
-import { useListPlace } from '@/hooks/useListPlace';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import { memo, useRef, useState } from 'react';
+import { useWindowDimensions, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
-import { firstDateOf, type ScheduleRow } from '@/stores/listRows';
+import { AnchoredList } from './AnchoredList';
 import { DateRow } from './DateRow';
 import { GapMessage } from './GapMessage';
-import { HeldScrollView } from './HeldScrollView';
+import { isGapKind, type ScheduleRow } from './listRows';
+import { useRowWindow } from './useRowWindow';
 
-const renderRow: ListRenderItem<ScheduleRow> = ({ item }) =>
-  typeof item === 'string' ? <DateRow date={item} /> : <GapMessage {...item} />;
+/** FlashList draws nothing new for 100 ms after rows are added above, so a fling needs this much in hand. */
+const DRAW_DISTANCE = 400;
 
-const DRAW_DISTANCE = 250;
+/** A row that shows less than this at the top does not name the month. */
+const SLIVER = 40;
 
-/** A screenful in one pass, since each pass costs a layout. */
-const FIRST_DRAW = { initialDrawBatchSize: 5 };
+/** The least that the message at the list's end measures. */
+const LAST_ROW_HEIGHT = 120;
+
+const keyOf = (row: ScheduleRow) => row.key;
+const kindOf = (row: ScheduleRow) => row.kind;
+
+const renderRow: ListRenderItem<ScheduleRow> = ({ item: { kind, from, to } }) =>
+  isGapKind(kind) ? <GapMessage kind={kind} from={from} to={to} /> : <DateRow date={from} />;
 
 interface Props {
   /** Read once. To jump, give the list a new key: that is exact however far it goes. */
@@ -24,34 +32,44 @@ interface Props {
 }
 
 export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }: Props) {
-  const { list, heldAt, onUserScroll, rows, start, dateInView } = useListPlace(openAt);
+  const listRef = useRef<FlashListRef<ScheduleRow>>(null);
+  const { rows, addFirstRowsAbove, growAround } = useRowWindow(openAt);
+  const pullToRefresh = usePullToRefresh();
   const underTabBar = useUnderTabBar();
+  const screenHeight = useWindowDimensions().height;
+  const [height, setHeight] = useState(screenHeight);
+  // Leaves room for even the last row to stand at the top.
+  const paddingBottom = Math.max(height - LAST_ROW_HEIGHT, underTabBar.contentContainerStyle.paddingBottom);
+
+  function followScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
+    underTabBar.onScroll(event);
+    const list = listRef.current;
+    if (!list) return;
+    const first = list.getFirstVisibleIndex();
+    const secondTop = list.getLayout(first + 1)?.y ?? Infinity;
+    const row = rows[secondTop - event.nativeEvent.contentOffset.y < SLIVER ? first + 1 : first];
+    if (!row) return;
+    onMonthInView(monthOf(row.key));
+    growAround(row);
+  }
+
   return (
-    <FlashList
-      key={start.count}
-      ref={list}
+    <AnchoredList
+      ref={listRef}
       testID="schedule-list"
       tabIndex={0}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={firstDateOf}
-      // FlashList guesses the height of unseen rows from the last few of their type, and each new guess would move the
-      // view by weeks. So every row is a type of its own, and none is kept to be recycled.
-      getItemType={firstDateOf}
-      maxItemsInRecyclePool={0}
-      initialScrollIndex={start.index}
-      initialScrollIndexParams={{ viewOffset: start.offset }}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
       drawDistance={DRAW_DISTANCE}
-      renderScrollComponent={HeldScrollView}
-      overrideProps={{ ...FIRST_DRAW, heldAt }}
       showsVerticalScrollIndicator={false}
-      {...onUserScroll}
-      {...usePullToRefresh()}
-      {...underTabBar}
-      onScroll={(event) => {
-        underTabBar.onScroll(event);
-        onMonthInView(monthOf(dateInView()));
-      }}
+      contentContainerStyle={{ ...underTabBar.contentContainerStyle, paddingBottom }}
+      scrollEventThrottle={underTabBar.scrollEventThrottle}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onScroll={followScroll}
+      onLoad={addFirstRowsAbove}
+      {...pullToRefresh}
     />
   );
 });

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { MonthView } from '@/components/calendar/MonthView';
 import { Page, layout } from '@/components/ui';
 import { useMonthsAround } from '@/hooks/useRoster';
-import { useSchedulePlace } from '@/hooks/useSchedulePlace';
 import { ScheduleHeader } from './ScheduleHeader';
 import { ScheduleList } from './ScheduleList';
+import { useSchedulePlace } from './useSchedulePlace';
 
 export function ScheduleScreen() {
   const { view, jump, month, setMonth, showDate } = useSchedulePlace();

@@ -1,5 +1,5 @@
 import { firstKeptMonth, monthOf, type DutyDay } from '@crewsched/core';
-import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState, type ReactNode } from 'react';
 import { AskForMonths, RosterContext } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
