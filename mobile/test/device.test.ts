@@ -15,7 +15,7 @@ import { createChatSocket } from '@/services/chatSocket';
 import { followEvents } from '@/services/events';
 import { monthQuery } from '@/services/queries/months';
 import { SYNC_KEY } from '@/services/queries/roster';
-import { restoreAccount, revokeOldTokens, signOut } from '@/services/session/account';
+import { openSavedSession, revokeOldTokens, signOut } from '@/services/session/account';
 import {
   activateAs,
   crewClient,
@@ -53,18 +53,18 @@ test('the token is only in the keychain, tied to this device, and a reinstall do
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
   expect(await stored()).not.toContain(token);
-  await restoreAccount();
+  await openSavedSession();
   expect(currentSession()?.token).toBe(token);
 
   await AsyncStorage.clear();
-  await restoreAccount();
+  await openSavedSession();
   expect(currentSession()).toBeNull();
 });
 
 test('a locked keychain is not a sign-out', async () => {
   const { token } = await signedIn();
   jest.mocked(SecureStore.getItemAsync).mockRejectedValueOnce(new Error('User interaction is not allowed'));
-  await expect(restoreAccount()).rejects.toThrow();
+  await expect(openSavedSession()).rejects.toThrow();
   expect(currentSession().token).toBe(token);
   expect(await stored()).toContain('CS053');
 });
@@ -78,7 +78,7 @@ test('sign-out works offline, and the server is told later', async () => {
   expect(await stored()).not.toContain('CS053');
   expect((await thisPhone.get('/me')).status).toBe(200);
 
-  await restoreAccount();
+  await openSavedSession();
   await revokeOldTokens();
   expect((await thisPhone.get('/me')).status).toBe(401);
 });

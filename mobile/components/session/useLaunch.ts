@@ -4,13 +4,13 @@ import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { logError } from '@/lib/logError';
 import { onNetworkEvent } from '@/services/network';
-import { restoreAccount, revokeOldTokens, useAccount } from '@/services/session/account';
+import { openSavedSession, revokeOldTokens, useAccount } from '@/services/session/account';
 import { keepShellOffline } from '@/services/shell';
 import { fontFiles } from '@/theme/fonts';
 
 /** The keychain can refuse while the phone is locked. That is not a sign-out, so it is read again once unlocked. */
 function restoreWhenUnlocked(onFault: (error: unknown) => void) {
-  restoreAccount().catch((error: unknown) => {
+  openSavedSession().catch((error: unknown) => {
     if (AppState.currentState === 'active') return onFault(error);
     logError(error);
     const subscription = AppState.addEventListener('change', () => {

@@ -76,7 +76,7 @@ async function endSession(session: Session, outcome: Partial<Account>): Promise<
 }
 
 /** Rejects if the keychain cannot be read yet. */
-export async function restoreAccount(): Promise<void> {
+export async function openSavedSession(): Promise<void> {
   const [stored] = await Promise.all([readVault(), restorePreferences()]);
   const { session, toRevoke = [] } = parseSecrets(stored);
   useAccount.setState({ toRevoke });
