@@ -11,7 +11,7 @@ export function StaleBanner({ error, onRetry }: { error: unknown; onRetry(): voi
       urgent
       tone="warning"
       icon="offline"
-      text={failureText(t, error)}
+      text={t('common.stale', { failure: failureText(t, error) })}
       actionLabel={t('common.retry')}
       onPress={onRetry}
     />
