@@ -3,7 +3,7 @@ import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState, type ReactNode } from 'react';
 import { AskForMonths, RosterContext } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
-import { DOCUMENT_NAMES, isKnownEmpty, withNeighbours, type Documents, type Roster } from '@/lib/roster';
+import { DOCUMENT_NAMES, isKnownEmpty, withNeighbours, type Documents, type Months, type Roster } from '@/lib/roster';
 import { monthQuery } from '@/services/queries/months';
 import { documentQuery } from '@/services/queries/roster';
 import { useToday } from '@/stores/clock';
@@ -16,9 +16,18 @@ const DOCUMENT_QUERIES = DOCUMENT_NAMES.map(documentQuery);
 const byName = (results: UseQueryResult[]): Partial<Documents> =>
   Object.fromEntries(DOCUMENT_NAMES.map((name, index) => [name, results[index]?.data]));
 
-/** A month stays failed while it is tried again, so that its rows do not flicker. */
-const outcomes = (results: UseQueryResult<DutyDay[]>[]) =>
-  results.map(({ data, errorUpdateCount }) => ({ days: data, hasFailed: !data && errorUpdateCount > 0 }));
+/** A month that is only on its way is left out, so that asking for one redraws nothing. */
+function byMonth(watched: string[], results: UseQueryResult<DutyDay[]>[]) {
+  const months: Months = {};
+  const failedMonths: string[] = [];
+  for (const [index, month] of watched.entries()) {
+    const { data, errorUpdateCount } = results[index] ?? {};
+    if (data) months[month] = data;
+    // It stays failed while it is tried again, so that its rows do not flicker.
+    else if (errorUpdateCount) failedMonths.push(month);
+  }
+  return { months, failedMonths };
+}
 
 /** Reads the roster's queries once for every screen, so that a month of cells does not watch them once each. */
 export function RosterProvider({ children }: { children: ReactNode }) {
@@ -27,15 +36,15 @@ export function RosterProvider({ children }: { children: ReactNode }) {
   const documents = useQueries({ queries: DOCUMENT_QUERIES, combine: byName });
   const { extent } = documents;
 
-  // Months are only added at the end, so each keeps its place in `outcomes`, and its days their identity.
-  const [watched, setWatched] = useState<string[]>([]);
-  const askFor = useCallback((months: string[]) => {
-    setWatched((held) => (months.every((month) => held.includes(month)) ? held : [...new Set([...held, ...months])]));
-  }, []);
   const ahead = (extent?.filledMonths ?? [])
     .filter((month) => month >= firstKeptMonth(today))
     .slice(0, MONTHS_READ_UNASKED);
   const unasked = [...withNeighbours(monthOf(today)), ...ahead];
+  // Months are only added at the end, so each keeps its place among the results.
+  const [watched, setWatched] = useState(unasked);
+  const askFor = useCallback((months: string[]) => {
+    setWatched((held) => (months.every((month) => held.includes(month)) ? held : [...new Set([...held, ...months])]));
+  }, []);
   if (unasked.some((month) => !watched.includes(month))) askFor(unasked);
 
   const firstMonth = monthOf(documents.me?.publishedFrom ?? '');
@@ -44,13 +53,9 @@ export function RosterProvider({ children }: { children: ReactNode }) {
       ...monthQuery(session, month),
       enabled: month >= firstMonth && !isKnownEmpty(extent, month),
     })),
-    combine: outcomes,
+    combine: (results) => byMonth(watched, results),
   });
-  const roster: Roster = {
-    ...documents,
-    months: Object.fromEntries(watched.map((month, index) => [month, loaded[index]?.days])),
-    failedMonths: watched.filter((_month, index) => loaded[index]?.hasFailed),
-  };
+  const roster: Roster = { ...documents, ...loaded };
   return (
     <AskForMonths value={askFor}>
       <RosterContext value={roster}>{children}</RosterContext>
