@@ -1,8 +1,8 @@
 import type { ZoneMode } from '@crewsched/core';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { i18n, type Language } from '@/lib/i18n';
+import { systemLanguageCode } from '@/lib/systemLanguage';
 import { rowStorage } from '@/services/disk';
 
 interface Preferences {
@@ -23,7 +23,7 @@ export const useZoneMode = () => usePreferences((preferences) => preferences.tim
 
 function applyLanguage() {
   const { language } = usePreferences.getState();
-  const systemLanguage = getLocales()[0]?.languageCode === 'ja' ? 'ja' : 'en';
+  const systemLanguage = systemLanguageCode() === 'ja' ? 'ja' : 'en';
   void i18n.changeLanguage(language === 'system' ? systemLanguage : language);
 }
 
