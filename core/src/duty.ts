@@ -54,10 +54,12 @@ export function placeOfStep(kind: DayStepKind, utc: string, jobs: Leg[]) {
   return last && { airport: last.arrAirport, zone: last.arrTz };
 }
 
-const toStep = (kind: Step['kind'], moment: Moment, job?: Job): Step => ({
-  ...moment,
+const toStep = (kind: Step['kind'], { utc, offsetMin, airport }: Moment, job?: Job): Step => ({
+  utc,
+  offsetMin,
+  airport,
   kind,
-  epochMs: Date.parse(moment.utc),
+  epochMs: Date.parse(utc),
   job,
 });
 
@@ -99,8 +101,10 @@ export const dutiesIn = (days: DutyDay[], context: RosterContext) =>
   days.flatMap((day) => asDuty(day, context) ?? []).sort((a, b) => a.start.epochMs - b.start.epochMs);
 
 /** What makes a date a day off or leave, unless it has a duty too. */
-export const freeDayAmong = (daysOfDate: DutyDay[], context: RosterContext) =>
-  daysOfDate.some((day) => asDuty(day, context)) ? undefined : daysOfDate.find((day) => hasFreeCode(day, context));
+export function freeDayAmong(daysOfDate: DutyDay[], context: RosterContext): DutyDay | undefined {
+  const freeDay = daysOfDate.find((day) => hasFreeCode(day, context));
+  return freeDay && !daysOfDate.some((day) => asDuty(day, context)) ? freeDay : undefined;
+}
 
 /** The times at which the person must present themselves. */
 export const callsOf = ({ steps, ready }: Duty) =>

@@ -1,5 +1,5 @@
 import type { DateRange } from './contract';
-import { addDays, datesIn, daysBetween, jstDate } from './dates';
+import { DAY_MS, addDays, datesIn, daysBetween, inRange, jstDate, jstMidnight } from './dates';
 import { restBetween, type Duty, type Step } from './duty';
 import type { Stay, Whereabouts } from './whereabouts';
 
@@ -91,14 +91,19 @@ export function buildTimeline(whereabouts: Whereabouts, range: DateRange): Timel
     for (const date of datesIn(inside)) timeline.set(date, { ...timeline.get(date), ...factsOn(date) });
   }
   function noteDuty({ day: { id, date } }: Duty, facts: DutyFacts) {
-    const { duties } = timeline.get(date) ?? {};
-    noteDates(date, date, () => ({ duties: { ...duties, [id]: { ...duties?.[id], ...facts } } }));
+    if (!inRange(date, range)) return;
+    const noted = timeline.get(date);
+    timeline.set(date, { ...noted, duties: { ...noted?.duties, [id]: { ...noted?.duties?.[id], ...facts } } });
   }
 
   let endingLast: Duty | undefined;
   for (const duty of whereabouts.duties) {
-    noteDates(addDays(duty.day.date, 1), lastDateOf(duty), () => ({ carriedOver: duty }));
-    noteDates(jstDate(duty.ready.epochMs), addDays(duty.day.date, -1), () => ({ beginsEarly: duty }));
+    const { day, ready, end } = duty;
+    const midnight = jstMidnight(day.date);
+    if (end.epochMs > midnight + DAY_MS)
+      noteDates(addDays(day.date, 1), lastDateOf(duty), () => ({ carriedOver: duty }));
+    if (ready.epochMs < midnight)
+      noteDates(jstDate(ready.epochMs), addDays(day.date, -1), () => ({ beginsEarly: duty }));
     noteDuty(duty, { stayBefore: whereabouts.at(duty.start.epochMs - 1).stay });
     if (endingLast) {
       const exact = !isLegsOwnTime(endingLast.end) && !isLegsOwnTime(duty.start);

@@ -23,9 +23,13 @@ export const flightMinutes = (days: DutyDay[], context: RosterContext) =>
   sum(operatedLegs(days, context).map((leg) => minutesBetween(leg.startUtc, leg.endUtc)));
 
 /** A duty counts wholly on its date. `days` should reach past the range, so that trips across its ends are seen. */
-export function totalsFor(range: DateRange, days: DutyDay[], context: RosterContext): Totals {
+export function totalsFor(
+  range: DateRange,
+  days: DutyDay[],
+  context: RosterContext,
+  whereabouts = whereaboutsOf(days, context),
+): Totals {
   const inside = days.filter((day) => inRange(day.date, range));
-  const whereabouts = whereaboutsOf(days, context);
   const duties = whereabouts.duties.filter(({ day }) => inRange(day.date, range));
   const freeDays = [...daysByDate(inside).values()].flatMap((daysOfDate) => freeDayAmong(daysOfDate, context) ?? []);
   return {

@@ -10,6 +10,7 @@ import {
   rangeAround,
   reviewChange,
   rosterContext,
+  totalsFor,
   whereaboutsOf,
   type CodeDefinition,
   type CrewUser,
@@ -69,11 +70,19 @@ export const selectPendingOn = (roster: Roster, date: string) =>
       changeCovers(change, date) && selectReview(roster, change).dates.some((day) => day.date === date && day.differs),
   );
 
+const whereabouts = weakMapMemoize(whereaboutsOf);
+
 const timeline = weakMapMemoize((days: DutyDay[], rules: RosterContext, month: string) =>
-  buildTimeline(whereaboutsOf(days, rules), monthRange(month)),
+  buildTimeline(whereabouts(days, rules), monthRange(month)),
 );
 export const selectTimeline = (roster: Roster, month: string) =>
   timeline(selectDaysAround(roster, month), selectContext(roster), month);
+
+const totals = weakMapMemoize((days: DutyDay[], rules: RosterContext, month: string) =>
+  totalsFor(monthRange(month), days, rules, whereabouts(days, rules)),
+);
+export const selectTotals = (roster: Roster, month: string) =>
+  totals(selectDaysAround(roster, month), selectContext(roster), month);
 
 const holidays = weakMapMemoize((list?: Holiday[]) => new Map(list?.map((holiday) => [holiday.date, holiday])));
 

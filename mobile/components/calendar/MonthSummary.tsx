@@ -1,10 +1,10 @@
-import { hoursAndMinutes, monthRange, totalsFor } from '@crewsched/core';
+import { hoursAndMinutes } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text, layout } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
 import { daysOfMonth } from '@/lib/roster';
-import { selectContext, selectDaysAround } from '@/lib/rosterViews';
+import { selectTotals } from '@/lib/rosterViews';
 import { space } from '@/theme';
 import { ExportButton } from './ExportButton';
 
@@ -24,9 +24,7 @@ export function MonthSummary({ month }: { month: string }) {
   const { t } = useTranslation();
   const roster = useRoster();
   if (!daysOfMonth(roster, month)) return null;
-  const days = selectDaysAround(roster, month);
-  const context = selectContext(roster);
-  const { flightMin, dutyMin, landings, daysOff, nightsAway } = totalsFor(monthRange(month), days, context);
+  const { flightMin, dutyMin, landings, daysOff, nightsAway } = selectTotals(roster, month);
   const figures = [
     ['flightTime', hoursAndMinutes(flightMin)],
     ['dutyTime', hoursAndMinutes(dutyMin)],
