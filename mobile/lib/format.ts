@@ -20,31 +20,31 @@ export const monthName = (t: TFunction, month: string) => nameAt(t, 'months', Nu
 
 export const longMonthName = (t: TFunction, month: string) => nameAt(t, 'monthsLong', Number(month.slice(5, 7)) - 1);
 
-const partsOf = (t: TFunction, date: string) => ({
-  year: date.slice(0, 4),
-  month: monthName(t, date),
-  day: Number(date.slice(8)),
-  weekday: weekdayName(t, weekdayOf(date)),
-});
+const dayOf = (date: string) => Number(date.slice(8));
+
+const dayAndMonth = (t: TFunction, date: string) => ({ day: dayOf(date), month: monthName(t, date) });
 
 export const monthLabel = (t: TFunction, month: string) =>
   t('date.monthYear', { year: month.slice(0, 4), month: monthName(t, month) });
 
 /** Wed 10 */
-export const dayLabel = (t: TFunction, date: string) => t('date.weekdayDay', partsOf(t, date));
+export const dayLabel = (t: TFunction, date: string) =>
+  t('date.weekdayDay', { day: dayOf(date), weekday: weekdayName(t, weekdayOf(date)) });
 
 /** 10 Feb */
-export const shortDate = (t: TFunction, date: string) => t('date.dayMonth', partsOf(t, date));
+export const shortDate = (t: TFunction, date: string) => t('date.dayMonth', dayAndMonth(t, date));
 
 /** Wed 10 Feb */
-export const fullDate = (t: TFunction, date: string) => t('date.weekdayDayMonth', partsOf(t, date));
+export const fullDate = (t: TFunction, date: string) =>
+  t('date.weekdayDayMonth', { ...dayAndMonth(t, date), weekday: weekdayName(t, weekdayOf(date)) });
 
 /** 10 Feb 2027 */
-export const dateWithYear = (t: TFunction, date: string) => t('date.dayMonthYear', partsOf(t, date));
+export const dateWithYear = (t: TFunction, date: string) =>
+  t('date.dayMonthYear', { ...dayAndMonth(t, date), year: date.slice(0, 4) });
 
 export const spokenDate = (t: TFunction, date: string) =>
   t('date.weekdayDayMonth', {
-    ...partsOf(t, date),
+    day: dayOf(date),
     weekday: nameAt(t, 'weekdaysLong', weekdayOf(date)),
     month: longMonthName(t, date),
   });
@@ -55,7 +55,7 @@ export function rangeLabel(t: TFunction, from: string, to: string, today: string
   const label = (date: string) => (thisYear ? shortDate : dateWithYear)(t, date);
   if (from === to) return label(from);
   if (!thisYear || from.slice(0, 7) !== to.slice(0, 7)) return `${label(from)} – ${label(to)}`;
-  return t('date.daysOfMonth', { ...partsOf(t, from), lastDay: Number(to.slice(8)) });
+  return t('date.daysOfMonth', { ...dayAndMonth(t, from), lastDay: dayOf(to) });
 }
 
 function unitsLabel(t: TFunction, parts: Partial<Record<'days' | 'hours' | 'minutes', number>>): string {

@@ -33,7 +33,6 @@ interface StayProps {
 /** The office can book a hotel at the base too, and can leave a stay's hotel out. */
 export function StayRemark({ stay, lodging, context }: StayProps) {
   const { t } = useTranslation();
-  if (!stay && !lodging) return null;
   const contact = joinFacts([lodging?.phone, lodging?.address]);
   return (
     <CardRemark icon="rest">

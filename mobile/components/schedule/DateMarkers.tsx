@@ -17,7 +17,6 @@ export function DateMarkers({ view, mode, now }: { view: DateView; mode: ZoneMod
   const session = useSession();
   const { pendingChange, date } = view;
   const { pending, updated } = markerLabels(t, view, mode, now);
-  if (!pending && !updated) return null;
   return (
     <View style={[layout.tightStack, styles.markers]}>
       {updated ? (

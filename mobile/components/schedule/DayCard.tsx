@@ -41,12 +41,13 @@ interface Props {
 export function DayCard({ view, index, mode, now, isToday, blankText, headingLabel }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { date, days, facts, holiday, context } = view;
+  const { date, days, facts, holiday, context, pendingChange, updates } = view;
   const day = days[index];
   const own = day && facts?.duties?.[day.id];
   const isFirst = index === 0;
   const isLast = index >= days.length - 1;
   const stay = own?.stayAfter ?? idleStay(facts);
+  const lodging = day?.stay ?? stay?.arrival.day.stay ?? null;
   const { ending, beginning } = spillLabels(t, facts, mode, date);
   const notes = joinFacts([
     isToday && t('schedule.today'),
@@ -83,7 +84,7 @@ export function DayCard({ view, index, mode, now, isToday, blankText, headingLab
         </Text>
       ) : null}
       {day && <DutyLines day={day} mode={mode} />}
-      <StayRemark stay={stay} lodging={day?.stay ?? stay?.arrival.day.stay ?? null} context={context} />
+      {(stay || lodging) && <StayRemark stay={stay} lodging={lodging} context={context} />}
       {day?.note ? (
         <CardRemark icon="info">
           <Text selectable kind="small">
@@ -96,7 +97,7 @@ export function DayCard({ view, index, mode, now, isToday, blankText, headingLab
           {beginning}
         </Text>
       ) : null}
-      {isLast && <DateMarkers view={view} mode={mode} now={now} />}
+      {isLast && (pendingChange || updates) && <DateMarkers view={view} mode={mode} now={now} />}
     </Card>
   );
 }
