@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
-import { corner, space, themedStyles, usePalette, type ToneName } from '@/theme';
+import { corner, space, themedStyles, useTints, type ToneName } from '@/theme';
 
 /** Old values are struck through and new ones underlined, so that colour is never the only sign. */
 export const marks = StyleSheet.create({
@@ -39,8 +39,8 @@ export function Pair({ testID, children }: { testID?: string; children: ReactNod
 /** With no tone, the cell is the outline of something that this side lacks. */
 export function Cell({ tone, children }: { tone?: ToneName; children?: ReactNode }) {
   const styles = useStyles();
-  const palette = usePalette();
-  return <View style={[styles.cell, tone ? { backgroundColor: palette[tone].tint } : styles.empty]}>{children}</View>;
+  const tints = useTints();
+  return <View style={[styles.cell, tone ? tints[tone] : styles.empty]}>{children}</View>;
 }
 
 export function Value({ side, differs, children }: { side: Side; differs: boolean; children: string }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, usePalette, type ToneName } from '@/theme';
+import { corner, size, space, useTints, type ToneName } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 export function Banner({ text, tone, icon, onPress, actionLabel, urgent = false }: Props) {
-  const style = [layout.row, styles.banner, { backgroundColor: usePalette()[tone].tint }];
+  const style = [layout.row, styles.banner, useTints()[tone]];
   const content = (
     <>
       <Icon name={icon} tone={tone} size={size.iconSmall} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, usePalette, type ToneName } from '@/theme';
+import { corner, size, space, usePalette, useTints, type ToneName } from '@/theme';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
@@ -34,7 +34,7 @@ interface TagProps {
 
 export function Tag({ label, tone = 'muted', icon, textStyle, maxScale }: TagProps) {
   return (
-    <View style={[styles.tag, { backgroundColor: usePalette()[tone].tint }]}>
+    <View style={[styles.tag, useTints()[tone]]}>
       {icon && <Icon name={icon} tone={tone} size={size.iconSmall} />}
       <Text kind="tag" tone={tone} maxScale={maxScale} style={textStyle}>
         {label}
