@@ -5,11 +5,12 @@ import {
   readClock,
   travels,
   weekdayOf,
+  type Duty,
   type Moment,
   type ZoneMode,
 } from '@crewsched/core';
 import type { TFunction } from 'i18next';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -18,7 +19,7 @@ import { carriedStep, dateSentence } from '@/lib/dateText';
 import { joinFacts } from '@/lib/format';
 import { isBlank, type DateView } from '@/lib/rosterViews';
 import { asSentences } from '@/lib/speech';
-import { corner, groupTones, size, space, themedStyles, usePalette } from '@/theme';
+import { corner, groupTones, size, space, themedStyles, useTints } from '@/theme';
 
 /** Seven columns leave no room to grow. The day's card has the same facts at full size. */
 const MAX_SCALE = 1.15;
@@ -49,9 +50,8 @@ const useStyles = themedStyles((palette) => ({
   line: { textAlign: 'center', maxWidth: '100%' },
 }));
 
-function linesOf(t: TFunction, { date, days, facts, context, coverage }: DateView, mode: ZoneMode) {
+function linesOf(t: TFunction, { date, days, facts, coverage }: DateView, duties: Duty[], mode: ZoneMode) {
   const time = (moment: Moment) => clockText(readClock(moment, mode, date));
-  const duties = days.flatMap((day) => asDuty(day, context) ?? []);
   const [first] = duties;
   if (first) return [first.day.dutyCode, time(first.ready), duties.length > 1 && `×${duties.length}`];
 
@@ -73,15 +73,18 @@ interface Props {
 export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const palette = usePalette();
+  const tints = useTints();
   const { view, now } = useDate(date);
+  // A turned month is painted first, and its cells' spoken sentences follow straight after.
+  const isPainted = useDeferredValue(date) === date;
   const { days, facts, pendingChange, updates, holiday, context, coverage } = view;
-  const source = days.find((day) => asDuty(day, context)) ?? days[0] ?? (facts?.carriedOver ?? facts?.beginsEarly)?.day;
+  const duties = days.flatMap((day) => asDuty(day, context) ?? []);
+  const source = duties[0]?.day ?? days[0] ?? (facts?.carriedOver ?? facts?.beginsEarly)?.day;
   const tone = groupTones[source ? dutyGroup(source, context) : facts?.stay ? 'FLIGHT' : 'OTHER'];
-  const lines = linesOf(t, view, mode).filter((line) => typeof line === 'string');
+  const lines = linesOf(t, view, duties, mode).filter((line) => typeof line === 'string');
   const dayOfMonth = Number(date.slice(8));
   const blankText = isBlank(view) ? t(`blank.${coverage}`) : undefined;
-  const sentence = dateSentence(t, view, { mode, now, isToday, blankText });
+  const sentence = isPainted && dateSentence(t, view, { mode, now, isToday, blankText });
   return (
     <Touchable
       testID={`cell-${date}`}
@@ -108,7 +111,7 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
       <View
         style={[
           styles.block,
-          (lines.length > 0 || coverage === 'loading') && { backgroundColor: palette[tone].tint },
+          (lines.length > 0 || coverage === 'loading') && tints[tone],
           facts?.trip && !facts.trip.isFirst && styles.joinsLeft,
           facts?.trip && !facts.trip.isLast && styles.joinsRight,
           pendingChange && styles.pending,

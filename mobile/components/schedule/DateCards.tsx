@@ -1,5 +1,5 @@
 import type { ZoneMode } from '@crewsched/core';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { dateSentence } from '@/lib/dateText';
@@ -20,12 +20,14 @@ interface Props {
 }
 
 /** A card for each of a date's duties, with the rest before it. */
-export function DateCards({ view, ...reading }: Props) {
+export function DateCards({ view, mode, now, isToday }: Props) {
   const { t } = useTranslation();
+  // A spoken time names its own zone, so it stays true while a new zone is painted first.
+  const spokenMode = useDeferredValue(mode);
   const { date, days, facts, pendingChange, updates, coverage } = view;
   const blankText = isBlank(view) ? t(`blank.${coverage}`) : undefined;
-  const occasion = { ...reading, blankText };
-  const sentence = dateSentence(t, view, occasion);
+  const sentence = dateSentence(t, view, { mode: spokenMode, now, isToday, blankText });
+  const occasion = { mode, now, isToday, blankText };
   const [firstRest, ...laterRests] = days.map(({ id }) => facts?.duties?.[id]?.restBefore);
   return (
     <>

@@ -1,4 +1,5 @@
 import { jobEnd, jobStart, type Job, type ZoneMode } from '@crewsched/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, layout } from '@/components/ui';
@@ -16,10 +17,11 @@ const styles = StyleSheet.create({
 
 export function JobLine({ job, date, mode }: { job: Job; date: string; mode: ZoneMode }) {
   const { t } = useTranslation();
+  const spokenMode = useDeferredValue(mode);
   return (
     <View style={layout.wrap}>
       <CodeChip kind="JOB" code={job.jobCode} />
-      <FlightLink job={job} label={spokenJob(t, job, mode, date)} style={[layout.wrap, layout.tall, styles.body]}>
+      <FlightLink job={job} label={spokenJob(t, job, spokenMode, date)} style={[layout.wrap, layout.tall, styles.body]}>
         <View style={styles.name}>
           <Text kind="strong">{routeLabel(job)}</Text>
           {job.place !== null && <Text kind="small">{job.place}</Text>}
