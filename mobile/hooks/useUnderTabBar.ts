@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTabBar } from '@/stores/tabBar';
@@ -11,20 +11,17 @@ const STREAM = { steps: 3, gapMs: 100 };
 export function useUnderTabBar() {
   const { bottom } = useSafeAreaInsets();
   const last = useRef({ offset: 0, atMs: 0, down: false, steps: 0 });
-  return useMemo(
-    () => ({
-      contentContainerStyle: { paddingHorizontal: space.lg, paddingBottom: bottom + size.tabBar + space.xxl },
-      scrollEventThrottle: 16,
-      onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
-        const offset = nativeEvent.contentOffset.y;
-        const atMs = Date.now();
-        const before = last.current;
-        const down = offset > before.offset;
-        const steps = down === before.down && atMs - before.atMs < STREAM.gapMs ? before.steps + 1 : 1;
-        last.current = { offset, atMs, down, steps };
-        if (steps >= STREAM.steps) useTabBar.setState({ shrunk: down && offset > 0 });
-      },
-    }),
-    [bottom],
-  );
+  return {
+    contentContainerStyle: { paddingHorizontal: space.lg, paddingBottom: bottom + size.tabBar + space.xxl },
+    scrollEventThrottle: 16,
+    onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+      const offset = nativeEvent.contentOffset.y;
+      const atMs = Date.now();
+      const before = last.current;
+      const down = offset > before.offset;
+      const steps = down === before.down && atMs - before.atMs < STREAM.gapMs ? before.steps + 1 : 1;
+      last.current = { offset, atMs, down, steps };
+      if (steps >= STREAM.steps) useTabBar.setState({ shrunk: down && offset > 0 });
+    },
+  };
 }

@@ -1,6 +1,6 @@
 import { addMonths, datesIn, monthRange } from '@crewsched/core';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { DateRow } from '@/components/schedule/DateRow';
@@ -55,7 +55,7 @@ export function MonthView({ month, onMonth }: { month: string; onMonth(month: st
   const [picked, setPicked] = useState<string>();
   const isFocused = useIsFocused();
   const gap = gapOfMonth(useRoster(), month);
-  const turn = useCallback((step: number) => onMonth(addMonths(month, step)), [month, onMonth]);
+  const turn = (step: number) => onMonth(addMonths(month, step));
   const { panHandlers, offset, dragging } = useSwipe(turn);
   return (
     <>

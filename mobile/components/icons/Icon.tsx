@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { size as sizes, usePalette, type ToneName } from '@/theme';
 import { glyphs, type IconName } from './meanings';
 import { Outline } from './Outline';
@@ -11,7 +10,7 @@ interface Props {
   label?: string;
 }
 
-export const Icon = memo(function Icon({ name, size = sizes.icon, tone = 'muted', label }: Props) {
+export function Icon({ name, size = sizes.icon, tone = 'muted', label }: Props) {
   const path = / d="([^"]+)"/.exec(glyphs[name].body)?.[1] ?? '';
   return <Outline path={path} size={size} color={usePalette()[tone].ink} label={label} />;
-});
+}

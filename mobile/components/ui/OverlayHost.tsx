@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 
 type Overlay = (close: () => void) => ReactNode;
 
@@ -10,7 +10,7 @@ const ShowOverlay = createContext<((overlay: Overlay) => void) | null>(null);
  */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const [overlay, setOverlay] = useState<Overlay>();
-  const show = useCallback((next: Overlay) => setOverlay(() => next), []);
+  const show = (next: Overlay) => setOverlay(() => next);
   return (
     <ShowOverlay value={show}>
       {children}
