@@ -11,7 +11,7 @@ import { isGapKind, type ScheduleRow } from './listRows';
 import { useRowWindow } from './useRowWindow';
 
 /** FlashList draws nothing new for 100 ms after rows are added above, so a fling needs this much in hand. */
-const DRAW_DISTANCE = 400;
+const DRAW_DISTANCE = 500;
 
 /** A row that shows less than this at the top does not name the month. */
 const SLIVER = 40;
