@@ -70,7 +70,7 @@ export function weightOf(impact: Impact): Weight {
   if (impact.kind === 'dutyAdded' && impact.replaces) return 'dayOffLost';
   if ('jobs' in impact && !impact.jobs.some(travels)) return 'other';
   if (impact.kind !== 'shift') return WEIGHTS[impact.kind];
-  const isSmall = Math.abs(impact.minutes) < SMALL_SHIFT_MIN;
+  const isSmall: boolean = isSmallShift(impact);
   if (isEarlierStart(impact)) return isSmall ? 'slightlyEarlierStart' : 'earlierStart';
   if (isSmall) return 'minor';
   return impact.edge === 'start' ? 'laterStart' : impact.minutes > 0 ? 'laterEnd' : 'other';
@@ -142,22 +142,15 @@ export function summarize(impacts: Impact[], now: number): Summary {
   return { lead, shown: heads.filter((impact) => shown.has(impact)).map(toLine), lines: heads.map(toLine) };
 }
 
-const VITAL_KINDS: Impact['kind'][] = [
-  'callOut',
-  'dutyAdded',
-  'dutyRemoved',
-  'startPlace',
-  'pickupRemoved',
-  'reportRemoved',
-];
+const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved'];
+
+const VITAL_KINDS: Impact['kind'][] = [...TURN_UP_KINDS, 'startPlace', 'pickupRemoved', 'reportRemoved'];
 
 /** Whoever missed it would be late, in the wrong place, or there for nothing. */
 const isVital = (impact: Impact) =>
   impact.kind === 'shift'
     ? callsOf(impact.duty).includes(impact.after) && isEarlierStart(impact)
     : VITAL_KINDS.includes(impact.kind);
-
-const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved'];
 
 const saysWhenToTurnUp = (impact: Impact) =>
   impact.kind === 'shift' ? impact.edge === 'start' : TURN_UP_KINDS.includes(impact.kind);

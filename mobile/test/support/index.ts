@@ -1,4 +1,4 @@
-import { addDays, jstDate, monthOf, monthRange } from '@crewsched/core';
+import { addDays, jstDate } from '@crewsched/core';
 import { render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -16,7 +16,6 @@ export const server = clientsFor(process.env.TEST_SERVER_URL!);
 
 export const today = jstDate(Date.now());
 export const inDays = (days: number) => addDays(today, days);
-export const thisMonth = monthRange(monthOf(today));
 
 /** A new person on the server, with the office's side of their roster. */
 export async function newCrew() {
