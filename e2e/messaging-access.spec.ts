@@ -1,5 +1,5 @@
-import en from '../mobile/locales/en.json' with { type: 'json' };
-import ja from '../mobile/locales/ja.json' with { type: 'json' };
+import { en } from '../mobile/locales/en';
+import { ja } from '../mobile/locales/ja';
 import {
   button,
   doubleTextSize,

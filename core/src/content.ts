@@ -24,6 +24,7 @@ const JOB_CLASSES = {
   id: 'derived',
   startOffsetMin: 'derived',
   endOffsetMin: 'derived',
+  status: 'derived',
 } as const satisfies Record<keyof Job | keyof JobInput, Exclude<FieldClass, 'information'>>;
 
 const DAY_CLASSES = {

@@ -9,6 +9,7 @@ export * from './context';
 export * from './dates';
 export * from './days';
 export * from './duty';
+export * from './flightNews';
 export * from './impact/review';
 export * from './impact/summary';
 export * from './inputs';

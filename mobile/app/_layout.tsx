@@ -8,6 +8,7 @@ import { FaultScreen } from '@/components/session/FaultScreen';
 import { SessionProvider } from '@/components/session/SessionProvider';
 import { useLaunch } from '@/components/session/useLaunch';
 import { ToastHost } from '@/components/ui';
+import { useScheme } from '@/hooks/useScheme';
 import { languageOf } from '@/lib/i18n';
 import { useAccount } from '@/services/session/account';
 import { announceLanguage } from '@/services/shell';
@@ -54,10 +55,11 @@ function Screens({ signedIn }: { signedIn: boolean }) {
 export default function RootLayout() {
   const isReady = useLaunch();
   const session = useAccount((account) => account.session);
+  const scheme = useScheme();
   if (!isReady) return null;
   return (
-    <PaletteProvider>
-      <StatusBar style="auto" />
+    <PaletteProvider scheme={scheme}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <SessionProvider key={session?.userId} session={session}>
         <Screens signedIn={session !== null} />
         {session && <AlertHost />}

@@ -1,7 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from '@/locales/en.json';
-import ja from '@/locales/ja.json';
+import { en } from '@/locales/en';
+import { ja } from '@/locales/ja';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

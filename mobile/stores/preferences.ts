@@ -4,16 +4,24 @@ import { persist } from 'zustand/middleware';
 import { i18n, type Language } from '@/lib/i18n';
 import { systemLanguageCode } from '@/lib/systemLanguage';
 import { rowStorage } from '@/services/disk';
+import type { Scheme } from '@/theme';
 
 interface Preferences {
   timeZoneMode: ZoneMode;
   view: 'LIST' | 'CALENDAR';
   language: Language | 'system';
+  appearance: Scheme | 'system';
   /** The server's clock minus the phone's. Kept, since a wrong phone clock stays wrong offline. */
   clockSkewMs: number;
 }
 
-const DEFAULTS: Preferences = { timeZoneMode: 'JST', view: 'LIST', language: 'system', clockSkewMs: 0 };
+const DEFAULTS: Preferences = {
+  timeZoneMode: 'JST',
+  view: 'LIST',
+  language: 'system',
+  appearance: 'system',
+  clockSkewMs: 0,
+};
 
 export const usePreferences = create(
   persist(() => DEFAULTS, { name: 'preferences', storage: rowStorage<Preferences>(), skipHydration: true }),

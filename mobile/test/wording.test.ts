@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n';
-import en from '@/locales/en.json';
-import ja from '@/locales/ja.json';
+import { en } from '@/locales/en';
+import { ja } from '@/locales/ja';
 
 const flatten = (tree: object, prefix = ''): [string, string][] =>
   Object.entries(tree).flatMap(([key, value]) =>

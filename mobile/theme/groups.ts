@@ -3,10 +3,10 @@ import type { ToneName } from './tokens';
 
 /** Amber and red are left for pending changes and limits. */
 export const groupTones: Record<CodeGroup, ToneName> = {
-  FLIGHT: 'accent',
+  FLIGHT: 'solid',
   STANDBY: 'info',
   GROUND: 'muted',
-  OFF: 'good',
-  LEAVE: 'calm',
+  OFF: 'accent',
+  LEAVE: 'accent',
   OTHER: 'muted',
 };

@@ -1,6 +1,6 @@
 export * from './groups';
 export * from './palette';
 export * from './textPlatform';
-export * from './tints';
 export * from './tokens';
+export * from './tones';
 export * from './typography';

@@ -1,13 +1,14 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { weakMapMemoize } from 'reselect';
 import { palettes, type Palette } from './tokens';
 
 const PaletteContext = createContext(palettes.light);
 
-export function PaletteProvider({ children }: { children: ReactNode }) {
-  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  return <PaletteContext value={palette}>{children}</PaletteContext>;
+export type Scheme = keyof typeof palettes;
+
+export function PaletteProvider({ scheme, children }: { scheme: Scheme; children: ReactNode }) {
+  return <PaletteContext value={palettes[scheme]}>{children}</PaletteContext>;
 }
 
 export const usePalette = () => use(PaletteContext);

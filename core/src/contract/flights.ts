@@ -3,6 +3,20 @@ import { AirportInput, Instant, InstantInput, IsoDate, OffsetMin, name, text } f
 
 const Count = z.int().min(0).max(10_000).default(0);
 
+/** The latest word on a flight. Each one replaces the one before, whole. */
+export const FlightStatus = z.object({
+  asOf: Instant,
+  etdUtc: Instant.nullable(),
+  etaUtc: Instant.nullable(),
+  atdUtc: Instant.nullable(),
+  ataUtc: Instant.nullable(),
+  cancelled: z.boolean(),
+  divertedTo: z.string().nullable(),
+  departureOffsetMin: OffsetMin.nullable().describe('Of the actual time, else the estimated one'),
+  arrivalOffsetMin: OffsetMin.nullable().describe('The same, at the airport of a diversion if there is one'),
+});
+export type FlightStatus = z.infer<typeof FlightStatus>;
+
 export const FlightInput = z.object({
   flightNo: name(12),
   aircraftType: name(24),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_DUTIES_PER_DATE, MAX_JOBS_PER_DAY, MAX_RANGE_DAYS } from '../inputs';
+import { FlightStatus } from './flights';
 import { AirportInput, Code, Id, Instant, InstantInput, IsoDate, OffsetMin, name, text } from './primitives';
 
 export const Job = z.object({
@@ -18,6 +19,7 @@ export const Job = z.object({
   arrTz: z.string(),
   startOffsetMin: OffsetMin,
   endOffsetMin: OffsetMin,
+  status: FlightStatus.optional().describe('Absent until the office sends one for the flight'),
 });
 export type Job = z.infer<typeof Job>;
 

@@ -8,7 +8,7 @@ import { pushGateway } from '@/services/push/gateway';
 import { deviceQuery } from '@/services/queries/device';
 
 const LOOKS = {
-  on: { name: 'alerts', tone: 'good' },
+  on: { name: 'alerts', tone: 'accent' },
   unconfirmed: { name: 'warning', tone: 'warning' },
   off: { name: 'alertsOff', tone: 'warning' },
   unavailable: { name: 'alertsOff', tone: 'muted' },

@@ -34,7 +34,7 @@ const useStyles = themedStyles((palette) => ({
     overflow: 'hidden',
     textAlign: 'center',
   },
-  today: { backgroundColor: palette.accent.ink },
+  today: { backgroundColor: palette.fill.tint },
   holiday: { textDecorationLine: 'underline' },
   block: {
     flexGrow: 1,
@@ -42,7 +42,7 @@ const useStyles = themedStyles((palette) => ({
     marginHorizontal: space.hair,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.button,
+    borderRadius: corner.cell,
   },
   joinsLeft: { marginLeft: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   joinsRight: { marginRight: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
@@ -97,7 +97,7 @@ export const DayCell = memo(function DayCell({ date, mode, isToday, onPress }: P
         <Text
           kind="smallStrong"
           maxScale={MAX_SCALE}
-          tone={isToday ? 'onAccent' : holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
+          tone={isToday ? 'fill' : holiday || weekdayOf(date) === 0 ? 'danger' : undefined}
           style={[styles.number, isToday && styles.today, holiday && styles.holiday]}
         >
           {dayOfMonth}

@@ -8,7 +8,7 @@ import { selectContext } from '@/lib/rosterViews';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 
-const TONES = { pending: 'warning', approved: 'good', replaced: 'muted', withdrawn: 'muted' } as const;
+const TONES = { pending: 'warning', approved: 'accent', replaced: 'muted', withdrawn: 'muted' } as const;
 
 function standingOf({ status, supersededBy }: ScheduleChange): keyof typeof TONES {
   if (status === 'SUPERSEDED') return supersededBy ? 'replaced' : 'withdrawn';

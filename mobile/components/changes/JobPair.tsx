@@ -23,7 +23,7 @@ import { asSentences, spokenJob } from '@/lib/speech';
 import { space, textScale } from '@/theme';
 import { Cell, Pair, Value, marks } from './cells';
 
-const TONES = { same: 'muted', changed: 'warning', added: 'good', removed: 'danger', moved: 'info' } as const;
+const TONES = { same: 'muted', changed: 'warning', added: 'accent', removed: 'danger', moved: 'info' } as const;
 
 /** Of "10:00 – 11:35" at the usual text size. */
 const TIMES_WIDTH = 80;

@@ -31,11 +31,12 @@ import megaphoneGlyph from '@iconify-icons/uil/megaphone';
 import messageGlyph from '@iconify-icons/uil/message';
 import moonGlyph from '@iconify-icons/uil/moon';
 import paperclipGlyph from '@iconify-icons/uil/paperclip';
+import phoneGlyph from '@iconify-icons/uil/phone';
 import planeGlyph from '@iconify-icons/uil/plane';
 import redoGlyph from '@iconify-icons/uil/redo';
 import searchGlyph from '@iconify-icons/uil/search';
 import timesGlyph from '@iconify-icons/uil/times';
-import userCircleGlyph from '@iconify-icons/uil/user-circle';
+import userGlyph from '@iconify-icons/uil/user';
 import utensilsGlyph from '@iconify-icons/uil/utensils';
 
 export const glyphs = {
@@ -47,7 +48,7 @@ export const glyphs = {
   change: exchangeGlyph,
   notices: megaphoneGlyph,
   chat: commentAltDotsGlyph,
-  account: userCircleGlyph,
+  account: userGlyph,
   passport: globeGlyph,
   meal: utensilsGlyph,
   memo: fileAltGlyph,
@@ -77,6 +78,7 @@ export const glyphs = {
   alerts: bellGlyph,
   alertsOff: bellSlashGlyph,
   document: fileGlyph,
+  call: phoneGlyph,
 };
 
 export type IconName = keyof typeof glyphs;

@@ -10,6 +10,7 @@ import { usePagedList } from '@/hooks/usePagedList';
 import { useRoster } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
 import { selectPending } from '@/lib/rosterViews';
+import { vibrateFor } from '@/services/haptics';
 import { conversationsQuery } from '@/services/queries/conversations';
 import { useTabBar } from '@/stores/tabBar';
 import { corner, depth, size, space, themedStyles } from '@/theme';
@@ -30,17 +31,15 @@ const useStyles = themedStyles((palette) => ({
   bar: {
     flexDirection: 'row',
     minHeight: size.tabBar,
-    padding: space.xs,
+    padding: space.xs + space.hair,
     borderRadius: corner.pill,
-    borderWidth: 1,
-    borderColor: palette.line,
     backgroundColor: IS_BLURRED ? undefined : palette.card,
     boxShadow: depth.floating,
     transformOrigin: 'bottom',
   },
   blur: { borderRadius: corner.pill, overflow: 'hidden', backgroundColor: palette.frosted },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.hair, borderRadius: corner.pill },
-  current: { backgroundColor: palette.accent.tint },
+  current: { backgroundColor: palette.fill.tint },
   badge: { position: 'absolute', top: space.hair, left: '56%' },
 }));
 
@@ -66,7 +65,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         {IS_BLURRED && <BlurView intensity={60} style={[StyleSheet.absoluteFill, styles.blur]} />}
         {TABS.map(([route, name, icon]) => {
           const current = state.routes[state.index]?.name === route;
-          const tone = current ? 'accent' : 'muted';
+          const tone = current ? 'fill' : 'muted';
           const label = t(`tabs.${name}`);
           const count = counts[name];
           return (
@@ -75,10 +74,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
               role="tab"
               aria-selected={current}
               aria-label={count ? t('tabs.withCount', { label, value: count }) : label}
-              onPress={() => navigation.navigate(route)}
+              onPress={() => {
+                vibrateFor('choice');
+                navigation.navigate(route);
+              }}
               style={[styles.tab, current && styles.current]}
             >
-              <Icon name={icon} tone={tone} size={size.iconLarge} />
+              <Icon name={icon} tone={tone} />
               <Text kind="tiny" tone={tone} maxScale={1.2}>
                 {label}
               </Text>

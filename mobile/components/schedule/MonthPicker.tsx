@@ -12,7 +12,7 @@ import { selectSpan } from './rosterOutline';
 
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  month: { width: '25%', borderRadius: corner.button },
+  month: { width: '25%', borderRadius: corner.input },
   chosen: { backgroundColor: palette.accent.tint },
   outside: { opacity: 0.35 },
   arrow: { width: size.target },

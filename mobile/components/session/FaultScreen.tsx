@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Empty, Page, PageScroll, Text } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { useScheme } from '@/hooks/useScheme';
 import { failureText } from '@/lib/apiError';
 import { syncFromScratch } from '@/services/queries/sync';
 import { useAccount } from '@/services/session/account';
@@ -28,7 +29,7 @@ export function FaultScreen({ error, retry }: ErrorBoundaryProps) {
   }
 
   return (
-    <PaletteProvider>
+    <PaletteProvider scheme={useScheme()}>
       <Page>
         <PageScroll>
           <Empty icon="warning" title={t('fault.title')} hint={t('fault.hint')} />

@@ -19,20 +19,22 @@ interface ButtonProps {
 const useStyles = themedStyles((palette) => ({
   base: {
     justifyContent: 'center',
-    borderRadius: corner.button,
+    borderRadius: corner.pill,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },
-  primary: { minHeight: size.control, backgroundColor: palette.accent.ink },
-  secondary: { minHeight: size.control, borderWidth: 1, borderColor: palette.outline },
+  primary: { minHeight: size.control, backgroundColor: palette.fill.tint },
+  secondary: { minHeight: size.control, backgroundColor: palette.muted.tint },
   quiet: { minHeight: size.target },
+  disc: { borderRadius: corner.pill, backgroundColor: palette.card },
 }));
 
-const LABEL_TONES = { primary: 'onAccent', secondary: undefined, quiet: 'accent' } as const;
+const LABEL_TONES = { primary: 'fill', secondary: 'plain', quiet: 'accent' } as const;
 
 export function Button({ label, onPress, kind = 'primary', icon, busy = false, style }: ButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const tone = LABEL_TONES[kind];
   return (
     <Touchable
       aria-label={label}
@@ -42,11 +44,11 @@ export function Button({ label, onPress, kind = 'primary', icon, busy = false, s
       style={[layout.row, styles.base, styles[kind], style]}
     >
       {busy ? (
-        <ActivityIndicator aria-label={label} color={kind === 'primary' ? palette.onAccent : palette.accent.ink} />
+        <ActivityIndicator aria-label={label} color={palette[tone].ink} />
       ) : (
-        icon && <Icon name={icon} tone="accent" />
+        icon && <Icon name={icon} tone={tone} />
       )}
-      <Text kind="strong" tone={LABEL_TONES[kind]} style={layout.centered}>
+      <Text kind={kind === 'quiet' ? 'strong' : 'subheading'} tone={tone} style={layout.centered}>
         {label}
       </Text>
     </Touchable>
@@ -58,19 +60,18 @@ interface IconButtonProps {
   label: string;
   onPress(): void;
   tone?: ToneName;
+  /** Leaves out the disc, for a button inside a field, a banner or a card. */
+  bare?: boolean;
   /** Shows a spinner. The button still works, so that a stuck request can be replaced. */
   busy?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone = 'muted', busy = false }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, tone = 'plain', bare = false, busy = false }: IconButtonProps) {
+  const styles = useStyles();
   const palette = usePalette();
   return (
-    <Touchable aria-label={label} aria-busy={busy} onPress={onPress} style={layout.target}>
-      {busy ? (
-        <ActivityIndicator aria-hidden color={palette[tone].ink} />
-      ) : (
-        <Icon name={icon} tone={tone} size={size.iconLarge} />
-      )}
+    <Touchable aria-label={label} aria-busy={busy} onPress={onPress} style={[layout.target, !bare && styles.disc]}>
+      {busy ? <ActivityIndicator aria-hidden color={palette[tone].ink} /> : <Icon name={icon} tone={tone} />}
     </Touchable>
   );
 }

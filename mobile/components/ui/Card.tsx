@@ -1,14 +1,11 @@
 import { View, type ViewProps } from 'react-native';
-import { corner, depth, space, themedStyles } from '@/theme';
+import { corner, space, themedStyles } from '@/theme';
 import { Touchable } from './Touchable';
 
 const useStyles = themedStyles((palette) => ({
   card: {
     backgroundColor: palette.card,
     borderRadius: corner.card,
-    borderWidth: 1,
-    borderColor: palette.line,
-    boxShadow: depth.card,
     padding: space.lg,
     gap: space.sm,
   },

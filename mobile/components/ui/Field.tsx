@@ -20,7 +20,7 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderRadius: corner.input,
     borderColor: palette.outline,
-    backgroundColor: palette.muted.tint,
+    backgroundColor: palette.card,
     color: palette.text,
     outlineColor: palette.accent.ink,
   },
@@ -67,6 +67,7 @@ export function Field({ label, error, secret = false, ...input }: Props) {
         {secret && (
           <View style={styles.button}>
             <IconButton
+              bare
               icon={revealed ? 'conceal' : 'reveal'}
               label={t(revealed ? 'common.conceal' : 'common.reveal')}
               onPress={() => setRevealed(!revealed)}

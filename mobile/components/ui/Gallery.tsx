@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { routes } from '@/constants/routes';
 import { showToast } from '@/stores/toast';
-import { typeScale, type TextKind } from '@/theme';
+import { TONE_NAMES, typeScale, type TextKind, type ToneName } from '@/theme';
 import {
   BackHeader,
   Banner,
@@ -20,17 +20,15 @@ import {
   layout,
 } from '.';
 
-const TONES = ['accent', 'muted', 'good', 'calm', 'info', 'warning', 'danger'] as const;
-
 /** Every part of the kit on one page, for development. */
 export function Gallery() {
-  const [tone, setTone] = useState<(typeof TONES)[number]>('accent');
+  const [tone, setTone] = useState<ToneName>('accent');
   const [sheetOpen, setSheetOpen] = useState(false);
   return (
     <Page>
       <BackHeader title="Gallery" parent={routes.schedule} />
       <PageScroll>
-        <Segmented label="Tone" options={TONES} labelOf={String} value={tone} onChange={setTone} />
+        <Segmented label="Tone" options={TONE_NAMES} labelOf={String} value={tone} onChange={setTone} />
         <Card>
           {(Object.keys(typeScale) as TextKind[]).map((kind) => (
             <Text key={kind} kind={kind} tone={tone}>

@@ -12,10 +12,9 @@ import { Text } from './Text';
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  header: { paddingVertical: space.sm, paddingRight: space.lg },
-  tabHeader: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
-  footer: { gap: space.sm, paddingTop: space.md, borderTopWidth: 1, borderColor: palette.line },
-  title: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, flexGrow: 1 },
+  header: { paddingVertical: space.sm, paddingHorizontal: space.lg, rowGap: space.sm },
+  tabHeader: { paddingTop: space.sm, paddingHorizontal: space.lg },
+  footer: { gap: space.sm, paddingTop: space.md },
   tools: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -69,8 +68,8 @@ export function BackHeader({ title, parent, children }: BackHeaderProps) {
   const goBack = () => (router.canGoBack() ? router.back() : router.replace(parent));
   return (
     <View style={[layout.wrap, styles.header]}>
-      <View style={styles.title}>
-        <IconButton icon="back" tone="accent" label={t('common.back')} onPress={goBack} />
+      <View style={[layout.row, layout.grow]}>
+        <IconButton icon="back" label={t('common.back')} onPress={goBack} />
         <Text kind="heading" role="heading" maxScale={PINNED_TEXT_SCALE}>
           {title}
         </Text>
@@ -101,7 +100,7 @@ export function TabHeader({ title, children }: { title: ReactNode; children?: Re
 }
 
 export const SectionTitle = ({ children }: { children: string }) => (
-  <Text kind="smallStrong" tone="muted" role="heading" aria-level={2}>
+  <Text kind="subheading" role="heading" aria-level={2}>
     {children}
   </Text>
 );

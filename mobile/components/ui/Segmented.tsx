@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { vibrateFor } from '@/services/haptics';
 import { PINNED_TEXT_SCALE, corner, space, themedStyles } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
@@ -17,20 +18,12 @@ const useStyles = themedStyles((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     maxWidth: '100%',
-    borderRadius: corner.sheet,
+    borderRadius: corner.input,
     backgroundColor: palette.muted.tint,
   },
-  option: { padding: space.hair, alignItems: 'stretch' },
-  pill: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.md - space.hair,
-    borderRadius: corner.sheet,
-    borderWidth: 1,
-    borderColor: 'transparent',
-  },
-  chosen: { backgroundColor: palette.accent.tint, borderColor: palette.accent.ink },
+  // The border is the track's margin around the chosen option, and part of the target.
+  option: { paddingHorizontal: space.sm, borderRadius: corner.input, borderWidth: 3, borderColor: palette.muted.tint },
+  chosen: { backgroundColor: palette.solid.tint },
 }));
 
 export function Segmented<Value extends string>({ label, options, labelOf, value, onChange }: Props<Value>) {
@@ -43,14 +36,15 @@ export function Segmented<Value extends string>({ label, options, labelOf, value
           aria-label={labelOf(option)}
           aria-pressed={option === value}
           accessibilityState={{ selected: option === value }}
-          onPress={() => onChange(option)}
-          style={[layout.target, styles.option]}
+          onPress={() => {
+            vibrateFor('choice');
+            onChange(option);
+          }}
+          style={[layout.target, styles.option, option === value && styles.chosen]}
         >
-          <View style={[styles.pill, option === value && styles.chosen]}>
-            <Text kind="smallStrong" maxScale={PINNED_TEXT_SCALE} tone={option === value ? 'accent' : 'muted'}>
-              {labelOf(option)}
-            </Text>
-          </View>
+          <Text kind="smallStrong" maxScale={PINNED_TEXT_SCALE} tone={option === value ? 'solid' : undefined}>
+            {labelOf(option)}
+          </Text>
         </Touchable>
       ))}
     </View>

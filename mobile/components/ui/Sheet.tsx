@@ -14,14 +14,17 @@ const useStyles = themedStyles((palette) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.backdrop },
   panel: {
     flexShrink: 1,
-    backgroundColor: palette.card,
+    backgroundColor: palette.page,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.line,
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
   },
-  head: { paddingLeft: space.lg, paddingRight: space.xs, paddingTop: space.md, paddingBottom: space.xs },
+  head: { paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
 }));
 
-/** A bottom styles. It is open for as long as it is rendered. */
+/** A bottom sheet. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, children }: { title: string; onClose(): void; children: ReactNode }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, usePalette, useTints, type ToneName } from '@/theme';
+import { corner, size, space, useTints, type ToneName } from '@/theme';
 import { Text } from './Text';
 
 const styles = StyleSheet.create({
@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     gap: space.xs,
     borderRadius: corner.card,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.sm + space.hair,
     paddingVertical: space.xs,
   },
   count: {
@@ -45,11 +45,11 @@ export function Tag({ label, tone = 'muted', icon, textStyle, maxScale }: TagPro
 
 /** A number in a red disc, or nothing at 0. */
 export function CountBadge({ count, testID }: { count: number; testID?: string }) {
-  const palette = usePalette();
+  const tints = useTints();
   if (count === 0) return null;
   return (
-    <View testID={testID} style={[styles.count, { backgroundColor: palette.danger.ink }]}>
-      <Text kind="tag" tone="onAccent" maxScale={1.3}>
+    <View testID={testID} style={[styles.count, tints.alarm]}>
+      <Text kind="tag" tone="alarm" maxScale={1.3}>
         {count}
       </Text>
     </View>

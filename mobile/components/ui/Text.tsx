@@ -1,27 +1,16 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { manualTextScale, themedStyles, typeScale, type TextKind, type ToneName } from '@/theme';
+import { manualTextScale, typeScale, useInks, type TextKind, type ToneName } from '@/theme';
+import { layout } from './layout';
 
 interface Props extends TextProps {
   /** `inherit` is for a span inside other text. */
   kind?: TextKind | 'inherit';
-  tone?: ToneName | 'onAccent';
+  tone?: ToneName;
   /** Caps the system's text size, for labels in a grid of fixed width whose facts are also shown in full elsewhere. */
   maxScale?: number;
 }
 
 const kinds = StyleSheet.create(typeScale);
-
-const useInks = themedStyles(({ text, onAccent, muted, accent, warning, danger, good, info, calm }) => ({
-  base: { color: text, flexShrink: 1 },
-  onAccent: { color: onAccent },
-  muted: { color: muted.ink },
-  accent: { color: accent.ink },
-  warning: { color: warning.ink },
-  danger: { color: danger.ink },
-  good: { color: good.ink },
-  info: { color: info.ink },
-  calm: { color: calm.ink },
-}));
 
 export function textStyle(kind: TextKind, maxScale = Infinity) {
   if (manualTextScale === 1) return kinds[kind];
@@ -35,6 +24,6 @@ export function textStyle(kind: TextKind, maxScale = Infinity) {
 
 export function Text({ kind = 'body', tone, maxScale, style, ...rest }: Props) {
   const inks = useInks();
-  const own = kind === 'inherit' ? null : [inks.base, textStyle(kind, maxScale)];
+  const own = kind === 'inherit' ? null : [inks.plain, layout.shrink, textStyle(kind, maxScale)];
   return <NativeText maxFontSizeMultiplier={maxScale} style={[own, tone && inks[tone], style]} {...rest} />;
 }

@@ -9,7 +9,12 @@ const VISIBLE_MS = 4000;
 
 const useStyles = themedStyles((palette) => ({
   anchor: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
-  toast: { backgroundColor: palette.text, borderRadius: corner.input, padding: space.md, boxShadow: depth.floating },
+  toast: {
+    backgroundColor: palette.solid.tint,
+    borderRadius: corner.input,
+    padding: space.md,
+    boxShadow: depth.floating,
+  },
 }));
 
 export function ToastHost() {
@@ -26,7 +31,7 @@ export function ToastHost() {
     <View role="status" style={[styles.anchor, { bottom: bottom + size.tabBar + space.xl }]}>
       {toast && (
         <View style={styles.toast}>
-          <Text tone="onAccent">{toast.text}</Text>
+          <Text tone="solid">{toast.text}</Text>
         </View>
       )}
     </View>

@@ -8,6 +8,7 @@ export * from './OverlayHost';
 export * from './Page';
 export * from './Segmented';
 export * from './Sheet';
+export * from './Spotlight';
 export * from './States';
 export * from './Tag';
 export * from './Text';

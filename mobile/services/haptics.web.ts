@@ -1,0 +1,2 @@
+/** A browser can only buzz, which is too coarse for a tap. */
+export const vibrateFor: (event: string) => void = () => undefined;
