@@ -1,12 +1,18 @@
 import type { Alert } from '@crewsched/core';
 import type { Href } from 'expo-router';
 
+/** One column of a change's comparison. A flight opened from it is shown as that column has it. */
+export interface ChangeColumn {
+  changeId: string;
+  side: 'before' | 'after';
+}
+
 export const routes = {
   schedule: '/',
   scheduleAt: (date: string): Href => ({ pathname: '/', params: { date } }),
   changes: '/changes',
   change: (id: string): Href => ({ pathname: '/changes/[id]', params: { id } }),
-  flight: (id: string): Href => ({ pathname: '/flights/[id]', params: { id } }),
+  flight: (id: string, column?: ChangeColumn): Href => ({ pathname: '/flights/[id]', params: { id, ...column } }),
   notices: '/notices',
   notice: (id: string): Href => ({ pathname: '/notices/[id]', params: { id } }),
   chat: '/chat',

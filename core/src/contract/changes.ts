@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { Instant, IsoDate, Password } from './primitives';
+import { Instant, IsoDate } from './primitives';
 import { DutyDay } from './roster';
 
 export const ChangeStatus = z.enum(['PENDING', 'APPROVED', 'SUPERSEDED']);
@@ -22,5 +22,3 @@ export const ScheduleChange = z.object({
   supersededBy: z.string().nullable().describe('Null on a superseded change means that staff withdrew it'),
 });
 export type ScheduleChange = z.infer<typeof ScheduleChange>;
-
-export const ApprovalRequest = z.object({ password: Password });

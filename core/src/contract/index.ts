@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './approval';
 export * from './changes';
 export * from './flights';
 export * from './messaging';

@@ -17,6 +17,7 @@ import { places } from '../../resources/places/routes';
 import { push } from '../../resources/push/routes';
 import { codes } from '../../resources/reference/codes';
 import { holidays } from '../../resources/reference/holidays';
+import { approvals } from '../../resources/rosters/changes/approval-routes';
 import { changes } from '../../resources/rosters/changes/routes';
 import { flights } from '../../resources/rosters/flights/routes';
 import { rosters } from '../../resources/rosters/routes';
@@ -40,6 +41,7 @@ const RESOURCES: Resource[] = [
   accounts,
   rosters,
   changes,
+  approvals,
   flights,
   codes,
   places,

@@ -1,9 +1,8 @@
-import { ApprovalRequest, IdParams, OfficeChangeQuery, Paging, ScheduleChange } from '@crewsched/core/contract';
+import { IdParams, OfficeChangeQuery, Paging, ScheduleChange } from '@crewsched/core/contract';
 import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { sendJson, sendVersioned } from '../../../platform/http/replies';
 import type { Resource } from '../../../platform/resource';
-import { createApprover } from './approval';
 import { listAllChanges, listOwnChanges } from './lists';
 import { getChangeRow } from './store';
 
@@ -12,7 +11,6 @@ const Changes = z.array(ScheduleChange);
 export const changes: Resource = {
   crew(api, services) {
     const { db } = services.database;
-    const approve = createApprover(services);
 
     api.get(
       '/changes',
@@ -32,20 +30,6 @@ export const changes: Resource = {
       { schema: { summary: 'One change', params: IdParams, response: { 200: ScheduleChange } } },
       async ({ session, params }, reply) =>
         sendJson(reply, (await getChangeRow(db, session.accountId, params.id)).json),
-    );
-
-    api.post(
-      '/changes/:id/approve',
-      {
-        schema: {
-          summary: 'Approve a change with the crew-system password',
-          description: '403 for a wrong password, 409 for a superseded change, and 423 during a lockout.',
-          params: IdParams,
-          body: ApprovalRequest,
-          response: { 200: ScheduleChange },
-        },
-      },
-      ({ session, params, body }) => approve(session.accountId, params.id, body.password),
     );
   },
 

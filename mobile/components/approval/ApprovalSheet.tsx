@@ -2,6 +2,7 @@ import { APPROVAL_TRIES, hoursAndMinutes, type ScheduleChange } from '@crewsched
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReview } from '@/components/changes/useChange';
 import { Banner, Button, Field, Sheet, Text, layout } from '@/components/ui';
 import { failureText } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
@@ -10,7 +11,6 @@ import { useToday } from '@/stores/clock';
 import { showToast } from '@/stores/toast';
 import { NextCallLines } from './NextCallLines';
 import { useApproval } from './useApproval';
-import { useReview } from './useChange';
 
 export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onClose(): void }) {
   const { t } = useTranslation();
