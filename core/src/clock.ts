@@ -20,7 +20,7 @@ export interface ClockReading {
 }
 
 /** Only the offset token is used: the library's clock text is an hour out inside the phone's own daylight-saving gap. */
-function zoneOffsetMin(utc: string, zone: string): number {
+export function zoneOffsetMin(utc: string, zone: string): number {
   const offset = formatInTimeZone(utc, zone, 'xxx');
   const minutes = Number(offset.slice(1, 3)) * 60 + Number(offset.slice(4, 6));
   return offset.startsWith('-') ? -minutes : minutes;

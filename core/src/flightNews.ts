@@ -40,3 +40,9 @@ export function newsFrom(status: FlightStatus, scheduledDeparture: Moment, sched
 }
 
 export const newsOf = (job: Job) => job.status && newsFrom(job.status, jobStart(job), jobEnd(job));
+
+/** Cancelled, diverted, or yet to arrive and off its schedule. */
+export const isDisrupted = ({ state, departure, arrival }: FlightNews) =>
+  state === 'cancelled' ||
+  state === 'diverted' ||
+  (state !== 'arrived' && (Boolean(departure?.shiftMin) || (arrival?.shiftMin ?? 0) > 0));

@@ -18,6 +18,7 @@ export * from './kept';
 export * from './limits';
 export * from './lists';
 export * from './outlook';
+export * from './ownClock';
 export * from './timeline';
 export * from './totals';
 export * from './upgrade';

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   clockText,
   hoursAndMinutes,
   inJapan,
@@ -68,6 +69,8 @@ export function durationLabel(t: TFunction, minutes: number): string {
   const length = Math.abs(minutes);
   return (minutes < 0 ? '−' : '') + unitsLabel(t, { hours: Math.floor(length / 60), minutes: length % 60 });
 }
+
+export const minutesUntil = (utc: string, now: number) => Math.ceil((Date.parse(utc) - now) / MINUTE_MS);
 
 /** Exact for up to two days. Beyond that, days and whole hours read faster. It never rounds up. */
 export function waitLabel(t: TFunction, minutes: number): string {

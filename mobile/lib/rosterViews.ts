@@ -3,10 +3,12 @@ import {
   buildTimeline,
   changeCovers,
   daysByDate,
+  jstDate,
   monthOf,
   monthRange,
   monthsIn,
   mostUrgentFirst,
+  ownClockAt,
   rangeAround,
   reviewChange,
   rosterContext,
@@ -71,6 +73,12 @@ export const selectPendingOn = (roster: Roster, date: string) =>
   );
 
 const whereabouts = weakMapMemoize(whereaboutsOf);
+
+const selectWhereabouts = (roster: Roster, epochMs: number) =>
+  whereabouts(selectDaysAround(roster, monthOf(jstDate(epochMs))), selectContext(roster));
+
+export const selectOwnClock = (roster: Roster, epochMs: number) =>
+  ownClockAt(epochMs, selectWhereabouts(roster, epochMs), selectContext(roster));
 
 const timeline = weakMapMemoize((days: DutyDay[], rules: RosterContext, month: string) =>
   buildTimeline(whereabouts(days, rules), monthRange(month)),

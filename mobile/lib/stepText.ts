@@ -1,31 +1,11 @@
 // The words for a duty's steps and places, shared by cards, summaries, the top panel and the calendar file.
-import {
-  readClock,
-  travels,
-  type Job,
-  type Moment,
-  type RosterContext,
-  type Step,
-  type ZoneMode,
-} from '@crewsched/core';
+import { readClock, travels, type Job, type Moment, type Step, type ZoneMode } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import { fullDate, zoneLabel } from './format';
-import { languageOf } from './i18n';
 
 export const jobName = (job: Job) => job.flightNo ?? job.jobCode;
 
-export function cityName(t: TFunction, airport: string, context: RosterContext): string {
-  const place = context.placeOf(airport);
-  return (languageOf(t) === 'ja' && place?.cityJa) || place?.city || airport;
-}
-
-export function airportWithCity(t: TFunction, airport: string, context: RosterContext): string {
-  const city = cityName(t, airport, context);
-  return city === airport ? airport : t('duty.airportInCity', { airport, city });
-}
-
-export const stayLabel = (t: TFunction, { airport }: { airport: string }, context: RosterContext) =>
-  t('duty.stayIn', { city: cityName(t, airport, context) });
+export { airportWithCity, cityName, stayLabel } from './placeText';
 
 /** Within a sentence: "report 07:30", or "CS053 departs 10:00". */
 export function stepPhrase(t: TFunction, { kind, job }: Step, time: string): string {
