@@ -11,7 +11,7 @@ import { ToastHost } from '@/components/ui';
 import { useScheme } from '@/hooks/useScheme';
 import { languageOf } from '@/lib/i18n';
 import { useAccount } from '@/services/session/account';
-import { announceLanguage } from '@/services/shell';
+import { announceLanguage, paintGround } from '@/services/shell';
 import { PaletteProvider, usePalette } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -32,6 +32,7 @@ function Screens({ signedIn }: { signedIn: boolean }) {
   const { t } = useTranslation();
   const palette = usePalette();
   useEffect(() => announceLanguage(languageOf(t)), [t]);
+  useEffect(() => paintGround(palette.page), [palette]);
   return (
     <Stack
       screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}

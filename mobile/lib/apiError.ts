@@ -11,17 +11,26 @@ type ApiFailure = 'unreachable' | 'timeout' | 'refused' | 'misconfigured';
 /** `internal` is a fault of the app's own, for which neither the server nor the line is to blame. */
 type FailureKind = ApiFailure | 'internal';
 
+interface FailureDetails {
+  status?: number;
+  body?: ApiErrorBody;
+  retryAfterSec?: number;
+  cause?: unknown;
+}
+
 export class ApiError extends Error {
   readonly status?: number;
   readonly body?: ApiErrorBody;
+  readonly retryAfterSec?: number;
 
   constructor(
     readonly kind: ApiFailure,
-    { status, body, cause }: { status?: number; body?: ApiErrorBody; cause?: unknown } = {},
+    { status, body, retryAfterSec = body?.retryAfterSec, cause }: FailureDetails = {},
   ) {
     super(body?.message ?? kind, { cause });
     this.status = status;
     this.body = body;
+    this.retryAfterSec = retryAfterSec;
   }
 }
 
@@ -33,6 +42,19 @@ export const hasStatus = (error: unknown, status: number) => error instanceof Ap
 export const isPassing = (error: unknown) =>
   error instanceof ApiError && (error.status === undefined || error.status === 429 || error.status >= 500);
 
-export const failureKey = (error: unknown) => `failure.${hasStatus(error, 429) ? 'busy' : failureKind(error)}` as const;
+/** How long a 429 asks for, if it says. Rounded up, so that a try at that time is let in. */
+const minutesToWait = (error: unknown) =>
+  error instanceof ApiError && error.status === 429 && error.retryAfterSec
+    ? Math.ceil(error.retryAfterSec / 60)
+    : undefined;
 
-export const failureText = (t: TFunction, error: unknown) => t(failureKey(error));
+/** Words with no blank to fill, so the key can be stored. */
+export function failureKey(error: unknown) {
+  if (!hasStatus(error, 429)) return `failure.${failureKind(error)}` as const;
+  return minutesToWait(error) === 1 ? 'failure.busy' : 'failure.busyUntilLater';
+}
+
+export function failureText(t: TFunction, error: unknown): string {
+  const value = minutesToWait(error) ?? 0;
+  return value > 1 ? t('failure.busyForMinutes', { value }) : t(failureKey(error));
+}

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="" />
     <title>%WEB_TITLE%</title>
     <style id="expo-reset">
       html,
@@ -13,7 +14,7 @@
       }
       body {
         overflow: hidden;
-        background: light-dark(#ffffff, #0e0d12);
+        background: light-dark(#f7f8f4, #0e1113);
       }
       #root {
         display: flex;

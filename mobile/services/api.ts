@@ -33,12 +33,19 @@ const isErrorBody = (body: unknown): body is ApiErrorBody =>
 export const jsonOf = async (response: Response): Promise<unknown> =>
   response.headers.get('Content-Type')?.startsWith('application/json') ? response.json() : undefined;
 
+/** An error that a proxy or a portal gave in the API's place. */
+function refusalOnTheWay(status: number, headers?: Headers): ApiError {
+  if (status === 429)
+    return new ApiError('refused', { status, retryAfterSec: Number(headers?.get('Retry-After')) || undefined });
+  return new ApiError(status >= 500 ? 'refused' : 'unreachable', { cause: `HTTP ${status}` });
+}
+
 export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
   const headers: Line['headers'] = token ? { Authorization: `Bearer ${token}` } : {};
 
   /** Only the API's own 401 ends the session. */
-  function refusal(status: number, body: unknown): ApiError {
-    if (!isErrorBody(body)) return new ApiError(status >= 500 ? 'refused' : 'unreachable', { cause: `HTTP ${status}` });
+  function refusal(status: number, body: unknown, replyHeaders?: Headers): ApiError {
+    if (!isErrorBody(body)) return refusalOnTheWay(status, replyHeaders);
     if (status === 401) onUnauthorized?.();
     return new ApiError('refused', { status, body });
   }
@@ -95,7 +102,7 @@ export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
       },
       cancelled,
     );
-    if (response.status >= 400) throw refusal(response.status, data);
+    if (response.status >= 400) throw refusal(response.status, data, response.headers);
     if (data === undefined && response.status !== 204) throw new ApiError('unreachable', { cause: 'Not JSON' });
     // A reply that waited while the app was suspended tells nothing about the time.
     if (Math.abs(Date.now() - sentAt) < TIMEOUT_MS) noteServerTime(Date.parse(response.headers.get('Date') ?? ''));

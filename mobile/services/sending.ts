@@ -6,6 +6,7 @@ import type { Unsent } from '@/stores/outbox';
 import { showToast } from '@/stores/toast';
 import type { ChatSocket } from './chatSocket';
 import { uploadAttachment } from './files/transfers';
+import { vibrateFor } from './haptics';
 import type { Session } from './session/session';
 
 const ACK_TIMEOUT_MS = 15_000;
@@ -41,6 +42,7 @@ function explain(error: unknown): Unsent['failure'] {
   const code = error instanceof ApiError ? error.body?.code : undefined;
   if (code === 'TOO_LARGE') return 'files.tooLarge';
   if (code === 'UNSUPPORTED_TYPE') return 'files.wrongType';
+  // A socket's refusal gives no wait, but its limit is counted by the minute.
   return code === 'RATE_LIMITED' ? 'failure.busy' : failureKey(error);
 }
 
@@ -62,13 +64,15 @@ async function deliver(
     }
     await acknowledged(socket, { type: 'send', conversationId, clientId, text, attachmentId });
     outbox.remove(clientId);
+    vibrateFor('success');
   } catch (error) {
     logError(error);
     // The server drops an upload that waits too long for its message, so after a refusal the file goes up again.
     const isRefusal = error instanceof ApiError && error.kind === 'refused';
     outbox.update(clientId, { failure: explain(error), ...(isRefusal && { attachmentId: undefined }) });
-    const isOutOfSight = alerts.getState().conversationOnScreen !== conversationId;
-    if (outbox.find(clientId) && isOutOfSight) showToast(i18n.t('chat.failedElsewhere'));
+    if (!outbox.find(clientId)) return;
+    vibrateFor('failure');
+    if (alerts.getState().conversationOnScreen !== conversationId) showToast(i18n.t('chat.failedElsewhere'));
   }
 }
 

@@ -1,4 +1,5 @@
 import { logError } from '@/lib/logError';
+import type { Scheme } from '@/theme';
 
 /** Lets the web build launch with no network, as an installed app does. */
 export function keepShellOffline(): void {
@@ -8,4 +9,14 @@ export function keepShellOffline(): void {
 
 export function announceLanguage(language: string): void {
   document.documentElement.lang = language;
+}
+
+/** The page's ground, scroll bars and date pickers all follow this. */
+export function announceAppearance(appearance: Scheme | 'system'): void {
+  document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+}
+
+/** A phone's browser gives its own bars this colour. */
+export function paintGround(color: string): void {
+  document.querySelector('meta[name=theme-color]')?.setAttribute('content', color);
 }

@@ -4,19 +4,29 @@ import { useStore } from 'zustand';
 import { Banner } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useSession } from '@/hooks/useSession';
-import { useSyncFailure } from '@/hooks/useSync';
+import { useSyncError, useSyncFailure } from '@/hooks/useSync';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
-import { waitLabel } from '@/lib/format';
+import { failureText, hasStatus } from '@/lib/apiError';
+import { joinFacts, waitLabel } from '@/lib/format';
+import { isLargeSkew, useIsClockInDoubt } from '@/stores/clock';
 import { usePreferences } from '@/stores/preferences';
 
-const CLOCK_WARNING_MS = 5 * MINUTE_MS;
+function ClockBanner() {
+  const { t } = useTranslation();
+  const isInDoubt = useIsClockInDoubt();
+  const skewMs = usePreferences((preferences) => preferences.clockSkewMs);
+  if (isInDoubt) return <Banner urgent tone="warning" icon="time" text={t('sync.clockInDoubt')} />;
+  if (!isLargeSkew(skewMs)) return null;
+  const length = waitLabel(t, Math.round(Math.abs(skewMs) / MINUTE_MS));
+  return <Banner tone="warning" icon="time" text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', { length })} />;
+}
 
 /** Says so whenever what is on screen may be out of date. */
 export function SyncBanners() {
   const { t } = useTranslation();
   const failure = useSyncFailure();
+  const error = useSyncError();
   const saveFailed = useStore(useSession().disk.status, (disk) => disk.saveFailed);
-  const skewMs = usePreferences((preferences) => preferences.clockSkewMs);
   const updated = useUpdatedLabel();
   const { refreshing, onRefresh } = usePullToRefresh();
   return (
@@ -26,21 +36,19 @@ export function SyncBanners() {
           urgent
           tone="warning"
           icon="offline"
-          text={t(updated ? 'sync.lastUpdated' : 'sync.incomplete', { cause: t(`sync.${failure}`), time: updated })}
+          text={joinFacts(
+            [
+              t(updated ? 'sync.lastUpdated' : 'sync.incomplete', { cause: t(`sync.${failure}`), time: updated }),
+              hasStatus(error, 429) && failureText(t, error),
+            ],
+            '\n',
+          )}
           actionLabel={t(refreshing ? 'common.loading' : 'common.retry')}
           onPress={onRefresh}
         />
       )}
       {saveFailed && <Banner tone="danger" icon="warning" text={t('sync.saveFailed')} />}
-      {Math.abs(skewMs) > CLOCK_WARNING_MS && (
-        <Banner
-          tone="warning"
-          icon="time"
-          text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', {
-            length: waitLabel(t, Math.round(Math.abs(skewMs) / MINUTE_MS)),
-          })}
-        />
-      )}
+      <ClockBanner />
     </>
   );
 }

@@ -4,8 +4,9 @@ import { useEffect, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { logError } from '@/lib/logError';
 import { onNetworkEvent } from '@/services/network';
-import { openSavedSession, revokeOldTokens, useAccount } from '@/services/session/account';
+import { askServerTime, openSavedSession, revokeOldTokens, useAccount } from '@/services/session/account';
 import { keepShellOffline } from '@/services/shell';
+import { onClockDoubt } from '@/stores/clock';
 import { fontFiles } from '@/theme/fonts';
 
 /** The keychain can refuse while the phone is locked. That is not a sign-out, so it is read again once unlocked. */
@@ -39,6 +40,8 @@ export function useLaunch(): boolean {
     void revokeOldTokens();
     return onNetworkEvent(() => void revokeOldTokens());
   }, [isReady]);
+
+  useEffect(() => onClockDoubt(askServerTime), []);
 
   if (fault) throw fault;
   return isReady;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToast } from '@/stores/toast';
+import { hideToast, useToast } from '@/stores/toast';
 import { corner, depth, size, space, themedStyles } from '@/theme';
 import { Text } from './Text';
 
@@ -24,7 +24,7 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => useToast.setState({ toast: null }), VISIBLE_MS);
+    const timer = setTimeout(hideToast, VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (

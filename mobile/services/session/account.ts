@@ -3,14 +3,15 @@ import type { ActivationReply, ActivationRequest } from '@crewsched/core';
 import { create } from 'zustand';
 import { hasStatus } from '@/lib/apiError';
 import { logError } from '@/lib/logError';
-import { tickClock } from '@/stores/clock';
-import { restorePreferences } from '@/stores/preferences';
+import { resumeClock } from '@/stores/clock';
+import { handPreferencesTo, restorePreferences, usePreferences } from '@/stores/preferences';
+import { hideToast } from '@/stores/toast';
 import { createApi } from '../api';
 import { CACHE_FOLDER, removeRows } from '../disk';
 import { deviceFiles } from '../files/deviceFiles';
 import { pushGateway } from '../push/gateway';
 import { restoreFirstScreen } from '../queries/restore';
-import { documentKey } from '../queries/roster';
+import { SYNC_KEY, documentKey } from '../queries/roster';
 import { syncNow } from '../queries/sync';
 import { readVault, writeVault } from '../vault';
 import { createSession, type Credentials, type Session } from './session';
@@ -62,7 +63,7 @@ async function beginSession(credentials: Credentials): Promise<Session> {
     session.outbox.store.persist.rehydrate(),
     session.lockout.persist.rehydrate(),
   ]);
-  tickClock();
+  resumeClock(session.cache.getQueryData(SYNC_KEY)?.syncedAt);
   useAccount.setState({ restored: true, session, expired: false });
   void syncNow(session);
   return session;
@@ -70,7 +71,9 @@ async function beginSession(credentials: Credentials): Promise<Session> {
 
 async function endSession(session: Session, outcome: Partial<Account>): Promise<void> {
   if (useAccount.getState().session !== session) return;
+  usePreferences.setState({ lastUserId: session.userId });
   const wiped = session.dispose().then(wipeDevice);
+  hideToast();
   useAccount.setState({ ...outcome, session: null, wiped });
   await Promise.all([saveSecrets(), wiped]);
 }
@@ -88,6 +91,7 @@ export async function openSavedSession(): Promise<void> {
 export async function activate(body: ActivationRequest): Promise<void> {
   const { token, user } = await createApi().request<ActivationReply>('/auth/activate', { method: 'POST', body });
   await useAccount.getState().wiped;
+  handPreferencesTo(user.id);
   const session = await beginSession({ token, userId: user.id });
   session.cache.setQueryData(documentKey('me'), user);
   await saveSecrets();
@@ -104,6 +108,9 @@ export async function revokeOldTokens(): Promise<void> {
     await saveSecrets();
   }
 }
+
+/** Any reply tells the time. */
+export const askServerTime = () => void useAccount.getState().session?.api.request('/me').catch(logError);
 
 export async function signOut(): Promise<void> {
   const { session, toRevoke } = useAccount.getState();
