@@ -1,32 +1,85 @@
-import { contentDiffers } from './content';
+// When a change needs its answer, and which comes first. The server and the app judge alike.
+import { contentDiffers, jobContent } from './content';
 import type { RosterContext } from './context';
-import type { ScheduleChange } from './contract';
-import { datesIn, jstMidnight } from './dates';
+import type { DutyDay, ScheduleChange } from './contract';
+import { addDays, datesIn, jstMidnight } from './dates';
 import { daysByDate, rangeOf, type ChangeContent } from './days';
-import { asDuty } from './duty';
+import { dutiesIn, type Step } from './duty';
 
-/** Leaves out the dates inside its range that stay as they are. */
-export function datesAlteredBy(change: ChangeContent): string[] {
+function alteredDates(change: ChangeContent) {
   const before = daysByDate(change.before);
   const after = daysByDate(change.after);
-  return datesIn(rangeOf(change)).filter((date) => contentDiffers(before.get(date) ?? [], after.get(date) ?? []));
+  return datesIn(rangeOf(change))
+    .map((date) => ({ date, before: before.get(date) ?? [], after: after.get(date) ?? [] }))
+    .filter((sides) => contentDiffers(sides.before, sides.after));
 }
 
-/** When an answer is needed: the deadline or the first duty that it touches, whichever is sooner. */
-function dueMs(change: ScheduleChange, context: RosterContext): number {
-  const readyTimes = [...change.before, ...change.after]
-    .filter(({ date }) => date === change.fromDate)
-    .filter((day, _index, days) => days.every((other) => other === day || contentDiffers([day], [other])))
-    .flatMap((day) => asDuty(day, context)?.ready.epochMs ?? []);
-  const begins = readyTimes.length ? Math.min(...readyTimes) : jstMidnight(change.fromDate);
-  return Math.min(begins, change.respondBy ? Date.parse(change.respondBy) : Infinity);
+/** Leaves out the dates inside its range that stay as they are. */
+export const datesAlteredBy = (change: ChangeContent) => alteredDates(change).map(({ date }) => date);
+
+type DutyStep = Step & { day: DutyDay };
+
+/** What belongs to a whole duty, such as its code or the need for a passport, and so to each of its steps. */
+const withoutSteps = (day: DutyDay) => [{ ...day, pickupUtc: null, reportUtc: null, releaseUtc: null, jobs: [] }];
+
+const isSameStep = (a: DutyStep, b: DutyStep) =>
+  a.epochMs === b.epochMs &&
+  a.kind === b.kind &&
+  a.airport === b.airport &&
+  (a.job && jobContent(a.job)) === (b.job && jobContent(b.job)) &&
+  !contentDiffers(withoutSteps(a.day), withoutSteps(b.day));
+
+const missingFrom = (others: DutyStep[], steps: DutyStep[]) =>
+  steps.filter((step) => !others.some((other) => isSameStep(step, other)));
+
+/** The times of the steps that only one side has. A date that differs with no such step does so from its beginning. */
+function momentsAlteredBy(change: ChangeContent, context: RosterContext): number[] {
+  const stepsIn = (days: DutyDay[]) =>
+    dutiesIn(days, context).flatMap(({ day, steps }) => steps.map((step) => ({ ...step, day })));
+  return alteredDates(change).flatMap(({ date, ...days }) => {
+    const before = stepsIn(days.before);
+    const after = stepsIn(days.after);
+    const altered = [...missingFrom(after, before), ...missingFrom(before, after)];
+    return altered.length ? altered.map(({ epochMs }) => epochMs) : jstMidnight(date);
+  });
 }
 
-export const mostUrgentFirst = (pending: ScheduleChange[], context: RosterContext) =>
-  pending
-    .map((change) => ({ change, due: dueMs(change, context) }))
-    .sort((a, b) => a.due - b.due)
-    .map(({ change }) => change);
+function daysEndMs({ before, after, toDate }: ChangeContent, context: RosterContext): number {
+  const duties = dutiesIn([...before, ...after], context);
+  const endsFree = !duties.some(({ day }) => day.date === toDate);
+  return Math.max(jstMidnight(addDays(toDate, endsFree ? 1 : 0)), ...duties.map(({ end }) => end.epochMs));
+}
+
+/** Every duty on both sides has ended. A last date with no duty lasts until midnight JST. */
+export const areDaysOver = (change: ChangeContent, now: number, context: RosterContext) =>
+  daysEndMs(change, context) <= now;
+
+/** The first moment that it alters and that was still ahead when it was issued. Failing that, the end of its days. */
+function takesEffectMs(change: ScheduleChange, context: RosterContext): number {
+  const ahead = momentsAlteredBy(change, context).filter((epochMs) => epochMs > Date.parse(change.issuedAt));
+  return ahead.length ? Math.min(...ahead) : daysEndMs(change, context);
+}
+
+/** When an answer is due, in epoch milliseconds: the deadline, or with none, when the change takes effect. */
+export const answerDueMs = (change: ScheduleChange, context: RosterContext) =>
+  change.respondBy ? Date.parse(change.respondBy) : takesEffectMs(change, context);
 
 export const isOverdue = (change: ScheduleChange, now: number, context: RosterContext) =>
-  change.status === 'PENDING' && dueMs(change, context) < now;
+  change.status === 'PENDING' && answerDueMs(change, context) < now;
+
+/** A distant deadline does not make tomorrow's duty less pressing. */
+export const pressingFromMs = (change: ScheduleChange, context: RosterContext) =>
+  Math.min(takesEffectMs(change, context), change.respondBy ? Date.parse(change.respondBy) : Infinity);
+
+/** By deadline or by when they take effect, whichever is sooner. It needs no clock. */
+export const soonestFirst = (pending: ScheduleChange[], context: RosterContext) =>
+  pending
+    .map((change) => ({ change, fromMs: pressingFromMs(change, context) }))
+    .sort((a, b) => a.fromMs - b.fromMs)
+    .map(({ change }) => change);
+
+/** As `soonestFirst`, but those whose days are over come last. */
+export function mostUrgentFirst(pending: ScheduleChange[], now: number, context: RosterContext): ScheduleChange[] {
+  const over = new Set(pending.filter((change) => areDaysOver(change, now, context)));
+  return soonestFirst(pending, context).sort((a, b) => Number(over.has(a)) - Number(over.has(b)));
+}

@@ -1,4 +1,4 @@
-// Brings days stored in format 1 up to date, in the server's database and on the phone alike.
+// Brings what earlier releases stored up to date, in the server's database and on the phone alike.
 import type { DutyDay, Job, ScheduleChange } from './contract';
 import { stepOf, stepsOf } from './duty';
 import { isDeadheadCode, withOwnFlightIds } from './jobs';
@@ -35,6 +35,19 @@ export function upgradeDay(stored: Format1Day | DutyDay): DutyDay {
   };
 }
 
-export const upgradeChange = (
-  stored: Omit<ScheduleChange, 'before' | 'after'> & Record<'before' | 'after', (Format1Day | DutyDay)[]>,
-): ScheduleChange => ({ ...stored, before: stored.before.map(upgradeDay), after: stored.after.map(upgradeDay) });
+/** Releases up to 0.2.0 kept none of these. */
+type ChangeHistory = Pick<ScheduleChange, 'reasons' | 'seenAt' | 'recordedAt' | 'lastRead'>;
+
+type StoredChange = Omit<ScheduleChange, 'before' | 'after' | keyof ChangeHistory> &
+  Record<'before' | 'after', (Format1Day | DutyDay)[]> &
+  Partial<ChangeHistory>;
+
+export const upgradeChange = (stored: StoredChange): ScheduleChange => ({
+  reasons: [{ issuedAt: stored.issuedAt, issuedBy: stored.issuedBy, reason: stored.reason }],
+  seenAt: null,
+  recordedAt: null,
+  lastRead: null,
+  ...stored,
+  before: stored.before.map(upgradeDay),
+  after: stored.after.map(upgradeDay),
+});

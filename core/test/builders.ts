@@ -117,7 +117,12 @@ export function change(before: DutyDay[], after: DutyDay[], fields: Partial<Sche
   return {
     id: 'X',
     status: 'PENDING',
+    issuedAt: '2026-12-01T00:00:00Z',
+    reasons: [],
     respondBy: null,
+    seenAt: null,
+    recordedAt: null,
+    lastRead: null,
     fromDate: dates[0],
     toDate: dates.at(-1),
     before,

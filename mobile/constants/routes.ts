@@ -26,6 +26,7 @@ const ALERT_ROUTES = {
   // With no target, it announces newly published dates.
   schedule_change: { screen: routes.change, untargeted: routes.schedule },
   flight_memo: { screen: routes.flight, untargeted: routes.schedule },
+  flight_status: { screen: routes.flight, untargeted: routes.schedule },
   chat: { screen: routes.conversation, untargeted: routes.chat },
   notice: { screen: routes.notice, untargeted: routes.notices },
 };

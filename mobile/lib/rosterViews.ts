@@ -7,7 +7,7 @@ import {
   monthOf,
   monthRange,
   monthsIn,
-  mostUrgentFirst,
+  soonestFirst,
   ownClockAt,
   rangeAround,
   reviewChange,
@@ -34,7 +34,7 @@ const context = weakMapMemoize((me?: CrewUser, codes?: CodeDefinition[], places?
 export const selectContext = ({ me, codes, places }: Roster) => context(me, codes, places);
 
 const pending = weakMapMemoize((changes: ScheduleChange[], rules: RosterContext) =>
-  mostUrgentFirst(
+  soonestFirst(
     changes.filter((change) => change.status === 'PENDING'),
     rules,
   ),

@@ -56,7 +56,7 @@ export function followEvents(session: Session): () => void {
   }
 
   function catchUpOn({ type }: Alert) {
-    if (type === 'schedule_change' || type === 'flight_memo') return syncRoster();
+    if (type === 'schedule_change' || type === 'flight_memo' || type === 'flight_status') return syncRoster();
     if (type === 'notice') return readNotices();
     readThreads();
     return readConversations();

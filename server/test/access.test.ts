@@ -28,6 +28,7 @@ const CREW_ROUTES = {
   'GET /changes': { gets: 200 },
   'GET /changes/{id}': { gets: 404 },
   'POST /changes/{id}/approve': { gets: 404, body: { password: PASSWORD } },
+  'POST /changes/{id}/seen': { gets: 404 },
   'GET /sync': { gets: 200 },
   'GET /codes': { gets: 200 },
   'GET /places': { gets: 200 },

@@ -51,5 +51,6 @@ export const Flight = FlightInput.extend({
   staUtc: Instant,
   stdOffsetMin: OffsetMin,
   staOffsetMin: OffsetMin,
+  status: FlightStatus.optional().describe('Absent until the office sends one'),
 });
 export type Flight = z.infer<typeof Flight>;

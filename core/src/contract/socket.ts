@@ -3,7 +3,7 @@ import { MessageContent, type Message } from './messaging';
 import { Id } from './primitives';
 
 export interface Alert {
-  type: 'schedule_change' | 'flight_memo' | 'chat' | 'notice';
+  type: 'schedule_change' | 'flight_memo' | 'flight_status' | 'chat' | 'notice';
   /** Null on a schedule_change means that new dates were published, with nothing to approve. */
   targetId: string | null;
 }

@@ -17,6 +17,7 @@ const VISIBLE_MS = 6000;
 const ICONS: Record<Alert['type'], IconName> = {
   schedule_change: 'change',
   flight_memo: 'memo',
+  flight_status: 'warning',
   chat: 'chat',
   notice: 'notices',
 };

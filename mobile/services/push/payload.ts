@@ -1,6 +1,6 @@
 import type { Alert } from '@crewsched/core';
 
-const ALERT_TYPES: Alert['type'][] = ['schedule_change', 'flight_memo', 'chat', 'notice'];
+const ALERT_TYPES: Alert['type'][] = ['schedule_change', 'flight_memo', 'flight_status', 'chat', 'notice'];
 
 /** Android adds keys of its own to a payload, and FCM carries "no target" as an empty string. */
 export function alertFromPayload(payload: unknown): Alert | null {

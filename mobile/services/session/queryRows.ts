@@ -1,4 +1,4 @@
-// Rows that release 0.1.0 left on the phone are brought up to date as they are read, so an upgrade works offline.
+// Rows that earlier releases left on the phone are brought up to date as they are read, so an upgrade works offline.
 import {
   upgradeChange,
   upgradeDay,
@@ -49,7 +49,9 @@ async function standInFor(folder: string, name: string): Promise<unknown> {
 
 export async function readQueryRow(folder: string, name: string): Promise<PersistedQuery | undefined> {
   const row = await readRow<PersistedQuery | { data: unknown }>(folder + name);
-  if (row && 'state' in row) return row;
+  if (row && 'state' in row) {
+    return name === 'changes' ? { ...row, state: { ...row.state, data: upgradeData(name, row.state.data) } } : row;
+  }
   const data = row ? upgradeData(name, row.data) : await standInFor(folder, name);
   const state = { ...LOADED, data, dataUpdatedAt: Date.now() };
   return data ? { buster: '', queryHash: name, queryKey: name.split('/'), state } : undefined;

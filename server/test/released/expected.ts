@@ -2,8 +2,17 @@
 import { RELEASED_REPLIES, type UpgradedServer } from '.';
 import { ok } from '../support';
 
-/** By the id of the day or job. */
+const withReasons = (...reasons: (string | null)[]) => ({
+  reasons: reasons.map((reason) => ({ issuedAt: '2027-02-08T04:00:00Z', issuedBy: 'Sato', reason })),
+});
+
+/** By the id of the change, day or job. */
 const CORRECTED: Record<string, object> = {
+  'CHG-ACC7N6P3ZB': withReasons('Sickness cover'),
+  'CHG-9CW29K7B2J': withReasons('Snow'),
+  // It replaced the one above.
+  'CHG-WS2RDYXBUF': withReasons('Snow', 'Aircraft rotation'),
+  'CHG-VRE85GH8W2': withReasons(null),
   // The report is in Shanghai, after a deadhead from Haneda.
   'C1001-2027-02-20': { reportOffsetMin: 480 },
   // The return to the ramp gives up its id to the leg that goes on.
@@ -22,6 +31,7 @@ function upgraded(_key: string, value: unknown) {
     ...value,
     ...('baseAirport' in value && { formerBases: [] }),
     ...('dutyCode' in value && { pickupUtc: null, pickupOffsetMin: null, stay: null, note: null }),
+    ...('issuedAt' in value && { seenAt: null, recordedAt: null, lastRead: null }),
     ...('jobCode' in value && { place: null }),
     ...CORRECTED[String(value.id)],
   };

@@ -48,7 +48,7 @@ export async function listUnapproved(office: Client) {
   const context = rosterContext(codes);
 
   print(csvRow(['account', 'name', 'change', 'from', 'to', 'issued_jst', 'issued_by', 'respond_by_jst', 'overdue']));
-  for (const change of mostUrgentFirst(changes, context)) {
+  for (const change of mostUrgentFirst(changes, Date.now(), context)) {
     const { userId, id, fromDate, toDate, issuedAt, issuedBy, respondBy } = change;
     const deadline = respondBy ? inJst(respondBy) : '';
     const overdue = isOverdue(change, Date.now(), context) ? 'yes' : 'no';

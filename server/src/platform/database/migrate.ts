@@ -1,5 +1,6 @@
 import type { Database, Queries } from './database';
 import type { EngineName } from './engine';
+import { prepareForDisruption } from './migrations/disruption';
 import { allowSeveralDuties } from './migrations/duties';
 import { createMessagingTables } from './migrations/messaging';
 import { createRosterTables } from './migrations/rosters';
@@ -11,6 +12,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<vo
   messaging: createMessagingTables,
   duties: allowSeveralDuties,
   sync: createSyncTables,
+  disruption: prepareForDisruption,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

@@ -42,6 +42,8 @@ export interface Tables extends MessagingTables {
     push_platform: 'ios' | 'android' | null;
     push_language: 'en' | 'ja' | null;
   };
+  /** When any of a person's phones was last in touch. Apart from `crew`, whose rows are locks. */
+  presence: { account_id: string; online_ms: number };
   /** The approved roster. `position` orders the duties of a date. */
   days: { account_id: string; date: string; position: number; json: string };
   changes: {
@@ -49,10 +51,15 @@ export interface Tables extends MessagingTables {
     seq: number;
     account_id: string;
     status: ChangeStatus;
+    superseded_by: string | null;
+    /** A JSON object of the dates that have a deadline. Null where the change's own holds for all of them. */
+    deadlines: string | null;
     json: string;
   };
   /** `flight_key` is the id without the spelling of its flight number. */
   flights: { id: string; flight_key: string; has_memo: number; arrives_at: string; json: string };
+  /** The latest status as the office sent it, and the one that crew were last alerted to. */
+  flight_statuses: { flight_key: string; json: string; diversion_zone: string | null; alerted_json: string | null };
   /** Which flights a person's days name. `change_id` is empty for the approved roster. */
   flight_links: { account_id: string; change_id: string; date: string; flight_key: string };
   /** What each of a person's latest revisions altered. */

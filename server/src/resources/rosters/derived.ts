@@ -12,6 +12,11 @@ export const flightKeysOf = ({ jobs }: PlainDay) => [
 export const placeCodesOf = (days: PlainDay[]) =>
   days.flatMap(({ jobs }) => jobs.flatMap(({ depAirport, arrAirport }) => [depAirport, arrAirport]));
 
+export const withoutStatuses = (day: DutyDay): DutyDay => ({
+  ...day,
+  jobs: day.jobs.map(({ status: _status, ...job }) => job),
+});
+
 export function withDerivedFields(
   day: PlainDay,
   baseZone: () => string,

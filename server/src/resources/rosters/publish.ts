@@ -1,4 +1,5 @@
 import {
+  compareText,
   inRange,
   toInstant,
   type ChangeContent,
@@ -13,6 +14,7 @@ import type { Trx } from '../../platform/database/database';
 import { readPlaces } from '../../platform/places/directory';
 import { publishedRanges, type Person } from '../accounts/crew';
 import { raiseAlert } from '../push/alerts';
+import { lastReadOf } from './changes/last-read';
 import { insertChange, newChangeId, readPending, updateChange } from './changes/store';
 import { readRoster, toUtc } from './intake';
 import { lastSentDays, planRoster, type RosterPlan, type RosterState } from './plan';
@@ -57,11 +59,18 @@ function draftChange(
     issuedAt: toInstant(now),
     desk: roster.desk ?? replaced.findLast(({ desk }) => desk)?.desk ?? null,
     reason: roster.reason || carriedReason || null,
+    reasons: [
+      ...replaced.flatMap(({ reasons }) => reasons).sort((a, b) => compareText(a.issuedAt, b.issuedAt)),
+      { issuedAt: toInstant(now), issuedBy: roster.issuedBy, reason: roster.reason || null },
+    ],
     respondBy: deadlines.sort()[0] ?? null,
     ...content,
     status: 'PENDING',
     approvedAt: null,
     supersededBy: null,
+    seenAt: null,
+    recordedAt: null,
+    lastRead: lastReadOf(replaced),
   };
 }
 

@@ -1,16 +1,17 @@
-import { IdParams, OfficeChangeQuery, Paging, ScheduleChange } from '@crewsched/core/contract';
+import { IdParams, OfficeChangeQuery, Paging, ScheduleChange, SeenRequest } from '@crewsched/core/contract';
 import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { sendJson, sendVersioned } from '../../../platform/http/replies';
 import type { Resource } from '../../../platform/resource';
 import { listAllChanges, listOwnChanges } from './lists';
+import { markSeen } from './seen';
 import { getChangeRow } from './store';
 
 const Changes = z.array(ScheduleChange);
 
 export const changes: Resource = {
-  crew(api, services) {
-    const { db } = services.database;
+  crew(api, { database }) {
+    const { db } = database;
 
     api.get(
       '/changes',
@@ -30,6 +31,20 @@ export const changes: Resource = {
       { schema: { summary: 'One change', params: IdParams, response: { 200: ScheduleChange } } },
       async ({ session, params }, reply) =>
         sendJson(reply, (await getChangeRow(db, session.accountId, params.id)).json),
+    );
+
+    api.post(
+      '/changes/:id/seen',
+      {
+        schema: {
+          summary: 'Say that the person has had a change on screen. The first time stands',
+          params: IdParams,
+          body: SeenRequest.nullish(),
+          response: { 200: ScheduleChange },
+        },
+      },
+      ({ session, params, body }) =>
+        database.transact((trx) => markSeen(trx, session.accountId, params.id, body?.seenAt)),
     );
   },
 

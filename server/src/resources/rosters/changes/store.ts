@@ -26,6 +26,12 @@ export async function readPending(db: Queries, accountId: string): Promise<Sched
   return rows.map(parseChange);
 }
 
+/** Oldest first. */
+export async function readReplacedBy(db: Queries, { id, userId }: ScheduleChange): Promise<ScheduleChange[]> {
+  const replaced = changesOf(db, userId).where('status', '=', 'SUPERSEDED').where('superseded_by', '=', id);
+  return (await replaced.select('json').orderBy('seq').execute()).map(parseChange);
+}
+
 export async function insertChange(trx: Trx, change: ScheduleChange): Promise<void> {
   const { id, userId, status } = change;
   const days = [...change.before, ...change.after];
@@ -43,7 +49,7 @@ export async function updateChange(trx: Trx, change: ScheduleChange): Promise<vo
   noteAlteration(trx, change.userId, { changeIds: [change.id] });
   await trx
     .updateTable('changes')
-    .set({ status: change.status, json: JSON.stringify(change) })
+    .set({ status: change.status, superseded_by: change.supersededBy, json: JSON.stringify(change) })
     .where('id', '=', change.id)
     .execute();
 }
