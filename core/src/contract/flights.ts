@@ -17,6 +17,24 @@ export const FlightStatus = z.object({
 });
 export type FlightStatus = z.infer<typeof FlightStatus>;
 
+/** A status apart from any job or record, and so with no airports to give it offsets. */
+export const StatusReport = FlightStatus.omit({ departureOffsetMin: true, arrivalOffsetMin: true });
+export type StatusReport = z.infer<typeof StatusReport>;
+
+/** Strict, since a misspelt time would read as a flight on schedule. */
+export const FlightStatusInput = z.strictObject({
+  asOf: InstantInput.describe('When this was so. A status older than the stored one is ignored'),
+  etdUtc: InstantInput.nullish(),
+  etaUtc: InstantInput.nullish(),
+  atdUtc: InstantInput.nullish(),
+  ataUtc: InstantInput.nullish(),
+  cancelled: z.boolean().nullish(),
+  divertedTo: AirportInput.nullish(),
+  departureOffsetMin: OffsetMin.nullish().describe('Ignored: the server works it out'),
+  arrivalOffsetMin: OffsetMin.nullish().describe('Ignored: the server works it out'),
+});
+export type FlightStatusInput = z.infer<typeof FlightStatusInput>;
+
 export const FlightInput = z.object({
   flightNo: name(12),
   aircraftType: name(24),

@@ -36,13 +36,15 @@ async function setUp({ withKeys = true } = {}) {
   return { server, push, apple, google, iphone, android, register, settled, publish };
 }
 
-test("all four events reach both of a person's phones, and tell the lock screen nothing", async () => {
+test("events of every kind reach both of a person's phones, and tell the lock screen nothing", async () => {
   const { server, apple, google, iphone, register, settled, publish } = await setUp();
+  server.clock.set('2027-02-09T03:00:00Z');
   await register(await server.addCrew(), 'bystander', 'ios');
   const desk = rosterDesk(server.office, iphone);
   const flightId = 'CS053-20270210-HND';
   await desk.send([flyingDay('2027-02-10')]);
   await ok(server.office.put(`/flights/${flightId}`, flightDetails('2027-02-10', { memo: 'Secret memo' })));
+  await ok(server.office.put(`/flights/${flightId}/status`, { asOf: '2027-02-09T03:00:00Z', cancelled: true }));
   const { changeId } = await desk.send([flyingDay('2027-02-10', '08:00')], { reason: 'Secret reason' });
   const { id } = await ok(iphone.post('/conversations', { desk: 'Secret desk' }));
   await ok(server.office.post(`/conversations/${id}/messages`, { text: 'Secret message' }));
@@ -52,6 +54,7 @@ test("all four events reach both of a person's phones, and tell the lock screen 
   const alerts = [
     'schedule_change ',
     `flight_memo ${flightId}`,
+    `flight_status ${flightId}`,
     `schedule_change ${changeId}`,
     `chat ${id}`,
     'notice N1',

@@ -1,6 +1,7 @@
 // The fields of a day that the server works out. None of them is content, so none ever needs approval.
 import { flightKey, placeOfStep, type DayStepKind, type DutyDay, type Job } from '@crewsched/core';
 import { offsetAt } from '../../platform/zones/offsets';
+import { statusBetween, type StoredStatus } from './flights/status-store';
 
 export type PlainJob = Omit<Job, 'startOffsetMin' | 'endOffsetMin'>;
 export type PlainDay = Omit<DutyDay, `${DayStepKind}OffsetMin` | 'hasMemo' | 'jobs'> & { jobs: PlainJob[] };
@@ -10,7 +11,18 @@ export const flightKeysOf = ({ jobs }: PlainDay) => [
 ];
 
 export const placeCodesOf = (days: PlainDay[]) =>
-  days.flatMap(({ jobs }) => jobs.flatMap(({ depAirport, arrAirport }) => [depAirport, arrAirport]));
+  days.flatMap(({ jobs }) =>
+    jobs.flatMap((job) => [job.depAirport, job.arrAirport].concat(job.status?.divertedTo ?? [])),
+  );
+
+/** `statuses` is by flight key. */
+export const withStatuses = (day: DutyDay, statuses: ReadonlyMap<string, StoredStatus>): DutyDay => ({
+  ...day,
+  jobs: day.jobs.map((job) => {
+    const status = job.flightId && statuses.get(flightKey(job.flightId));
+    return status ? { ...job, status: statusBetween(status, job.depTz, job.arrTz) } : job;
+  }),
+});
 
 export const withoutStatuses = (day: DutyDay): DutyDay => ({
   ...day,

@@ -30,6 +30,8 @@ const EARLIEST_PICKUP_HOURS = 12;
 
 export const toUtc = (instant: string) => toInstant(Date.parse(instant));
 
+export const toUtcOrNull = (instant: string | null | undefined) => (instant ? toUtc(instant) : null);
+
 const textOrNull = (text: string | null | undefined) => text?.trim() || null;
 
 const byTime = (a: UnnumberedJob, b: UnnumberedJob) =>
@@ -100,9 +102,9 @@ function readDay(input: DayInput, path: string, findPlace: FindPlace): Unnumbere
     date: input.date,
     dutyCode: input.dutyCode,
     tripId: input.tripId ?? null,
-    pickupUtc: input.pickupUtc ? toUtc(input.pickupUtc) : null,
-    reportUtc: input.reportUtc ? toUtc(input.reportUtc) : null,
-    releaseUtc: input.releaseUtc ? toUtc(input.releaseUtc) : null,
+    pickupUtc: toUtcOrNull(input.pickupUtc),
+    reportUtc: toUtcOrNull(input.reportUtc),
+    releaseUtc: toUtcOrNull(input.releaseUtc),
     passportRequired: input.passportRequired ?? false,
     mealProvided: input.mealProvided ?? false,
     stay: stay ? { hotel: stay.hotel, phone: textOrNull(stay.phone), address: textOrNull(stay.address) } : null,

@@ -4,19 +4,23 @@ import type { Trx } from '../../platform/database/database';
 import { readPlaces, requirePlace, type FindPlace } from '../../platform/places/directory';
 import { toCrewRecord, type Person } from '../accounts/crew';
 import { readPending, updateChange } from './changes/store';
-import { withDerivedFields, type PlainDay } from './derived';
+import { flightKeysOf, withDerivedFields, withStatuses, withoutStatuses, type PlainDay } from './derived';
 import { flightsWithMemo } from './flights/links';
+import { readStatuses } from './flights/status-store';
 import { readDays, replaceDays } from './store';
 
 export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], findPlace: FindPlace): Promise<DutyDay[]> {
   const record = toCrewRecord(person);
   // Looked up only if a day needs it: a base that has closed leaves the data set.
   const baseZone = (date: string) => () => requirePlace(findPlace, baseOn(record, date), 'baseAirport').zone;
-  const memos = await flightsWithMemo(trx, days);
-  return days.map((day) => withDerivedFields(day, baseZone(day.date), memos));
+  const keys = days.flatMap(flightKeysOf);
+  const memos = await flightsWithMemo(trx, keys);
+  const statuses = await readStatuses(trx, keys);
+  const derived = days.map((day) => withDerivedFields(day, baseZone(day.date), memos));
+  return statuses.size > 0 ? derived.map((day) => withStatuses(day, statuses)) : derived;
 }
 
-/** Brings offsets and memo marks up to date, in the range and in pending changes. */
+/** Brings offsets, memo marks and statuses up to date, in the range and in pending changes. */
 export async function refreshDerived(trx: Trx, person: Person, range: DateRange): Promise<void> {
   const findPlace = await readPlaces(trx);
   const refresh = (days: DutyDay[]) => deriveDays(trx, person, days, findPlace);
@@ -31,7 +35,13 @@ export async function refreshDerived(trx: Trx, person: Person, range: DateRange)
   );
 
   for (const change of await readPending(trx, person.id)) {
-    const refreshed = { ...change, before: await refresh(change.before), after: await refresh(change.after) };
+    const { before, after, lastRead } = change;
+    const refreshed = {
+      ...change,
+      before: await refresh(before),
+      after: await refresh(after),
+      lastRead: lastRead && { ...lastRead, days: (await refresh(lastRead.days)).map(withoutStatuses) },
+    };
     if (!isDeepStrictEqual(refreshed, change)) await updateChange(trx, refreshed);
   }
 }

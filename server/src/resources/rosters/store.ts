@@ -18,16 +18,29 @@ export async function lockRoster(trx: Trx, accountId: string): Promise<Person> {
   return lockPerson(trx, accountId);
 }
 
+/** Gives the list to store. If it has grown, the person's phones will fetch their places again. */
+function addPlaces(trx: Trx, person: Person, codes: string[]): string {
+  const known = placeCodes(person);
+  const places = [...new Set([...known, ...codes])];
+  if (places.length > known.length) noteAlteration(trx, person.id, { documents: ['places'] });
+  return JSON.stringify(places);
+}
+
+export async function notePlaces(trx: Trx, person: Person, codes: string[]): Promise<void> {
+  await trx
+    .updateTable('crew')
+    .set({ place_codes: addPlaces(trx, person, codes) })
+    .where('id', '=', person.id)
+    .execute();
+}
+
 /** Notes the dates and places of a roster that the office has sent. */
 export async function noteSent(trx: Trx, person: Person, range: DateRange, days: DutyDay[]): Promise<void> {
   const ranges = JSON.stringify(addRange(publishedRanges(person), range));
-  const knownPlaces = placeCodes(person);
-  const places = [...new Set([...knownPlaces, ...placeCodesOf(days)])];
   if (ranges !== person.published_ranges) noteAlteration(trx, person.id, { documents: ['me'] });
-  if (places.length > knownPlaces.length) noteAlteration(trx, person.id, { documents: ['places'] });
   await trx
     .updateTable('crew')
-    .set({ published_ranges: ranges, place_codes: JSON.stringify(places) })
+    .set({ published_ranges: ranges, place_codes: addPlaces(trx, person, placeCodesOf(days)) })
     .where('id', '=', person.id)
     .execute();
 }
@@ -93,4 +106,18 @@ export async function replaceDays(trx: Trx, accountId: string, dates: string[], 
   for (const batch of inBatches(rows)) await trx.insertInto('days').values(batch).execute();
   await linkFlights(trx, accountId, APPROVED_ROSTER, days);
   noteAlteration(trx, accountId, { dates: datesThatDiffer(removed, rows) });
+}
+
+/** For derived fields only: the date keeps its duties and its flights. Gives the days as amended. */
+export async function amendDate(trx: Trx, accountId: string, date: string, amend: (day: DutyDay) => DutyDay) {
+  const days = (await readDays(trx, accountId, { from: date, to: date })).map(amend);
+  for (const [position, day] of days.entries()) {
+    await trx
+      .updateTable('days')
+      .set({ json: JSON.stringify(day) })
+      .where((eb) => eb.and({ account_id: accountId, date, position }))
+      .execute();
+  }
+  noteAlteration(trx, accountId, { dates: [date] });
+  return days;
 }

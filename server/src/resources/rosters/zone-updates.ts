@@ -27,7 +27,7 @@ async function updateOffsets({ database, now }: Services): Promise<void> {
       for (const flight of stored.map(parseFlight)) {
         // A closed airport leaves the data set, and takes its zone with it.
         if (!findPlace(flight.depAirport) || !findPlace(flight.arrAirport)) continue;
-        await saveFlight(trx, toFlight(flight.id, flight, findPlace), 'id');
+        await saveFlight(trx, toFlight(flight.id, flight, findPlace), 'id', findPlace);
       }
     });
   }

@@ -4,7 +4,7 @@ import type { Queries, Trx } from '../../platform/database/database';
 import { sendFrame } from '../../platform/sockets/send-frame';
 import { lockPerson, newRevision } from '../accounts/crew';
 
-/** Each flight that the office sends is a revision, so this is room for about three months of them. */
+/** Each flight or status that the office sends is a revision. A phone that is further behind gets a whole sync. */
 export const REVISIONS_KEPT = 250;
 
 export interface Alteration {

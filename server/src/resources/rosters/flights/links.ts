@@ -1,9 +1,9 @@
-// Which flights belong to whom: this decides who may read one, and who hears of its memo.
+// Which flights belong to whom: this decides who may read one, and who hears of its memo and status.
 import type { DateRange, DutyDay } from '@crewsched/core';
 import { inBatches } from '../../../platform/database/batches';
 import type { Queries, Trx } from '../../../platform/database/database';
 import { noteAlteration } from '../../sync/alterations';
-import { flightKeysOf, type PlainDay } from '../derived';
+import { flightKeysOf } from '../derived';
 import { spanOf } from '../ranges';
 
 /** Stands in for a change's id. */
@@ -43,11 +43,11 @@ export async function noteNewFlights(trx: Trx, accountId: string, days: DutyDay[
 }
 
 /** Gives their keys. */
-export async function flightsWithMemo(db: Queries, days: PlainDay[]): Promise<Set<string>> {
+export async function flightsWithMemo(db: Queries, keys: string[]): Promise<Set<string>> {
   const found = new Set<string>();
   const withMemo = db.selectFrom('flights').select('flight_key').where('has_memo', '=', 1);
-  for (const keys of inBatches(days.flatMap(flightKeysOf))) {
-    for (const row of await withMemo.where('flight_key', 'in', keys).execute()) found.add(row.flight_key);
+  for (const batch of inBatches(keys)) {
+    for (const row of await withMemo.where('flight_key', 'in', batch).execute()) found.add(row.flight_key);
   }
   return found;
 }

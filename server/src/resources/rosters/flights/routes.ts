@@ -1,5 +1,5 @@
 import { flightKey } from '@crewsched/core';
-import { DateRange, Flight, FlightInput, IdParams } from '@crewsched/core/contract';
+import { DateRange, Flight, FlightInput, FlightStatusInput, IdParams, StatusReport } from '@crewsched/core/contract';
 import { z } from 'zod';
 import { notFound } from '../../../platform/errors';
 import { sendJson, sendVersioned } from '../../../platform/http/replies';
@@ -7,6 +7,8 @@ import { readPlaces } from '../../../platform/places/directory';
 import type { Resource } from '../../../platform/resource';
 import { checkRange } from '../ranges';
 import { listOwnFlights } from './lists';
+import { saveStatus } from './status';
+import { readStatus } from './status-intake';
 import { toFlight, saveFlight } from './store';
 
 export const flights: Resource = {
@@ -47,7 +49,7 @@ export const flights: Resource = {
     );
   },
 
-  office(api, { database }) {
+  office(api, { database, now }) {
     api.put(
       '/flights/:id',
       {
@@ -59,9 +61,29 @@ export const flights: Resource = {
         },
       },
       async ({ params, body }) => {
-        const flight = toFlight(params.id, body, await readPlaces(database.db));
-        await database.transact((trx) => saveFlight(trx, flight, 'flight_key'));
-        return flight;
+        const findPlace = await readPlaces(database.db);
+        const flight = toFlight(params.id, body, findPlace);
+        return database.transact((trx) => saveFlight(trx, flight, 'flight_key', findPlace));
+      },
+    );
+
+    api.put(
+      '/flights/:id/status',
+      {
+        schema: {
+          summary: "Replace a flight's status: estimated and actual times, a cancellation or a diversion",
+          description:
+            'It needs no flight record and no approval. The reply is the status that now stands. Within two days of ' +
+            'the flight, a cancellation, a diversion or a move of 15 minutes alerts its crew.',
+          params: IdParams,
+          body: FlightStatusInput,
+          response: { 200: StatusReport },
+        },
+      },
+      async ({ params, body }) => {
+        const findPlace = await readPlaces(database.db);
+        const status = readStatus(body, now(), findPlace);
+        return database.transact((trx) => saveStatus(trx, params.id, status, findPlace));
       },
     );
   },

@@ -12,6 +12,7 @@ import { toUtc } from '../intake';
 import { refreshDerived } from '../refresh';
 import { noteOffsetsWritten } from '../zone-version';
 import { currentLinks } from './links';
+import { findStatus, statusBetween, type StoredStatus } from './status-store';
 
 export function toFlight(id: string, input: z.output<typeof FlightInput>, findPlace: FindPlace): Flight {
   const stdUtc = toUtc(input.stdUtc);
@@ -37,13 +38,34 @@ export const parseFlight = ({ json }: { json: string }) => JSON.parse(json) as F
 /** Call it before reading a flight in order to write it. Every roster holds still until the transaction ends. */
 export const lockFlights = (trx: Trx) => trx.lock('flights', 'exclusive');
 
+const withStatus = (flight: Flight, status: StoredStatus, findPlace: FindPlace): Flight => ({
+  ...flight,
+  status: statusBetween(status, findPlace(flight.depAirport)?.zone, findPlace(flight.arrAirport)?.zone),
+});
+
+export async function showOnRecords(trx: Trx, key: string, status: StoredStatus, findPlace: FindPlace): Promise<void> {
+  const rows = await trx.selectFrom('flights').select('json').where('flight_key', '=', key).execute();
+  for (const flight of rows.map(parseFlight)) {
+    const json = JSON.stringify(withStatus(flight, status, findPlace));
+    await trx.updateTable('flights').set({ json }).where('id', '=', flight.id).execute();
+  }
+}
+
 /**
  * Stores the flight in place of any with the same `identity`, and tells everybody who has it on their roster or in a
- * pending change.
+ * pending change. Gives it as stored, with its status.
  */
-export async function saveFlight(trx: Trx, flight: Flight, identity: 'flight_key' | 'id'): Promise<void> {
-  const { id, memo } = flight;
+export async function saveFlight(
+  trx: Trx,
+  details: Flight,
+  identity: 'flight_key' | 'id',
+  findPlace: FindPlace,
+): Promise<Flight> {
+  const { id, memo } = details;
   const key = flightKey(id);
+  await lockFlights(trx);
+  const status = await findStatus(trx, key);
+  const flight = status ? withStatus(details, status, findPlace) : details;
   const row = {
     id,
     flight_key: key,
@@ -51,9 +73,8 @@ export async function saveFlight(trx: Trx, flight: Flight, identity: 'flight_key
     arrives_at: flight.staUtc,
     json: JSON.stringify(flight),
   };
-  await lockFlights(trx);
   const stored = await trx.selectFrom('flights').select('json').where(identity, '=', row[identity]).executeTakeFirst();
-  if (stored?.json === row.json) return;
+  if (stored?.json === row.json) return flight;
   await noteOffsetsWritten(trx);
   await trx.deleteFrom('flights').where(identity, '=', row[identity]).execute();
   await trx.insertInto('flights').values(row).execute();
@@ -69,4 +90,5 @@ export async function saveFlight(trx: Trx, flight: Flight, identity: 'flight_key
     if (Boolean(memo) !== Boolean(oldMemo)) await refreshDerived(trx, await lockPerson(trx, accountId), dates);
     if (memo && memo !== oldMemo) await raiseAlert(trx, { accountId }, { type: 'flight_memo', targetId: id });
   }
+  return flight;
 }
