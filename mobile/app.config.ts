@@ -2,6 +2,11 @@ import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.CREWSCHED_APP_ID ?? 'com.example.crewsched';
 
+const INK = '#0E1113';
+const LIGHT_GROUND = '#F7F8F4';
+/** Android draws a notification's icon in this on white, where lime would not show. */
+const DEEP_GREEN = '#4F6E19';
+
 const config: ExpoConfig = {
   name: process.env.CREWSCHED_APP_NAME ?? 'Crew Schedule',
   slug: 'crewsched',
@@ -18,7 +23,11 @@ const config: ExpoConfig = {
     package: appId,
     googleServicesFile: process.env.CREWSCHED_GOOGLE_SERVICES_FILE,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#7132F5' },
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: INK,
+    },
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.RECEIVE_BOOT_COMPLETED',
@@ -27,14 +36,22 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
-  web: { output: 'single', favicon: './assets/icon.png' },
+  web: { output: 'single', favicon: './assets/disc.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
-    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: '#7132F5' }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/disc.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_GROUND,
+        dark: { image: './assets/disc.png', backgroundColor: INK },
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     // The system's photo picker needs no access to the library, and the app uses no camera or microphone.
     ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
-    ['expo-notifications', { icon: './assets/mark.png', color: '#7132F5' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: DEEP_GREEN }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
