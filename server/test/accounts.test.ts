@@ -1,7 +1,7 @@
-import { DAY_MS } from '@crewsched/core';
+import { DAY_MS, MINUTE_MS } from '@crewsched/core';
 import { ActivationReply, CrewRecord } from '@crewsched/core/contract';
 import { sql } from 'kysely';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { OFFICE_KEY, PASSWORD, createClient, ok, openSocket, startTestServer } from './support';
 
 const REFUSED = { status: 401, body: { code: 'ACTIVATION_FAILED', message: 'Activation code invalid or expired' } };
@@ -62,6 +62,25 @@ describe('activation', () => {
     const throttled = await activate({ ...target, accountId: 'a400' });
     expect([throttled.body.code, throttled.headers.has('retry-after')]).toEqual(['RATE_LIMITED', true]);
     expect((await activate(colleague)).status).toBe(200);
+  });
+
+  test('gives the real wait, and tries made meanwhile do not add to it', async () => {
+    const target = await invite('A410');
+    const fail = async (times, mistake) => {
+      for (let guess = 0; guess < times; guess += 1) await activate({ ...target, ...mistake });
+    };
+    // The limiter reads the system's clock.
+    vi.useFakeTimers({ toFake: ['Date'] });
+    onTestFinished(() => void vi.useRealTimers());
+    const wait = (minutes) => vi.setSystemTime(Date.now() + minutes * MINUTE_MS);
+    await fail(1, { code: 'AAAAAAAA' });
+    wait(14);
+    await fail(9, { password: 'mistyped' });
+    wait(6);
+    await fail(20, { password: 'mistyped' });
+    expect((await activate(target)).body).toMatchObject({ code: 'RATE_LIMITED', retryAfterSec: 9 * 60 });
+    wait(9);
+    expect((await activate(target)).status).toBe(200);
   });
 
   test("accepts the demo's codes again and again", async () => {

@@ -1,4 +1,4 @@
-import { MINUTE_MS, normalizeIdentifier } from '@crewsched/core';
+import { MINUTE_MS, leastBy, normalizeIdentifier } from '@crewsched/core';
 import {
   ActivationReply,
   ActivationRequest,
@@ -23,6 +23,15 @@ import { endSessions } from './sessions';
 
 const ACTIVATION_FAILURES = { max: 10, timeWindow: 15 * MINUTE_MS };
 
+/** Rejects with the longest wait, so that a try after it is not stopped by another limit. */
+async function passAll(counts: Promise<void>[]): Promise<void> {
+  const refusals = (await Promise.allSettled(counts)).filter((count) => count.status === 'rejected');
+  const longest = leastBy(refusals, ({ reason }) =>
+    reason instanceof ApiError ? -(reason.body.retryAfterSec ?? 0) : 0,
+  );
+  if (longest) throw longest.reason;
+}
+
 export const AccountParams = z.object({ accountId: Id });
 
 export const accounts: Resource = {
@@ -42,10 +51,12 @@ export const accounts: Resource = {
       '/auth/activate',
       { schema: { summary: 'Sign in on a new phone', body: ActivationRequest, response: { 200: ActivationReply } } },
       async (request) => {
-        for (const limit of guessLimits) await limit.count(request);
         const refund = () => Promise.all(guessLimits.map((limit) => limit.refund(request)));
-        const reply = await activate(services, request.body).catch(async (error: unknown) => {
-          // An outage says nothing about the guess.
+        const attempt = passAll(guessLimits.map((limit) => limit.count(request))).then(() =>
+          activate(services, request.body),
+        );
+        const reply = await attempt.catch(async (error: unknown) => {
+          // A try that met an outage or a limit was no guess, and must not add to the wait.
           if (!(error instanceof ApiError && error.status === 401)) await refund();
           throw error;
         });
