@@ -1,5 +1,6 @@
-import { button, dayOff, expect, flyingDay, jst, test } from './support';
-import { exportMonth } from './support/steps';
+import type { Page } from '@playwright/test';
+import { FEBRUARY, button, dayOff, expect, flyingDay, jst, rosterDesk, test } from './support';
+import { activate, exportMonth, signOut } from './support/steps';
 
 test('a month exports as a calendar whose event ids survive a change', async ({ page, launch, desk }) => {
   await desk.send([flyingDay('2027-02-09', '10:00', { dutyCode: 'A;B,\\C' }), dayOff('2027-02-10')]);
@@ -46,4 +47,57 @@ test('a month exports as a calendar whose event ids survive a change', async ({ 
   expect(refilled).not.toContain('STATUS:CANCELLED');
   expect(sequence(refilled)).toBeGreaterThan(sequence(blanked));
   expect(sequence(blanked)).toBeGreaterThan(sequence(second));
+});
+
+/** Each event's date and turn, and whether it is cancelled. */
+async function exportedEvents(page: Page) {
+  const events = (await exportMonth(page)).join('\n').split('BEGIN:VEVENT').slice(1);
+  return events
+    .map((event) => /UID:2027-02-([\d.]+)/.exec(event)![1] + (event.includes('STATUS:CANCELLED') ? ' cancelled' : ''))
+    .sort();
+}
+
+const cell = (page: Page, day: string) => page.getByTestId(`cell-2027-02-${day}`);
+
+test('whatever a correction takes from the past is cancelled, in every later file', async ({ page, launch, desk }) => {
+  const early = flyingDay('2027-02-03', '06:00');
+  await desk.send([flyingDay('2027-02-02'), early, flyingDay('2027-02-03', '17:00'), dayOff('2027-02-04')], FEBRUARY);
+  await launch();
+  await button(page, 'Calendar').click();
+  expect(await exportedEvents(page)).toEqual(['02', '03', '03.2', '04']);
+
+  await desk.send([early, dayOff('2027-02-04')], FEBRUARY);
+  await expect(cell(page, '02')).not.toContainText('DOM');
+  expect(await exportedEvents(page)).toEqual(['02 cancelled', '03', '03.2 cancelled', '04']);
+
+  await desk.send([], FEBRUARY);
+  await expect(cell(page, '04')).not.toContainText('OFF');
+  await page.reload();
+  expect(await exportedEvents(page)).toEqual(['02 cancelled', '03 cancelled', '03.2 cancelled', '04 cancelled']);
+});
+
+test("what was exported is remembered over a sign-out, and is no part of a colleague's file", async ({
+  page,
+  launch,
+  desk,
+  server,
+  crew,
+}) => {
+  await desk.send([flyingDay('2027-02-02')], FEBRUARY);
+  await launch();
+  await button(page, 'Calendar').click();
+  expect(await exportedEvents(page)).toEqual(['02']);
+  await signOut(page);
+
+  await desk.send([], FEBRUARY);
+  await activate(page, crew.id, await server.issueCode(crew.id));
+  expect(await exportedEvents(page)).toEqual(['02 cancelled']);
+  await signOut(page);
+
+  const colleague = await server.addCrew();
+  await rosterDesk(server.office, colleague).send([], FEBRUARY);
+  await activate(page, colleague.id, await server.issueCode(colleague.id));
+  await button(page, 'Calendar').click();
+  await button(page, 'Export month (.ics)').click();
+  await expect(page.getByRole('status')).toHaveText('This month has no duties to export');
 });

@@ -134,7 +134,12 @@ test('a change of network brings a refresh, and the state that it already had do
 test('a month goes to the share sheet as a calendar file, which sign-out removes', async () => {
   await signedIn();
   const days = await currentSession().cache.query(monthQuery(currentSession(), monthOf(today)));
-  await exportMonth(i18n.t, { ...NO_ROSTER, months: { [monthOf(today)]: days } }, monthOf(today));
+  await exportMonth(
+    i18n.t,
+    { ...NO_ROSTER, months: { [monthOf(today)]: days } },
+    currentSession().userId,
+    monthOf(today),
+  );
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
   expect(options).toMatchObject({ mimeType: 'text/calendar' });
   expect(String(disk.get(uri))).toContain(`DTSTART:${today.replaceAll('-', '')}T000000Z`);

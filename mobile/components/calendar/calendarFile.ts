@@ -38,10 +38,14 @@ const details = (t: TFunction, day: DutyDay) =>
 /** Calendars keep the event with the highest sequence. It counts seconds from here, and must fit 31 bits. */
 const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0);
 
+export const sequenceAt = (now: number) => Math.floor((now - SEQUENCE_EPOCH_MS) / 1000);
+
 interface Contents {
   days: DutyDay[];
-  /** Earlier versions of the same dates. An event that one of them had, and `days` lack, is cancelled. */
-  formerVersions: DutyDay[][];
+  /** Every event that a calendar may hold for these dates. Those that `days` lack are cancelled. */
+  eventIds: string[];
+  /** Not the day's version, which starts again when a blank date is filled. */
+  sequence: number;
   isPending(date: string): boolean;
 }
 
@@ -54,23 +58,27 @@ const byEventId = (days: DutyDay[]) =>
     ),
   );
 
+export const eventIdsOf = (days: DutyDay[]) => byEventId(days).map(([id]) => id);
+
+const dateOfEvent = (id: string) => id.slice(0, 'YYYY-MM-DD'.length);
+
 /** One event for each duty or free day. */
 export function calendarFile(
   t: TFunction,
-  { days, formerVersions, isPending }: Contents,
+  { days, eventIds, sequence, isPending }: Contents,
   context: RosterContext,
   now: number,
 ): string {
   const calendar = ical({ prodId: { company: 'crewsched', product: 'Crew Schedule' } });
-  // Not the day's version, which starts again when a blank date is filled.
-  const revision = { sequence: Math.floor((now - SEQUENCE_EPOCH_MS) / 1000), stamp: new Date(now) };
-  const allDay = ({ date }: DutyDay) => ({ start: new Date(date), allDay: true });
-  const current = new Map(byEventId(days));
-  for (const [id, day] of new Map(formerVersions.flatMap(byEventId))) {
+  const revision = { sequence, stamp: new Date(now) };
+  const allDay = (date: string) => ({ start: new Date(date), allDay: true });
+  const current = new Map<string, DutyDay>(byEventId(days));
+  for (const id of eventIds) {
     if (current.has(id)) continue;
+    const date = dateOfEvent(id);
     // Some calendars show a cancelled event, so it says what is true.
-    const summary = t(days.some(({ date }) => date === day.date) ? 'export.oneDutyFewer' : 'blank.ready');
-    calendar.createEvent({ id, ...revision, ...allDay(day), status: ICalEventStatus.CANCELLED, summary });
+    const summary = t(days.some((day) => day.date === date) ? 'export.oneDutyFewer' : 'blank.ready');
+    calendar.createEvent({ id, ...revision, ...allDay(date), status: ICalEventStatus.CANCELLED, summary });
   }
   for (const [id, day] of current) {
     const duty = asDuty(day, context);
@@ -80,7 +88,7 @@ export function calendarFile(
       summary: joinFacts([day.dutyCode, itinerary(day), isPending(day.date) && `(${t('pending.marker')})`], ' '),
       description: details(t, day) || null,
       location: (duty && joinFacts([duty.start.airport, day.jobs[0]?.place], ', ')) || null,
-      ...(duty ? { start: new Date(duty.start.utc), end: new Date(duty.end.utc) } : allDay(day)),
+      ...(duty ? { start: new Date(duty.start.utc), end: new Date(duty.end.utc) } : allDay(day.date)),
     });
   }
   return calendar.toString();
