@@ -29,7 +29,7 @@ const page = (scriptSource, scriptTag) => `<!doctype html>
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; script-src ${scriptSource} 'wasm-unsafe-eval'; style-src 'unsafe-inline'; font-src data:; img-src blob: data:">
 <title>PDF</title>
 <style>
-html { background: #5b5d6b; }
+html { background: #464d50; }
 body { margin: 0 auto; padding: 8px; max-width: 900px; }
 body > div { margin-bottom: 8px; background: white; box-shadow: 0 1px 4px #0004; }
 canvas { display: block; width: 100%; }

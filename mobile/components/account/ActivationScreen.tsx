@@ -1,9 +1,9 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
-import { Banner, Button, Field, Icon, Page, PageScroll, Text, layout } from '@/components/ui';
+import { Image, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Banner, Button, Field, Page, PageScroll, Spotlight, Text, layout } from '@/components/ui';
 import { useAccount } from '@/services/session/account';
-import { corner, size, space, themedStyles } from '@/theme';
+import { PINNED_TEXT_SCALE, size, space } from '@/theme';
 import { LanguageSelector } from './LanguageSelector';
 import { useActivationForm } from './useActivationForm';
 
@@ -13,30 +13,32 @@ const FIELDS = [
   ['code', { autoComplete: 'one-time-code', keyboardType: 'ascii-capable', autoCapitalize: 'characters' }],
 ] as const;
 
-const useStyles = themedStyles((palette) => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, paddingHorizontal: space.xl, paddingTop: space.xl },
-  mark: { width: size.tabBar, height: size.tabBar, borderRadius: corner.card, backgroundColor: palette.accent.tint },
-  languages: { alignItems: 'center' },
-}));
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.lg, paddingTop: space.lg },
+  // It takes the spare height, which brings the fields down to the thumb, and gives it back to the keyboard.
+  welcome: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.md },
+  mark: { flexGrow: 1, width: 2 * size.control, height: size.control, maxHeight: 2 * size.control },
+});
 
 export function ActivationScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const expired = useAccount((account) => account.expired);
   const { control, setFocus, submit, busy, failure } = useActivationForm();
   return (
     <KeyboardAvoidingView behavior="padding" style={layout.fill}>
       <Page>
         <PageScroll contentContainerStyle={styles.content}>
-          <View style={[layout.target, styles.mark]}>
-            <Icon name="flight" tone="accent" size={space.xxl} />
-          </View>
-          <View style={layout.tightStack}>
-            <Text kind="title" role="heading">
-              {t('activation.title')}
-            </Text>
-            <Text tone="muted">{t('activation.intro')}</Text>
-          </View>
+          <Spotlight style={styles.welcome}>
+            <Image aria-hidden source={require('@/assets/mark.png')} resizeMode="contain" style={styles.mark} />
+            <View style={layout.tightStack}>
+              <Text kind="title" tone="accent" role="heading" style={layout.centered} maxScale={PINNED_TEXT_SCALE}>
+                {t('activation.title')}
+              </Text>
+              <Text tone="muted" maxScale={PINNED_TEXT_SCALE} style={layout.centered}>
+                {t('activation.intro')}
+              </Text>
+            </View>
+          </Spotlight>
           {expired && !failure && <Banner tone="info" icon="info" text={t('activation.expired')} />}
           {FIELDS.map(([name, input], index) => {
             const next = FIELDS[index + 1]?.[0];
@@ -61,11 +63,9 @@ export function ActivationScreen() {
               />
             );
           })}
-          {failure ? <Banner urgent tone="danger" icon="warning" text={failure} /> : null}
+          {failure ? <Banner urgent tone="danger" icon="warning" {...failure} /> : null}
           <Button label={t('activation.activate')} busy={busy} onPress={submit} />
-          <View style={styles.languages}>
-            <LanguageSelector />
-          </View>
+          <LanguageSelector />
         </PageScroll>
       </Page>
     </KeyboardAvoidingView>

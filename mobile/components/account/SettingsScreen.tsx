@@ -6,9 +6,10 @@ import { ZoneSelector } from '@/components/schedule/ZoneSelector';
 import { BackHeader, Button, Card, Page, PageScroll, SectionTitle, Sheet, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { useRoster } from '@/hooks/useRoster';
-import { joinFacts } from '@/lib/format';
 import { signOut } from '@/services/session/account';
 import { useZoneMode } from '@/stores/preferences';
+import { AppearanceSelector } from './AppearanceSelector';
+import { IdentityCard } from './IdentityCard';
 import { LanguageSelector } from './LanguageSelector';
 
 export function SettingsScreen() {
@@ -20,33 +21,22 @@ export function SettingsScreen() {
     <Page>
       <BackHeader title={t('settings.title')} parent={routes.schedule} />
       <PageScroll>
-        {me && (
-          <Card>
-            <Text kind="heading">{me.displayName}</Text>
-            <Text tone="muted">
-              {joinFacts([
-                me.id,
-                t('settings.employeeNo', { value: me.employeeNo }),
-                t('settings.base', { airport: me.baseAirport }),
-              ])}
-            </Text>
-          </Card>
-        )}
+        {me && <IdentityCard person={me} />}
         <Card>
           <SectionTitle>{t('settings.defaultZone')}</SectionTitle>
-          <View style={layout.row}>
-            <ZoneSelector />
-          </View>
+          <ZoneSelector />
           <Text kind="small" tone="muted">
             {t(`settings.zone${mode}`)}
           </Text>
         </Card>
         <AlertSettings />
         <Card>
+          <SectionTitle>{t('settings.appearance')}</SectionTitle>
+          <AppearanceSelector />
+        </Card>
+        <Card>
           <SectionTitle>{t('settings.language')}</SectionTitle>
-          <View style={layout.row}>
-            <LanguageSelector />
-          </View>
+          <LanguageSelector />
         </Card>
         <Button kind="secondary" label={t('settings.signOut')} onPress={() => setConfirming(true)} />
       </PageScroll>

@@ -2,15 +2,15 @@ import { lockScreenText, type Alert } from '@crewsched/core';
 import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { IconName } from '@/components/icons/meanings';
-import { Icon, IconButton, Text, Touchable, layout } from '@/components/ui';
+import { Card, IconButton, IconTile, Text, Touchable, layout } from '@/components/ui';
 import { routeOfAlert } from '@/constants/routes';
 import { useSession } from '@/hooks/useSession';
 import { languageOf } from '@/lib/i18n';
-import { corner, depth, size, space, themedStyles } from '@/theme';
+import { PINNED_TEXT_SCALE, depth, space, useTints } from '@/theme';
 
 const VISIBLE_MS = 6000;
 
@@ -22,21 +22,15 @@ const ICONS: Record<Alert['type'], IconName> = {
   notice: 'notices',
 };
 
-const useStyles = themedStyles((palette) => ({
-  anchor: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
-  banner: {
-    paddingRight: space.xs,
-    borderBottomLeftRadius: corner.card,
-    borderBottomRightRadius: corner.card,
-    backgroundColor: palette.accent.tint,
-    boxShadow: depth.floating,
-  },
-  opener: { padding: space.lg, gap: space.md },
-}));
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', top: space.sm, left: space.sm, right: space.sm, pointerEvents: 'box-none' },
+  banner: { paddingVertical: 0, paddingLeft: 0, paddingRight: space.xs, boxShadow: depth.floating },
+  opener: { paddingVertical: space.md, paddingLeft: space.md, gap: space.md },
+});
 
 function AlertBanner({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const tints = useTints();
   const { top } = useSafeAreaInsets();
   const { alerts } = useSession();
   const dismissBanner = useCallback(() => alerts.setState({ banner: null }), [alerts]);
@@ -53,18 +47,20 @@ function AlertBanner({ alert }: { alert: Alert }) {
   }
 
   return (
-    <View testID="alert-banner" style={[layout.column, layout.row, styles.banner, { paddingTop: top }]}>
+    <Card testID="alert-banner" style={[layout.column, layout.row, styles.banner, tints.fill, { marginTop: top }]}>
       <Touchable onPress={open} style={[layout.fill, layout.row, styles.opener]}>
-        <Icon name={ICONS[alert.type]} tone="accent" size={size.iconLarge} />
+        <IconTile icon={ICONS[alert.type]} tone="plain" />
         <View style={layout.fill}>
-          <Text kind="strong">{title}</Text>
-          <Text kind="small" tone="muted">
+          <Text kind="subheading" tone="fill" maxScale={PINNED_TEXT_SCALE}>
+            {title}
+          </Text>
+          <Text kind="small" tone="fill" maxScale={PINNED_TEXT_SCALE}>
             {body}
           </Text>
         </View>
       </Touchable>
-      <IconButton icon="close" label={t('alerts.dismiss')} onPress={dismissBanner} />
-    </View>
+      <IconButton bare icon="close" tone="fill" label={t('alerts.dismiss')} onPress={dismissBanner} />
+    </Card>
   );
 }
 
@@ -72,7 +68,7 @@ function AlertBanner({ alert }: { alert: Alert }) {
 export function AlertHost() {
   const alert = useStore(useSession().alerts, ({ banner }) => banner);
   return (
-    <View role="log" style={useStyles().anchor}>
+    <View role="log" style={styles.anchor}>
       {alert && <AlertBanner alert={alert} />}
     </View>
   );

@@ -2,16 +2,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, Icon, SectionTitle, Text, layout } from '@/components/ui';
+import { Button, Card, IconTile, SectionTitle, Text, layout } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import { pushGateway } from '@/services/push/gateway';
 import { deviceQuery } from '@/services/queries/device';
 
 const LOOKS = {
-  on: { name: 'alerts', tone: 'accent' },
-  unconfirmed: { name: 'warning', tone: 'warning' },
-  off: { name: 'alertsOff', tone: 'warning' },
-  unavailable: { name: 'alertsOff', tone: 'muted' },
+  on: { icon: 'alerts', tone: 'accent' },
+  unconfirmed: { icon: 'warning', tone: 'warning' },
+  off: { icon: 'alertsOff', tone: 'warning' },
+  unavailable: { icon: 'alertsOff', tone: 'muted' },
 } as const;
 
 export function AlertSettings() {
@@ -23,15 +23,18 @@ export function AlertSettings() {
   return (
     <Card>
       <SectionTitle>{t('alerts.title')}</SectionTitle>
-      <View style={layout.row}>
-        <Icon {...LOOKS[status]} />
-        <Text kind="strong">{t(`alerts.${status}`)}</Text>
+      <View style={[layout.row, layout.stack]}>
+        <IconTile {...LOOKS[status]} />
+        <View style={layout.fill}>
+          <Text kind="strong">{t(`alerts.${status}`)}</Text>
+          <Text kind="small" tone="muted">
+            {t(`alerts.${status}Hint`)}
+          </Text>
+        </View>
       </View>
-      <Text kind="small" tone="muted">
-        {t(`alerts.${status}Hint`)}
-      </Text>
       {status === 'off' && (
         <Button
+          compact
           kind="secondary"
           label={t('alerts.openSettings')}
           onPress={() => void pushGateway.openSystemSettings()}

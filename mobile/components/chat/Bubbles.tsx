@@ -2,7 +2,7 @@ import type { Message } from '@crewsched/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Icon, Text, layout } from '@/components/ui';
+import { Button, Card, Icon, Spotlight, Text, layout } from '@/components/ui';
 import { AttachmentButton } from '@/components/viewer/AttachmentButton';
 import { FileLabel } from '@/components/viewer/FileLabel';
 import { useSession } from '@/hooks/useSession';
@@ -17,17 +17,16 @@ const useStyles = themedStyles((palette) => ({
   bubble: {
     maxWidth: '85%',
     gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: corner.card,
-    borderWidth: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
   },
-  staff: { backgroundColor: palette.card, borderColor: palette.line, borderBottomLeftRadius: space.xs },
-  own: { backgroundColor: palette.accent.tint, borderColor: palette.accent.tint, borderBottomRightRadius: space.xs },
-  failed: { backgroundColor: palette.danger.tint, borderColor: palette.danger.ink, borderBottomRightRadius: space.xs },
+  staff: { borderBottomLeftRadius: space.xs },
+  own: { borderBottomRightRadius: space.xs },
+  failed: { backgroundColor: palette.danger.tint, borderBottomRightRadius: space.xs },
   caption: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
-  track: { height: space.xs, borderRadius: corner.pill, backgroundColor: palette.line, overflow: 'hidden' },
-  progress: { height: '100%', backgroundColor: palette.accent.ink },
+  choices: { justifyContent: 'flex-end', rowGap: space.sm, paddingTop: space.xs, maxWidth: '100%' },
+  track: { height: space.xs, borderRadius: corner.pill, backgroundColor: palette.outline, overflow: 'hidden' },
+  progress: { height: '100%', backgroundColor: palette.fill.tint },
 }));
 
 interface BubbleProps {
@@ -40,12 +39,13 @@ interface BubbleProps {
 
 function Bubble({ kind, file, text, children }: BubbleProps) {
   const styles = useStyles();
+  const Ground = kind === 'own' ? Spotlight : Card;
   return (
     <View testID="message" style={[styles.row, kind !== 'staff' && styles.ownRow]}>
-      <View style={[styles.bubble, styles[kind]]}>
+      <Ground style={[styles.bubble, styles[kind]]}>
         {file}
         {text ? <Text selectable>{text}</Text> : null}
-      </View>
+      </Ground>
       {children}
     </View>
   );
@@ -63,7 +63,7 @@ export function MessageBubble({ message, time }: { message: Message; time: strin
       text={text}
     >
       <View style={styles.caption}>
-        <Text kind="tiny" tone="muted">
+        <Text kind="code" tone="muted">
           {joinFacts([!fromCrew && senderId, time])}
         </Text>
         {fromCrew && (
@@ -109,10 +109,15 @@ export function UnsentBubble({ entry: { clientId, text, file, progress = 0, fail
           <Text kind="smallStrong" tone="danger" role="alert" aria-live="assertive">
             {joinFacts([t('chat.notSent'), t(failure)])}
           </Text>
-          <View style={layout.row}>
-            <Button kind="quiet" label={t('chat.discard')} onPress={() => session.outbox.remove(clientId)} />
+          <View style={[layout.wrap, styles.choices]}>
             <Button
-              kind="quiet"
+              compact
+              kind="secondary"
+              label={t('chat.discard')}
+              onPress={() => session.outbox.remove(clientId)}
+            />
+            <Button
+              compact
               icon="refresh"
               label={t('common.retry')}
               onPress={() => void retrySending(session, clientId)}

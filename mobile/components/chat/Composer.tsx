@@ -1,21 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, IconButton, layout, textStyle, useInputStyle } from '@/components/ui';
+import { Banner, Card, IconButton, layout, textStyle } from '@/components/ui';
 import { FileLabel } from '@/components/viewer/FileLabel';
 import { pickDocument, pickPhoto } from '@/services/files/pickers';
-import { growsWithText, size, space, themedStyles, usePalette } from '@/theme';
+import { PINNED_TEXT_SCALE, growsWithText, size, space, themedStyles, usePalette } from '@/theme';
 import { useComposer } from './useComposer';
 
 const useStyles = themedStyles((palette) => ({
-  bar: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.line },
-  controls: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: space.xs },
-  file: { paddingLeft: space.lg, paddingRight: space.xs },
+  bar: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.md },
+  controls: { flexDirection: 'row', alignItems: 'flex-end' },
+  file: { paddingVertical: space.sm, paddingLeft: space.sm, paddingRight: space.xs },
   input: {
     flex: 1,
+    minWidth: 0,
     minHeight: size.target,
     maxHeight: size.target * 3,
     paddingVertical: space.sm + space.hair,
+    paddingHorizontal: space.lg,
+    marginRight: space.sm,
+    backgroundColor: palette.muted.tint,
+    borderRadius: size.target / 2,
+    color: palette.text,
+    outlineColor: palette.text,
   },
 }));
 
@@ -26,20 +33,16 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const { draft, type, file, attach, detach, problem, canSend, send } = useComposer(conversationId);
   return (
     <View style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
-      {problem ? (
-        <View style={layout.gutter}>
-          <Banner urgent tone="danger" icon="warning" text={problem} />
-        </View>
-      ) : null}
+      {problem ? <Banner urgent tone="danger" icon="warning" text={problem} /> : null}
       {file && (
-        <View style={[layout.row, layout.spread, styles.file]}>
+        <Card style={[layout.row, layout.spread, styles.file]}>
           <FileLabel {...file} />
-          <IconButton icon="close" label={t('files.remove')} onPress={detach} />
-        </View>
+          <IconButton bare icon="close" label={t('files.remove')} onPress={detach} />
+        </Card>
       )}
       <View style={styles.controls}>
-        <IconButton icon="photo" label={t('files.attachPhoto')} onPress={() => void attach(pickPhoto)} />
-        <IconButton icon="attach" label={t('files.attachFile')} onPress={() => void attach(pickDocument)} />
+        <IconButton bare icon="photo" label={t('files.attachPhoto')} onPress={() => void attach(pickPhoto)} />
+        <IconButton bare icon="attach" label={t('files.attachFile')} onPress={() => void attach(pickDocument)} />
         <TextInput
           multiline
           aria-label={t('chat.message')}
@@ -47,9 +50,10 @@ export function Composer({ conversationId }: { conversationId: string }) {
           placeholderTextColor={usePalette().muted.ink}
           value={draft}
           onChangeText={type}
-          style={[textStyle('body'), useInputStyle(), styles.input, growsWithText]}
+          maxFontSizeMultiplier={PINNED_TEXT_SCALE}
+          style={[textStyle('body', PINNED_TEXT_SCALE), styles.input, growsWithText]}
         />
-        <IconButton icon="send" tone={canSend ? 'accent' : 'muted'} label={t('chat.send')} onPress={send} />
+        <IconButton icon="send" tone={canSend ? 'fill' : 'muted'} label={t('chat.send')} onPress={send} />
       </View>
     </View>
   );

@@ -1,7 +1,19 @@
 import type { ContactCategory } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { BackHeader, Card, Empty, Failed, Icon, Loading, Page, PageScroll, Text, layout } from '@/components/ui';
+import {
+  BackHeader,
+  Card,
+  CardFooter,
+  Empty,
+  Failed,
+  Icon,
+  Loading,
+  Page,
+  PageScroll,
+  Text,
+  layout,
+} from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRoster } from '@/hooks/useRoster';
@@ -19,24 +31,30 @@ function Categories({ categories }: { categories: ContactCategory[] }) {
     <PageScroll>
       <Text tone="muted">{t('contacts.intro')}</Text>
       {categories.map(({ id, label, desk, hours }) => (
-        <Card key={id} onPress={() => open({ categoryId: id })} style={layout.row}>
-          <View style={[layout.fill, layout.tightStack]}>
-            <Text kind="subheading">{label}</Text>
-            <Text>{desk}</Text>
+        <Card key={id} onPress={() => open({ categoryId: id })}>
+          <View style={layout.row}>
+            <Text kind="subheading" style={layout.fill}>
+              {label}
+            </Text>
+            {opening?.categoryId === id ? (
+              <ActivityIndicator aria-label={t('common.loading')} color={palette.accent.ink} />
+            ) : (
+              <Icon name="forward" />
+            )}
+          </View>
+          <CardFooter>
+            <Text kind="smallStrong" style={layout.grow}>
+              {desk}
+            </Text>
             {hours ? (
-              <View style={layout.row}>
+              <View style={[layout.row, layout.shrink]}>
                 <Icon name="time" size={size.iconSmall} />
                 <Text kind="small" tone="muted">
                   {hours}
                 </Text>
               </View>
             ) : null}
-          </View>
-          {opening?.categoryId === id ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={palette.accent.ink} />
-          ) : (
-            <Icon name="forward" />
-          )}
+          </CardFooter>
         </Card>
       ))}
     </PageScroll>

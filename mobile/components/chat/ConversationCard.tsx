@@ -9,6 +9,7 @@ import { useSession } from '@/hooks/useSession';
 import { briefStamp, topicLabel } from '@/lib/chatText';
 import { useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
+import { DeskInitial } from './DeskInitial';
 
 export function ConversationCard({ item: conversation }: { item: Conversation }) {
   const { t } = useTranslation();
@@ -22,28 +23,39 @@ export function ConversationCard({ item: conversation }: { item: Conversation })
   const stamp = briefStamp(t, lastMessageAt, mode, toInstant(now));
   const latest = lastMessage?.text ?? lastMessage?.attachment?.name ?? t('chat.nothingYet');
   return (
-    <Card testID={`conversation-${id}`} onPress={() => router.push(routes.conversation(id))} style={layout.tightStack}>
-      <View style={layout.row}>
-        <Text kind="subheading" numberOfLines={2} style={layout.fill}>
-          {contactDesk}
-        </Text>
-        <Text kind="small" tone="muted">
-          {stamp}
-        </Text>
-      </View>
-      {topic ? (
-        <Text kind="smallStrong" tone="accent" numberOfLines={1}>
-          {topic}
-        </Text>
-      ) : null}
-      <View style={layout.row}>
-        <Text kind="small" tone={unreadCount ? undefined : 'muted'} numberOfLines={2} style={layout.fill}>
-          {latest}
-        </Text>
-        {hasFailure && <Tag tone="danger" icon="warning" label={t('chat.notSent')} />}
-        {unreadCount > 0 && (
-          <View accessible role="img" aria-label={t('chat.unread', { value: unreadCount })}>
-            <CountBadge count={unreadCount} />
+    <Card
+      testID={`conversation-${id}`}
+      onPress={() => router.push(routes.conversation(id))}
+      style={[layout.row, layout.stack]}
+    >
+      <DeskInitial desk={contactDesk} />
+      <View style={[layout.fill, layout.tightStack]}>
+        <View style={layout.wrap}>
+          <Text kind="subheading" numberOfLines={2} style={layout.grow}>
+            {contactDesk}
+          </Text>
+          <Text kind="code" tone="muted">
+            {stamp}
+          </Text>
+        </View>
+        {topic ? (
+          <Text kind="smallStrong" tone="accent" numberOfLines={2}>
+            {topic}
+          </Text>
+        ) : null}
+        <View style={layout.row}>
+          <Text kind="small" tone={unreadCount ? undefined : 'muted'} numberOfLines={2} style={layout.fill}>
+            {latest}
+          </Text>
+          {unreadCount > 0 && (
+            <View accessible role="img" aria-label={t('chat.unread', { value: unreadCount })}>
+              <CountBadge count={unreadCount} tone="fill" />
+            </View>
+          )}
+        </View>
+        {hasFailure && (
+          <View style={layout.row}>
+            <Tag tone="danger" icon="warning" label={t('chat.notSent')} />
           </View>
         )}
       </View>

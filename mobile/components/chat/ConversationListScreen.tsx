@@ -15,7 +15,7 @@ export function ConversationListScreen() {
   return (
     <Page>
       <TabHeader title={t('tabs.chat')}>
-        <Button kind="quiet" icon="compose" label={t('chat.new')} onPress={openGuide} />
+        <Button compact icon="compose" label={t('chat.new')} onPress={openGuide} />
       </TabHeader>
       <InboxList
         {...list}

@@ -2,12 +2,12 @@ import type { Message } from '@crewsched/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { Text, layout } from '@/components/ui';
 import { dateWithYear, officeClock } from '@/lib/format';
 import { type Unsent } from '@/stores/outbox';
 import { useZoneMode } from '@/stores/preferences';
-import { space } from '@/theme';
+import { space, themedStyles } from '@/theme';
 import { MessageBubble, UnsentBubble } from './Bubbles';
 
 interface Props {
@@ -24,13 +24,15 @@ const FROM_BOTTOM = {
   animateAutoScrollToBottom: false,
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   date: { paddingTop: space.md, paddingBottom: space.xs },
-});
+  rule: { flex: 1, height: 1, backgroundColor: palette.line },
+}));
 
 export function MessageList({ messages, unsent, onReachOldest }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const mode = useZoneMode();
   const list = useRef<FlashListRef<Message | Unsent>>(null);
   const rows = useMemo(() => [...messages, ...(unsent ?? [])], [messages, unsent]);
@@ -45,9 +47,13 @@ export function MessageList({ messages, unsent, onReachOldest }: Props) {
     return (
       <>
         {(!previous || officeClock(previous.sentAt, mode).date !== date) && (
-          <Text kind="tag" tone="muted" style={[layout.centered, styles.date]}>
-            {dateWithYear(t, date)}
-          </Text>
+          <View style={[layout.row, styles.date]}>
+            <View style={styles.rule} />
+            <Text kind="label" tone="muted">
+              {dateWithYear(t, date)}
+            </Text>
+            <View style={styles.rule} />
+          </View>
         )}
         <MessageBubble message={item} time={`${time} ${zone}`} />
       </>

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useSession } from '@/hooks/useSession';
 import { objectionTo, type PickedFile } from '@/lib/files';
 import { logError } from '@/lib/logError';
+import { vibrateFor } from '@/services/haptics';
 import { sendToDesk } from '@/services/sending';
 
 /** A picked file waits for Send, so that one slip in the picker does not send the wrong document. */
@@ -14,22 +15,28 @@ export function useComposer(conversationId: string) {
   const { store, setDraft } = session.outbox;
   const draft = useStore(store, ({ drafts }) => drafts[conversationId] ?? '');
   const [file, setFile] = useState<PickedFile>();
-  const [fileProblem, setFileProblem] = useState<string>();
+  const [refused, setRefused] = useState<PickedFile | 'unreadable'>();
+  const fileProblem = refused === 'unreadable' ? t('files.pickFailed') : refused && objectionTo(t, refused);
   const text = draft.trim();
   const excess = text.length - MAX_MESSAGE_LENGTH;
   const canSend = excess <= 0 && Boolean(text || file);
 
+  function refuse(picked: typeof refused) {
+    vibrateFor('failure');
+    setRefused(picked);
+  }
+
   function keepPicked(picked: PickedFile | undefined) {
-    const objection = picked && objectionTo(t, picked);
-    if (picked && !objection) setFile(picked);
-    setFileProblem(objection);
+    if (!picked) return;
+    if (objectionTo(t, picked)) refuse(picked);
+    else setFile(picked);
   }
 
   function attach(pick: () => Promise<PickedFile | undefined>) {
-    setFileProblem(undefined);
+    setRefused(undefined);
     return pick().then(keepPicked, (error: unknown) => {
       logError(error);
-      setFileProblem(t('files.pickFailed'));
+      refuse('unreadable');
     });
   }
 
@@ -38,7 +45,7 @@ export function useComposer(conversationId: string) {
     void sendToDesk(session, conversationId, { text: text || undefined, file });
     setDraft(conversationId, '');
     setFile(undefined);
-    setFileProblem(undefined);
+    setRefused(undefined);
   }
 
   return {

@@ -17,7 +17,7 @@ interface Props<Item> {
   empty: ReactElement;
 }
 
-const styles = StyleSheet.create({ banners: { paddingVertical: space.xs }, row: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ banners: { paddingVertical: space.sm }, row: { paddingBottom: space.sm } });
 
 /** The paged list of a tab, with its loading, empty and failed states. */
 export function InboxList<Item extends { id: string }>(props: Props<Item>) {

@@ -8,6 +8,7 @@ import { CountBadge, Icon, Text, Touchable, layout } from '@/components/ui';
 import { useMotion } from '@/hooks/useMotion';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useRoster } from '@/hooks/useRoster';
+import { useScheme } from '@/hooks/useScheme';
 import { useSession } from '@/hooks/useSession';
 import { selectPending } from '@/lib/rosterViews';
 import { vibrateFor } from '@/services/haptics';
@@ -31,7 +32,10 @@ const useStyles = themedStyles((palette) => ({
   bar: {
     flexDirection: 'row',
     minHeight: size.tabBar,
-    padding: space.xs + space.hair,
+    padding: space.xs,
+    // In the dark, no shadow parts it from a card beneath.
+    borderWidth: 1,
+    borderColor: palette.line,
     borderRadius: corner.pill,
     backgroundColor: IS_BLURRED ? undefined : palette.card,
     boxShadow: depth.floating,
@@ -40,13 +44,14 @@ const useStyles = themedStyles((palette) => ({
   blur: { borderRadius: corner.pill, overflow: 'hidden', backgroundColor: palette.frosted },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.hair, borderRadius: corner.pill },
   current: { backgroundColor: palette.fill.tint },
-  badge: { position: 'absolute', top: space.hair, left: '56%' },
+  badge: { position: 'absolute', top: 0, left: '50%', marginLeft: space.sm },
 }));
 
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const scheme = useScheme();
   const shrunk = useTabBar((bar) => bar.shrunk);
   const { items: conversations } = usePagedList(conversationsQuery(useSession()));
   const counts = {
@@ -62,7 +67,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View role="navigation" style={[styles.anchor, { bottom: bottom + space.md }]}>
       <Animated.View role="tablist" style={[layout.column, styles.bar, { transform: [{ scale }] }]}>
-        {IS_BLURRED && <BlurView intensity={60} style={[StyleSheet.absoluteFill, styles.blur]} />}
+        {IS_BLURRED && <BlurView tint={scheme} intensity={60} style={[StyleSheet.absoluteFill, styles.blur]} />}
         {TABS.map(([route, name, icon]) => {
           const current = state.routes[state.index]?.name === route;
           const tone = current ? 'fill' : 'muted';

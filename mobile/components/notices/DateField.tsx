@@ -4,8 +4,10 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, View } from 'react-native';
 import { Icon, IconButton, Labelled, Text, Touchable, layout, useInputStyle } from '@/components/ui';
+import { useScheme } from '@/hooks/useScheme';
 import { dateWithYear } from '@/lib/format';
 import { languageOf } from '@/lib/i18n';
+import { vibrateFor } from '@/services/haptics';
 import { useToday } from '@/stores/clock';
 import { usePalette } from '@/theme';
 import type { DateFieldProps } from './dateFieldProps';
@@ -14,6 +16,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps) {
   const { t } = useTranslation();
   const language = languageOf(t);
   const palette = usePalette();
+  const scheme = useScheme();
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const shown = value ? dateWithYear(t, value) : t('notices.anyDate');
@@ -23,6 +26,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps) {
   const choose = useCallback(
     (_event: unknown, date: Date) => {
       if (Platform.OS === 'android') close();
+      vibrateFor('choice');
       onChange(dateAt(date.getTime(), 0));
     },
     [close, onChange],
@@ -62,6 +66,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps) {
           value={new Date(value || today)}
           timeZoneName="UTC"
           locale={language}
+          themeVariant={scheme}
           accentColor={palette.accent.ink}
           onValueChange={choose}
           onDismiss={close}

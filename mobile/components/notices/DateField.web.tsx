@@ -1,4 +1,3 @@
-import { useColorScheme } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { Labelled, textStyle, useInputStyle } from '@/components/ui';
 import type { DateFieldProps } from './dateFieldProps';
@@ -12,11 +11,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps) {
         'aria-invalid': Boolean(error),
         value,
         onChange: ({ target }: { target: HTMLInputElement }) => onChange(target.value),
-        style: [
-          textStyle('body'),
-          useInputStyle(),
-          { boxSizing: 'border-box', borderStyle: 'solid', colorScheme: useColorScheme() },
-        ],
+        style: [textStyle('body'), useInputStyle(), { boxSizing: 'border-box', borderStyle: 'solid' }],
       })}
     </Labelled>
   );

@@ -1,7 +1,6 @@
 import type { Notice } from '@crewsched/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AskButton } from '@/components/chat/AskButton';
 import {
   BackHeader,
@@ -12,14 +11,13 @@ import {
   PageFooter,
   PageScroll,
   SectionTitle,
+  Spotlight,
   Text,
-  layout,
 } from '@/components/ui';
 import { AttachmentButton } from '@/components/viewer/AttachmentButton';
 import { routes } from '@/constants/routes';
 import { hasStatus } from '@/lib/apiError';
 import { stampLabel } from '@/lib/chatText';
-import { joinFacts } from '@/lib/format';
 import { useZoneMode } from '@/stores/preferences';
 import { useNotice } from './useNotice';
 
@@ -29,15 +27,20 @@ function Article({ notice: { id, title, senderName, publishedAt, body, attachmen
   return (
     <>
       <PageScroll>
-        <View style={layout.tightStack}>
-          <Text kind="heading" role="heading" aria-level={2}>
+        <Spotlight>
+          <Text kind="label" tone="muted">
+            {stampLabel(t, publishedAt, mode)}
+          </Text>
+          <Text kind="heading" tone="accent" role="heading" aria-level={2}>
             {title}
           </Text>
-          <Text kind="small" tone="muted">
-            {joinFacts([senderName, stampLabel(t, publishedAt, mode)])}
-          </Text>
-        </View>
-        <Text selectable>{body}</Text>
+          <Text kind="small">{senderName}</Text>
+        </Spotlight>
+        {body ? (
+          <Card>
+            <Text selectable>{body}</Text>
+          </Card>
+        ) : null}
         {attachments.length > 0 && (
           <Card>
             <SectionTitle>{t('notices.attachments')}</SectionTitle>
@@ -48,7 +51,7 @@ function Article({ notice: { id, title, senderName, publishedAt, body, attachmen
         )}
       </PageScroll>
       <PageFooter>
-        <AskButton label={t('notices.inquire')} desk={senderName} topicRef={id} />
+        <AskButton kind="primary" label={t('notices.inquire')} desk={senderName} topicRef={id} />
       </PageFooter>
     </>
   );

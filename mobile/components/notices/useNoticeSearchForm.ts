@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
+import { useTranslatedErrors } from '@/components/ui';
 
 export const NO_SEARCH = { from: '', to: '', q: '', sender: '' };
 
@@ -19,6 +20,7 @@ function schema(t: TFunction) {
 
 export function useNoticeSearchForm(defaultValues: NoticeCriteria, onSearch: (criteria: NoticeCriteria) => void) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({ resolver: standardSchemaResolver(schema(t)), defaultValues });
-  return { control, submit: handleSubmit((criteria) => onSearch(criteria)) };
+  const form = useForm({ resolver: standardSchemaResolver(schema(t)), defaultValues });
+  useTranslatedErrors(form);
+  return { control: form.control, submit: form.handleSubmit((criteria) => onSearch(criteria)) };
 }

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 
 interface Props {
   text: string;
+  /** A second line that says what to do. */
+  hint?: string;
   tone: ToneName;
   icon: IconName;
   /** Makes the whole banner a button, with a chevron unless `actionLabel` names what it does. */
@@ -22,11 +24,13 @@ const styles = StyleSheet.create({
     minHeight: size.target,
     borderRadius: corner.input,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.sm,
   },
+  hint: { width: '100%' },
+  action: { textDecorationLine: 'underline' },
 });
 
-export function Banner({ text, tone, icon, onPress, actionLabel, urgent = false }: Props) {
+export function Banner({ text, hint, tone, icon, onPress, actionLabel, urgent = false }: Props) {
   const style = [layout.row, styles.banner, useTints()[tone]];
   const content = (
     <>
@@ -40,8 +44,13 @@ export function Banner({ text, tone, icon, onPress, actionLabel, urgent = false 
         >
           {text}
         </Text>
+        {hint ? (
+          <Text kind="small" style={styles.hint}>
+            {hint}
+          </Text>
+        ) : null}
         {actionLabel ? (
-          <Text kind="smallStrong" tone="accent">
+          <Text kind="smallStrong" style={styles.action}>
             {actionLabel}
           </Text>
         ) : null}

@@ -1,7 +1,7 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, themedStyles, usePalette, type ToneName } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, size, space, themedStyles, usePalette, type ToneName } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,6 +11,8 @@ interface ButtonProps {
   onPress(): void;
   kind?: 'primary' | 'secondary' | 'quiet';
   icon?: IconName;
+  /** Smaller, for a header or the inside of a card. */
+  compact?: boolean;
   /** Shows a spinner, and ignores further presses. */
   busy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,12 +28,14 @@ const useStyles = themedStyles((palette) => ({
   primary: { minHeight: size.control, backgroundColor: palette.fill.tint },
   secondary: { minHeight: size.control, backgroundColor: palette.muted.tint },
   quiet: { minHeight: size.target },
+  compact: { minHeight: size.target },
   disc: { borderRadius: corner.pill, backgroundColor: palette.card },
+  filled: { backgroundColor: palette.fill.tint },
 }));
 
 const LABEL_TONES = { primary: 'fill', secondary: 'plain', quiet: 'accent' } as const;
 
-export function Button({ label, onPress, kind = 'primary', icon, busy = false, style }: ButtonProps) {
+export function Button({ label, onPress, kind = 'primary', icon, compact = false, busy = false, style }: ButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
   const tone = LABEL_TONES[kind];
@@ -41,14 +45,19 @@ export function Button({ label, onPress, kind = 'primary', icon, busy = false, s
       aria-busy={busy}
       disabled={busy}
       onPress={onPress}
-      style={[layout.row, styles.base, styles[kind], style]}
+      style={[layout.row, styles.base, styles[kind], compact && styles.compact, style]}
     >
       {busy ? (
         <ActivityIndicator aria-label={label} color={palette[tone].ink} />
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}
-      <Text kind={kind === 'quiet' ? 'strong' : 'subheading'} tone={tone} style={layout.centered}>
+      <Text
+        kind={kind === 'quiet' || compact ? 'strong' : 'subheading'}
+        tone={tone}
+        maxScale={compact ? PINNED_TEXT_SCALE : undefined}
+        style={layout.centered}
+      >
         {label}
       </Text>
     </Touchable>
@@ -59,6 +68,7 @@ interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress(): void;
+  /** `fill` makes the disc lime, for a main action. */
   tone?: ToneName;
   /** Leaves out the disc, for a button inside a field, a banner or a card. */
   bare?: boolean;
@@ -70,7 +80,12 @@ export function IconButton({ icon, label, onPress, tone = 'plain', bare = false,
   const styles = useStyles();
   const palette = usePalette();
   return (
-    <Touchable aria-label={label} aria-busy={busy} onPress={onPress} style={[layout.target, !bare && styles.disc]}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      onPress={onPress}
+      style={[layout.target, !bare && styles.disc, tone === 'fill' && styles.filled]}
+    >
       {busy ? <ActivityIndicator aria-hidden color={palette[tone].ink} /> : <Icon name={icon} tone={tone} />}
     </Touchable>
   );

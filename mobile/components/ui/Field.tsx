@@ -16,13 +16,13 @@ interface Props extends TextInputProps {
 const useStyles = themedStyles((palette) => ({
   input: {
     minHeight: size.control,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.lg,
     borderWidth: 1,
     borderRadius: corner.input,
     borderColor: palette.outline,
     backgroundColor: palette.card,
     color: palette.text,
-    outlineColor: palette.accent.ink,
+    outlineColor: palette.text,
   },
   invalid: { borderColor: palette.danger.ink },
   withButton: { paddingRight: size.control },

@@ -22,7 +22,13 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.muted.tint,
   },
   // The border is the track's margin around the chosen option, and part of the target.
-  option: { paddingHorizontal: space.sm, borderRadius: corner.input, borderWidth: 3, borderColor: palette.muted.tint },
+  option: {
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
+    borderRadius: corner.input,
+    borderWidth: 3,
+    borderColor: palette.muted.tint,
+  },
   chosen: { backgroundColor: palette.solid.tint },
 }));
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMotion } from '@/hooks/useMotion';
-import { corner, space, themedStyles } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
 import { OverlayHost } from './OverlayHost';
@@ -53,7 +53,7 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
           ]}
         >
           <View style={[layout.row, styles.head]}>
-            <Text kind="heading" role="heading" style={layout.fill}>
+            <Text kind="heading" role="heading" maxScale={PINNED_TEXT_SCALE} style={layout.fill}>
               {title}
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />

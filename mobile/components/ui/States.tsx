@@ -1,11 +1,11 @@
 // What a screen shows in place of its content.
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
 import { failureText } from '@/lib/apiError';
 import { corner, size, space, themedStyles, usePalette } from '@/theme';
 import { Button } from './Button';
+import { IconTile } from './IconTile';
 import { layout } from './layout';
 import { Text } from './Text';
 
@@ -25,7 +25,7 @@ interface EmptyProps {
 export function Empty({ icon, title, hint, action }: EmptyProps) {
   return (
     <View style={useStyles().block}>
-      <Icon name={icon} size={space.xxl} />
+      <IconTile icon={icon} />
       <Text kind="subheading" style={layout.centered}>
         {title}
       </Text>
@@ -34,7 +34,7 @@ export function Empty({ icon, title, hint, action }: EmptyProps) {
           {hint}
         </Text>
       ) : null}
-      {action && <Button kind="quiet" {...action} />}
+      {action && <Button compact kind="secondary" {...action} />}
     </View>
   );
 }

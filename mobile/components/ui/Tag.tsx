@@ -43,13 +43,13 @@ export function Tag({ label, tone = 'muted', icon, textStyle, maxScale }: TagPro
   );
 }
 
-/** A number in a red disc, or nothing at 0. */
-export function CountBadge({ count, testID }: { count: number; testID?: string }) {
+/** A number in a disc, or nothing at 0. */
+export function CountBadge({ count, tone = 'alarm', testID }: { count: number; tone?: ToneName; testID?: string }) {
   const tints = useTints();
   if (count === 0) return null;
   return (
-    <View testID={testID} style={[styles.count, tints.alarm]}>
-      <Text kind="tag" tone="alarm" maxScale={1.3}>
+    <View testID={testID} style={[styles.count, tints[tone]]}>
+      <Text kind="tag" tone={tone} maxScale={1.3}>
         {count}
       </Text>
     </View>

@@ -11,8 +11,10 @@ const useStyles = themedStyles((palette) => ({
   anchor: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center', pointerEvents: 'none' },
   toast: {
     backgroundColor: palette.solid.tint,
-    borderRadius: corner.input,
-    padding: space.md,
+    maxWidth: '100%',
+    borderRadius: corner.sheet,
+    paddingVertical: space.md,
+    paddingHorizontal: space.xl,
     boxShadow: depth.floating,
   },
 }));
@@ -31,7 +33,9 @@ export function ToastHost() {
     <View role="status" style={[styles.anchor, { bottom: bottom + size.tabBar + space.xl }]}>
       {toast && (
         <View style={styles.toast}>
-          <Text tone="solid">{toast.text}</Text>
+          <Text kind="strong" tone="solid">
+            {toast.text}
+          </Text>
         </View>
       )}
     </View>

@@ -1,7 +1,7 @@
 import type { Attachment } from '@crewsched/core';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Touchable, useShowOverlay } from '@/components/ui';
+import { Touchable, layout, useShowOverlay } from '@/components/ui';
 import { isImage } from '@/lib/files';
 import { corner, size, themedStyles } from '@/theme';
 import { FileLabel } from './FileLabel';
@@ -28,7 +28,10 @@ export function AttachmentButton({ attachment }: { attachment: Attachment }) {
   const [hasPreview, setHasPreview] = useState(isImage(attachment) && attachment.sizeBytes <= PREVIEW_MAX_BYTES);
   const { file, error } = useLocalCopy(attachment, hasPreview);
   return (
-    <Touchable onPress={() => showOverlay((close) => <FileViewer attachment={attachment} onClose={close} />)}>
+    <Touchable
+      style={layout.tightStack}
+      onPress={() => showOverlay((close) => <FileViewer attachment={attachment} onClose={close} />)}
+    >
       {hasPreview && !error && (
         <Image
           source={file?.uri}

@@ -3,20 +3,21 @@ import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Empty, Failed, IconButton, Loading, Page, Text, layout } from '@/components/ui';
 import { isImage } from '@/lib/files';
 import { logError } from '@/lib/logError';
-import { space, themedStyles } from '@/theme';
+import { PINNED_TEXT_SCALE, space } from '@/theme';
 import { PdfView } from './PdfView';
 import { useLocalCopy } from './useLocalCopy';
 
 const MAX_ZOOM = 5;
 
-const useStyles = themedStyles((palette) => ({
-  head: { paddingLeft: space.lg, padding: space.sm, borderBottomWidth: 1, borderColor: palette.line },
-}));
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  name: { flex: 1, minWidth: 0 },
+});
 
 function Content({ attachment }: { attachment: Attachment }) {
   const { t } = useTranslation();
@@ -59,8 +60,8 @@ export function FileViewer({ attachment, onClose }: { attachment: Attachment; on
       onRequestClose={onClose}
     >
       <Page>
-        <View style={[layout.row, useStyles().head]}>
-          <Text kind="subheading" role="heading" numberOfLines={2} style={layout.fill}>
+        <View style={[layout.row, styles.head]}>
+          <Text kind="subheading" role="heading" numberOfLines={2} maxScale={PINNED_TEXT_SCALE} style={styles.name}>
             {attachment.name}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
