@@ -67,19 +67,27 @@ export const answerDueMs = (change: ScheduleChange, context: RosterContext) =>
 export const isOverdue = (change: ScheduleChange, now: number, context: RosterContext) =>
   change.status === 'PENDING' && answerDueMs(change, context) < now;
 
-/** A distant deadline does not make tomorrow's duty less pressing. */
-export const pressingFromMs = (change: ScheduleChange, context: RosterContext) =>
-  Math.min(takesEffectMs(change, context), change.respondBy ? Date.parse(change.respondBy) : Infinity);
+export interface Urgency {
+  isOver: boolean;
+  pressingFromMs: number;
+}
 
-/** By deadline or by when they take effect, whichever is sooner. It needs no clock. */
-export const soonestFirst = (pending: ScheduleChange[], context: RosterContext) =>
+/** A distant deadline does not make tomorrow's duty less pressing. */
+export const urgencyOf = (change: ScheduleChange, now: number, context: RosterContext): Urgency => ({
+  isOver: areDaysOver(change, now, context),
+  pressingFromMs: Math.min(takesEffectMs(change, context), change.respondBy ? Date.parse(change.respondBy) : Infinity),
+});
+
+export const compareUrgency = (a: Urgency, b: Urgency) =>
+  Number(a.isOver) - Number(b.isOver) || a.pressingFromMs - b.pressingFromMs;
+
+/** By deadline or by when they take effect, whichever is sooner. Those whose days are over come last. */
+export const mostUrgentFirst = (pending: ScheduleChange[], now: number, context: RosterContext) =>
   pending
-    .map((change) => ({ change, fromMs: pressingFromMs(change, context) }))
-    .sort((a, b) => a.fromMs - b.fromMs)
+    .map((change) => ({ change, ...urgencyOf(change, now, context) }))
+    .sort(compareUrgency)
     .map(({ change }) => change);
 
-/** As `soonestFirst`, but those whose days are over come last. */
-export function mostUrgentFirst(pending: ScheduleChange[], now: number, context: RosterContext): ScheduleChange[] {
-  const over = new Set(pending.filter((change) => areDaysOver(change, now, context)));
-  return soonestFirst(pending, context).sort((a, b) => Number(over.has(a)) - Number(over.has(b)));
-}
+/** The same order with no clock, and so with none over. */
+export const soonestFirst = (pending: ScheduleChange[], context: RosterContext) =>
+  mostUrgentFirst(pending, -Infinity, context);

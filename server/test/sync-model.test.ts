@@ -9,6 +9,7 @@ import {
   jstDate,
   keptFlightDates,
   rangeOf,
+  toInstant,
   type SyncReply,
 } from '@crewsched/core';
 import { expect, onTestFinished, test } from 'vitest';
@@ -90,6 +91,23 @@ function randomWrites(server, crew, { pick, chance }) {
     const oldest = (await desk.pending()).at(-1);
     if (oldest) expect([200, 409]).toContain((await desk.approve(oldest.id)).status);
   }
+  async function sendStatus() {
+    const { days, changes } = await syncSince(crew);
+    const jobs = [...days, ...changes.flatMap(({ after }) => after)].flatMap((day) => day.jobs);
+    const status = {
+      asOf: toInstant(server.clock.now()),
+      cancelled: chance(0.3),
+      divertedTo: pick([null, 'HKD', 'ICN']),
+    };
+    await ok(server.office.put(`/flights/${pick(jobs)?.flightId ?? 'NOBODYS'}/status`, status));
+  }
+  async function followUp() {
+    const change = pick((await ok(crew.get('/changes'))).slice(0, 5));
+    if (!change) return;
+    await desk.see(change.id, change.issuedAt);
+    const reminder = await desk.remind(change.id, { respondBy: toInstant(server.clock.now()) });
+    for (const { status } of [reminder, await desk.record(change.id)]) expect([200, 409]).toContain(status);
+  }
   const someName = () => pick(['Aoi', 'Ren']);
   const documents = [
     () => ok(server.office.put('/codes', [{ code: 'FLT', kind: 'JOB', description: someName() }])),
@@ -98,7 +116,8 @@ function randomWrites(server, crew, { pick, chance }) {
     () => server.putCrew(crew.id, { displayName: someName(), baseAirport: pick(['HND', 'SIN']), password: undefined }),
   ];
   const sendDocument = () => pick(documents)();
-  return () => pick([sendRoster, sendRoster, sendRoster, sendFlights, sendFlights, approve, sendDocument])();
+  return () =>
+    pick([sendRoster, sendRoster, sendRoster, sendFlights, sendFlights, sendStatus, followUp, approve, sendDocument])();
 }
 
 test.each([1, 2, 3])('history %i', async (seed) => {

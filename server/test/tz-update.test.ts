@@ -19,7 +19,7 @@ async function setUp() {
 test('stored duties, pending changes, flights and statuses follow a new tz database, with nothing to approve', async () => {
   const { server, crew, desk, setVersion } = await setUp();
   const { changeId } = await desk.send([fromVancouver('2027-02-10', '11:00')]);
-  await ok(crew.post(`/changes/${changeId}/seen`));
+  await desk.see(changeId);
   await desk.send([fromVancouver('2027-02-10', '12:00')]);
   const times = { asOf: '2027-01-20T03:00Z', etdUtc: '2027-02-10T04:00Z', etaUtc: '2027-02-10T05:00Z' };
   await ok(server.office.put('/flights/F1/status', { ...times, divertedTo: 'YYJ' }));

@@ -90,6 +90,17 @@ test('the pending change is approved, and its event follows the released ones', 
   expect(await ok(server.office.get(`/events?after=${seq}`))).toMatchObject([{ type: 'change_approved', changeId }]);
 });
 
+test('a replacement of the pending change carries its deadline and reasons, and a late look at the one before', async () => {
+  const desk = deskOf('C1001');
+  const { changeId } = await desk.send([flyingDay('2027-02-10', '15:00')], { reason: 'Crew swap' });
+  const { after } = await desk.see('CHG-9CW29K7B2J');
+  expect(await desk.change(changeId)).toMatchObject({
+    respondBy: '2027-02-09T09:00:00Z',
+    reasons: [{ reason: 'Snow' }, { reason: 'Aircraft rotation' }, { reason: 'Crew swap' }],
+    lastRead: { days: after },
+  });
+});
+
 test('a crew-system password still approves', async () => {
   const reply = await deskOf('P2001').approve(RELEASED.pendingChanges.P2001, RELEASED.pilot.crewPassword);
   expect(reply.body).toMatchObject({ status: 'APPROVED' });

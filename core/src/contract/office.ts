@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { CrewUser } from './accounts';
-import { ChangeStatus } from './changes';
+import { ChangeStatus, ScheduleChange } from './changes';
 import { Conversation, Message } from './messaging';
-import { Id, Instant, IsoDate } from './primitives';
+import { Id, Instant, InstantInput, IsoDate } from './primitives';
 import { DutyDay, RosterOutcome } from './roster';
 
 export const CrewRecord = z.object({
@@ -33,6 +33,16 @@ export const OfficeChangeQuery = z.object({
   status: ChangeStatus.optional(),
   limit: z.coerce.number().int().min(1).optional().describe('Without it, every match is sent'),
   before: Id.optional().describe('The id of the last change of the page before'),
+});
+
+export const OfficeChange = ScheduleChange.extend({
+  lastOnlineAt: Instant.nullable().describe("When any of the person's phones was last in touch, to two minutes"),
+});
+export type OfficeChange = z.infer<typeof OfficeChange>;
+
+/** Strict, since a misspelt deadline would alert the person and move nothing. */
+export const ReminderRequest = z.strictObject({
+  respondBy: InstantInput.nullish().describe('A new deadline, earlier or later. If left out, the old one stands'),
 });
 
 const EventHeader = z.object({

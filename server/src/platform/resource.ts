@@ -3,6 +3,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { Database } from './database/database';
 import type { ServerOptions } from './options';
+import type { Presence } from './presence';
 import type { Sessions } from './session';
 import type { SocketHub } from './sockets/hub';
 
@@ -18,6 +19,7 @@ export interface Services {
   options: ServerOptions;
   database: Database;
   sessions: Sessions;
+  presence: Presence;
   hub: SocketHub;
   log: FastifyBaseLogger;
   now: () => number;

@@ -170,6 +170,42 @@ describe('import', () => {
     expect((await run('unapproved')).out).not.toContain('C1001');
   });
 
+  test('unapproved says who has seen a change, puts one that is over last, and leaves out leavers', async () => {
+    server.clock.set('2020-01-20T03:00:00Z');
+    await server.putCrew('C1002');
+    for (const row of ['C1001,2020-02-04', 'C1001,2090-02-04', 'C1002,2090-02-04']) {
+      for (const duty of ['OFF', 'SBY']) await run('import', file(`${row},${duty}`));
+    }
+    await desk.see((await desk.pending())[0].id);
+
+    const rows = (await run('unapproved')).out.split('\n').map((row) => row.split(','));
+    expect(rows.map((cells) => [cells[0], cells[3], ...cells.slice(8)])).toEqual([
+      ['account', 'from', 'overdue', 'seen_jst', 'last_online_jst'],
+      ['C1002', '2090-02-04', 'no', '', ''],
+      ['C1001', '2090-02-04', 'no', '2020-01-20 12:00', '2020-01-20 12:00'],
+      ['C1001', '2020-02-04', 'yes', '', '2020-01-20 12:00'],
+    ]);
+    await run('crew', 'deactivate', 'C1002');
+    expect((await run('unapproved')).out).not.toContain('C1002');
+  });
+
+  test('remind and record do what they can, and name each change that is refused', async () => {
+    for (const date of ['2027-02-04', '2027-03-04']) {
+      for (const duty of ['OFF', 'SBY']) await run('import', file(`C1001,${date},${duty}`));
+    }
+    const [march, february] = (await desk.pending()).map(({ id }: { id: string }) => id);
+    expect(await run('remind', 'CHG/none', march, '--respond-by', '2027-03-01T09:00Z')).toMatchObject({
+      out: `Reminded C1001 of ${march}, due 2027-03-01 18:00 JST.`,
+      error: 'CHG/none: Change not found',
+    });
+    server.clock.set('2027-02-05T00:00+09:00');
+    expect(await run('record', march, february)).toMatchObject({
+      out: `Recorded ${february} as flown by C1001.`,
+      error: `${march}: Its days are not over. The last is 2027-03-04`,
+    });
+    expect(await desk.pending()).toMatchObject([{ id: march, respondBy: '2027-03-01T09:00:00Z' }]);
+  });
+
   test('unapproved reads past its first page', async () => {
     const days = Array.from({ length: 205 }, (_, index) =>
       new Date(Date.UTC(2030, 0, index + 1)).toJSON().slice(0, 10),

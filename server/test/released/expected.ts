@@ -1,5 +1,5 @@
 // The released replies as they must read after the upgrade. Every difference is listed here, and none is worked out.
-import { RELEASED_REPLIES, type UpgradedServer } from '.';
+import { RELEASED, RELEASED_REPLIES, type ReleasedReply, type UpgradedServer } from '.';
 import { ok } from '../support';
 
 const withReasons = (...reasons: (string | null)[]) => ({
@@ -40,18 +40,25 @@ function upgraded(_key: string, value: unknown) {
 /** These gain the records that spell a flight's number another way, so they are tested apart. */
 export const isFlightList = ({ path }: { path: string }) => path.startsWith('/flights?');
 
-export const EXPECTED_REPLIES = RELEASED_REPLIES.filter((reply) => !isFlightList(reply)).map(
-  ({ caller, path, body }) => ({
-    caller,
-    path,
-    body: JSON.parse(JSON.stringify(body), upgraded),
-  }),
-);
+function expectedBody({ caller, path, body }: ReleasedReply) {
+  const expected = JSON.parse(JSON.stringify(body), upgraded);
+  if (caller !== 'office' || !path.startsWith('/changes')) return expected;
+  return expected.map((change: object) => ({ ...change, lastOnlineAt: RELEASED.writtenAt }));
+}
 
-export const readReplies = (server: UpgradedServer) =>
-  Promise.all(
+export const EXPECTED_REPLIES = RELEASED_REPLIES.filter((reply) => !isFlightList(reply)).map((reply) => ({
+  caller: reply.caller,
+  path: reply.path,
+  body: expectedBody(reply),
+}));
+
+export async function readReplies(server: UpgradedServer) {
+  // Both people come online before the office asks when they last were.
+  await Promise.all([server.C1001.get('/me'), server.P2001.get('/me')]);
+  return Promise.all(
     EXPECTED_REPLIES.map(async ({ caller, path }) => {
       const body = await ok(server[caller].get(path));
       return { caller, path, body: Buffer.isBuffer(body) ? body.toString('base64') : body };
     }),
   );
+}

@@ -78,6 +78,8 @@ export async function openSocket(origin: string) {
   return {
     send,
     next,
+    /** What a phone's system answers to the server's ping, with no help from the app. */
+    pong: () => socket.pong(),
     /** Takes every unread frame that the server sent before answering a ping. */
     async drain() {
       send({ type: 'ping' });

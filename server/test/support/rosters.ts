@@ -76,6 +76,9 @@ export function rosterDesk(office: Client, crew: CrewClient) {
     pending: async () =>
       (await ok(crew.get('/changes'))).filter(({ status }: { status: string }) => status === 'PENDING'),
     approve: (id: string, password = PASSWORD) => crew.post(`/changes/${id}/approve`, { password }),
+    see: (id: string, seenAt?: string) => ok(crew.post(`/changes/${id}/seen`, seenAt ? { seenAt } : undefined)),
+    remind: (id: string, body?: object) => office.post(`/changes/${id}/remind`, body),
+    record: (id: string) => office.post(`/changes/${id}/record`, {}),
     etag: async () => (await crew.get('/changes')).headers.get('etag'),
   };
 }

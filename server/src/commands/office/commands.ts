@@ -69,4 +69,10 @@ export function addOfficeCommands(program: Command): void {
   officeCommand(program, 'unapproved', 'list the changes that await approval as CSV, most urgent first').action(
     async ({ url }: { url: string }) => (await import('./unapproved')).listUnapproved(connectOffice(url)),
   );
+  officeCommand(program, 'remind <changes...>', 'alert people again to changes that await their approval')
+    .option('--respond-by <instant>', 'a new deadline, such as 2030-02-01T18:00+09:00')
+    .action(connected(async () => (await import('./follow-up')).remind));
+  officeCommand(program, 'record <changes...>', 'record unapproved changes as flown, once their days are over').action(
+    connected(async () => (await import('./follow-up')).record),
+  );
 }

@@ -1,3 +1,5 @@
+import { inJapan, readClock } from '@crewsched/core';
+
 const PROGRESS_EVERY_MS = 2000;
 const CALLS_AT_ONCE = 4;
 
@@ -10,6 +12,13 @@ export const print = (text: string) => console.log(printable(text));
 export const remark = (text: string) => console.error(printable(text));
 
 export const counted = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** Empty for none. */
+export function inJst(instant: string | null): string {
+  if (!instant) return '';
+  const { date, time } = readClock(inJapan(instant), 'JST');
+  return `${date} ${time}`;
+}
 
 /** A leading apostrophe stops a spreadsheet from running a cell as a formula. */
 function csvCell(text: string): string {

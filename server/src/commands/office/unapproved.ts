@@ -1,60 +1,58 @@
 import {
-  inJapan,
+  compareUrgency,
   isOverdue,
-  mostUrgentFirst,
-  onBothSides,
-  readClock,
   rosterContext,
+  urgencyOf,
   type CodeDefinition,
   type CrewRecord,
-  type ScheduleChange,
+  type OfficeChange,
 } from '@crewsched/core';
 import type { Client } from './client';
-import { counted, csvRow, print, remark } from './output';
+import { counted, csvRow, inJst, print, remark } from './output';
 
 const PAGE_SIZE = 200;
 
-function inJst(instant: string): string {
-  const { date, time } = readClock(inJapan(instant), 'JST');
-  return `${date} ${time}`;
-}
+type Listed = OfficeChange & { name: string; isOverdue: boolean };
 
-/** A change can hold a month twice over, and its urgency needs only its first date. */
-const withFirstDateOnly = (change: ScheduleChange): ScheduleChange => ({
-  ...change,
-  ...onBothSides((side) => change[side].filter(({ date }) => date === change.fromDate)),
-});
+/** Scripts read these by position, so a new one goes last. */
+const COLUMNS: Record<string, (change: Listed) => string> = {
+  account: (change) => change.userId,
+  name: (change) => change.name,
+  change: (change) => change.id,
+  from: (change) => change.fromDate,
+  to: (change) => change.toDate,
+  issued_jst: (change) => inJst(change.issuedAt),
+  issued_by: (change) => change.issuedBy,
+  respond_by_jst: (change) => inJst(change.respondBy),
+  overdue: (change) => (change.isOverdue ? 'yes' : 'no'),
+  seen_jst: (change) => inJst(change.seenAt),
+  last_online_jst: (change) => inJst(change.lastOnlineAt),
+};
 
-async function readPending(office: Client): Promise<ScheduleChange[]> {
-  const changes: ScheduleChange[] = [];
-  for (;;) {
-    const last = changes.at(-1);
-    const page = await office.get<ScheduleChange[]>(
-      `/changes?status=PENDING&limit=${PAGE_SIZE}${last ? `&before=${last.id}` : ''}`,
-    );
-    changes.push(...page.map(withFirstDateOnly));
-    if (page.length < PAGE_SIZE) return changes;
+/** A page at a time, since a change can hold a month twice over. */
+async function* readPending(office: Client): AsyncGenerator<OfficeChange> {
+  for (let before = ''; ;) {
+    const page = await office.get<OfficeChange[]>(`/changes?status=PENDING&limit=${PAGE_SIZE}${before}`);
+    yield* page;
+    if (page.length < PAGE_SIZE) return;
+    before = `&before=${page.at(-1)?.id}`;
   }
 }
 
 export async function listUnapproved(office: Client) {
-  const [changes, crew, codes] = await Promise.all([
-    readPending(office),
-    office.get<CrewRecord[]>('/crew'),
-    office.get<CodeDefinition[]>('/codes'),
-  ]);
+  const [crew, codes] = await Promise.all([office.get<CrewRecord[]>('/crew'), office.get<CodeDefinition[]>('/codes')]);
   const names = new Map(crew.map(({ id, displayName }) => [id, displayName]));
   // Urgency is judged as the app judges it, and does not depend on a person's base.
   const context = rosterContext(codes);
+  const now = Date.now();
 
-  print(csvRow(['account', 'name', 'change', 'from', 'to', 'issued_jst', 'issued_by', 'respond_by_jst', 'overdue']));
-  for (const change of mostUrgentFirst(changes, Date.now(), context)) {
-    const { userId, id, fromDate, toDate, issuedAt, issuedBy, respondBy } = change;
-    const deadline = respondBy ? inJst(respondBy) : '';
-    const overdue = isOverdue(change, Date.now(), context) ? 'yes' : 'no';
-    print(
-      csvRow([userId, names.get(userId) ?? '', id, fromDate, toDate, inJst(issuedAt), issuedBy, deadline, overdue]),
-    );
+  const rows = [];
+  for await (const change of readPending(office)) {
+    const listed = { ...change, name: names.get(change.userId) ?? '', isOverdue: isOverdue(change, now, context) };
+    const line = csvRow(Object.values(COLUMNS).map((cellOf) => cellOf(listed)));
+    rows.push({ line, ...urgencyOf(change, now, context) });
   }
-  remark(`${counted(changes.length, 'change')} not approved.`);
+  print(csvRow(Object.keys(COLUMNS)));
+  for (const { line } of rows.sort(compareUrgency)) print(line);
+  remark(`${counted(rows.length, 'change')} not approved.`);
 }

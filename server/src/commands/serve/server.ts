@@ -5,6 +5,7 @@ import { addApi } from '../../platform/http/api';
 import { sendError } from '../../platform/http/error-replies';
 import { addWebApp } from '../../platform/http/web-app';
 import { checkOptions, isSecured, listenHost, type ServerOptions } from '../../platform/options';
+import { trackPresence } from '../../platform/presence';
 import type { Api, Resource, Services } from '../../platform/resource';
 import { SocketHub } from '../../platform/sockets/hub';
 import { accounts } from '../../resources/accounts/routes';
@@ -96,10 +97,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = await openDatabase(options, now, app.log);
   const hub = new SocketHub();
   database.subscribe(hub);
-  const sessions = createSessions(database, now, app.log);
-  const services: Services = { options, database, hub, sessions, log: app.log, now };
+  const presence = trackPresence(database.db, now, app.log);
+  const sessions = createSessions(database, presence, now, app.log);
+  const services: Services = { options, database, hub, sessions, presence, log: app.log, now };
 
-  const stops: (() => void | Promise<void>)[] = [];
+  const stops: (() => void | Promise<void>)[] = [presence.stop];
   async function shutDown() {
     const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     // A connection that was busy is kept alive after its reply, and would be waited for.

@@ -12,6 +12,10 @@ export function jsonObject(members: Record<string, string>): string {
   return `{${entries.join()}}`;
 }
 
+/** Adds to an object that is already JSON, and is not empty. */
+export const withMember = (json: string, name: string, value: unknown) =>
+  `${json.slice(0, -1)},${JSON.stringify(name)}:${JSON.stringify(value)}}`;
+
 /** Sends text that is already JSON. */
 export const sendJson = (reply: FastifyReply, json: Json) => reply.type('application/json; charset=utf-8').send(json);
 

@@ -27,7 +27,7 @@ function parseJson(text: string): unknown {
 }
 
 function serveSocket(socket: WebSocket, request: FastifyRequest, services: Services, limits: Limits): void {
-  const { database, sessions, hub, log } = services;
+  const { database, sessions, presence, hub, log } = services;
   const reply = (frame: ServerFrame) => deliver(socket, JSON.stringify(frame));
   // Only a refused token closes with 4401, so that a client may sign out on it.
   const helloTimer = setTimeout(() => socket.close(CLOSE_POLICY), HELLO_TIMEOUT_MS);
@@ -43,6 +43,7 @@ function serveSocket(socket: WebSocket, request: FastifyRequest, services: Servi
     token = offered;
     request.session = session;
     hub.join(socket, session);
+    socket.on('pong', () => presence.note(session.accountId));
     await limits.refundStranger(request);
     await limits.crew(request);
     // A sign-out or an alteration during the first look-up found no socket to tell.

@@ -61,6 +61,7 @@ export const accounts: Resource = {
           throw error;
         });
         await refund();
+        services.presence.note(reply.user.id);
         return reply;
       },
     );

@@ -4,6 +4,7 @@ import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database, Trx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
+import type { Presence } from '../../platform/presence';
 import { digest, randomToken } from '../../platform/secrets';
 import type { Sessions } from '../../platform/session';
 import { cursorAt, formatCursor } from '../sync/cursor';
@@ -32,7 +33,12 @@ export async function endSessions(trx: Trx, which: ExpressionOrFactory<Tables, '
   for (const { id, account_id } of ended) trx.broadcasts.push({ to: { accountId: account_id }, endedSession: id });
 }
 
-export function createSessions(database: Database, now: () => number, log: FastifyBaseLogger): Sessions {
+export function createSessions(
+  database: Database,
+  presence: Presence,
+  now: () => number,
+  log: FastifyBaseLogger,
+): Sessions {
   const findByHash = database.prepare(
     database.db
       .selectFrom('sessions')
@@ -53,6 +59,7 @@ export function createSessions(database: Database, now: () => number, log: Fasti
         await renewal.execute().catch((err: unknown) => log.error({ err }, 'a session could not be renewed'));
       }
       const { id, accountId, revision } = session;
+      presence.note(accountId);
       return { id, accountId, revision, cursor: formatCursor(cursorAt(now(), session)) };
     },
   };

@@ -35,7 +35,11 @@ export interface RosterPlan {
   /** Dates that are over, or differ only in information, to be put right in place. */
   corrected: DaysByDate;
   superseded: ScheduleChange[];
+  /** Those of them that lead to the new change, oldest first. The rest have no day left to ask for, and are withdrawn. */
+  replaced: ScheduleChange[];
   change: ChangeContent | null;
+  /** The dates of the change that differ from what was last sent. Its others are carried. */
+  sentAnew: string[];
   /** The change asks for nothing that the superseded ones did not. */
   onlyCarries: boolean;
 }
@@ -139,8 +143,10 @@ export function planRoster(state: RosterState, range: DateRange, days: DutyDay[]
   const touched = [...altered, ...corrected.keys(), ...newDays.map(({ date }) => date)];
   const touchedTrips = versions.tripsOn(touched);
   const toApprove = [...altered].filter(needsApproval);
-  const onlyCarries = !toApprove.some((date) => contentDiffers(versions.lastSent(date), versions.wanted(date)));
+  const sentAnew = toApprove.filter((date) => anythingDiffers(versions.lastSent(date), versions.wanted(date)));
+  const onlyCarries = !sentAnew.some((date) => contentDiffers(versions.lastSent(date), versions.wanted(date)));
   const superseded: ScheduleChange[] = [];
+  const stillAsking = new Set<ScheduleChange>();
   // Carrying one change's days widens the replacement, which may then reach another.
   for (;;) {
     const span = spanOf(toApprove);
@@ -154,7 +160,9 @@ export function planRoster(state: RosterState, range: DateRange, days: DutyDay[]
     const [change, proposed] = stale;
     standing.delete(change);
     superseded.push(change);
-    toApprove.push(...proposed.filter(needsApproval));
+    const carried = proposed.filter(needsApproval);
+    if (carried.length > 0) stillAsking.add(change);
+    toApprove.push(...carried);
   }
 
   const span = spanOf(toApprove);
@@ -164,5 +172,6 @@ export function planRoster(state: RosterState, range: DateRange, days: DutyDay[]
     before: datesIn(span).flatMap(approvedNow),
     after: datesIn(span).flatMap((date) => versions.wanted(date)),
   };
-  return { firstPublished, corrected, superseded, change: change ?? null, onlyCarries };
+  const replaced = state.pending.filter((old) => stillAsking.has(old));
+  return { firstPublished, corrected, superseded, replaced, change: change ?? null, sentAnew, onlyCarries };
 }

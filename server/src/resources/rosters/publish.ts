@@ -1,22 +1,18 @@
 import {
-  compareText,
   inRange,
-  toInstant,
-  type ChangeContent,
   type DateRange,
   type DutyDay,
   type RosterInput,
   type RosterOutcome,
   type RosterPreview,
-  type ScheduleChange,
 } from '@crewsched/core';
 import type { Trx } from '../../platform/database/database';
 import { readPlaces } from '../../platform/places/directory';
 import { publishedRanges, type Person } from '../accounts/crew';
 import { raiseAlert } from '../push/alerts';
-import { lastReadOf } from './changes/last-read';
-import { insertChange, newChangeId, readPending, updateChange } from './changes/store';
-import { readRoster, toUtc } from './intake';
+import { issueChange } from './changes/issue';
+import { readPending, updateChange } from './changes/store';
+import { readRoster } from './intake';
 import { lastSentDays, planRoster, type RosterPlan, type RosterState } from './plan';
 import { spanOf } from './ranges';
 import { deriveDays } from './refresh';
@@ -42,40 +38,10 @@ const summarize = ({ firstPublished, corrected, superseded }: RosterPlan) => ({
   superseded: superseded.map(({ id }) => id),
 });
 
-function draftChange(
-  content: ChangeContent,
-  { superseded: replaced, onlyCarries }: RosterPlan,
-  roster: RosterInput,
-  userId: string,
-  now: number,
-): ScheduleChange {
-  const deadlines = [roster, ...replaced].flatMap(({ respondBy }) => (respondBy ? toUtc(respondBy) : []));
-  // An older reason would mislead if it were shown beside days that it was not given for.
-  const carriedReason = onlyCarries && replaced.length === 1 ? replaced[0]?.reason : null;
-  return {
-    id: newChangeId(),
-    userId,
-    issuedBy: roster.issuedBy,
-    issuedAt: toInstant(now),
-    desk: roster.desk ?? replaced.findLast(({ desk }) => desk)?.desk ?? null,
-    reason: roster.reason || carriedReason || null,
-    reasons: [
-      ...replaced.flatMap(({ reasons }) => reasons).sort((a, b) => compareText(a.issuedAt, b.issuedAt)),
-      { issuedAt: toInstant(now), issuedBy: roster.issuedBy, reason: roster.reason || null },
-    ],
-    respondBy: deadlines.sort()[0] ?? null,
-    ...content,
-    status: 'PENDING',
-    approvedAt: null,
-    supersededBy: null,
-    seenAt: null,
-    recordedAt: null,
-    lastRead: lastReadOf(replaced),
-  };
-}
-
+/** The live change goes last, since a phone that was in flight may get only its last push. */
 async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId: string | null): Promise<void> {
-  const targets: (string | null)[] = changeId ? [changeId] : plan.superseded.map(({ id }) => id);
+  const withdrawn = plan.superseded.filter((old) => !plan.replaced.includes(old));
+  const targets: (string | null)[] = withdrawn.map(({ id }) => id).concat(changeId ?? []);
   if (plan.firstPublished.size > 0) targets.unshift(null);
   for (const targetId of targets) await raiseAlert(trx, { accountId }, { type: 'schedule_change', targetId });
 }
@@ -88,11 +54,12 @@ export async function publishRoster(trx: Trx, accountId: string, roster: RosterI
   await noteOffsetsWritten(trx);
   await replaceDays(trx, person.id, [...plan.corrected.keys()], [...direct.values()].flat());
   await noteSent(trx, person, roster, days);
-  const change = plan.change && draftChange(plan.change, plan, roster, person.id, trx.now);
-  const changeId = change?.id ?? null;
   // The new one first, so that the flights it carries on from the old ones do not count as new.
-  if (change) await insertChange(trx, change);
-  for (const old of plan.superseded) await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy: changeId });
+  const changeId = plan.change && (await issueChange(trx, person.id, plan.change, plan, roster));
+  for (const old of plan.superseded) {
+    const supersededBy = plan.replaced.includes(old) ? changeId : null;
+    await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy });
+  }
   await announce(trx, person.id, plan, changeId);
   return { ...summarize(plan), changeId };
 }

@@ -6,14 +6,13 @@ import { getPerson, type Person } from '../../accounts/crew';
 import { isRightPassword } from '../../accounts/passwords';
 import { appendEvent } from '../../events/feed';
 import { lockRoster, replaceDays } from '../store';
+import { supersededRefusal } from './refusals';
 import { getChangeRow, parseChange, updateChange } from './store';
 
 /** The change, unless it cannot be approved now whatever the password. */
 async function readApprovable(db: Queries, person: Person, changeId: string, now: number): Promise<ScheduleChange> {
   const change = parseChange(await getChangeRow(db, person.id, changeId));
-  if (change.status === 'SUPERSEDED') {
-    throw new ApiError('SUPERSEDED', change.supersededBy ? 'Replaced by newer change' : 'Withdrawn by staff');
-  }
+  if (change.status === 'SUPERSEDED') throw supersededRefusal(change);
   if (change.status === 'PENDING' && person.locked_until_ms > now) {
     const retryAfterSec = Math.ceil((person.locked_until_ms - now) / 1000);
     throw new ApiError('LOCKED', 'Too many attempts', { retryAfterSec });

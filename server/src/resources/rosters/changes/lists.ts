@@ -1,7 +1,8 @@
 import type { ChangeStatus } from '@crewsched/core';
 import type { Queries } from '../../../platform/database/database';
 import { notFound } from '../../../platform/errors';
-import { jsonList } from '../../../platform/http/replies';
+import { jsonList, withMember } from '../../../platform/http/replies';
+import type { Presence } from '../../../platform/presence';
 import { changesOf, getChangeRow } from './store';
 
 const OFFICE_BATCH = 100;
@@ -40,18 +41,28 @@ export const listLatestChanges = async (db: Queries, accountId: string, settledL
 export const listChangesById = async (db: Queries, accountId: string, ids: string[]) =>
   jsonList(await changesOf(db, accountId).select('json').where('id', 'in', ids).orderBy('seq', 'desc').execute());
 
-/** Everybody's changes, newest first, as pieces of one JSON list. A whole airline's would not fit in memory. */
-export async function listAllChanges(db: Queries, query: Partial<Page> & { status?: ChangeStatus }) {
+/** Active crew's changes, newest first, as pieces of one JSON list. A whole airline's would not fit in memory. */
+export async function listAllChanges(
+  db: Queries,
+  presence: Presence,
+  query: Partial<Page> & { status?: ChangeStatus },
+) {
   const { status, before, limit = Infinity } = query;
   const start = before
     ? await db.selectFrom('changes').select('seq').where('id', '=', before).executeTakeFirst()
     : { seq: Number.MAX_SAFE_INTEGER };
   if (!start) throw notFound('Change');
 
+  const ofActiveCrew = db
+    .selectFrom('changes')
+    .leftJoin('presence', 'presence.account_id', 'changes.account_id')
+    .select(['seq', 'json', 'changes.account_id as accountId', 'online_ms as savedMs'])
+    .where('changes.account_id', 'not in', db.selectFrom('crew').select('id').where('active', '=', 0));
+
   async function* pieces(below: number) {
     yield '[';
     for (let sent = 0; sent < limit; sent += OFFICE_BATCH) {
-      let batch = db.selectFrom('changes').select(['seq', 'json']).where('seq', '<', below);
+      let batch = ofActiveCrew.where('seq', '<', below);
       if (status) batch = batch.where('status', '=', status);
       const rows = await batch
         .orderBy('seq', 'desc')
@@ -59,7 +70,10 @@ export async function listAllChanges(db: Queries, query: Partial<Page> & { statu
         .execute();
       const last = rows.at(-1);
       if (!last) break;
-      yield (sent > 0 ? ',' : '') + rows.map(({ json }) => json).join();
+      const items = rows.map((row) =>
+        withMember(row.json, 'lastOnlineAt', presence.lastOnlineAt(row.accountId, row.savedMs)),
+      );
+      yield (sent > 0 ? ',' : '') + items.join();
       below = last.seq;
     }
     yield ']';

@@ -1,8 +1,18 @@
-import { IdParams, OfficeChangeQuery, Paging, ScheduleChange, SeenRequest } from '@crewsched/core/contract';
+import {
+  IdParams,
+  OfficeChange,
+  OfficeChangeQuery,
+  Paging,
+  ReminderRequest,
+  ScheduleChange,
+  SeenRequest,
+} from '@crewsched/core/contract';
 import { Readable } from 'node:stream';
 import { z } from 'zod';
 import { sendJson, sendVersioned } from '../../../platform/http/replies';
 import type { Resource } from '../../../platform/resource';
+import { toUtcOrNull } from '../intake';
+import { recordAsFlown, remindOfChange } from './follow-up';
 import { listAllChanges, listOwnChanges } from './lists';
 import { markSeen } from './seen';
 import { getChangeRow } from './store';
@@ -48,18 +58,46 @@ export const changes: Resource = {
     );
   },
 
-  office(api, { database: { db } }) {
+  office(api, { database, presence }) {
     api.get(
       '/changes',
       {
         schema: {
-          summary: "Everybody's changes, newest first. With status=PENDING, who has not approved yet",
+          summary: "Every active person's changes, newest first. With status=PENDING, who has not approved yet",
           querystring: OfficeChangeQuery,
-          response: { 200: Changes },
+          response: { 200: z.array(OfficeChange) },
         },
       },
       async ({ query }, reply) =>
-        sendJson(reply, Readable.from(await listAllChanges(db, query), { objectMode: false })),
+        sendJson(reply, Readable.from(await listAllChanges(database.db, presence, query), { objectMode: false })),
+    );
+
+    api.post(
+      '/changes/:id/remind',
+      {
+        schema: {
+          summary: 'Alert the person to a pending change again, and move its deadline if one is given',
+          description: '409 if it is no longer pending.',
+          params: IdParams,
+          body: ReminderRequest.nullish(),
+          response: { 200: ScheduleChange },
+        },
+      },
+      ({ params, body }) => database.transact((trx) => remindOfChange(trx, params.id, toUtcOrNull(body?.respondBy))),
+    );
+
+    api.post(
+      '/changes/:id/record',
+      {
+        schema: {
+          summary: 'Record a pending change as flown: its days go onto the roster, with no approval',
+          description: '409 while any of its days is not over, or if it was approved, replaced or withdrawn.',
+          params: IdParams,
+          body: z.strictObject({}).nullish(),
+          response: { 200: ScheduleChange },
+        },
+      },
+      ({ params }) => database.transact((trx) => recordAsFlown(trx, params.id)),
     );
   },
 };

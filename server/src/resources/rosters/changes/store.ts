@@ -5,6 +5,7 @@ import { notFound } from '../../../platform/errors';
 import { readableCode } from '../../../platform/secrets';
 import { noteAlteration } from '../../sync/alterations';
 import { linkFlights, noteNewFlights } from '../flights/links';
+import type { Deadlines } from './deadlines';
 
 /** Random, so that an id that crew or staff have quoted never names another change after a restore. */
 export const newChangeId = () => `CHG-${readableCode(10)}`;
@@ -32,7 +33,7 @@ export async function readReplacedBy(db: Queries, { id, userId }: ScheduleChange
   return (await replaced.select('json').orderBy('seq').execute()).map(parseChange);
 }
 
-export async function insertChange(trx: Trx, change: ScheduleChange): Promise<void> {
+export async function insertChange(trx: Trx, change: ScheduleChange, deadlines: Deadlines): Promise<void> {
   const { id, userId, status } = change;
   const days = [...change.before, ...change.after];
   noteAlteration(trx, userId, { changeIds: [id] });
@@ -41,15 +42,21 @@ export async function insertChange(trx: Trx, change: ScheduleChange): Promise<vo
   const seq = await nextNumber(trx, 'changes');
   await trx
     .insertInto('changes')
-    .values({ id, seq, account_id: userId, status, json: JSON.stringify(change) })
+    .values({ id, seq, account_id: userId, status, deadlines: JSON.stringify(deadlines), json: JSON.stringify(change) })
     .execute();
 }
 
-export async function updateChange(trx: Trx, change: ScheduleChange): Promise<void> {
+/** Its dates keep their deadlines, unless new ones are given. */
+export async function updateChange(trx: Trx, change: ScheduleChange, deadlines?: Deadlines): Promise<void> {
   noteAlteration(trx, change.userId, { changeIds: [change.id] });
   await trx
     .updateTable('changes')
-    .set({ status: change.status, superseded_by: change.supersededBy, json: JSON.stringify(change) })
+    .set({
+      status: change.status,
+      superseded_by: change.supersededBy,
+      deadlines: deadlines && JSON.stringify(deadlines),
+      json: JSON.stringify(change),
+    })
     .where('id', '=', change.id)
     .execute();
 }
