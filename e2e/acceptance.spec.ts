@@ -23,9 +23,9 @@ test('check 2: a wrong code shows the error and stays on Activation', async ({ p
 test('check 3: 01:00 UTC at Tokyo reads 10:00, 01:00 and 10:00', async ({ page, launch }) => {
   await launch();
   for (const [zone, times] of [
-    ['JST', '10:00 – 11:35'],
-    ['UTC', '01:00 – 02:35'],
-    ['LCL', '10:00 – 11:35'],
+    ['JST', '10:00 HND1h3511:35 CTS'],
+    ['UTC', '01:00 UTC1h3502:35 UTC'],
+    ['LCL', '10:00 HND1h3511:35 CTS'],
   ]) {
     await button(page, zone).click();
     await expect(page.getByTestId('day-2027-02-09')).toContainText(times);
@@ -38,7 +38,7 @@ test("check 4: a calendar date shows that day's duties, and a restart keeps Cale
   await launch();
   await button(page, 'Calendar').click();
   await page.getByTestId('cell-2027-02-10').click();
-  await expect(page.getByTestId('day-2027-02-10')).toContainText('HND → CTS');
+  await expect(page.getByTestId('day-2027-02-10')).toContainText('Tokyo → Sapporo');
 
   await page.reload();
   await expect(page.getByTestId('cell-2027-02-10')).toBeVisible();
@@ -69,7 +69,7 @@ test('check 7: approval hides the badge and shows the new duties', async ({ page
   await approveWith(page, PASSWORD);
   await button(page, 'View schedule').click();
 
-  await expect(page.getByTestId('day-2027-02-10')).toContainText('08:30 – 10:05');
+  await expect(page.getByTestId('day-2027-02-10')).toContainText('08:30 HND1h3510:05 CTS');
   await expect(page.getByTestId('day-2027-02-10')).not.toContainText('Change pending');
   await expect(page.getByTestId(/^badge-/)).toHaveCount(0);
   expect((await desk.change(changeId)).status).toBe('APPROVED');

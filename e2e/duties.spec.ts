@@ -13,10 +13,10 @@ test('two duties on a date have a card, a rest and a calendar event each', async
   await desk.send([MORNING, NIGHT]);
   await launch();
   await expect(card(page, 10)).toContainText(
-    /DOMDuty 1 of 2Report 05:30Release 09:55.*Rest 12 h 40 min.*INTDuty 2 of 2.*Report 22:35Release 07:35 \+1/,
+    /DOMDuty 1 of 2Report 05:30.*Release 09:55Rest 12 h 40 min.*INTDuty 2 of 2.*Report 22:35.*Release 07:35\s\+1/,
   );
   await button(page, 'Calendar').click();
-  await expect(page.getByTestId(`cell-${feb(10)}`)).toHaveText('10DOM 05:30 ×2');
+  await expect(page.getByTestId(`cell-${feb(10)}`)).toHaveText('10DOM 05:30 BKK ×2');
   await expect(page.getByTestId('total-dutyTime')).toContainText('13:25');
   const events = async () => (await exportMonth(page)).filter((line) => /^(UID|DTSTART|STATUS)/.test(line));
   expect(await events()).toEqual([
@@ -27,7 +27,7 @@ test('two duties on a date have a card, a rest and a calendar event each', async
   ]);
 
   await desk.approve((await desk.send([NIGHT])).changeId);
-  await expect(page.getByTestId(`cell-${feb(10)}`)).toHaveText('10INT 22:35');
+  await expect(page.getByTestId(`cell-${feb(10)}`)).toHaveText('10INT 22:35 BKK');
   expect(await events()).toEqual([
     'UID:2027-02-10.2-C1001@crewsched',
     'DTSTART;VALUE=DATE:20270210',
@@ -42,12 +42,14 @@ test('standby before a report comes next, and then the report does', async ({ pa
   await setClocks(page, server, jst(feb(10), '05:00'));
   await launch();
   const next = page.getByTestId('next-report');
-  await expect(next).toHaveText('Next duty · HSB · in 1 hWed 10 Feb, 06:00 JSTHNDThen report 10:00 JST at HND');
-  await expect(card(page, 10)).toContainText(/HSB.*06:00 – 08:30Report 10:00.*CS251/);
+  await expect(next).toHaveText(
+    'Next duty · HSB · in 1 h06:00today, Wed 10 Feb, JSTHaneda (HND) · Then report 10:00 at HND',
+  );
+  await expect(card(page, 10)).toContainText(/06:00 HND2h3008:30HSBReport 10:00.*CS251/);
   await returnAfter(page, server, 120);
-  await expect(next).toContainText(/On duty · HSB ends · in 1 h 30 min.*Then report 10:00/);
+  await expect(next).toContainText(/On standby · HSB ends · in 1 h 30 min.*Then report 10:00/);
   await returnAfter(page, server, 120);
-  await expect(next).toContainText('Next report · in 1 hWed 10 Feb, 10:00 JSTHND');
+  await expect(next).toContainText('Next report · in 1 h10:00today, Wed 10 Feb, JSTHaneda (HND)');
 });
 
 test('a return to the ramp and the leg that goes on each open their own times', async ({ page, launch, desk }) => {
@@ -80,11 +82,11 @@ test('pick-up, hotel, note and venue show on the card, the panel and the export'
   await setClocks(page, server, jst(feb(10), '22:00'));
   await launch();
   await expect(card(page, 10)).toContainText(
-    'Stay in Fukuoka · Hakata Station Hotel *4*+81 92 000 0000 · 1-1 Hakata-ku<b>Bring</b> the key',
+    /<b>Bring<\/b> the keyStay in Fukuoka FUK11 h 40 min free.*07:45 JST9 h 45 min leftHakata Station Hotel \*4\*\+81 92 000 0000 · 1-1 Hakata-ku/,
   );
   await expect(card(page, 11)).toContainText(/Pick-up 07:45Report 09:00.*Training centre, bay 3/);
   await expect(page.getByTestId('next-report')).toHaveText(
-    'Next pick-up · in 9 h 45 minThu 11 Feb, 07:45 JSTHakata Station Hotel *4*Then report 09:00 JST at FUK',
+    'Pick-up · in 9 h 45 min07:45tomorrow, Thu 11 Feb, JSTHakata Station Hotel *4* · Then report 09:00 at FUK',
   );
   await button(page, 'Calendar').click();
   expect((await exportMonth(page)).join('\n')).toMatch(/Hotel: Hakata.*<b>Bring.*Pick-up Thu 11 Feb\\, 07:45.*bay 3/s);
@@ -93,7 +95,7 @@ test('pick-up, hotel, note and venue show on the card, the panel and the export'
 test('a date does not look free when the next duty begins on it', async ({ page, launch, desk }) => {
   await desk.send([on(10, 'OFF'), on(11, 'TRN, report 00:45', { pickupUtc: jst(feb(10), '23:30') })]);
   await launch();
-  await expect(card(page, 10)).toContainText('The duty of Thu 11 begins on this date: pick-up 23:30');
+  await expect(card(page, 10)).toContainText('Pick-up 23:30, report 00:45 +1, for the duty of Thu 11');
 });
 
 test('another hotel is marked Updated until it is seen, even after a restart', async ({ page, launch, desk }) => {

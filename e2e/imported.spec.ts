@@ -14,13 +14,13 @@ const FILES = [
   {
     name: 'two-duties.csv',
     reads:
-      /Report 05:30.*CS011.*CS014.*Rest 12 h 40 min.*Report 22:35Release 07:35 \+1.*00:05\s\+1 – 07:05\s\+1Stay in Bangkok/,
+      /Report 05:30.*CS011.*CS014.*Rest 12 h 40 min.*Report 22:35.*00:05\s\+1 JST.*07:05\s\+1 JST.*Release 07:35\s\+1 JSTStay in Bangkok/,
     report: ['22:35', '21:50'],
     lead: /^Report 45 min earlier on \w+ \d+ \(duty 2\): 21:50 JST at HND$/,
   },
   {
     name: 'call-out.csv',
-    reads: /HSB.*06:00 – 08:30Report 10:00Release 15:55.*CS251.*CS256/,
+    reads: /06:00 HND2h3008:30HSBReport 10:00CS251.*CS256.*Release 15:55/,
     report: ['10:00', '09:15'],
     lead: /^Report 45 min earlier on \w+ \d+: 09:15 JST at HND$/,
   },

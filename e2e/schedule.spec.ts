@@ -131,9 +131,8 @@ test('older months arriving above do not move the day in view', async ({ page, l
   const before = await top();
   older.release();
   await expect(page.getByTestId('day-2026-10-31')).toBeAttached();
-  // Its rest line can appear only now, since the duty before it is in October.
   await page.clock.runFor(500);
-  await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(30);
+  await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(2);
 });
 
 test('the list is where it was after a visit to a flight or another tab', async ({ page, launch, desk }) => {
@@ -169,7 +168,7 @@ test('a card holds the whole duty, and reads aloud as a sentence', async ({ page
   await launch();
   const card = day(page, '02-08');
   await expect(card).toContainText(
-    /DOM.*Report 17:00.*Release 22:30.*HND → CTS.*CS053.*18:00 – 19:35.*CS082 · Deadhead/,
+    /DOM.*Report 17:00CS053 Tokyo → Sapporo18:00 HND1h3519:35 CTS.*CS082 Sapporo → Tokyo · Deadhead.*Release 22:30/,
   );
   for (const name of ['Passport needed', 'Meal provided', 'Flight memo'])
     await expect(card.getByRole('img', { name })).toBeVisible();
@@ -189,16 +188,18 @@ test('a card holds the whole duty, and reads aloud as a sentence', async ({ page
 test('a trip reads day by day across a month end, and LCL says whose time it is', async ({ page, launch, desk }) => {
   await desk.send(losAngelesTrip('2027-02-27'), { to: '2027-03-05' });
   await launch('/?date=2027-02-27');
-  await expect(day(page, '02-27')).toContainText(/Day 1 of 4.*22:55 – 08:55\s\+1/);
-  await expect(day(page, '02-28')).toContainText(/Day 2 of 4.*Stay in Los Angeles/);
+  await expect(day(page, '02-27')).toContainText(
+    /Day 1 of 4.*Tokyo\sHND → Los Angeles\sLAX22:55 JST10h0008:55\s\+1 JST/,
+  );
+  await expect(day(page, '02-28')).toContainText('Stay in Los Angeles · Day 2 of 4CS106 arrives LAX 08:55 JST');
   await expect(day(page, '03-02')).toContainText(/Day 4 of 4.*CS105 arrives HND 05:20/);
   await button(page, 'LCL').click();
-  await expect(day(page, '02-27')).toContainText('22:55 – 15:55HND time – LAX time');
-  await expect(day(page, '03-01')).toContainText('Report 22:50 −1 LAX time');
+  await expect(day(page, '02-27')).toContainText('22:55 HND10h0015:55 LAX');
+  await expect(day(page, '03-01')).toContainText('Starts Sun 28, in Los AngelesReport 22:50 −1');
   await expect(day(page, '03-01')).toHaveAccessibleName(/Report 22:50 LAX time previous day/);
 });
 
-test('the next report counts down, follows the duty, and shows a pending time too', async ({
+test('the next report counts down, follows the duty, and leads with a pending time', async ({
   page,
   launch,
   desk,
@@ -207,16 +208,20 @@ test('the next report counts down, follows the duty, and shows a pending time to
   await desk.send(february(), FEBRUARY);
   await launch();
   const next = page.getByTestId('next-report');
-  await expect(next).toContainText('Next report · in 20 hTue 9 Feb, 09:00 JSTHND');
+  await expect(next).toContainText('Next report · in 20 h09:00tomorrow, Tue 9 Feb, JSTHaneda (HND)');
   await expect(next).toBeInViewport({ ratio: 1 });
 
   await returnAfter(page, server, 21.5 * 60);
-  await expect(next).toContainText('On duty · CS053 ends · in 1 h 5 min');
+  await expect(next).toContainText('On duty · CS053 arrives · in 1 h 5 min');
   await returnAfter(page, server, 75);
-  await expect(next).toContainText('On duty · CS058 starts · in 40 min');
+  await expect(next).toContainText('On duty · CS058 departs · in 40 min');
   await returnAfter(page, server, 240);
   await desk.send([flyingDay('2027-02-10', '08:30')]);
-  await expect(next).toContainText(/Wed 10 Feb, 09:00 JST.*If approved · Next report Wed 10 Feb, 07:30 JST HND/);
+  await expect(next).toHaveText(
+    /^Next report · in 15 h 45 min07:30tomorrow, Wed 10 Feb, JST.*Approved: report Wed 10 Feb, 09:00 JST at HNDWaiting for your approval$/,
+  );
+  await next.getByText('Waiting for your approval').click();
+  await expect(page.getByTestId('lead')).toContainText('07:30');
 });
 
 test('the calendar shows codes, times, trips, holidays and totals, and swipes', async ({ page, launch, desk }) => {
@@ -226,12 +231,12 @@ test('the calendar shows codes, times, trips, holidays and totals, and swipes', 
   await button(page, 'Calendar').click();
   const cell = (date) => page.getByTestId(`cell-2027-${date}`);
   const block = (date) => cell(date).locator('> div').last();
-  await expect(cell('02-09')).toHaveText('9DOM 09:00');
+  await expect(cell('02-09')).toHaveText('9DOM 09:00 CTS');
   await expect(cell('02-11')).toHaveAccessibleName(
     /National Foundation Day.*Change pending · Day off lost on Thu 11: report 09:00/,
   );
-  await expect(block('02-09')).toHaveCSS('background-color', 'rgb(241, 235, 254)');
-  await expect(block('02-08')).toHaveCSS('background-color', 'rgb(228, 246, 236)');
+  await expect(block('02-09')).toHaveCSS('background-color', 'rgb(14, 17, 19)');
+  await expect(block('02-08')).toHaveCSS('background-color', 'rgb(231, 246, 201)');
   const first = await block('02-12').boundingBox();
   const second = await block('02-13').boundingBox();
   expect(first.x + first.width).toBeCloseTo(second.x, 0);
@@ -300,3 +305,18 @@ for (const locale of ['en-US', 'ja-JP']) {
     });
   });
 }
+
+test('"View schedule" goes to the date of its change every time', async ({ page, launch, desk }) => {
+  await desk.send(mixedDays('2027-02-01', '2027-03-31'));
+  const { changeId } = await desk.send([flyingDay('2027-03-20', '08:30')]);
+  await desk.approve(changeId);
+  await launch();
+  for (let visit = 0; visit < 2; visit++) {
+    await page.getByRole('tab', { name: 'Changes' }).click();
+    await page.getByTestId(`change-${changeId}`).click();
+    await button(page, 'View schedule').click();
+    await expect(day(page, '03-20')).toBeInViewport();
+    await button(page, 'Today').click();
+    await expect(day(page, '02-08')).toBeInViewport();
+  }
+});

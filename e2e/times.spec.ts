@@ -30,8 +30,10 @@ for (const timezoneId of PHONE_ZONES) {
         await button(page, mode).dispatchEvent('click');
         for (const date of dates) {
           await showDate(page, date);
-          for (const { shown } of casesOn(date))
-            await expect(page.getByTestId(`day-${date}`)).toContainText(`${shown[column]} – `);
+          for (const { shown, airport } of casesOn(date))
+            await expect(page.getByTestId(`day-${date}`)).toContainText(
+              `${shown[column]} ${mode === 'LCL' || (mode === 'JST' && airport === 'HND') ? airport : mode}`,
+            );
         }
       }
     });

@@ -43,10 +43,12 @@ export const jobEnd = (job: Job) => momentAt(job.endUtc, job.endOffsetMin, job.a
 
 export const inJapan = (utc: string): Moment => ({ utc, offsetMin: JST_OFFSET_MIN, airport: null });
 
+export const shownOffsetMin = (moment: Moment, mode: ZoneMode) =>
+  mode === 'JST' ? JST_OFFSET_MIN : mode === 'UTC' ? 0 : moment.offsetMin;
+
 /** Clock text is the instant plus an offset, so the phone's zone and its zone tables play no part. */
 export function readClock(moment: Moment, mode: ZoneMode, dutyDate?: string): ClockReading {
-  const offsetMin = mode === 'JST' ? JST_OFFSET_MIN : mode === 'UTC' ? 0 : moment.offsetMin;
-  const wall = new Date(Date.parse(moment.utc) + offsetMin * MINUTE_MS).toISOString();
+  const wall = new Date(Date.parse(moment.utc) + shownOffsetMin(moment, mode) * MINUTE_MS).toISOString();
   const date = wall.slice(0, 10);
   return { time: wall.slice(11, 16), date, dayShift: dutyDate ? daysBetween(dutyDate, date) : 0 };
 }

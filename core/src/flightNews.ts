@@ -1,7 +1,8 @@
 // What a flight's status says, against the times that the roster has. It is news, and never moves a report or a pick-up.
 import { jobEnd, jobStart, type Moment } from './clock';
 import type { FlightStatus, Job } from './contract';
-import { minutesBetween } from './dates';
+import { MINUTE_MS, minutesBetween } from './dates';
+import type { Step } from './duty';
 
 export interface LiveTime extends Moment {
   isActual: boolean;
@@ -46,3 +47,18 @@ export const isDisrupted = ({ state, departure, arrival }: FlightNews) =>
   state === 'cancelled' ||
   state === 'diverted' ||
   (state !== 'arrived' && (Boolean(departure?.shiftMin) || (arrival?.shiftMin ?? 0) > 0));
+
+/** The estimated or actual time of a flight's departure or arrival. */
+export function liveTimeOf({ kind, job }: Step): LiveTime | undefined {
+  return job && newsOf(job)?.[kind === 'jobStart' ? 'departure' : 'arrival'];
+}
+
+/** When a step will be behind the person, as far as the news tells. It decides what comes next, and is never shown. */
+export function expectedMs(step: Step): number {
+  const news = step.job && newsOf(step.job);
+  if (!news) return step.epochMs;
+  const isArrival = step.kind === 'jobEnd';
+  if (news.state === (isArrival ? 'cancelled' : 'arrived')) return -Infinity;
+  const { shiftMin = 0 } = (isArrival && news.arrival) || news.departure || {};
+  return step.epochMs + shiftMin * MINUTE_MS;
+}

@@ -19,6 +19,7 @@ export * from './limits';
 export * from './lists';
 export * from './outlook';
 export * from './ownClock';
+export * from './standby';
 export * from './timeline';
 export * from './totals';
 export * from './upgrade';

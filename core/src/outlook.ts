@@ -5,6 +5,7 @@ import type { DutyDay, ScheduleChange } from './contract';
 import { addDays, inRange, jstDate } from './dates';
 import { changeCovers, withChanges } from './days';
 import { asDuty, dutiesIn, type Duty, type Step } from './duty';
+import { expectedMs, liveTimeOf, type LiveTime } from './flightNews';
 import { isCalledFrom, isWaiting, callOutStepOf, turnUpStepsOf } from './standby';
 
 /** No duty runs longer, so none reaches further from its date. */
@@ -13,6 +14,8 @@ export const LONGEST_DUTY_DAYS = 3;
 export interface Upcoming {
   duty: Duty;
   step: Step;
+  /** The step's estimated or actual time. A time to turn up never has one while it is ahead. */
+  live?: LiveTime;
   /** The pick-up and report that are still to come after `step`. For a call-out with neither, its departure. */
   laterCalls: Step[];
   onDuty: boolean;
@@ -33,23 +36,39 @@ function callsFromStandby(standby: Duty, days: DutyDay[], context: RosterContext
   return called ? turnUpStepsOf(called, context) : [];
 }
 
+const ahead = (now: number) => (step: Step) => step.epochMs > now;
+
+/** A late flight stays next until it goes, but never hides or moves a time to turn up. */
+function nextStep(now: number, duty: Duty, context: RosterContext): Step | undefined {
+  const call = turnUpStepsOf(duty, context).find(ahead(now));
+  const awaited = duty.steps.find((step) => step === call || expectedMs(step) > now);
+  return call && awaited && call.epochMs < expectedMs(awaited) ? call : awaited;
+}
+
 /** The earliest of the steps that `pick` takes, one from each unfinished duty. */
 function earliest(now: number, days: DutyDay[], context: RosterContext, pick: (duty: Duty) => Step | undefined) {
   let found: Upcoming | undefined;
+  let foundMs = Infinity;
   for (const day of days) {
-    if (found && day.date > addDays(jstDate(found.step.epochMs), LONGEST_DUTY_DAYS)) break;
+    if (found && day.date > addDays(jstDate(foundMs), LONGEST_DUTY_DAYS)) break;
     const duty = asDuty(day, context);
-    const step = duty && duty.end.epochMs > now ? pick(duty) : undefined;
-    if (!duty || !step || (found && found.step.epochMs <= step.epochMs)) continue;
-    const laterCalls = turnUpStepsOf(duty, context).filter(
-      (call) => duty.steps.indexOf(call) > duty.steps.indexOf(step),
-    );
-    found = { duty, step, laterCalls, onDuty: duty.start.epochMs <= now && step.epochMs > now };
+    const step = duty && nextStep(now, duty, context) && pick(duty);
+    if (!duty || !step) continue;
+    const calls = turnUpStepsOf(duty, context);
+    const isToTurnUp = calls.includes(step) && (step.epochMs > now || step !== nextStep(now, duty, context));
+    const stepMs = isToTurnUp ? step.epochMs : expectedMs(step);
+    if (foundMs <= stepMs) continue;
+    foundMs = stepMs;
+    found = {
+      duty,
+      step,
+      live: isToTurnUp ? undefined : liveTimeOf(step),
+      laterCalls: calls.filter((call) => duty.steps.indexOf(call) > duty.steps.indexOf(step)),
+      onDuty: duty.start.epochMs <= now && stepMs > now,
+    };
   }
   return found && { ...found, laterCalls: [...found.laterCalls, ...callsFromStandby(found.duty, days, context)] };
 }
-
-const ahead = (now: number) => (step: Step) => step.epochMs > now;
 
 /** A proposed call that has already passed is still the time to show to someone who has not turned up. */
 function missedCall(now: number, proposed: Duty, approvedDays: DutyDay[], context: RosterContext): Step | undefined {
@@ -70,13 +89,13 @@ const whatToDo = (upcoming?: Upcoming) => upcoming && [upcoming.step, ...upcomin
 
 /** The next step, both as approved and as staff propose. `days` are in date order. */
 export function outlookAt(now: number, days: DutyDay[], pending: ScheduleChange[], context: RosterContext): Outlook {
-  const approved = earliest(now, days, context, ({ steps }) => steps.find(ahead(now)));
+  const approved = earliest(now, days, context, (duty) => nextStep(now, duty, context));
   const nextWith = (changes: ScheduleChange[]) =>
     earliest(
       now,
       withChanges(days, changes),
       context,
-      (duty) => missedCall(now, duty, days, context) ?? duty.steps.find(ahead(now)),
+      (duty) => missedCall(now, duty, days, context) ?? nextStep(now, duty, context),
     );
   const upcoming = pending.length ? nextWith(pending) : approved;
   if (whatToDo(approved) === whatToDo(upcoming)) return { approved };

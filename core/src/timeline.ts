@@ -1,6 +1,8 @@
+import type { ZoneMode } from './clock';
 import type { DateRange } from './contract';
-import { DAY_MS, addDays, datesIn, daysBetween, inRange, jstDate, jstMidnight } from './dates';
+import { DAY_MS, addDays, dateAt, datesIn, daysBetween, inRange, jstDate, jstMidnight } from './dates';
 import { restBetween, type Duty, type Step } from './duty';
+import { goesElsewhere } from './jobs';
 import type { Stay, Whereabouts } from './whereabouts';
 
 /** `day` is null while the trip's start is unknown, and `length` while either end is. */
@@ -15,7 +17,7 @@ export interface TripDay {
 export interface DutyFacts {
   trip?: TripDay;
   /** `exact` is false when a leg has no release after it or no report before it, so that the gap runs between jobs. */
-  restBefore?: { minutes: number; exact: boolean };
+  restAfter?: { minutes: number; exact: boolean };
   stayBefore?: Stay;
   stayAfter?: Stay;
 }
@@ -30,6 +32,10 @@ export interface DateFacts {
   carriedOver?: Duty;
   /** A later date's duty, whose pick-up or standby is on this one. */
   beginsEarly?: Duty;
+  /** Another date's duty, for which the person must be ready on this one by the clock of its place. */
+  beginsLocally?: Duty;
+  /** The end of the duty that brings the person home on this date, after a night away or at work. */
+  homecoming?: Step;
   /** By the id of each of the date's own duties. */
   duties?: Record<string, DutyFacts>;
 }
@@ -82,6 +88,13 @@ function numberTrip(trip: Duty[], { beginsAway, after }: Whereabouts) {
 
 const isLegsOwnTime = ({ job }: Step) => job !== undefined && job.flightId !== null;
 
+const bringsHome = (duty: Duty, { beginsAway, endsAway }: Whereabouts) =>
+  !endsAway(duty) && duty.day.jobs.some(goesElsewhere) && (beginsAway(duty) || lastDateOf(duty) > duty.day.date);
+
+/** The duty of another date that begins on this one, by the clock that is shown. Dates stay Japan's in UTC. */
+export const beginningOn = (facts: DateFacts | undefined, mode: ZoneMode) =>
+  mode === 'LCL' ? facts?.beginsLocally : facts?.beginsEarly;
+
 /** Describes the dates of `range`. The whereabouts should reach past it, so that trips across its ends are seen. */
 export function buildTimeline(whereabouts: Whereabouts, range: DateRange): Timeline {
   const timeline: Timeline = new Map();
@@ -104,10 +117,16 @@ export function buildTimeline(whereabouts: Whereabouts, range: DateRange): Timel
       noteDates(addDays(day.date, 1), lastDateOf(duty), () => ({ carriedOver: duty }));
     if (ready.epochMs < midnight)
       noteDates(jstDate(ready.epochMs), addDays(day.date, -1), () => ({ beginsEarly: duty }));
+    const readyOn = dateAt(ready.epochMs, ready.offsetMin);
+    if (readyOn !== day.date && !timeline.get(readyOn)?.beginsLocally)
+      noteDates(readyOn, readyOn, () => ({ beginsLocally: duty }));
+    const endsOn = lastDateOf(duty);
+    if (bringsHome(duty, whereabouts)) noteDates(endsOn, endsOn, () => ({ homecoming: end }));
     noteDuty(duty, { stayBefore: whereabouts.at(duty.start.epochMs - 1).stay });
-    if (endingLast) {
+    // An overlap must not be hidden by the rest that follows it.
+    if (endingLast && !timeline.get(endingLast.day.date)?.duties?.[endingLast.day.id]?.restAfter) {
       const exact = !isLegsOwnTime(endingLast.end) && !isLegsOwnTime(duty.start);
-      noteDuty(duty, { restBefore: { minutes: restBetween(endingLast, duty), exact } });
+      noteDuty(endingLast, { restAfter: { minutes: restBetween(endingLast, duty), exact } });
     }
     if (!endingLast || duty.end.epochMs > endingLast.end.epochMs) endingLast = duty;
   }

@@ -2,7 +2,7 @@
 import { inSameCity, type RosterContext } from './context';
 import type { DutyDay } from './contract';
 import { DAY_MS, HOUR_MS, dateAt, daysBetween, inRange, jstMidnight } from './dates';
-import { closingJob, dutiesIn, type Duty } from './duty';
+import { closingJob, dutiesIn, type Duty, type Step } from './duty';
 import { goesElsewhere } from './jobs';
 
 /** Time between duties, away from the base's city. */
@@ -12,6 +12,8 @@ export interface Stay {
   arrival: Duty;
   /** The next duty there. Absent when the published range ends first. */
   onward?: Duty;
+  /** When the person must next be ready, even for a duty that has no place. */
+  freeUntil?: Step;
   /** When the onward duty starts, or the published range ends. */
   untilMs: number;
 }
@@ -32,6 +34,7 @@ export interface Whereabouts {
   /** Where a duty leaves the person, even if the next follows at once. */
   after(duty: Duty): Position;
   beginsAway(duty: Duty): boolean;
+  endsAway(duty: Duty): boolean;
 }
 
 const UNKNOWN: Position = { isAway: false };
@@ -48,11 +51,12 @@ function positionOnDuty({ day }: Duty, epochMs: number, context: RosterContext):
   return airport ? { airport, isAway: isAway(airport) } : UNKNOWN;
 }
 
-/** From a duty's end until `untilMs`. After that the roster says nothing until the next duty. */
-function restAfter(arrival: Duty, following: Duty | undefined, context: RosterContext) {
+/** From a duty's end until `untilMs`, after which the roster says nothing. `following` is the next duty that has a place. */
+function restAfter(arrival: Duty, following: Duty | undefined, next: Duty | undefined, context: RosterContext) {
   const { date, jobs } = arrival.day;
   const lastPublished = context.published.find((range) => inRange(date, range))?.to ?? date;
   const onward = following && following.day.date <= lastPublished ? following : undefined;
+  const freeUntil = next && next.day.date <= lastPublished ? next.ready : undefined;
   const untilMs = onward?.start.epochMs ?? jstMidnight(lastPublished) + DAY_MS;
   const airport = closingJob(jobs)?.arrAirport ?? '';
   const nextAirport = onward?.day.jobs[0]?.depAirport ?? airport;
@@ -63,7 +67,7 @@ function restAfter(arrival: Duty, following: Duty | undefined, context: RosterCo
   const position: Position = !inSameCity(airport, nextAirport, context)
     ? { isAway: isAway(airport) && isAway(nextAirport) }
     : isAway(airport)
-      ? { airport, isAway: true, stay: { airport, arrival, onward, untilMs } }
+      ? { airport, isAway: true, stay: { airport, arrival, onward, freeUntil, untilMs } }
       : { airport, isAway: false };
   return { untilMs, position };
 }
@@ -72,8 +76,9 @@ function restAfter(arrival: Duty, following: Duty | undefined, context: RosterCo
 export function whereaboutsOf(days: DutyDay[], context: RosterContext): Whereabouts {
   const duties = dutiesIn(days, context);
   const stretches = duties
-    .filter(({ day }) => day.jobs.length > 0)
-    .map((duty, index, placed) => ({ duty, ...restAfter(duty, placed[index + 1], context) }));
+    .map((duty, index) => ({ duty, next: duties[index + 1] }))
+    .filter(({ duty }) => duty.day.jobs.length > 0)
+    .map(({ duty, next }, index, placed) => ({ duty, ...restAfter(duty, placed[index + 1]?.duty, next, context) }));
   const positionsAfter = new Map(stretches.map(({ duty, position }) => [duty, position]));
 
   function at(epochMs: number): Position {
@@ -97,6 +102,7 @@ export function whereaboutsOf(days: DutyDay[], context: RosterContext): Whereabo
       .filter(({ arrival, onward, untilMs }) => !onward || untilMs > arrival.end.epochMs),
     after: (duty) => positionsAfter.get(duty) ?? at(duty.end.epochMs),
     beginsAway: ({ day: { jobs, date } }) => jobs[0] !== undefined && !isHome(jobs[0].depAirport, date, context),
+    endsAway: ({ day, end }) => end.airport !== null && !isHome(end.airport, day.date, context),
   };
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { nextCallWith, outlookAt } from '../src';
-import { A, B, C, at, bare, change, context, duty, epoch, feb, off, standby } from './builders';
+import { A, B, C, at, bare, change, context, duty, epoch, feb, flight, off, standby } from './builders';
 
 const days = [off(9), duty(10, [A, B]), duty(12, [A, B])];
 
@@ -62,5 +62,51 @@ describe('a call-out', () => {
       step: { kind: 'jobEnd', utc: at(10, end) },
       laterCalls: [{ kind: 'report', utc: at(10, '09:00') }],
     });
+  });
+});
+
+describe('flight status', () => {
+  const NONE = { etdUtc: null, etaUtc: null, atdUtc: null, ataUtc: null, cancelled: false, divertedTo: null };
+  const told = (line: string, news: object) =>
+    flight(10, line, {
+      status: { asOf: at(10, '08:00'), departureOffsetMin: null, arrivalOffsetMin: null, ...NONE, ...news },
+    });
+  function next(time: string, roster) {
+    const { step, live } = outlookAt(epoch(10, time), roster, [], context).approved;
+    return [step.kind, step.job?.flightNo, live?.utc];
+  }
+
+  test('a delay moves no report, and keeps its flight next until it goes', () => {
+    const roster = [duty(10, [told(A, { etdUtc: at(10, '13:00') }), B])];
+    expect(next('08:30', roster)).toEqual(['report', undefined, undefined]);
+    expect(next('12:45', roster)).toEqual(['jobStart', 'CS053', at(10, '13:00')]);
+    expect(next('13:30', roster)).toEqual(['jobEnd', 'CS053', undefined]);
+  });
+
+  test('with no report, the scheduled departure is still the time to be ready', () => {
+    const roster = [bare(10, [told(A, { etdUtc: at(10, '10:30') })])];
+    expect(next('09:00', roster)).toEqual(['jobStart', 'CS053', undefined]);
+    expect(next('10:10', roster)).toEqual(['jobStart', 'CS053', at(10, '10:30')]);
+  });
+
+  test('a late arrival keeps the duty going past its release', () => {
+    const roster = [duty(10, [told(A, { etaUtc: at(10, '13:00') })]), duty(11, [B])];
+    expect(next('12:30', roster)).toEqual(['jobEnd', 'CS053', at(10, '13:00')]);
+  });
+
+  test("a long delay does not hide the next duty's report", () => {
+    const roster = [duty(10, [told(A, { etdUtc: at(10, '16:00') })]), duty(10, [C])];
+    expect(next('12:30', roster)).toEqual(['report', undefined, undefined]);
+  });
+
+  test('a flight that has landed early, or is cancelled, does not arrive', () => {
+    for (const news of [{ ataUtc: at(10, '11:10') }, { cancelled: true }])
+      expect(next('11:20', [duty(10, [told(A, news), B])])).toEqual(['jobStart', 'CS058', undefined]);
+  });
+
+  test('news alone does not make a pending change the next thing', () => {
+    const late = duty(10, [told(A, { etdUtc: at(10, '10:30') }), B]);
+    const pending = change([late], [{ ...late, releaseUtc: at(10, '16:00') }]);
+    expect(outlookAt(epoch(10, '10:10'), [late], [pending], context).proposed).toBeUndefined();
   });
 });

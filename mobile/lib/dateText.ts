@@ -1,5 +1,7 @@
 // The words for one date, shared by its card, its calendar cell and what a screen reader says of them.
 import {
+  beginningOn,
+  callsOf,
   headlinesFor,
   jstMidnight,
   travels,
@@ -17,8 +19,9 @@ import type { TFunction } from 'i18next';
 import { dayLabel, joinFacts, spokenDate, timeOnDate } from './format';
 import { languageOf } from './i18n';
 import { dateNamer, plainSentence } from './impactText';
+import { stayLabel } from './placeText';
 import { asSentences, spokenDuty, spokenTime } from './speech';
-import { jobName, stayLabel, stepLabel, stepPhrase } from './stepText';
+import { jobName, stepLabel, stepPhrase } from './stepText';
 
 export interface DateDetails {
   date: string;
@@ -57,7 +60,7 @@ export function spillLabels(
   time = timeOnDate,
 ) {
   const carried = carriedStep(facts, date);
-  const early = facts?.beginsEarly;
+  const early = beginningOn(facts, mode);
   const ending =
     carried?.job && travels(carried.job)
       ? t('duty.arrivesAt', {
@@ -70,7 +73,9 @@ export function spillLabels(
     early &&
     t('duty.beginsEarly', {
       day: dayLabel(t, early.day.date),
-      step: stepPhrase(t, early.ready, time(t, early.ready, mode, date)),
+      step: callsOf(early)
+        .map((call, index) => (index ? stepPhrase : stepLabel)(t, call, time(t, call, mode, date)))
+        .join(t('common.comma')),
     });
   return { ending, beginning };
 }
@@ -102,7 +107,12 @@ export function dateSentence(t: TFunction, details: DateDetails, { mode, now, is
   const stay = idleStay(facts);
   const duties = days.flatMap((day) => {
     const stayAfter = facts?.duties?.[day.id]?.stayAfter;
-    return [spokenDuty(t, day, mode), stayAfter && stayLabel(t, stayAfter, context), day.stay?.hotel, day.note];
+    return [
+      spokenDuty(t, day, mode, context),
+      stayAfter && stayLabel(t, stayAfter, context),
+      day.stay?.hotel,
+      day.note,
+    ];
   });
   return asSentences(t, [
     spokenDate(t, date),

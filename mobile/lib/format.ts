@@ -1,9 +1,11 @@
 import {
   MINUTE_MS,
   clockText,
+  daysBetween,
   hoursAndMinutes,
   inJapan,
   readClock,
+  shownOffsetMin,
   weekdayOf,
   type ClockReading,
   type Job,
@@ -50,6 +52,12 @@ export const spokenDate = (t: TFunction, date: string) =>
     month: longMonthName(t, date),
   });
 
+/** "today, Thu 5", "tomorrow, Fri 6", or just the date. */
+export function namedFrom(t: TFunction, today: string, date: string, name: typeof dayLabel): string {
+  const near = (['today', 'tomorrow'] as const)[daysBetween(today, date)];
+  return near ? t(`time.${near}`, { date: name(t, date) }) : name(t, date);
+}
+
 /** The year is added when the range is not in today's. */
 export function rangeLabel(t: TFunction, from: string, to: string, today: string): string {
   const thisYear = [from, to].every((date) => date.slice(0, 4) === today.slice(0, 4));
@@ -85,9 +93,20 @@ export const zoneLabel = (t: TFunction, moment: Moment, mode: ZoneMode) =>
 export const offsetLabel = (offsetMin: number) =>
   `UTC${offsetMin < 0 ? '−' : '+'}${hoursAndMinutes(Math.abs(offsetMin))}`;
 
+/** HH:MM, with its marker if it falls on another date. */
+export const markedTime = (moment: Moment, mode: ZoneMode, date: string) => clockText(readClock(moment, mode, date));
+
+/** JST or UTC, where that is not the clock of the place itself. Unnamed, such a time would be taken for local. */
+export const remoteZone = (moment: Moment, mode: ZoneMode) =>
+  shownOffsetMin(moment, mode) === moment.offsetMin ? undefined : mode;
+
+/** A time on a card, which names only a zone that could be mistaken. */
+export const cardTime = (moment: Moment, mode: ZoneMode, date: string) =>
+  joinFacts([markedTime(moment, mode, date), remoteZone(moment, mode)], ' ');
+
 /** A time on a duty date. In LCL it names the airport, since the selector alone cannot. */
 export function timeOnDate(t: TFunction, moment: Moment, mode: ZoneMode, dutyDate: string): string {
-  const text = clockText(readClock(moment, mode, dutyDate));
+  const text = markedTime(moment, mode, dutyDate);
   return mode === 'LCL' ? `${text} ${zoneLabel(t, moment, mode)}` : text;
 }
 

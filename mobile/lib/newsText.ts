@@ -1,9 +1,11 @@
 // The words for a flight's status, shared by its card, the top panel and Flight Detail.
 import {
   isDisrupted,
+  newsOf,
   stepOf,
   type DutyDay,
   type FlightNews,
+  type Job,
   type LiveTime,
   type Moment,
   type RosterContext,
@@ -64,4 +66,13 @@ export function callsStandLabel(t: TFunction, day: DutyDay, now: number, timeTex
   return calls.length
     ? t('news.callsStand', { count: calls.length, calls: joinFacts(calls, t('news.and')) })
     : undefined;
+}
+
+/** What a disrupted flight leaves as it was, so that nobody stays at home or goes home on its news alone. */
+export function whatStandsLabel(t: TFunction, day: DutyDay, job: Job, now: number, timeText: TimeText) {
+  const news = newsOf(job);
+  if (!news || !isDisrupted(news)) return undefined;
+  const isAhead = (utc: string) => Date.parse(utc) > now;
+  const bearsOnDuty = news.state === 'cancelled' ? isAhead(job.endUtc) : !day.reportUtc && isAhead(job.startUtc);
+  return callsStandLabel(t, day, now, timeText) ?? (bearsOnDuty ? t('news.dutyStands') : undefined);
 }

@@ -14,6 +14,11 @@ export function placeName(t: TFunction, airport: string, context: RosterContext)
   return (languageOf(t) === 'ja' && place?.nameJa) || place?.name || airport;
 }
 
+export function placeWithCode(t: TFunction, airport: string, context: RosterContext): string {
+  const name = placeName(t, airport, context);
+  return name === airport ? airport : t('duty.placeWithCode', { name, airport });
+}
+
 export function airportWithCity(t: TFunction, airport: string, context: RosterContext): string {
   const city = cityName(t, airport, context);
   return city === airport ? airport : t('duty.airportInCity', { airport, city });
@@ -23,15 +28,18 @@ export function airportWithCity(t: TFunction, airport: string, context: RosterCo
 export const stopName = (t: TFunction, airport: string, context: RosterContext) =>
   (languageOf(t) === 'ja' && context.placeOf(airport)?.zone === JAPAN_ZONE ? placeName : cityName)(t, airport, context);
 
-/** "New York → Tokyo", "Haneda → Narita", or a ground job's one place. */
-export function routeName(
-  t: TFunction,
-  { depAirport, arrAirport }: Pick<Job, 'depAirport' | 'arrAirport'>,
-  context: RosterContext,
-): string {
+type Route = Pick<Job, 'depAirport' | 'arrAirport'>;
+
+/** New York and Tokyo, Haneda and Narita, or a ground job's one place. */
+export function stopsOf(t: TFunction, { depAirport, arrAirport }: Route, context: RosterContext) {
   const nameOf = inSameCity(depAirport, arrAirport, context) ? placeName : stopName;
-  return [...new Set([depAirport, arrAirport])].map((airport) => nameOf(t, airport, context)).join(' → ');
+  return [...new Set([depAirport, arrAirport])].map((airport) => ({ airport, name: nameOf(t, airport, context) }));
 }
+
+export const routeName = (t: TFunction, route: Route, context: RosterContext) =>
+  stopsOf(t, route, context)
+    .map(({ name }) => name)
+    .join(' → ');
 
 export const stayLabel = (t: TFunction, { airport }: { airport: string }, context: RosterContext) =>
   t('duty.stayIn', { city: cityName(t, airport, context) });

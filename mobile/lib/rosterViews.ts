@@ -1,8 +1,10 @@
 // What screens read from the roster. Results keep their identity until their inputs change, so rows do not redraw.
 import {
+  beginningOn,
   buildTimeline,
   changeCovers,
   daysByDate,
+  expectedMs,
   jstDate,
   monthOf,
   monthRange,
@@ -10,19 +12,23 @@ import {
   soonestFirst,
   ownClockAt,
   rangeAround,
+  readClock,
   reviewChange,
   rosterContext,
   totalsFor,
   whereaboutsOf,
   type CodeDefinition,
   type CrewUser,
+  type Duty,
   type DutyDay,
   type Holiday,
   type Place,
   type RosterContext,
   type ScheduleChange,
+  type Stay,
+  type ZoneMode,
 } from '@crewsched/core';
-import { weakMapMemoize } from 'reselect';
+import { lruMemoize, weakMapMemoize } from 'reselect';
 import type { DateDetails } from './dateText';
 import { NO_DAYS, coverageOf, daysOfMonth, withNeighbours, type Coverage, type Roster } from './roster';
 
@@ -80,6 +86,27 @@ const selectWhereabouts = (roster: Roster, epochMs: number) =>
 export const selectOwnClock = (roster: Roster, epochMs: number) =>
   ownClockAt(epochMs, selectWhereabouts(roster, epochMs), selectContext(roster));
 
+export interface Present {
+  /** In LCL, the date where the roster puts the person. Otherwise Japan's, as every row's date is. */
+  today: string;
+  /** Where the list opens: today, or the earlier date whose card holds today's duty. */
+  opening: string;
+  /** The duty under way, or else the next if it begins today. */
+  duty?: Duty;
+  stay?: Stay;
+}
+
+export const selectPresent = lruMemoize((roster: Roster, now: number, mode: ZoneMode): Present => {
+  const shownMode = mode === 'LCL' ? mode : 'JST';
+  const { at, duties } = selectWhereabouts(roster, now);
+  const today = readClock(selectOwnClock(roster, now), shownMode).date;
+  const next = duties.find(({ steps }) => steps.some((step) => expectedMs(step) > now));
+  const duty =
+    next && (next.ready.epochMs <= now || readClock(next.ready, shownMode).date === today) ? next : undefined;
+  const opening = duty && duty.day.date < today ? duty.day.date : today;
+  return { today, opening, duty, stay: at(now).stay };
+});
+
 const timeline = weakMapMemoize((days: DutyDay[], rules: RosterContext, month: string) =>
   buildTimeline(whereabouts(days, rules), monthRange(month)),
 );
@@ -131,5 +158,5 @@ export function selectDate(roster: Roster, date: string): DateView {
   return (holderFor(...Object.values(view)).view ??= view);
 }
 
-export const isBlank = ({ days, facts }: DateView) =>
-  days.length === 0 && !facts?.stay && !facts?.carriedOver && !facts?.beginsEarly;
+export const isBlank = ({ days, facts }: DateView, mode: ZoneMode) =>
+  days.length === 0 && !facts?.stay && !facts?.carriedOver && !beginningOn(facts, mode);

@@ -2,15 +2,18 @@
 import {
   jobEnd,
   jobStart,
+  newsOf,
   readClock,
   stepsOf,
   type DutyDay,
   type Job,
   type Moment,
+  type RosterContext,
   type ZoneMode,
 } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import { joinFacts, zoneLabel } from './format';
+import { newsFacts } from './newsText';
 import { jobName, stepLabel } from './stepText';
 
 export function spokenTime(t: TFunction, moment: Moment, mode: ZoneMode, dutyDate: string): string {
@@ -29,13 +32,16 @@ export const spokenJob = (t: TFunction, job: Job, mode: ZoneMode, dutyDate: stri
     end: spokenTime(t, jobEnd(job), mode, dutyDate),
   });
 
-export function spokenDuty(t: TFunction, day: DutyDay, mode: ZoneMode): string {
+export function spokenDuty(t: TFunction, day: DutyDay, mode: ZoneMode, context: RosterContext): string {
+  const timeText = (moment: Moment) => spokenTime(t, moment, mode, day.date);
   const steps = stepsOf(day).filter(({ kind }) => kind !== 'jobEnd');
   return asSentences(t, [
     day.dutyCode,
-    ...steps.map((step) =>
-      step.job ? spokenJob(t, step.job, mode, day.date) : stepLabel(t, step, spokenTime(t, step, mode, day.date)),
-    ),
+    ...steps.flatMap((step) => {
+      if (!step.job) return stepLabel(t, step, timeText(step));
+      const news = newsOf(step.job);
+      return [spokenJob(t, step.job, mode, day.date), ...(news ? newsFacts(t, news, timeText, context) : [])];
+    }),
     day.passportRequired && t('duty.passport'),
     day.mealProvided && t('duty.meal'),
     day.hasMemo && t('duty.memo'),

@@ -1,7 +1,7 @@
 // The words for a duty's steps and places, shared by cards, summaries, the top panel and the calendar file.
 import { readClock, travels, type Job, type Moment, type Step, type ZoneMode } from '@crewsched/core';
 import type { TFunction } from 'i18next';
-import { fullDate, zoneLabel } from './format';
+import { fullDate, joinFacts, zoneLabel } from './format';
 
 export const jobName = (job: Job) => job.flightNo ?? job.jobCode;
 
@@ -24,6 +24,8 @@ export interface TimeStyle {
   /** The date that the sentence has already named. A time on any other names its own. */
   date?: string;
   nameDate?(date: string): string;
+  /** The zone is named just beside the sentence. */
+  isZoneKnown?: boolean;
 }
 
 /** "07:30 JST", or "Thu 11, 00:30 JST". */
@@ -34,9 +36,8 @@ export function timePhrase(
   zone = zoneLabel(t, moment, style.mode),
 ): string {
   const { date, time } = readClock(moment, style.mode);
-  return date === style.date
-    ? `${time} ${zone}`
-    : t('time.dateAndTime', { date: style.nameDate?.(date) ?? fullDate(t, date), time, zone });
+  const day = date !== style.date && (style.nameDate?.(date) ?? fullDate(t, date));
+  return joinFacts([day ? t('time.dayAndTime', { day, time }) : time, !style.isZoneKnown && zone], ' ');
 }
 
 /** "07:30 JST at HND". A pick-up is from a hotel or home, so its airport is not named. */

@@ -9,3 +9,6 @@ export const manualTextScale: number = 1;
 
 /** A phone's multiline input does so by itself. */
 export const growsWithText = {};
+
+/** A weight on a bundled font would make Android leave it for the system's. */
+export const boldInJapanese = {};

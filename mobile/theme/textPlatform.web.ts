@@ -7,3 +7,6 @@ export const textScale = parseFloat(getComputedStyle(document.documentElement).f
 export const manualTextScale = textScale;
 
 export const growsWithText = { fieldSizing: 'content' };
+
+/** Japanese falls back on a system font, which needs the weight. Ours is bold already, and must not be thickened. */
+export const boldInJapanese = { fontWeight: '700', fontSynthesis: 'none' };

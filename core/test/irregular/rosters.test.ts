@@ -1,10 +1,20 @@
 import { expect, test } from 'vitest';
-import { monthRange, outlookAt, rosterContext, totalsFor, whereaboutsOf, type RosterContext } from '../../src';
+import {
+  buildTimeline,
+  monthRange,
+  outlookAt,
+  ownClockAt,
+  readClock,
+  rosterContext,
+  totalsFor,
+  whereaboutsOf,
+  type RosterContext,
+} from '../../src';
 import { CODES, PLACES, marksOf, modelOf, msAt, sampleRosters, type IrregularRoster } from '.';
 import { describeDays } from './describe';
 import { IRREGULAR_KINDS } from './kinds';
 import { MINUTES, type Model } from './model';
-import { DAY, cityOf, dateOf } from './world';
+import { DAY, cityOf, dateOf, offsetOf } from './world';
 
 const modelled = sampleRosters(300).map((roster) => ({ roster, model: modelOf(roster) }));
 
@@ -67,4 +77,29 @@ test('what is next agrees with the model', () => {
       })
       .filter(differs),
   );
+});
+
+test("on a stay the person's own clock is that city's, and at home it is Japan's", () => {
+  expectAgreement(({ days }, model, context) => {
+    const whereabouts = whereaboutsOf(days, context);
+    return Array.from({ length: MINUTES / 720 }, (_, index) => index * 720)
+      .filter((minute) => model.stayCityAt(minute) || !model.isAwayAt(minute))
+      .map((minute) => ({
+        minute,
+        product: ownClockAt(msAt(minute), whereabouts, context),
+        model: { offsetMin: offsetOf(PLACES.find(({ city }) => city === model.stayCityAt(minute))?.code ?? 'HND') },
+      }))
+      .filter(differs);
+  });
+});
+
+test('no local date on which work begins looks free', () => {
+  expectAgreement(({ days }, _model, context) => {
+    const whereabouts = whereaboutsOf(days, context);
+    const timeline = buildTimeline(whereabouts, { from: dateOf(-3), to: dateOf(20) });
+    return whereabouts.duties.filter(({ day, ready }) => {
+      const { date } = readClock(ready, 'LCL');
+      return date !== day.date && !(timeline.get(date)?.beginsLocally?.ready.epochMs <= ready.epochMs);
+    });
+  });
 });

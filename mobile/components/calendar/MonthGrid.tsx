@@ -1,19 +1,28 @@
 import { datesIn, monthRange, weekdayOf } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Text, layout } from '@/components/ui';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Text, layout, useShowOverlay } from '@/components/ui';
+import { usePresent } from '@/hooks/usePresent';
 import { weekdayName } from '@/lib/format';
-import { useToday } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
+import { CELL_TEXT_SCALE, size, space, textScale, typeScale } from '@/theme';
+import { DateSheet } from './DateSheet';
 import { DayCell } from './DayCell';
 
 const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-const styles = StyleSheet.create({ week: { flexDirection: 'row' } });
+/** Less than the page's, so that each cell is 44 px across on a 320 px phone. */
+const GRID_GUTTER = space.xs + space.hair;
 
-export function MonthGrid({ month, onPickDate }: { month: string; onPickDate(date: string): void }) {
+const styles = StyleSheet.create({ week: { flexDirection: 'row', marginHorizontal: GRID_GUTTER - space.lg } });
+
+export function MonthGrid({ month }: { month: string }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const today = usePresent((present) => present.today);
+  const showOverlay = useShowOverlay();
+  const openDate = (date: string) => showOverlay((close) => <DateSheet date={date} onClose={close} />);
+  const cellWidth = (Math.min(useWindowDimensions().width, size.column) - 2 * GRID_GUTTER) / 7 - space.xs;
+  const roomEms = cellWidth / (typeScale.tiny.fontSize * Math.min(textScale, CELL_TEXT_SCALE));
   const mode = useZoneMode();
   const dates = datesIn(monthRange(month));
   const lead = weekdayOf(`${month}-01`);
@@ -24,7 +33,13 @@ export function MonthGrid({ month, onPickDate }: { month: string; onPickDate(dat
     <>
       <View aria-hidden style={styles.week}>
         {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} kind="tag" tone="muted" maxScale={1.15} style={[layout.fill, layout.centered]}>
+          <Text
+            key={weekday}
+            kind="label"
+            tone="muted"
+            maxScale={CELL_TEXT_SCALE}
+            style={[layout.fill, layout.centered]}
+          >
             {weekdayName(t, weekday)}
           </Text>
         ))}
@@ -33,7 +48,14 @@ export function MonthGrid({ month, onPickDate }: { month: string; onPickDate(dat
         <View key={row} style={styles.week}>
           {week.map((date, column) =>
             date ? (
-              <DayCell key={column} date={date} mode={mode} isToday={date === today} onPress={onPickDate} />
+              <DayCell
+                key={column}
+                date={date}
+                mode={mode}
+                isToday={date === today}
+                roomEms={roomEms}
+                onPress={openDate}
+              />
             ) : (
               <View key={column} style={layout.fill} />
             ),

@@ -1,7 +1,7 @@
 import type { CodeDefinition } from '@crewsched/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import { Sheet, Tag, Text, Touchable, layout, useShowOverlay } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
 import { selectContext } from '@/lib/rosterViews';
@@ -27,8 +27,13 @@ function CodeExplanation({ code, kind, onClose }: Code & { onClose(): void }) {
   );
 }
 
+interface Props extends Code {
+  style?: ViewStyle;
+  textStyle?: TextStyle;
+}
+
 /** A duty or job code. A tap opens its explanation. */
-export const CodeChip = memo(function CodeChip({ code, kind, textStyle }: Code & { textStyle?: TextStyle }) {
+export const CodeChip = memo(function CodeChip({ code, kind, style, textStyle }: Props) {
   const { t } = useTranslation();
   const showOverlay = useShowOverlay();
   const group = useDefinition({ code, kind })?.group ?? 'OTHER';
@@ -37,7 +42,7 @@ export const CodeChip = memo(function CodeChip({ code, kind, textStyle }: Code &
       aria-label={code}
       accessibilityHint={t('code.hint')}
       onPress={() => showOverlay((close) => <CodeExplanation code={code} kind={kind} onClose={close} />)}
-      style={[layout.target, styles.chip]}
+      style={[layout.target, styles.chip, style]}
     >
       <Tag label={code} tone={kind === 'DUTY' ? groupTones[group] : 'muted'} textStyle={textStyle} />
     </Touchable>

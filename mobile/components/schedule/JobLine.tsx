@@ -1,52 +1,101 @@
-import { jobEnd, jobStart, type Job, type ZoneMode } from '@crewsched/core';
-import { useDeferredValue } from 'react';
+import {
+  goesElsewhere,
+  hoursAndMinutes,
+  jobEnd,
+  jobStart,
+  minutesBetween,
+  type DutyDay,
+  type Job,
+  type RosterContext,
+  type ZoneMode,
+} from '@crewsched/core';
+import { Fragment, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, layout } from '@/components/ui';
-import { routeLabel, zonesOfJob } from '@/lib/format';
+import { remoteZone } from '@/lib/format';
+import { stopsOf } from '@/lib/placeText';
 import { spokenJob } from '@/lib/speech';
+import { size, space, textScale, themedStyles, typeScale } from '@/theme';
 import { ClockTime } from './ClockTime';
 import { CodeChip } from './CodeChip';
 import { FlightLink } from './FlightLink';
+import { NewsLine } from './NewsLine';
 
-const styles = StyleSheet.create({
-  body: { flexGrow: 1, flexBasis: '70%', flexShrink: 1 },
-  times: { flexShrink: 1, marginLeft: 'auto', alignItems: 'flex-end' },
-  name: { flexShrink: 1 },
-});
+const ROOM_FOR_LENGTH = 375;
 
-export function JobLine({ job, date, mode }: { job: Job; date: string; mode: ZoneMode }) {
+/** Between two clock times, 14:10 would read as a third. */
+const lengthText = (minutes: number) => hoursAndMinutes(minutes).replace(':', 'h');
+
+const useStyles = themedStyles((palette) => ({
+  job: { paddingBottom: space.sm, gap: space.xs },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  // The code's target is taller than the line of text that it stands on.
+  code: { maxWidth: '40%', marginTop: Math.min(typeScale.strong.lineHeight * textScale - size.target, 0) / 2 },
+  // The times run on under the code.
+  times: { marginRight: -size.target - space.xs, paddingTop: space.hair },
+  rule: { flex: 1, height: 1, backgroundColor: palette.line },
+  arrival: { marginLeft: 'auto' },
+  cancelled: { textDecorationLine: 'line-through' },
+}));
+
+interface Props {
+  job: Job;
+  day: DutyDay;
+  mode: ZoneMode;
+  context: RosterContext;
+  style: StyleProp<ViewStyle>;
+}
+
+export function JobLine({ job, day, mode, context, style }: Props) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const spokenMode = useDeferredValue(mode);
+  const hasRoomForLength = useWindowDimensions().width >= ROOM_FOR_LENGTH * textScale;
+  // A code beside a time reads as that airport's clock, so on any other clock the codes go with the names.
+  const zone = remoteZone(jobStart(job), mode) ?? remoteZone(jobEnd(job), mode);
+  const struck = job.status?.cancelled && styles.cancelled;
   return (
-    <View style={layout.wrap}>
-      <CodeChip kind="JOB" code={job.jobCode} />
-      <FlightLink job={job} label={spokenJob(t, job, spokenMode, date)} style={[layout.wrap, layout.tall, styles.body]}>
-        <View style={styles.name}>
-          <Text kind="strong">{routeLabel(job)}</Text>
-          {job.place !== null && <Text kind="small">{job.place}</Text>}
-          {(job.flightNo !== null || job.deadhead) && (
-            <Text kind="tag" tone="muted">
-              {job.flightNo}
-              {job.deadhead && (
-                <Text kind="inherit" tone="info">{`${job.flightNo ? ' · ' : ''}${t('duty.deadhead')}`}</Text>
-              )}
-            </Text>
-          )}
-        </View>
-        <View style={styles.times}>
-          <Text style={layout.figures}>
-            <ClockTime moment={jobStart(job)} mode={mode} date={date} />
-            {' – '}
-            <ClockTime moment={jobEnd(job)} mode={mode} date={date} />
+    <View style={[styles.job, style]}>
+      <View style={styles.top}>
+        <FlightLink job={job} label={spokenJob(t, job, spokenMode, day.date)} style={layout.fill}>
+          <Text kind="strong">
+            {job.flightNo && `${job.flightNo} `}
+            {stopsOf(t, job, context).map(({ airport, name }, index) => (
+              <Fragment key={index}>
+                {index > 0 ? ` → ${name}` : name}
+                {zone && name !== airport && <Text kind="code" tone="muted">{`\u00a0${airport}`}</Text>}
+              </Fragment>
+            ))}
+            {job.deadhead && <Text kind="inherit" tone="info">{` · ${t('duty.deadhead')}`}</Text>}
           </Text>
-          {mode === 'LCL' && (
-            <Text kind="tag" tone="muted">
-              {zonesOfJob(t, job)}
+          {job.place !== null && <Text kind="small">{job.place}</Text>}
+          <View style={[layout.wrap, styles.times]}>
+            <Text kind="heading" style={struck}>
+              <ClockTime moment={jobStart(job)} mode={mode} date={day.date} clock={zone ?? job.depAirport} />
             </Text>
-          )}
-        </View>
-      </FlightLink>
+            <View style={styles.rule} />
+            {hasRoomForLength && (
+              <>
+                <Text kind="code" tone="muted">
+                  {lengthText(minutesBetween(job.startUtc, job.endUtc))}
+                </Text>
+                <View style={styles.rule} />
+              </>
+            )}
+            <Text kind="heading" style={[styles.arrival, struck]}>
+              <ClockTime
+                moment={jobEnd(job)}
+                mode={mode}
+                date={day.date}
+                clock={goesElsewhere(job) ? (zone ?? job.arrAirport) : undefined}
+              />
+            </Text>
+          </View>
+        </FlightLink>
+        <CodeChip kind="JOB" code={job.jobCode} style={styles.code} />
+      </View>
+      {job.status && <NewsLine job={job} day={day} mode={mode} context={context} />}
     </View>
   );
 }

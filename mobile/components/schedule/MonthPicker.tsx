@@ -6,6 +6,7 @@ import { MonthSummary } from '@/components/calendar/MonthSummary';
 import { IconButton, SectionTitle, Sheet, Text, Touchable, layout } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
 import { monthLabel, monthName } from '@/lib/format';
+import { vibrateFor } from '@/services/haptics';
 import { useToday } from '@/stores/clock';
 import { corner, size, themedStyles } from '@/theme';
 import { selectSpan } from './rosterOutline';
@@ -13,7 +14,7 @@ import { selectSpan } from './rosterOutline';
 const useStyles = themedStyles((palette) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   month: { width: '25%', borderRadius: corner.input },
-  chosen: { backgroundColor: palette.accent.tint },
+  chosen: { backgroundColor: palette.solid.tint },
   outside: { opacity: 0.35 },
   arrow: { width: size.target },
 }));
@@ -54,10 +55,13 @@ export function MonthPicker({ month, onPick, onClose }: Props) {
               key={option}
               aria-label={monthLabel(t, option)}
               disabled={outside}
-              onPress={() => onPick(option)}
+              onPress={() => {
+                vibrateFor('choice');
+                onPick(option);
+              }}
               style={[layout.target, styles.month, option === month && styles.chosen, outside && styles.outside]}
             >
-              <Text kind="strong" tone={option === month ? 'accent' : undefined}>
+              <Text kind="strong" tone={option === month ? 'solid' : undefined}>
                 {monthName(t, option)}
               </Text>
             </Touchable>

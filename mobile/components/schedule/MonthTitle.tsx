@@ -6,15 +6,24 @@ import { PINNED_TEXT_SCALE, size, textScale, typeScale } from '@/theme';
 
 /** On a narrower screen the title is smaller, so that the header stays one line. */
 const ROOM_FOR_LARGE_TITLE = 390;
+const ROOM_BESIDE_BADGE = 350;
 /** Such as 2030年10月. */
 const WIDEST_MONTH_EMS = 6;
 
 const styles = StyleSheet.create({ title: { gap: 0, flexShrink: 1 } });
 
+interface Props {
+  month: string;
+  isBesideBadge: boolean;
+  onPress(): void;
+}
+
 /** Takes the same room in every month. A header that wrapped in only some would shift the list as it scrolls. */
-export function MonthTitle({ month, onPress }: { month: string; onPress(): void }) {
+export function MonthTitle({ month, isBesideBadge, onPress }: Props) {
   const { t } = useTranslation();
-  const kind = useWindowDimensions().width < ROOM_FOR_LARGE_TITLE ? 'heading' : 'title';
+  const { width } = useWindowDimensions();
+  const isCramped = isBesideBadge && width < ROOM_BESIDE_BADGE;
+  const kind = isCramped ? 'subheading' : width < ROOM_FOR_LARGE_TITLE ? 'heading' : 'title';
   const minWidth = WIDEST_MONTH_EMS * typeScale[kind].fontSize * Math.min(textScale, PINNED_TEXT_SCALE) + size.icon;
   return (
     <Touchable

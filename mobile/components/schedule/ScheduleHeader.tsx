@@ -1,18 +1,20 @@
+import type { ScheduleChange } from '@crewsched/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Segmented, TabHeader, Tag, Touchable, layout } from '@/components/ui';
+import { DateSheet } from '@/components/calendar/DateSheet';
+import { NextPanel } from '@/components/panel/NextPanel';
+import { Segmented, TabHeader, Tag, Touchable, layout, useShowOverlay } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { usePresent } from '@/hooks/usePresent';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRoster } from '@/hooks/useRoster';
 import { selectPending } from '@/lib/rosterViews';
-import { useToday } from '@/stores/clock';
 import { usePreferences } from '@/stores/preferences';
 import { PINNED_TEXT_SCALE, space, textScale } from '@/theme';
 import { MonthPicker } from './MonthPicker';
 import { MonthTitle } from './MonthTitle';
-import { NextReport } from './NextReport';
 import { SyncBanners } from './SyncBanners';
 import { UpdatesBanner } from './UpdatesBanner';
 import { ZoneSelector } from './ZoneSelector';
@@ -20,18 +22,17 @@ import { ZoneSelector } from './ZoneSelector';
 const VIEWS = ['LIST', 'CALENDAR'] as const;
 
 /** On a narrower screen the badge gives only its number, so that the header stays one line. */
-const ROOM_FOR_WORDS = 360;
+const ROOM_FOR_WORDS = 410;
 
 const styles = StyleSheet.create({
   // With very large text the header scrolls, and so leaves room for the days.
   header: { maxHeight: '60%' },
-  controls: { gap: space.sm, paddingBottom: space.sm, paddingTop: space.xs },
+  controls: { gap: space.sm, paddingBottom: space.xs, paddingTop: space.sm },
   selectors: { rowGap: space.sm, columnGap: 0 },
 });
 
-function PendingButton() {
+function PendingButton({ pending }: { pending: ScheduleChange[] }) {
   const { t } = useTranslation();
-  const pending = selectPending(useRoster());
   const isNarrow = useWindowDimensions().width < ROOM_FOR_WORDS * textScale;
   const [first] = pending;
   if (!first) return null;
@@ -50,16 +51,24 @@ function PendingButton() {
 
 export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDate(date: string): void }) {
   const { t } = useTranslation();
-  const today = useToday();
+  const opening = usePresent((present) => present.opening);
+  const pending = selectPending(useRoster());
+  const showOverlay = useShowOverlay();
   const view = usePreferences((preferences) => preferences.view);
   const [picking, setPicking] = useState(false);
+  function openDate(date: string) {
+    onShowDate(date);
+    if (view === 'CALENDAR') showOverlay((close) => <DateSheet date={date} onClose={close} />);
+  }
   return (
     <View style={styles.header}>
       {/* The list's top is years away, so the header can be pulled too. */}
       <ScrollView style={layout.grow} refreshControl={<RefreshControl {...usePullToRefresh()} />}>
-        <TabHeader title={<MonthTitle month={month} onPress={() => setPicking(true)} />}>
-          <PendingButton />
-          <Touchable onPress={() => onShowDate(today)} style={layout.target}>
+        <TabHeader
+          title={<MonthTitle month={month} isBesideBadge={pending.length > 0} onPress={() => setPicking(true)} />}
+        >
+          <PendingButton pending={pending} />
+          <Touchable onPress={() => onShowDate(opening)} style={layout.target}>
             <Tag label={t('schedule.today')} maxScale={PINNED_TEXT_SCALE} />
           </Touchable>
         </TabHeader>
@@ -75,8 +84,8 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
             <ZoneSelector />
           </View>
           <SyncBanners />
-          <NextReport onShowDate={onShowDate} />
-          <UpdatesBanner onShowDate={onShowDate} />
+          <NextPanel onOpenDate={openDate} />
+          <UpdatesBanner onShowDate={openDate} />
         </View>
       </ScrollView>
       {picking && (

@@ -1,0 +1,132 @@
+import { monthOf, toInstant, type Moment, type Upcoming } from '@crewsched/core';
+import { router } from 'expo-router';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner, IconButton, Spotlight, Text, Touchable, layout } from '@/components/ui';
+import { routes } from '@/constants/routes';
+import { useOutlook } from '@/hooks/useOutlook';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useRoster } from '@/hooks/useRoster';
+import { useSyncFailure } from '@/hooks/useSync';
+import type { Roster } from '@/lib/roster';
+import { selectContext, selectOwnClock, selectTimeline } from '@/lib/rosterViews';
+import { useIsClockInDoubt, useNow } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
+import { PINNED_TEXT_SCALE, size, space } from '@/theme';
+import { approvedText, nowAbroadText, panelText, type Setting } from './panelText';
+
+const styles = StyleSheet.create({
+  panel: { padding: 0, gap: 0 },
+  body: { paddingHorizontal: space.lg, paddingVertical: space.md, minHeight: size.target },
+  heading: { paddingRight: size.icon + space.sm },
+  figure: { alignItems: 'baseline' },
+  refresh: { position: 'absolute', top: 0, right: space.hair },
+  waiting: { paddingHorizontal: space.sm, paddingBottom: space.sm, marginTop: -space.xs },
+});
+
+/** Nothing is drawn for a line that has no text. */
+const Line = ({ kind = 'small', children, ...rest }: ComponentProps<typeof Text>) =>
+  children ? (
+    <Text kind={kind} maxScale={PINNED_TEXT_SCALE} {...rest}>
+      {children}
+    </Text>
+  ) : null;
+
+function Heading({ text, nowAbroad }: { text: string; nowAbroad?: string }) {
+  return (
+    <View style={[layout.wrap, layout.spread, styles.heading]}>
+      <Line kind="label" tone="muted">
+        {text}
+      </Line>
+      <Line kind="tag" tone="muted">
+        {nowAbroad}
+      </Line>
+    </View>
+  );
+}
+
+function NextStep({ upcoming, setting, isProposed }: { upcoming: Upcoming; setting: Setting; isProposed: boolean }) {
+  const { t } = useTranslation();
+  const { id, date: dutyDate } = upcoming.duty.day;
+  const stay = selectTimeline(useRoster(), monthOf(dutyDate)).get(dutyDate)?.duties?.[id]?.stayBefore;
+  const { heading, nowAbroad, time, date, localTime, detail, news } = panelText(t, upcoming, { ...setting, stay });
+  return (
+    <>
+      <Heading text={heading} nowAbroad={nowAbroad} />
+      <View style={[layout.wrap, styles.figure]}>
+        <Line kind="hero" tone={isProposed ? 'warning' : 'accent'} maxScale={1}>
+          {time}
+        </Line>
+        <Line kind="smallStrong">{date}</Line>
+      </View>
+      <Line kind="smallStrong" tone="accent">
+        {localTime}
+      </Line>
+      <Line tone="muted">{detail}</Line>
+      {news.map(({ text, tone }) => (
+        <Line key={text} kind="smallStrong" tone={tone}>
+          {text}
+        </Line>
+      ))}
+      <Line kind="smallStrong">{news.find(({ stands }) => stands)?.stands}</Line>
+    </>
+  );
+}
+
+/** On duty, the news knows better than the roster where the person is or is heading. */
+const clockNow = (roster: Roster, now: number, approved: Upcoming | undefined): Moment =>
+  approved?.onDuty ? { ...(approved.live ?? approved.step), utc: toInstant(now) } : selectOwnClock(roster, now);
+
+/** The next thing to do. Where a pending change alters that, it leads with what staff now ask. */
+export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const mode = useZoneMode();
+  const roster = useRoster();
+  const outlook = useOutlook();
+  const failed = useSyncFailure() !== null;
+  const { refreshing, onRefresh } = usePullToRefresh();
+  const { approved, proposed } = outlook ?? {};
+  const ownClock = useIsClockInDoubt() ? undefined : clockNow(roster, now, approved);
+  const setting = { now, mode, context: selectContext(roster), ownClock };
+  const upcoming = proposed ? proposed.upcoming : approved;
+  const beneath = proposed && <Line tone="muted">{approvedText(t, approved, mode)}</Line>;
+  const nothingNext = proposed ? 'next.noneLeft' : outlook ? 'next.none' : failed ? 'next.unknown' : 'common.loading';
+  return (
+    <Spotlight testID="next-report" style={styles.panel}>
+      {upcoming ? (
+        <Touchable onPress={() => onOpenDate(upcoming.duty.day.date)} style={styles.body}>
+          <NextStep upcoming={upcoming} setting={setting} isProposed={proposed !== undefined} />
+          {beneath}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>
+          <Heading text={t('next.report')} nowAbroad={nowAbroadText(t, setting)} />
+          <Line kind="heading">{t(nothingNext)}</Line>
+          {beneath}
+        </View>
+      )}
+      {proposed && (
+        <View style={styles.waiting}>
+          <Banner
+            tone="warning"
+            icon="change"
+            text={t('next.waiting')}
+            onPress={() => router.push(routes.change(proposed.changeId))}
+          />
+        </View>
+      )}
+      <View style={styles.refresh}>
+        <IconButton
+          bare
+          icon="refresh"
+          tone="muted"
+          label={t('schedule.refresh')}
+          busy={refreshing || (!outlook && !failed)}
+          onPress={onRefresh}
+        />
+      </View>
+    </Spotlight>
+  );
+}

@@ -1,0 +1,54 @@
+import {
+  HOUR_MS,
+  isDisrupted,
+  newsOf,
+  type DutyDay,
+  type Job,
+  type Moment,
+  type RosterContext,
+  type ZoneMode,
+} from '@crewsched/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui';
+import { cardTime, joinFacts } from '@/lib/format';
+import { ageLabel, newsFacts, newsTone, whatStandsLabel } from '@/lib/newsText';
+import { useNow } from '@/stores/clock';
+import { corner, space, useTints } from '@/theme';
+
+/** By then the flight is over, whether or not the office has said so. */
+const HISTORY_AFTER_MS = 6 * HOUR_MS;
+
+const styles = StyleSheet.create({
+  box: { borderRadius: corner.cell, paddingHorizontal: space.sm, paddingVertical: space.xs },
+});
+
+interface Props {
+  job: Job;
+  day: DutyDay;
+  mode: ZoneMode;
+  context: RosterContext;
+}
+
+/** A flight's status, under its scheduled times. Only trouble gets a box. */
+export function NewsLine({ job, day, mode, context }: Props) {
+  const { t } = useTranslation();
+  const tints = useTints();
+  const now = useNow();
+  const news = newsOf(job);
+  if (!news) return null;
+  const timeText = (moment: Moment) => cardTime(moment, mode, day.date);
+  const tone = newsTone(news);
+  const times = [job.endUtc, news.departure?.utc, news.arrival?.utc];
+  const isHistory = tone !== 'danger' && times.every((utc) => !utc || now - Date.parse(utc) > HISTORY_AFTER_MS);
+  const isFinal = isHistory && news.state === 'arrived';
+  const stands = whatStandsLabel(t, day, job, now, timeText);
+  return (
+    <View testID="flight-news" style={isDisrupted(news) && !isHistory && [styles.box, tints[tone]]}>
+      <Text kind={isHistory ? 'small' : 'smallStrong'} tone={isHistory ? 'muted' : tone}>
+        {joinFacts([...newsFacts(t, news, timeText, context), !isFinal && ageLabel(t, news, now)])}
+      </Text>
+      {stands ? <Text kind="smallStrong">{stands}</Text> : null}
+    </View>
+  );
+}
