@@ -41,7 +41,9 @@ test.describe('at 04:30, with a report at 05:30', () => {
     await expect(panel(page)).toHaveText(
       'On duty · CS011 departs (estimated) · in 20 min07:00today, Mon 23 Aug, JSTTokyo → OsakaScheduled 06:30 · 30 min late · as of 2 h 15 min ago',
     );
-    await returnAfter(page, server, 90);
+    await returnAfter(page, server, 30);
+    await expect(panel(page)).toContainText('CS011 arrives (scheduled)07:35');
+    await returnAfter(page, server, 60);
     await tell(server, 'CS011', '08:10', { atdUtc: at('07:02'), ataUtc: at('08:05') });
     await expect(card(page)).toContainText('Arrived 08:05 · 30 min late · Departed 07:02 · as of just now');
     await expect(panel(page)).toContainText('CS014 departs');
@@ -66,6 +68,8 @@ test.describe('at 04:30, with a report at 05:30', () => {
     await expect(panel(page)).toContainText(
       /Now 06:00 in Taipei09:40.*08:40 today, Mon 23 Aug, in TaipeiTokyo → Taipei/,
     );
+    await returnAfter(page, server, 165);
+    await expect(panel(page)).toContainText(/Release.*Now 08:45 in Taipei.*CS011 · Diverted to TPE/);
   });
 });
 

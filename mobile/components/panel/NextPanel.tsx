@@ -75,8 +75,11 @@ function NextStep({ upcoming, setting, isProposed }: { upcoming: Upcoming; setti
 }
 
 /** On duty, the news knows better than the roster where the person is or is heading. */
-const clockNow = (roster: Roster, now: number, approved: Upcoming | undefined): Moment =>
-  approved?.onDuty ? { ...(approved.live ?? approved.step), utc: toInstant(now) } : selectOwnClock(roster, now);
+function clockNow(roster: Roster, now: number, approved: Upcoming | undefined): Moment {
+  if (!approved?.onDuty) return selectOwnClock(roster, now);
+  const diversion = approved.duty.day.jobs.map(newsOf).findLast((news) => news?.divertedTo)?.arrival;
+  return { ...(approved.live ?? diversion ?? approved.step), utc: toInstant(now) };
+}
 
 /** The next thing to do. Where a pending change alters that, it leads with what staff now ask. */
 export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {

@@ -30,7 +30,13 @@ export interface Setting {
   stay?: Stay;
 }
 
-const isCancelled = ({ step }: Upcoming) => step.job?.status?.cancelled === true;
+/** The flight is off its schedule, and the news gives no other time for this step. */
+function isOutdated({ step, live, onDuty }: Upcoming): boolean {
+  const news = step.job && newsOf(step.job);
+  return (
+    onDuty && !live && news !== undefined && (step.kind === 'jobEnd' ? isDisrupted(news) : news.state === 'cancelled')
+  );
+}
 
 function stepName(t: TFunction, upcoming: Upcoming): string {
   const { duty, step, live, onDuty } = upcoming;
@@ -38,9 +44,10 @@ function stepName(t: TFunction, upcoming: Upcoming): string {
   const name = jobName(step.job);
   const isEnd = step.kind === 'jobEnd';
   if (step === duty.ready && !onDuty) return joinFacts([t('next.start'), name]);
-  if (isCancelled(upcoming)) return t('next.cancelled', { name });
+  if (step.job.status?.cancelled) return t('next.cancelled', { name });
   if (!travels(step.job)) return t(isEnd ? 'next.jobEnds' : 'next.jobStarts', { name });
   const movement = t(isEnd ? 'next.arrives' : 'next.departs', { name });
+  if (isOutdated(upcoming)) return t('next.scheduled', { step: movement });
   return live && !live.isActual ? t('next.estimated', { step: movement }) : movement;
 }
 
@@ -52,8 +59,7 @@ function heading(t: TFunction, upcoming: Upcoming, { now, context, ownClock }: S
   return joinFacts([
     onDuty && t(isStandingBy || isWaiting(duty, context) ? 'next.onStandby' : 'next.onDuty'),
     stepName(t, upcoming),
-    !(onDuty && isCancelled(upcoming)) &&
-      (minutes > 0 ? t('next.in', { length: waitLabel(t, minutes) }) : t('next.passed')),
+    !isOutdated(upcoming) && (minutes > 0 ? t('next.in', { length: waitLabel(t, minutes) }) : t('next.passed')),
   ]);
 }
 
@@ -67,23 +73,25 @@ function readOn(t: TFunction, moment: Moment, mode: ZoneMode, { ownClock }: Sett
 }
 
 /** A pick-up is from the hotel. A duty with no jobs is wherever the person then is. */
-function placeText(t: TFunction, { step, duty, live }: Upcoming, airport: string, { context, stay }: Setting) {
+function placeText(t: TFunction, { step, duty }: Upcoming, airport: string, { context, stay }: Setting) {
   if (step.kind === 'pickup') return stay?.arrival.day.stay?.hotel;
   const place = placeWithCode(t, airport, context);
   const job = step.job ?? (step.kind === 'report' ? duty.steps[duty.steps.indexOf(step) + 1]?.job : undefined);
   if (!step.job || !travels(step.job)) return joinFacts([job?.place, place]);
-  const arrAirport = step.kind === 'jobEnd' ? (live?.airport ?? step.job.arrAirport) : step.job.arrAirport;
+  const arrAirport = step.job.status?.divertedTo ?? step.job.arrAirport;
   return routeName(t, { depAirport: step.job.depAirport, arrAirport }, context);
 }
 
-/** The news of the step's own flight, and of the first one after it that is in trouble. */
+/** The news of the step's own flight, and the worst that bears on the rest of the duty. */
 function newsLines(t: TFunction, { duty, step, live }: Upcoming, { now, mode, context }: Setting) {
-  const later = duty.steps.slice(duty.steps.indexOf(step) + 1).flatMap(({ job }) => (job !== step.job && job) || []);
-  const reports = [step.job, ...later].flatMap((job) => {
-    const news = job && newsOf(job);
-    return job && news ? { job, news } : [];
+  const reports = duty.day.jobs.flatMap((job) => {
+    const news = newsOf(job);
+    return news ? { job, news } : [];
   });
-  const troubled = reports.filter(({ job, news }) => job !== step.job && isDisrupted(news));
+  const troubled = reports.filter(
+    ({ job, news }) =>
+      job !== step.job && (news.divertedTo || (isDisrupted(news) && Date.parse(job.startUtc) >= step.epochMs)),
+  );
   const worst = troubled.find(({ news }) => newsTone(news) === 'danger') ?? troubled[0];
   const timeText = (moment: Moment) => cardTime(moment, mode, readClock(live ?? step, mode).date);
   return reports
