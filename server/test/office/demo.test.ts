@@ -1,6 +1,5 @@
 import {
   DAY_MS,
-  HOUR_MS,
   addDays,
   addMonths,
   datesIn,
@@ -9,7 +8,6 @@ import {
   monthOf,
   monthRange,
   withChanges,
-  type DayInput,
   type DutyDay,
   type ScheduleChange,
 } from '@crewsched/core';
@@ -23,45 +21,9 @@ import { DEMO_PASSWORD, DEMO_PEOPLE } from '../../src/commands/demo/people';
 import { firstRoster } from '../../src/commands/demo/seed';
 import { FIRST_CHANGED_DAY, delayed, sendDemoEvent } from '../../src/commands/demo/send';
 import { connectOffice, readSentRoster } from '../../src/commands/office/client';
-import { createClient, createClock, crewClient, jst, ok, rosterDesk, startTestServer, syncSince } from '../support';
+import { createClient, createClock, jst, ok, rosterDesk, startTestServer, syncSince } from '../support';
+import { expectFlyable, routeOf, signIn, type Demo } from './demo-support';
 import { crewsched } from './support';
-
-type Demo = Awaited<ReturnType<typeof startDemo>>;
-
-async function signIn({ url, accounts }: Demo, index = 0) {
-  const { accountId, code } = accounts[index]!;
-  const activation = { accountId, code, password: DEMO_PASSWORD };
-  const { token } = await ok(createClient(`${url}/api`).post('/auth/activate', activation));
-  return crewClient(url, accountId, token);
-}
-
-/** The person is always where the job starts, has time to turn round, and rests between duties, in a hotel if away. */
-function expectFlyable(days: DayInput[]) {
-  const faults = [];
-  let airport = days.flatMap(({ jobs }) => jobs)[0]?.depAirport;
-  let freeAt = -Infinity;
-  for (const { date, pickupUtc, reportUtc, releaseUtc, stay, jobs } of days) {
-    const readyAt = Math.min(
-      ...[pickupUtc, reportUtc, jobs[0]?.startUtc].flatMap((utc) => (utc ? Date.parse(utc) : [])),
-    );
-    if (jobs.length === 0 && airport !== 'HND') faults.push(`${date}: a day off at ${airport}`);
-    if (readyAt - freeAt < 10 * HOUR_MS) faults.push(`${date}: short rest`);
-    if (Boolean(pickupUtc) === (airport === 'HND')) faults.push(`${date}: pick-up ${pickupUtc} at ${airport}`);
-    for (const job of jobs) {
-      if (job.depAirport !== airport) faults.push(`${date}: is at ${airport}, not ${job.depAirport}`);
-      if (Date.parse(job.startUtc) - freeAt < HOUR_MS / 2) faults.push(`${date}: no time to turn round`);
-      airport = job.arrAirport ?? job.depAirport;
-      freeAt = Date.parse(job.endUtc);
-    }
-    if (Boolean(stay?.phone && stay.address) === (airport === 'HND'))
-      faults.push(`${date}: hotel ${stay?.hotel} at ${airport}`);
-    if (releaseUtc) freeAt = Date.parse(releaseUtc);
-  }
-  expect(faults).toEqual([]);
-}
-
-const routeOf = ({ jobs }: DutyDay) =>
-  jobs.map((job) => `${job.jobCode} ${job.depAirport}-${job.arrAirport}`).join(', ');
 
 const START_DATES = [
   ...Array.from({ length: 24 }, (_, months) => Object.values(monthRange(addMonths('2027-01', months)))).flat(),
@@ -161,6 +123,17 @@ describe.each([
     expect(after[0]).toMatchObject({ note: expect.any(String), stay: { address: expect.stringContaining('Fukuoka') } });
   });
 
+  test("last week's flights have actual times, and of those to come only the next has news", () => {
+    const flights = seededDays
+      .filter(({ date }) => date > addDays(today, -7))
+      .flatMap(({ jobs }) => jobs.filter((job) => job.flightId));
+    const flown = flights.filter(({ endUtc }) => jstDate(endUtc) < today);
+    expect(new Set(flown.map(({ status }) => typeof status?.ataUtc))).toEqual(new Set(['string']));
+    const [next, ...later] = flights.filter(({ startUtc }) => Date.parse(startUtc) > now);
+    expect(minutesBetween(next.startUtc, next.status.etdUtc)).toBe(20);
+    expect(later.filter(({ status }) => status)).toEqual([]);
+  });
+
   test('the roster can be flown with no pending change approved, or with any one', () => {
     expectFlyable(seededDays);
     for (const change of seededChanges.filter(({ status }) => status === 'PENDING')) {
@@ -257,6 +230,13 @@ describe('a running demo', () => {
       await ok(people[index]!.get(`${path}/${alerts[1]?.targetId}`));
     }
   });
+
+  test('demo-send typhoon prints each step, and refuses a pause that is no number', async () => {
+    const run = (pause: string) =>
+      crewsched(['demo-send', 'typhoon', '--pause', pause, '--url', demo.url, '--key', demo.officeKey]);
+    expect((await run('soon')).error).toMatch(/whole number of seconds/);
+    expect((await run('0')).out).toMatch(/^Sent Yui Sato a 30-minute delay.*(\nSent Yui Sato change CHG-.*){5}$/);
+  });
 });
 
 test('a real installation has no demo accounts, and demo-send leaves it alone', async () => {
@@ -264,8 +244,10 @@ test('a real installation has no demo accounts, and demo-send leaves it alone', 
   onTestFinished(server.close);
   expect(await ok(server.office.get('/crew'))).toEqual([]);
   const crew = await server.addCrew('C1001');
-  const { error } = await crewsched(['demo-send', 'notice', '--url', server.url, '--key', server.options.officeKey]);
-  expect(error).toMatch(/not the demo/);
+  for (const what of ['notice', 'typhoon']) {
+    const { error } = await crewsched(['demo-send', what, '--url', server.url, '--key', server.options.officeKey]);
+    expect(error).toMatch(/not the demo/);
+  }
   expect(await ok(crew.get('/notices'))).toEqual([]);
 });
 
