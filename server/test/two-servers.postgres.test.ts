@@ -58,6 +58,16 @@ test('a change sent to one server appears on an app connected to the other', asy
   expect(await desk.pending()).toMatchObject([{ id: newer.changeId }]);
 });
 
+test('the office gets the latest time online, whichever server saved its own last', async () => {
+  const times = ['2027-01-22T03:00:00Z', '2027-01-21T03:00:00Z'];
+  for (const time of times) {
+    const other = await start({ now: () => Date.parse(time) });
+    await ok(crewClient(other.url, crewOnA.id, crewOnA.token).get('/me'));
+    await other.close();
+  }
+  expect(await ok(a.office.get('/changes?limit=1'))).toMatchObject([{ id: changeId, lastOnlineAt: times[0] }]);
+});
+
 test('messages far over the size of a notification cross whole, and in order', async () => {
   const socket = await crewOnB.connect();
   const { id } = await ok(crewOnB.post('/conversations', { desk: 'Scheduling' }));

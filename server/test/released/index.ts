@@ -31,7 +31,7 @@ export const RELEASED: Accounts = readJson('accounts.json');
 export const RELEASED_REPLIES: ReleasedReply[] = readJson('replies.json');
 export const RELEASED_ROSTERS: Record<AccountId, RosterInput> = readJson('rosters.json');
 
-export const writeReleasedBackup = (file: string) => writeFileSync(file, gunzipSync(read('backup.db.gz')));
+export const writeReleasedBackup = (file: string, name = 'backup.db.gz') => writeFileSync(file, gunzipSync(read(name)));
 
 async function fill({ dataDir, databaseUrl }: Storage) {
   if (!databaseUrl) return writeReleasedBackup(databaseFile(dataDir));
