@@ -28,7 +28,7 @@ test.describe('on Thursday at 07:00 in New York', () => {
 
   test("in LCL, Thursday's row and cell give the pick-up, and Friday's card names Thursday", async ({ page }) => {
     await button(page, 'LCL').click();
-    await expect(row(page, 5)).toContainText('Pick-up 10:40, report 11:55, for the duty of Fri 6');
+    await expect(row(page, 5)).toContainText('Pick-up 10:40, report 11:55 (duty of Fri 6)');
     await expect(row(page, 6)).toContainText(
       'Starts today, Thu 5, in New YorkPick-up 10:40 −1Report 11:55 −1CS005 New York → Tokyo13:25 −1 JFK14h1016:35 HND',
     );
@@ -102,7 +102,7 @@ test('just after midnight in Sydney, Sunday gives the report of the duty under S
   await button(page, 'Today').click();
   await expect(row(page, 14)).toContainText('Starts today, Sun 15, in SydneyReport 00:30 +1');
   await expect(row(page, 14)).toBeInViewport({ ratio: 1 });
-  await expect(row(page, 15)).toContainText(/Today.*Report 00:30, for the duty of Sat 14/);
+  await expect(row(page, 15)).toContainText(/Today.*Report 00:30 \(duty of Sat 14\)/);
   await button(page, 'Calendar').click();
   await expect(cell(page, 15)).toHaveText('15Report 00:30 home 11:10');
   await expect(cell(page, 15)).toHaveAccessibleName(/Today/);

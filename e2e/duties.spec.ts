@@ -95,7 +95,7 @@ test('pick-up, hotel, note and venue show on the card, the panel and the export'
 test('a date does not look free when the next duty begins on it', async ({ page, launch, desk }) => {
   await desk.send([on(10, 'OFF'), on(11, 'TRN, report 00:45', { pickupUtc: jst(feb(10), '23:30') })]);
   await launch();
-  await expect(card(page, 10)).toContainText('Pick-up 23:30, report 00:45 +1, for the duty of Thu 11');
+  await expect(card(page, 10)).toContainText('Pick-up 23:30, report 00:45 +1 (duty of Thu 11)');
 });
 
 test('another hotel is marked Updated until it is seen, even after a restart', async ({ page, launch, desk }) => {

@@ -1,4 +1,4 @@
-import { monthOf, toInstant, type Moment, type Upcoming } from '@crewsched/core';
+import { monthOf, newsOf, toInstant, type Moment, type Upcoming } from '@crewsched/core';
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
