@@ -27,6 +27,7 @@ const CREW_ROUTES = {
   'GET /flights/{id}': { gets: 404 },
   'GET /changes': { gets: 200 },
   'GET /changes/{id}': { gets: 404 },
+  'POST /changes/{id}/close-attempt': { gets: 404, body: { attemptId: 'first' } },
   'POST /changes/{id}/approve': { gets: 404, body: { password: PASSWORD } },
   'POST /changes/{id}/seen': { gets: 404 },
   'GET /sync': { gets: 200 },

@@ -104,6 +104,57 @@ describe('the lockout', () => {
   });
 });
 
+describe('an attempt with an id', () => {
+  const send = (attemptId, password = PASSWORD) => crew.post(`/changes/${changeId}/approve`, { password, attemptId });
+  const close = (attemptId) => ok(crew.post(`/changes/${changeId}/close-attempt`, { attemptId }));
+  const CLOSED = { status: 410, body: { code: 'ATTEMPT_CLOSED' } };
+
+  test('once closed can neither approve nor cost a try, even after a restart, and a new one approves', async () => {
+    expect(await close('a')).toMatchObject({ change: { status: 'PENDING' }, wrongPassword: false, triesLeft: 3 });
+    await server.restart();
+    crew = await server.signIn(crew.id);
+    expect([await send('a'), await send('a', 'wrong')]).toMatchObject([CLOSED, CLOSED]);
+    expect(await close('a')).toMatchObject({ change: { status: 'PENDING' }, wrongPassword: false, triesLeft: 3 });
+    expect((await send('b')).status).toBe(200);
+  });
+
+  test('that approved says so when it is closed or sent again', async () => {
+    const approved = await ok(send('a'));
+    expect((await close('a')).change).toEqual(approved);
+    expect(await ok(send('a'))).toEqual(approved);
+    expect(await ownEvents()).toHaveLength(1);
+  });
+
+  test('with a wrong password costs one try however often it arrives, and says so when it is closed', async () => {
+    expect([await send('a', 'wrong'), await send('a', 'wrong')]).toMatchObject([{ status: 403 }, CLOSED]);
+    expect(await close('a')).toMatchObject({ wrongPassword: true, triesLeft: 2 });
+    await send('b', 'wrong');
+    await send('c', 'wrong');
+    server.clock.advance(MINUTE_MS);
+    expect(await close('c')).toMatchObject({ wrongPassword: true, triesLeft: 0, retryAfterSec: 840 });
+  });
+
+  test("is not closed by another person's attempt of the same id", async () => {
+    const other = await server.addCrew();
+    const theirs = rosterDesk(server.office, other);
+    await theirs.send([flyingDay('2027-02-10')]);
+    const sent = await theirs.send([dayOff('2027-02-10')]);
+    await ok(other.post(`/changes/${sent.changeId}/close-attempt`, { attemptId: 'a' }));
+    expect((await send('a')).status).toBe(200);
+  });
+
+  test('that is closed while it arrives ends as the closing says', async () => {
+    for (let round = 0; round < 10; round += 1) {
+      ({ changeId } = await desk.send([flyingDay('2027-02-15', `06:${10 + round}`)]));
+      const id = `attempt-${round}`;
+      const early = round % 2 ? close(id) : undefined;
+      const [sent, { change }] = await Promise.all([send(id), early ?? close(id)]);
+      expect(sent.status).toBe(change.status === 'APPROVED' ? 200 : 410);
+      expect(await desk.change(changeId)).toEqual(change);
+    }
+  });
+});
+
 describe('races', () => {
   test('parallel wrong passwords get three guesses', async () => {
     const replies = await Promise.all(Array.from({ length: 20 }, () => guess()));

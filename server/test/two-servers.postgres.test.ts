@@ -3,7 +3,17 @@ import { connect, createServer } from 'node:net';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../src/commands/serve/server';
 import { startFcm } from './push/vendors';
-import { OFFICE_KEY, clientsFor, createClock, crewClient, dayOff, flyingDay, ok, rosterDesk } from './support';
+import {
+  OFFICE_KEY,
+  PASSWORD,
+  clientsFor,
+  createClock,
+  crewClient,
+  dayOff,
+  flyingDay,
+  ok,
+  rosterDesk,
+} from './support';
 import { startCluster } from './support/cluster';
 
 const PATIENTLY = { timeout: 30_000 };
@@ -91,6 +101,19 @@ test('guesses spread over both servers get three tries in all', async () => {
     ...Array(3).fill(403),
     ...Array(9).fill(423),
   ]);
+});
+
+test('an attempt that is closed on one server while the other checks it ends as the closing says', async () => {
+  for (let round = 0; round < 10; round += 1) {
+    const id = (await desk.send([flyingDay('2027-02-10', `06:${10 + round}`)])).changeId;
+    const attemptId = `attempt-${round}`;
+    const [sent, { change }] = await Promise.all([
+      crewOnA.post(`/changes/${id}/approve`, { password: PASSWORD, attemptId }),
+      ok(crewOnB.post(`/changes/${id}/close-attempt`, { attemptId })),
+    ]);
+    expect(sent.status).toBe(change.status === 'APPROVED' ? 200 : 410);
+    expect(await desk.change(id)).toEqual(change);
+  }
 });
 
 test('two servers with push keys send each push once', async () => {

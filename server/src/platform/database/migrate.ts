@@ -1,5 +1,6 @@
 import type { Database, Queries } from './database';
 import type { EngineName } from './engine';
+import { createClosedAttempts } from './migrations/approval-attempts';
 import { prepareForDisruption } from './migrations/disruption';
 import { allowSeveralDuties } from './migrations/duties';
 import { createMessagingTables } from './migrations/messaging';
@@ -13,6 +14,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<vo
   duties: allowSeveralDuties,
   sync: createSyncTables,
   disruption: prepareForDisruption,
+  'approval-attempts': createClosedAttempts,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

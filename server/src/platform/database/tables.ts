@@ -32,6 +32,7 @@ export interface Tables extends MessagingTables {
     wrong_passwords: Generated<number>;
     locked_until_ms: Generated<number>;
   };
+  closed_attempts: { account_id: string; id: string; wrong_password: number; closed_ms: number };
   activation_codes: { code_hash: string; account_id: string; expires_ms: number };
   sessions: {
     id: string;

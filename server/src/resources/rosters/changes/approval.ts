@@ -1,26 +1,55 @@
-import { APPROVAL_LOCK_MS, APPROVAL_TRIES, datesIn, rangeOf, toInstant, type ScheduleChange } from '@crewsched/core';
+import {
+  APPROVAL_LOCK_MS,
+  APPROVAL_TRIES,
+  datesIn,
+  rangeOf,
+  toInstant,
+  type ClosedAttempt,
+  type ScheduleChange,
+} from '@crewsched/core';
 import type { Queries, Trx } from '../../../platform/database/database';
 import { ApiError } from '../../../platform/errors';
 import type { Services } from '../../../platform/resource';
-import { getPerson, type Person } from '../../accounts/crew';
+import { getPerson, lockPerson, type Person } from '../../accounts/crew';
 import { isRightPassword } from '../../accounts/passwords';
 import { appendEvent } from '../../events/feed';
 import { lockRoster, replaceDays } from '../store';
+import { findClosedAttempt, saveClosedAttempt } from './closed-attempts';
 import { supersededRefusal } from './refusals';
 import { getChangeRow, parseChange, updateChange } from './store';
 
+interface Attempt {
+  accountId: string;
+  changeId: string;
+  /** Without one, the attempt cannot be closed. */
+  attemptId?: string;
+}
+
+const triesOf = (person: Person, now: number) =>
+  person.locked_until_ms > now
+    ? { triesLeft: 0, retryAfterSec: Math.ceil((person.locked_until_ms - now) / 1000) }
+    : { triesLeft: APPROVAL_TRIES - person.wrong_passwords };
+
 /** The change, unless it cannot be approved now whatever the password. */
-async function readApprovable(db: Queries, person: Person, changeId: string, now: number): Promise<ScheduleChange> {
+async function readApprovable(
+  db: Queries,
+  person: Person,
+  { changeId, attemptId }: Attempt,
+  now: number,
+): Promise<ScheduleChange> {
   const change = parseChange(await getChangeRow(db, person.id, changeId));
   if (change.status === 'SUPERSEDED') throw supersededRefusal(change);
-  if (change.status === 'PENDING' && person.locked_until_ms > now) {
-    const retryAfterSec = Math.ceil((person.locked_until_ms - now) / 1000);
-    throw new ApiError('LOCKED', 'Too many attempts', { retryAfterSec });
+  if (change.status === 'APPROVED') return change;
+  const { retryAfterSec } = triesOf(person, now);
+  if (retryAfterSec) throw new ApiError('LOCKED', 'Too many attempts', { retryAfterSec });
+  if (attemptId && (await findClosedAttempt(db, person.id, attemptId))) {
+    throw new ApiError('ATTEMPT_CLOSED', 'This attempt has ended. Send a new attemptId');
   }
   return change;
 }
 
-async function countWrongPassword(trx: Trx, person: Person): Promise<ApiError> {
+async function countWrongPassword(trx: Trx, person: Person, { attemptId }: Attempt): Promise<ApiError> {
+  if (attemptId) await saveClosedAttempt(trx, person.id, attemptId, { wrongPassword: true });
   const triesLeft = APPROVAL_TRIES - person.wrong_passwords - 1;
   await trx
     .updateTable('crew')
@@ -45,32 +74,48 @@ async function applyChange(trx: Trx, change: ScheduleChange): Promise<ScheduleCh
   return approved;
 }
 
-async function approve(services: Services, accountId: string, changeId: string, password: string) {
+async function approve(services: Services, attempt: Attempt, password: string): Promise<ScheduleChange> {
   const { database, now } = services;
-  const person = await getPerson(database.db, accountId);
-  const seen = await readApprovable(database.db, person, changeId, now());
+  const person = await getPerson(database.db, attempt.accountId);
+  const seen = await readApprovable(database.db, person, attempt, now());
   if (seen.status === 'APPROVED') return seen;
 
   // The check is slow, so no lock is held during it. Its verdict counts, and is told, only if nothing has changed since.
   const right = await isRightPassword(services, person, 'approval', password);
   const outcome = await database.transact(async (trx) => {
-    const locked = await lockRoster(trx, accountId);
-    const change = await readApprovable(trx, locked, changeId, trx.now);
+    const locked = await lockRoster(trx, attempt.accountId);
+    const change = await readApprovable(trx, locked, attempt, trx.now);
     if (change.status === 'APPROVED') return change;
-    return right ? applyChange(trx, change) : countWrongPassword(trx, locked);
+    return right ? applyChange(trx, change) : countWrongPassword(trx, locked, attempt);
   });
   // Thrown inside the transaction, a wrong password would undo its own count.
   if (outcome instanceof ApiError) throw outcome;
   return outcome;
 }
 
-/** A person's tries take turns, so that a burst of guesses meets the lockout before it meets the password check. */
+async function closeAttempt(trx: Trx, { accountId, changeId, attemptId }: Required<Attempt>): Promise<ClosedAttempt> {
+  const person = await lockPerson(trx, accountId);
+  const change = parseChange(await getChangeRow(trx, accountId, changeId));
+  const closed = await findClosedAttempt(trx, accountId, attemptId);
+  if (!closed && change.status === 'PENDING')
+    await saveClosedAttempt(trx, accountId, attemptId, { wrongPassword: false });
+  return { change, wrongPassword: closed?.wrong_password === 1, ...triesOf(person, trx.now) };
+}
+
+/**
+ * A person's calls take turns, so that a burst of guesses meets the lockout before it meets the password check, and
+ * a guess that is being checked is not taken back.
+ */
 export function createApprover(services: Services) {
-  const lastTry = new Map<string, Promise<unknown>>();
-  return (accountId: string, changeId: string, password: string): Promise<ScheduleChange> => {
-    const run = () => approve(services, accountId, changeId, password);
-    const thisTry = (lastTry.get(accountId) ?? Promise.resolve()).then(run, run);
-    lastTry.set(accountId, thisTry);
-    return thisTry.finally(() => lastTry.get(accountId) === thisTry && lastTry.delete(accountId));
+  const lastCall = new Map<string, Promise<unknown>>();
+  function inTurn<Result>({ accountId }: Attempt, run: () => Promise<Result>): Promise<Result> {
+    const thisCall = (lastCall.get(accountId) ?? Promise.resolve()).then(run, run);
+    lastCall.set(accountId, thisCall);
+    return thisCall.finally(() => lastCall.get(accountId) === thisCall && lastCall.delete(accountId));
+  }
+  return {
+    approve: (attempt: Attempt, password: string) => inTurn(attempt, () => approve(services, attempt, password)),
+    close: (attempt: Required<Attempt>) =>
+      inTurn(attempt, () => services.database.transact((trx) => closeAttempt(trx, attempt))),
   };
 }
