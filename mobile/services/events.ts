@@ -10,6 +10,7 @@ import { logError } from '@/lib/logError';
 import { onEachMinute, tickClock, trueNow } from '@/stores/clock';
 import type { SocketEvent } from './chatSocket';
 import { onNetworkEvent } from './network';
+import { followOpenAttempts } from './openAttempts';
 import { pushGateway } from './push/gateway';
 import { CONVERSATIONS_KEY } from './queries/conversations';
 import { deviceQuery, registerDevice } from './queries/device';
@@ -150,6 +151,7 @@ export function followEvents(session: Session): () => void {
     pushGateway.onTap(onPushTapped),
     onNetworkEvent(onNetwork),
     onEachMinute(onMinute),
+    followOpenAttempts(session),
     new QueryObserver(cache, deviceQuery).subscribe(({ data }) => data === null && register()),
     ...[syncRoster, syncShared, readConversations, readNotices, readThreads, reconnect].map(({ cancel }) => cancel),
   ];

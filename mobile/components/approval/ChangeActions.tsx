@@ -1,55 +1,60 @@
 import type { ScheduleChange } from '@crewsched/core';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AskButton } from '@/components/chat/AskButton';
-import { Banner, Button, PageFooter, layout } from '@/components/ui';
-import { routes } from '@/constants/routes';
+import { Button, PageFooter, layout } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
-import { useSyncFailure } from '@/hooks/useSync';
-import { syncNow } from '@/services/queries/sync';
+import { dismissOutcome } from '@/services/approval';
+import { isDoubt, isEnding, wasCancelledTooLate } from '@/stores/attempts';
+import { PINNED_TEXT_SCALE } from '@/theme';
 import { ApprovalSheet } from './ApprovalSheet';
+import { OnwardButton } from './OnwardButton';
+import { useApproveButton } from './useApproveButton';
+import { useVerdict } from './useVerdict';
+import { VerdictCard } from './VerdictCard';
+import { offlineVerdict } from './verdicts';
 
 export function ChangeActions({ change }: { change: ScheduleChange }) {
   const { t } = useTranslation();
   const session = useSession();
-  const offline = useSyncFailure() === 'unreachable';
-  const [pressed, setPressed] = useState<'online' | 'offline'>();
-  const { status, supersededBy } = change;
+  const { state, verdict } = useVerdict(change);
+  const [wantsSheet, setWantsSheet] = useState(false);
+  const approve = useApproveButton(() => setWantsSheet(true));
+  const isPending = change.status === 'PENDING';
+  // A change that was settled before it was opened says so at the top, where the screen begins.
+  const [isEndingNews, setEndingNews] = useState(isPending);
 
-  function beginApproval() {
-    setPressed(offline ? 'offline' : 'online');
-    if (offline) void syncNow(session);
+  function dismiss() {
+    dismissOutcome(session, change.id);
+    setEndingNews(isPending);
+  }
+
+  const showsSheet = wantsSheet && state?.kind !== 'approved';
+  // Without these, the screen would read as if the change simply waited.
+  const mustStay = isDoubt(state) || (isPending && isEnding(state));
+
+  function news() {
+    if (showsSheet) return null;
+    if (approve.needsConnection && isPending && !mustStay) {
+      return <VerdictCard verdict={offlineVerdict(t)} maxScale={PINNED_TEXT_SCALE} />;
+    }
+    if (!verdict || !(isEndingNews || wasCancelledTooLate(state))) return null;
+    return <VerdictCard verdict={verdict} maxScale={PINNED_TEXT_SCALE} onDismiss={mustStay ? undefined : dismiss} />;
   }
 
   return (
     <PageFooter>
-      {pressed === 'offline' && offline && (
-        <Banner urgent tone="danger" icon="offline" text={t('failure.unreachable')} />
-      )}
+      {news()}
       <View style={[layout.wrap, layout.stack]}>
         <AskButton label={t('chat.askStaff')} desk={change.desk ?? change.issuedBy} topicRef={change.id} />
-        {status === 'PENDING' && <Button label={t('approval.approve')} onPress={beginApproval} style={layout.grow} />}
-        {status === 'APPROVED' && (
-          <Button
-            label={t('changes.viewSchedule')}
-            onPress={() => router.dismissTo(routes.scheduleAt(change.fromDate))}
-            style={layout.grow}
-          />
+        {isEnding(state) ? (
+          !showsSheet && <OnwardButton change={change} ending={state} />
+        ) : (
+          <Button label={t('approval.approve')} busy={approve.isTrying} onPress={approve.press} style={layout.grow} />
         )}
-        {supersededBy ? (
-          <Button
-            label={t('changes.viewNewer')}
-            onPress={() => router.replace(routes.change(supersededBy))}
-            style={layout.grow}
-          />
-        ) : null}
       </View>
-      {/* The sheet goes the moment that the change is no longer pending, whoever settled it. */}
-      {pressed === 'online' && status === 'PENDING' && (
-        <ApprovalSheet change={change} onClose={() => setPressed(undefined)} />
-      )}
+      {showsSheet && <ApprovalSheet change={change} onClose={() => setWantsSheet(false)} />}
     </PageFooter>
   );
 }

@@ -1,0 +1,72 @@
+import { APPROVAL_TRIES, type ScheduleChange } from '@crewsched/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button, Field, layout } from '@/components/ui';
+import { useSession } from '@/hooks/useSession';
+import { approveChange, cancelApproval } from '@/services/approval';
+import { useVerdict } from './useVerdict';
+import { VerdictCard } from './VerdictCard';
+import { lockedVerdict } from './verdicts';
+
+export function PasswordForm({ change, onClose }: { change: ScheduleChange; onClose(): void }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const { state, tries, verdict } = useVerdict(change);
+  const outcome = useStore(session.lockout, ({ outcomes }) => outcomes[change.id]);
+  const [lastOutcome, setLastOutcome] = useState(outcome);
+  const [password, setPassword] = useState('');
+  const [leftEmpty, setLeftEmpty] = useState(false);
+
+  if (outcome !== lastOutcome) {
+    setLastOutcome(outcome);
+    if (outcome?.kind === 'wrongPassword' || outcome?.kind === 'locked') setPassword('');
+  }
+
+  function confirm() {
+    setLeftEmpty(!password);
+    if (password) void approveChange(session, change.id, password);
+  }
+
+  function cancel() {
+    cancelApproval(session, change.id);
+    onClose();
+  }
+
+  function fieldError() {
+    if (tries.lockedForSec) return undefined;
+    if (leftEmpty) return t('approval.passwordRequired');
+    if (tries.triesLeft === APPROVAL_TRIES) return undefined;
+    return t(outcome?.kind === 'wrongPassword' ? 'approval.wrong' : 'approval.triesLeft', { count: tries.triesLeft });
+  }
+
+  const busy = state?.kind === 'sending';
+  const hasNews = state?.kind === 'failed' || state?.kind === 'unconfirmed';
+  return (
+    <>
+      <Field
+        secret
+        autoFocus
+        label={t('approval.password')}
+        // The password must be typed each time, so no password manager is invited to keep it.
+        autoComplete="off"
+        textContentType="none"
+        importantForAutofill="no"
+        returnKeyType="done"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        value={password}
+        onChangeText={setPassword}
+        onSubmitEditing={confirm}
+        error={fieldError()}
+      />
+      {tries.lockedForSec > 0 && <VerdictCard verdict={lockedVerdict(t, tries)} />}
+      {hasNews && verdict && <VerdictCard verdict={verdict} />}
+      <View style={[layout.wrap, layout.stack]}>
+        <Button kind="secondary" label={t('common.cancel')} onPress={cancel} style={layout.grow} />
+        <Button label={t('approval.confirm')} busy={busy} onPress={confirm} style={layout.grow} />
+      </View>
+    </>
+  );
+}

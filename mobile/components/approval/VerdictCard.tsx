@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Icon, IconButton, Text, layout } from '@/components/ui';
+import { corner, size, space, useTints } from '@/theme';
+import type { Verdict } from './verdicts';
+
+interface Props {
+  verdict: Verdict;
+  maxScale?: number;
+  onDismiss?(): void;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, borderRadius: corner.card, paddingHorizontal: space.lg },
+  dismissible: { paddingRight: space.xs },
+  words: { paddingVertical: space.md, gap: space.hair },
+});
+
+export function VerdictCard({ verdict: { tone, icon, title, lines }, maxScale, onDismiss }: Props) {
+  const { t } = useTranslation();
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    <View testID="verdict" style={[layout.row, styles.card, onDismiss && styles.dismissible, useTints()[tone]]}>
+      <Icon name={icon} tone={tone} size={size.iconLarge} />
+      <View style={[layout.fill, styles.words]}>
+        <Text kind="subheading" tone={tone} maxScale={maxScale} role="alert" aria-live="assertive">
+          {title}
+        </Text>
+        {lines.map((line, index) => (
+          <Text key={index} kind="small" maxScale={maxScale}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      {onDismiss && <IconButton bare icon="close" label={t('approval.dismiss')} onPress={onDismiss} />}
+    </View>
+  );
+}

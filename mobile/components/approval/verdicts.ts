@@ -1,0 +1,77 @@
+// The words for each state that an approval can be in.
+import { APPROVAL_TRIES, hoursAndMinutes } from '@crewsched/core';
+import type { TFunction } from 'i18next';
+import type { IconName } from '@/components/icons/meanings';
+import type { Doubt, Outcome } from '@/stores/attempts';
+import type { ToneName } from '@/theme';
+import type { Tries } from './useTries';
+
+export interface Verdict {
+  tone: ToneName;
+  icon: IconName;
+  title: string;
+  lines: string[];
+}
+
+const refusal = (title: string, ...lines: string[]): Verdict => ({ tone: 'danger', icon: 'warning', title, lines });
+
+const doubt = (t: TFunction, ...lines: string[]): Verdict => ({
+  tone: 'warning',
+  icon: 'time',
+  title: t('approval.unconfirmed'),
+  lines,
+});
+
+export const offlineVerdict = (t: TFunction): Verdict => ({
+  ...refusal(t('failure.unreachable'), t('approval.why.offline')),
+  icon: 'offline',
+});
+
+export const lockedVerdict = (t: TFunction, { lockedForSec }: Tries): Verdict => ({
+  // Seconds and minutes divide as minutes and hours do.
+  ...refusal(t('approval.locked'), t('approval.lockedFor', { time: hoursAndMinutes(lockedForSec) })),
+  icon: 'locked',
+});
+
+function passwordVerdict(t: TFunction, tries: Tries): Verdict {
+  if (tries.lockedForSec) {
+    const { title, lines } = lockedVerdict(t, tries);
+    return refusal(t('approval.notApproved'), title, ...lines);
+  }
+  return tries.triesLeft < APPROVAL_TRIES
+    ? refusal(t('approval.notApproved'), t('approval.wrong', { count: tries.triesLeft }))
+    : refusal(t('approval.confirmAgain'));
+}
+
+export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, offline: boolean): Verdict {
+  switch (state.kind) {
+    case 'sending':
+      return doubt(t, t('approval.why.sending'));
+    case 'unconfirmed':
+      return doubt(
+        t,
+        ...(offline ? [t('failure.unreachable')] : state.failure === 'failure.timeout' ? [t(state.failure)] : []),
+        t(state.cancelled ? 'approval.why.cancelling' : 'approval.why.unconfirmed'),
+      );
+    case 'approved':
+      return state.despiteCancel
+        ? { tone: 'warning', icon: 'done', title: t('approval.doneBeforeCancel'), lines: [t('approval.why.tooLate')] }
+        : { tone: 'accent', icon: 'done', title: t('approval.done'), lines: [] };
+    case 'recorded':
+      return refusal(t('approval.recorded'), t('approval.why.recorded'));
+    case 'replaced':
+    case 'withdrawn':
+      return refusal(t(`changes.${state.kind}`), t(`approval.why.${state.kind}`));
+    case 'superseded':
+      return refusal(t('approval.notApproved'), t('approval.why.superseded'));
+    case 'cancelled':
+      return refusal(t('approval.notApproved'), t('approval.why.cancelled'));
+    case 'wrongPassword':
+    case 'locked':
+      return passwordVerdict(t, tries);
+    case 'failed': {
+      const { failure = 'failure.unreachable' } = state;
+      return refusal(t('approval.confirmAgain'), t(failure === 'failure.unreachable' ? 'approval.why.lost' : failure));
+    }
+  }
+}

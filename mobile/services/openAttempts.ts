@@ -1,0 +1,70 @@
+// Finds out how each unanswered attempt at approval ended, whichever screen is open.
+import type { ClosedAttempt } from '@crewsched/core';
+import { QueriesObserver, QueryObserver, notifyManager, queryOptions } from '@tanstack/react-query';
+import { ApiError } from '@/lib/apiError';
+import { apiUrl } from '@/lib/apiUrl';
+import { logError } from '@/lib/logError';
+import type { Attempt } from '@/stores/attempts';
+import { jsonOf } from './api';
+import { matchKeptChanges, takeClosedAttempt } from './approval';
+import { changePath } from './queries/changes';
+import { SYNC_KEY, documentQuery } from './queries/roster';
+import { NOT_KEPT, rowNameOf } from './session/cache';
+import type { Session } from './session/session';
+
+const ATTEMPTS_KEY = ['attempts'];
+
+/** Nobody waits for this call, and it must get through on the line that was too slow for the approval. */
+const PATIENCE_MS = 60_000;
+
+const requestClosing = ({ api }: Session, { id, changeId }: Attempt, cancelled: AbortSignal) =>
+  api.exchange(
+    PATIENCE_MS,
+    async ({ headers, signal, refusal }) => {
+      const response = await fetch(apiUrl(`${changePath(changeId)}/close-attempt`), {
+        method: 'POST',
+        signal,
+        redirect: 'error',
+        headers: { ...headers, 'Content-Type': 'application/json' },
+        body: JSON.stringify({ attemptId: id }),
+      });
+      const body = (await jsonOf(response)) as ClosedAttempt | undefined;
+      if (!response.ok) throw refusal(response.status, body);
+      if (body?.change?.id !== changeId) throw new ApiError('unreachable', { cause: 'Not a closed attempt' });
+      return body;
+    },
+    cancelled,
+  );
+
+const closingQuery = (session: Session, attempt: Attempt) =>
+  queryOptions({
+    queryKey: [...ATTEMPTS_KEY, attempt.id],
+    async queryFn({ signal }) {
+      const closed = await requestClosing(session, attempt, signal);
+      await takeClosedAttempt(session, attempt, closed);
+      return closed;
+    },
+    ...NOT_KEPT,
+  });
+
+/** Returns the way to stop. */
+export function followOpenAttempts(session: Session): () => void {
+  const { cache, lockout } = session;
+  const unanswered = () => lockout.getState().open.flatMap((attempt) => (attempt.request ? [] : closingQuery(session, attempt)));
+  const closings = new QueriesObserver(cache, unanswered());
+  // On a later tick, by when the cache has begun to save what it took.
+  const match = notifyManager.batchCalls(() => void matchKeptChanges(session).catch(logError));
+
+  const stops = [
+    closings.subscribe(() => undefined),
+    lockout.subscribe(() => closings.setQueries(unanswered())),
+    new QueryObserver(cache, documentQuery('changes')).subscribe(match),
+    cache.getQueryCache().subscribe((event) => {
+      const hasSynced = event.query.queryHash === rowNameOf(SYNC_KEY) && event.type === 'updated' && event.action.type === 'success';
+      // A call that is under way may be stuck on a line that has gone.
+      if (hasSynced) void cache.resetQueries({ queryKey: ATTEMPTS_KEY });
+    }),
+  ];
+  match();
+  return () => stops.forEach((stop) => stop());
+}
