@@ -1,8 +1,8 @@
-import { button, expect, flightDetails, flyingDay, ok, test } from './support';
+import { NOW, button, dayOff, expect, flightDetails, flyingDay, ok, test } from './support';
 import { composer, publishNotice, push, scriptPush, socketReady, startChat } from './support/messaging';
-import { signOut, storedText } from './support/steps';
+import { blockSockets, holdReplies, signOut, storedText } from './support/steps';
 
-test('each of the four events shows a banner that opens its target', async ({ page, server, crew, desk, launch }) => {
+test('each of the five events shows a banner that opens its target', async ({ page, server, crew, desk, launch }) => {
   await desk.send([flyingDay('2027-02-10')]);
   const chat = await startChat(server, crew);
   await Promise.all([socketReady(page), launch('/notices')]);
@@ -18,6 +18,10 @@ test('each of the four events shows a banner that opens its target', async ({ pa
   await follow('Flight memo');
   await expect(page.getByText('VIP on board')).toBeVisible();
 
+  await ok(server.office.put('/flights/CS058-20270210-CTS/status', { asOf: NOW, cancelled: true }));
+  await follow('Flight status');
+  await expect(page.getByTestId('flight-status')).toContainText('Cancelled');
+
   await chat.reply('Call us');
   await follow('New message');
   await expect(page.getByText('Call us')).toBeVisible();
@@ -32,6 +36,7 @@ test('a tap whose target is missing opens the list', async ({ page, launch }) =>
   for (const targetId of ['gone', null]) {
     for (const [type, tab] of [
       ['notice', 'Notices'],
+      ['flight_status', 'Schedule'],
       ['schedule_change', targetId ? 'Changes' : 'Schedule'],
       ['chat', 'Chat'],
       ['flight_memo', 'Schedule'],
@@ -40,6 +45,29 @@ test('a tap whose target is missing opens the list', async ({ page, launch }) =>
       await expect(page.getByRole('tab', { name: tab, selected: true })).toBeVisible();
     }
   }
+});
+
+test('a status push opens a flight that the phone has yet to hear of, and the schedule once it has gone', async ({
+  page,
+  server,
+  desk,
+  launch,
+}) => {
+  const alert = { type: 'flight_status', targetId: 'CS053-20270210-HND' };
+  await blockSockets(page);
+  await launch('/notices');
+  await expect.poll(() => storedText(page)).toContain('syncedAt');
+  const sync = await holdReplies(page, /api\/sync/);
+  await desk.send([flyingDay('2027-02-10')]);
+  await ok(server.office.put(`/flights/${alert.targetId}/status`, { asOf: NOW, cancelled: true }));
+  await Promise.all([page.waitForResponse(/api\/flights/), push(page, 'tap', alert)]);
+  sync.release();
+  await expect(page.getByTestId('flight-status')).toContainText('Cancelled');
+
+  await page.goto('/notices');
+  await desk.approve((await desk.send([dayOff('2027-02-10')])).changeId);
+  await push(page, 'tap', alert);
+  await expect(page.getByRole('tab', { name: 'Schedule', selected: true })).toBeVisible();
 });
 
 test('a tap is not hidden by an open sheet', async ({ page, server, desk, launch }) => {

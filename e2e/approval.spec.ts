@@ -1,8 +1,31 @@
 import type { Page } from '@playwright/test';
-import { en } from '../mobile/locales/en';
-import { ja } from '../mobile/locales/ja';
-import { FEBRUARY, PASSWORD, button, doubleTextSize, expect, expectAccessible, expectNothingCutOff, february, flyingDay, ok, rosterDesk, test as base } from './support';
-import { activate, approveWith, blockSockets, goOffline, holdReplies, returnAfter, setClocks, signOut, storedText } from './support/steps';
+import en from '../mobile/locales/en/approval.json' with { type: 'json' };
+import ja from '../mobile/locales/ja/approval.json' with { type: 'json' };
+import {
+  FEBRUARY,
+  PASSWORD,
+  button,
+  doubleTextSize,
+  expect,
+  expectAccessible,
+  expectNothingCutOff,
+  february,
+  flyingDay,
+  ok,
+  rosterDesk,
+  test as base,
+} from './support';
+import {
+  activate,
+  approveWith,
+  blockSockets,
+  goOffline,
+  holdReplies,
+  returnAfter,
+  setClocks,
+  signOut,
+  storedText,
+} from './support/steps';
 
 const TENTH = '2027-02-10';
 
@@ -187,7 +210,12 @@ const STAFF_ENDINGS = {
 };
 
 for (const [words, end] of Object.entries(STAFF_ENDINGS)) {
-  test(`Confirm at the end of a long change, just too late, shows "${words}"`, async ({ page, launch, desk, server }) => {
+  test(`Confirm at the end of a long change, just too late, shows "${words}"`, async ({
+    page,
+    launch,
+    desk,
+    server,
+  }) => {
     await desk.send(february(), FEBRUARY);
     const { changeId: id } = await desk.send(LONG_CHANGE.map((date) => flyingDay(date, '08:30')));
     await blockSockets(page);
@@ -332,7 +360,11 @@ for (const { arrives, words } of [
   { arrives: true, words: 'Approved. Your schedule is updated' },
   { arrives: false, words: 'Not approved. Confirm again' },
 ]) {
-  test(`a cut line reads "Not confirmed yet", also after a restart, and then "${words}"`, async ({ page, launch, changeId }) => {
+  test(`a cut line reads "Not confirmed yet", also after a restart, and then "${words}"`, async ({
+    page,
+    launch,
+    changeId,
+  }) => {
     await blockSockets(page);
     await launch('/changes');
     const card = page.getByTestId(`change-${changeId}`);
@@ -370,7 +402,11 @@ test.describe(() => {
   });
 });
 
-test('Approve opens the sheet once the line is back, before the app has noticed', async ({ page, launch, changeId }) => {
+test('Approve opens the sheet once the line is back, before the app has noticed', async ({
+  page,
+  launch,
+  changeId,
+}) => {
   await blockSockets(page);
   await launch('/changes');
   await page.getByTestId(`change-${changeId}`).click();

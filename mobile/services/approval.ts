@@ -41,10 +41,15 @@ async function refuse({ lockout }: Session, { id, changeId }: Attempt, refusal: 
 }
 
 const refuseWrongPassword = (session: Session, attempt: Attempt, count?: ServerCount) =>
-  refuse(session, attempt, { kind: 'wrongPassword' }, {
-    ...afterWrongPassword(session.lockout.getState(), trueNow(), count),
-    countedAfter: latestApproval(keptChanges(session)),
-  });
+  refuse(
+    session,
+    attempt,
+    { kind: 'wrongPassword' },
+    {
+      ...afterWrongPassword(session.lockout.getState(), trueNow(), count),
+      countedAfter: latestApproval(keptChanges(session)),
+    },
+  );
 
 async function endAttempts({ lockout }: Session, changeId: string, ending: Ending) {
   const state = lockout.getState();
@@ -125,7 +130,11 @@ export function takeClosedAttempt(session: Session, attempt: Attempt, closed: Cl
   if (ending) return takeSettledChange(session, closed.change, ending);
   if (closed.wrongPassword) return refuseWrongPassword(session, attempt, closed);
   if (closed.retryAfterSec) return refuse(session, attempt, { kind: 'locked' }, lockedFrom(trueNow(), closed));
-  return refuse(session, attempt, attempt.cancelled ? { kind: 'cancelled' } : { kind: 'failed', failure: attempt.failure });
+  return refuse(
+    session,
+    attempt,
+    attempt.cancelled ? { kind: 'cancelled' } : { kind: 'failed', failure: attempt.failure },
+  );
 }
 
 /** Brings the attempts and the tries into line with the phone's copy of the changes. */

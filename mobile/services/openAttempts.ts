@@ -1,6 +1,6 @@
 // Finds out how each unanswered attempt at approval ended, whichever screen is open.
 import type { ClosedAttempt } from '@crewsched/core';
-import { QueriesObserver, QueryObserver, notifyManager, queryOptions } from '@tanstack/react-query';
+import { QueriesObserver, QueryObserver, notifyManager, type QueryObserverOptions } from '@tanstack/react-query';
 import { ApiError } from '@/lib/apiError';
 import { apiUrl } from '@/lib/apiUrl';
 import { logError } from '@/lib/logError';
@@ -36,21 +36,21 @@ const requestClosing = ({ api }: Session, { id, changeId }: Attempt, cancelled: 
     cancelled,
   );
 
-const closingQuery = (session: Session, attempt: Attempt) =>
-  queryOptions({
-    queryKey: [...ATTEMPTS_KEY, attempt.id],
-    async queryFn({ signal }) {
-      const closed = await requestClosing(session, attempt, signal);
-      await takeClosedAttempt(session, attempt, closed);
-      return closed;
-    },
-    ...NOT_KEPT,
-  });
+const closingQuery = (session: Session, attempt: Attempt): QueryObserverOptions => ({
+  queryKey: [...ATTEMPTS_KEY, attempt.id],
+  async queryFn({ signal }) {
+    const closed = await requestClosing(session, attempt, signal);
+    await takeClosedAttempt(session, attempt, closed);
+    return closed;
+  },
+  ...NOT_KEPT,
+});
 
 /** Returns the way to stop. */
 export function followOpenAttempts(session: Session): () => void {
   const { cache, lockout } = session;
-  const unanswered = () => lockout.getState().open.flatMap((attempt) => (attempt.request ? [] : closingQuery(session, attempt)));
+  const unanswered = () =>
+    lockout.getState().open.flatMap((attempt) => (attempt.request ? [] : closingQuery(session, attempt)));
   const closings = new QueriesObserver(cache, unanswered());
   // On a later tick, by when the cache has begun to save what it took.
   const match = notifyManager.batchCalls(() => void matchKeptChanges(session).catch(logError));
@@ -60,7 +60,8 @@ export function followOpenAttempts(session: Session): () => void {
     lockout.subscribe(() => closings.setQueries(unanswered())),
     new QueryObserver(cache, documentQuery('changes')).subscribe(match),
     cache.getQueryCache().subscribe((event) => {
-      const hasSynced = event.query.queryHash === rowNameOf(SYNC_KEY) && event.type === 'updated' && event.action.type === 'success';
+      const hasSynced =
+        event.query.queryHash === rowNameOf(SYNC_KEY) && event.type === 'updated' && event.action.type === 'success';
       // A call that is under way may be stuck on a line that has gone.
       if (hasSynced) void cache.resetQueries({ queryKey: ATTEMPTS_KEY });
     }),

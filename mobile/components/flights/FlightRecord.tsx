@@ -47,7 +47,7 @@ export function FlightRecord({ flight }: { flight: Flight }) {
             <Person name={name} role={position} />
             <View style={[layout.wrap, layout.tightStack]}>
               {qualifications.map((qualification, place) => (
-                <Tag key={place} label={qualification} tone="accent" />
+                <Tag key={place} label={qualification} />
               ))}
             </View>
           </View>

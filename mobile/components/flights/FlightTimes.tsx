@@ -1,57 +1,165 @@
-import { minutesBetween, readClock, type Moment } from '@crewsched/core';
+import { inSameCity, minutesBetween, readClock, type FlightNews, type LiveTime, type Moment } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { ClockTime } from '@/components/schedule/ClockTime';
-import { Icon, Text, layout } from '@/components/ui';
-import { durationLabel, fullDate, zoneLabel } from '@/lib/format';
-import { spokenTime } from '@/lib/speech';
+import { Spotlight, Text, layout } from '@/components/ui';
+import { useRoster } from '@/hooks/useRoster';
+import { durationLabel, fullDate, joinFacts } from '@/lib/format';
+import { latenessLabel, newsTone } from '@/lib/newsText';
+import { airportWithCity, placeName, stopName } from '@/lib/placeText';
+import { selectContext } from '@/lib/rosterViews';
+import { asSentences, spokenTime } from '@/lib/speech';
 import { useZoneMode } from '@/stores/preferences';
+import { manualTextScale, space, themedStyles, type ToneName } from '@/theme';
+import { END_NAMES, type Ends } from './ends';
+import type { ShownLeg } from './findLeg';
 
-const styles = StyleSheet.create({
-  departure: { flexShrink: 1 },
-  arrival: { flexShrink: 1, alignItems: 'flex-end', marginLeft: 'auto' },
-  between: { alignItems: 'center', flexGrow: 1 },
-});
+/** Below this width, at the normal text size, two times with day markers do not fit side by side. */
+const TWO_COLUMNS_FROM = 320;
+
+const useStyles = themedStyles((palette) => ({
+  pair: { flexDirection: 'row', gap: space.sm },
+  departure: { flex: 1 },
+  arrival: { flex: 1, alignItems: 'flex-end' },
+  toRight: { textAlign: 'right' },
+  // Takes up a long name's second line in the other column, so that the two times stay level.
+  place: { flexGrow: 1 },
+  hairline: { flexGrow: 1, height: 1, backgroundColor: palette.outline },
+  struck: { textDecorationLine: 'line-through' },
+}));
+
+function useFitsTwoColumns() {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= TWO_COLUMNS_FROM * fontScale * manualTextScale;
+}
+
+interface EndProps {
+  testID: string;
+  end: keyof Ends;
+  label: string;
+  /** Absent where the place is that of the time above. */
+  place?: string;
+  moment: Moment;
+  date: string;
+  tone: ToneName;
+  /** Strikes the time out. A screen reader hears these words for it. */
+  voidedBy?: string;
+  remark?: string;
+}
+
+function End({ testID, end, label, place, moment, date, tone, voidedBy, remark }: EndProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const mode = useZoneMode();
+  const twoColumns = useFitsTwoColumns();
+  const aligned = twoColumns && end === 'arrival' && styles.toRight;
+  const spoken = asSentences(t, [label, place, spokenTime(t, moment, mode, date), remark, voidedBy]);
+  return (
+    <View accessible role="group" testID={testID} aria-label={spoken} style={twoColumns && styles[end]}>
+      <Text kind="label" tone="muted" style={aligned}>
+        {label}
+      </Text>
+      {place ? (
+        <Text kind="strong" style={[styles.place, aligned]}>
+          {place}
+          {place !== moment.airport && <Text kind="code" tone="muted">{` ${moment.airport}`}</Text>}
+        </Text>
+      ) : null}
+      <Text kind="hero" tone={voidedBy ? 'muted' : tone} style={voidedBy ? styles.struck : undefined}>
+        <ClockTime moment={moment} mode={mode} date={date} />
+      </Text>
+      <Text kind="small" tone="muted" style={aligned}>
+        {joinFacts([fullDate(t, readClock(moment, mode).date), mode === 'LCL' ? t('time.local') : mode])}
+      </Text>
+      {remark ? (
+        <Text kind="smallStrong" tone={tone} style={aligned}>
+          {remark}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
 
 interface Props {
-  departure: Moment;
-  arrival: Moment;
-  dutyDate: string;
+  ends: Ends;
+  /** The duty's date, from which day markers count. */
+  date: string;
+  version?: ShownLeg['version'];
+  news?: FlightNews;
 }
 
-export function FlightTimes({ dutyDate, ...moments }: Props) {
+const VERSION_TONES = { approved: 'accent', proposed: 'warning', former: 'muted' } as const;
+
+function Times({ ends, date, version = 'approved', news }: Props) {
   const { t } = useTranslation();
-  const mode = useZoneMode();
-  const end = (which: 'departure' | 'arrival') => (
-    <View
-      accessible
-      role="group"
-      testID={which}
-      aria-label={`${t(`flight.${which}`)} ${moments[which].airport} ${spokenTime(t, moments[which], mode, dutyDate)}`}
-      style={styles[which]}
-    >
-      <Text kind="title">{moments[which].airport}</Text>
-      <Text kind="heading">
-        <ClockTime moment={moments[which]} mode={mode} date={dutyDate} />
-      </Text>
-      <Text kind="small" tone="muted">
-        {fullDate(t, readClock(moments[which], mode).date)}
-      </Text>
-      <Text kind="small" tone="muted">
-        {zoneLabel(t, moments[which], mode)}
-      </Text>
-    </View>
-  );
+  const styles = useStyles();
+  const context = selectContext(useRoster());
+  const twoColumns = useFitsTwoColumns();
+  const pair = twoColumns ? styles.pair : layout.stack;
+  const nameOf = inSameCity(ends.departure.airport ?? '', ends.arrival.airport ?? '', context) ? placeName : stopName;
+  const hasLiveTimes = Boolean(news?.departure ?? news?.arrival);
+
+  function scheduled(end: keyof Ends) {
+    const voidedBy =
+      news?.state === 'cancelled'
+        ? t('news.cancelled')
+        : end === 'arrival' && news?.divertedTo
+          ? t('flight.diverted')
+          : undefined;
+    return (
+      <End
+        key={end}
+        testID={end}
+        end={end}
+        label={t(hasLiveTimes ? `flight.scheduled.${end}` : `flight.${end}`)}
+        place={nameOf(t, ends[end].airport ?? '', context)}
+        moment={ends[end]}
+        date={date}
+        tone={hasLiveTimes ? 'plain' : VERSION_TONES[version]}
+        voidedBy={voidedBy}
+      />
+    );
+  }
+
+  function live(end: keyof Ends, time: LiveTime | undefined, tone: ToneName) {
+    if (!time) return twoColumns && <View key={end} style={styles[end]} />;
+    const elsewhere = time.airport !== ends[end].airport && time.airport;
+    return (
+      <End
+        key={end}
+        testID={`live-${end}`}
+        end={end}
+        label={t(`flight.${time.isActual ? 'actual' : 'estimated'}.${end}`)}
+        moment={time}
+        date={date}
+        tone={tone}
+        remark={
+          elsewhere
+            ? t('flight.atAirport', { airport: airportWithCity(t, elsewhere, context) })
+            : latenessLabel(t, time)
+        }
+      />
+    );
+  }
+
   return (
-    <View style={layout.wrap}>
-      {end('departure')}
-      <View style={styles.between}>
-        <Icon name="flight" tone="accent" />
-        <Text kind="tag" tone="muted">
-          {durationLabel(t, minutesBetween(moments.departure.utc, moments.arrival.utc))}
+    <>
+      <View style={pair}>{END_NAMES.map(scheduled)}</View>
+      <View style={layout.row}>
+        <View style={styles.hairline} />
+        <Text kind="code" tone="muted">
+          {durationLabel(t, minutesBetween(ends.departure.utc, ends.arrival.utc))}
         </Text>
+        <View style={styles.hairline} />
       </View>
-      {end('arrival')}
-    </View>
+      {news && hasLiveTimes && <View style={pair}>{END_NAMES.map((end) => live(end, news[end], newsTone(news)))}</View>}
+    </>
   );
 }
+
+/** The times are a component of their own, so that they take the card's palette. */
+export const FlightTimes = (props: Props) => (
+  <Spotlight style={layout.stack}>
+    <Times {...props} />
+  </Spotlight>
+);

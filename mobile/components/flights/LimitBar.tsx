@@ -7,7 +7,8 @@ import { corner, space, themedStyles, usePalette } from '@/theme';
 const TONES = { none: 'muted', normal: 'accent', warning: 'warning', over: 'danger' } as const;
 
 const useStyles = themedStyles((palette) => ({
-  track: { height: space.sm, borderRadius: corner.pill, backgroundColor: palette.line, overflow: 'hidden' },
+  track: { height: space.sm, borderRadius: corner.pill, backgroundColor: palette.muted.tint },
+  bar: { flex: 1, borderRadius: corner.pill },
 }));
 
 interface Props {
@@ -21,24 +22,35 @@ export function LimitBar({ name, planned, maximum, show }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const level = limitLevel(planned, maximum);
+  // The API gives 0 for a figure that the office left out.
+  const level = planned ? limitLevel(planned, maximum) : 'none';
   const tone = TONES[level];
   const isHigh = level === 'warning' || level === 'over';
   const verdict = level === 'over' ? 'over' : planned === maximum ? 'at' : 'near';
+
+  function figures() {
+    if (planned && maximum) return `${show(planned)} / ${show(maximum)}`;
+    if (planned) return t('flight.noMaximum', { planned: show(planned) });
+    return maximum ? t('flight.noPlan', { maximum: show(maximum) }) : t('flight.notGiven');
+  }
+
   return (
     <View accessible testID={`limit-${name}`} style={layout.tightStack}>
       <View style={[layout.wrap, layout.spread]}>
         <Text>{t(`flight.${name}`)}</Text>
-        <Text kind="strong" tone={isHigh ? tone : undefined}>
-          {level === 'none' ? t('flight.noMaximum', { planned: show(planned) }) : `${show(planned)} / ${show(maximum)}`}
+        <Text kind={level === 'none' ? 'body' : 'subheading'} tone={level === 'normal' ? undefined : tone}>
+          {figures()}
         </Text>
       </View>
       {level !== 'none' && (
         <View style={styles.track}>
           <View
             style={[
-              layout.fill,
-              { width: `${Math.min(planned / maximum, 1) * 100}%`, backgroundColor: palette[tone].ink },
+              styles.bar,
+              {
+                width: `${Math.min(planned / maximum, 1) * 100}%`,
+                backgroundColor: isHigh ? palette[tone].ink : palette.fill.tint,
+              },
             ]}
           />
         </View>

@@ -1,43 +1,53 @@
-import { flightKey, goesElsewhere, inRange, keptFlightDates, monthOf, type DutyDay, type Job } from '@crewsched/core';
-import { useQuery } from '@tanstack/react-query';
+import { monthOf, newsFrom } from '@crewsched/core';
+import { useIsFetching, useQuery } from '@tanstack/react-query';
+import type { ChangeColumn } from '@/constants/routes';
 import { useMonthsAround, useRoster } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
 import { hasStatus } from '@/lib/apiError';
-import type { Roster } from '@/lib/roster';
-import { selectPending, selectPendingOn } from '@/lib/rosterViews';
-import { flightQuery } from '@/services/queries/flights';
-import { useToday } from '@/stores/clock';
+import { daysOfMonth } from '@/lib/roster';
+import { changeQuery } from '@/services/queries/changes';
+import { SYNC_KEY } from '@/services/queries/roster';
+import { endsOfJob, endsOfRecord } from './ends';
+import { findLeg } from './findLeg';
+import { useFlightRecord } from './useFlightRecord';
 
-function findFlight(roster: Roster, id: string, today: string) {
-  const key = flightKey(id);
-  const isFlight = (job: Job) => job.flightId !== null && flightKey(job.flightId) === key;
-  const holdsFlight = (day: DutyDay) => day.jobs.some(isFlight);
-  const inChanges = (changes = roster.changes) =>
-    changes?.flatMap(({ before, after }) => [...after, ...before]).find(holdsFlight);
-  const approved = Object.values(roster.months).flatMap((days) => days?.find(holdsFlight) ?? [])[0];
-  const current = approved ?? inChanges(selectPending(roster));
-  const day = current ?? inChanges();
-  const legs = day?.jobs.filter(isFlight) ?? [];
-  const records = roster.flights?.filter((flight) => flightKey(flight.id) === key) ?? [];
+/** A change that is too old to be kept is fetched. One that the server does not have is ignored. */
+function useColumn({ changeId, side }: Partial<ChangeColumn>) {
+  const kept = useRoster().changes?.find(({ id }) => id === changeId);
+  const isAsked = changeId !== undefined && (side === 'before' || side === 'after');
+  const { data, error, refetch } = useQuery({
+    ...changeQuery(useSession(), changeId ?? ''),
+    enabled: isAsked && !kept,
+  });
+  const change = kept ?? data;
   return {
-    day,
-    job: legs.find(goesElsewhere) ?? legs[0],
-    kept: records.find((flight) => flight.id === id) ?? records[0],
-    // Syncs follow a record only for as long as this holds.
-    isFollowed: current !== undefined && inRange(current.date, keptFlightDates(today)),
-    onRoster: approved !== undefined,
-    isRosterKnown: roster.changes !== undefined,
-    pendingChangeId: day && selectPendingOn(roster, day.date)?.id,
+    column: isAsked && change ? { change, side } : undefined,
+    missingColumn: isAsked && !change && !hasStatus(error, 404) ? { error, retry: () => void refetch() } : undefined,
   };
 }
 
-/** The flight's record where there is one, and what the roster itself knows of it. */
-export function useFlight(id: string) {
-  const { kept, isFollowed, ...known } = findFlight(useRoster(), id, useToday());
-  const current = isFollowed ? kept : undefined;
-  const { data, error, refetch } = useQuery({ ...flightQuery(useSession(), id), enabled: !current });
-  const flight = current ?? data ?? kept;
-  useMonthsAround(flight && monthOf(flight.opDate));
-  const hasNoRecord = hasStatus(error, 404);
-  return { ...known, flight, hasNoRecord, error: hasNoRecord ? null : error, retry: () => void refetch() };
+/** The roster's times lead, since they are what the person goes by. The record supplies the rest. */
+export function useFlight(id: string, from: Partial<ChangeColumn>) {
+  const roster = useRoster();
+  const { column, missingColumn } = useColumn(from);
+  const leg = findLeg(roster, id, column);
+  const record = useFlightRecord(id, leg);
+  const { flight } = record;
+  const date = leg?.day.date ?? flight?.opDate;
+  useMonthsAround(date && monthOf(date));
+  // An alert can be tapped before the sync that brings its flight.
+  const isSyncing = useIsFetching({ queryKey: SYNC_KEY }) > 0;
+
+  const ends = leg ? endsOfJob(leg.job) : flight && endsOfRecord(flight);
+  // Against times that no longer apply, a flight that is on time would read as late.
+  const status = leg?.version === 'former' ? undefined : (leg?.job.status ?? flight?.status);
+  return {
+    leg,
+    record,
+    missingColumn,
+    schedule: ends && date ? { ends, date } : undefined,
+    news: ends && status && newsFrom(status, ends.departure, ends.arrival),
+    isMonthKnown: date !== undefined && daysOfMonth(roster, monthOf(date)) !== undefined,
+    isGone: record.isMissing && !leg && !missingColumn && roster.changes !== undefined && !isSyncing,
+  };
 }
