@@ -1,4 +1,22 @@
-import { FEBRUARY, button, dayOff, doubleTextSize, expect, expectAccessible, expectNothingCutOff, february, flightDetails, flyingDay, fontsLoaded, fullFlight, jst, leg, ok, test, type TestServer } from './support';
+import {
+  FEBRUARY,
+  button,
+  dayOff,
+  doubleTextSize,
+  expect,
+  expectAccessible,
+  expectNothingCutOff,
+  february,
+  flightDetails,
+  flyingDay,
+  fontsLoaded,
+  fullFlight,
+  jst,
+  leg,
+  ok,
+  test,
+  type TestServer,
+} from './support';
 import { goOffline, returnAfter, setClocks, storedText } from './support/steps';
 
 const PATH = '/flights/CS053-20270209-HND';
@@ -64,7 +82,12 @@ test('a limit that was left out reads "Not given", and never 0', async ({ page, 
 });
 
 test.describe('flight status', () => {
-  test('follows a flight with no record from delay to arrival, and the report stands', async ({ page, launch, desk, server }) => {
+  test('follows a flight with no record from delay to arrival, and the report stands', async ({
+    page,
+    launch,
+    desk,
+    server,
+  }) => {
     await desk.approve((await desk.send([flyingDay(NINTH, '10:00', { pickupUtc: at('08:10') })])).changeId);
     await launch(PATH);
     const status = page.getByTestId('flight-status');
@@ -90,7 +113,12 @@ test.describe('flight status', () => {
     await expect(page.getByTestId('live-arrival')).toContainText(/Arrived03:10.*35 min late/);
   });
 
-  test('a cancellation calls nobody off, and does not contradict a pending change', async ({ page, launch, desk, server }) => {
+  test('a cancellation calls nobody off, and does not contradict a pending change', async ({
+    page,
+    launch,
+    desk,
+    server,
+  }) => {
     await sendStatus(server, { cancelled: true });
     await launch(PATH);
     const status = page.getByTestId('flight-status');
@@ -137,7 +165,12 @@ test.describe('from a change', () => {
     await expect(note).toHaveText('Change pendingStaff now ask forHND 08:30 JST → CTS 10:05 JST');
   });
 
-  test('a settled change marks the times that no longer apply, and leads to those that do', async ({ page, launch, desk, server }) => {
+  test('a settled change marks the times that no longer apply, and leads to those that do', async ({
+    page,
+    launch,
+    desk,
+    server,
+  }) => {
     const replaced = await desk.send([flyingDay(NINTH, '07:00')]);
     const approved = await desk.send([flyingDay(NINTH, '08:30')]);
     await desk.approve(approved.changeId);
@@ -179,7 +212,12 @@ for (const { name, use, large } of [
   test.describe(() => {
     test.use({ ...use, viewport: { width: 320, height: 568 } });
 
-    test(`a retimed and diverted flight is whole and accessible at 320 px: ${name}`, async ({ page, launch, desk, server }) => {
+    test(`a retimed and diverted flight is whole and accessible at 320 px: ${name}`, async ({
+      page,
+      launch,
+      desk,
+      server,
+    }) => {
       await ok(server.office.put(PATH, fullFlight(NINTH)));
       const { changeId } = await desk.send([flyingDay(NINTH, '05:00')]);
       await sendStatus(server, { etdUtc: at('05:40'), divertedTo: 'HKD', etaUtc: at('08:00') });

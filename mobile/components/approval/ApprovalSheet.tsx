@@ -37,8 +37,7 @@ export function ApprovalSheet({ change, onClose }: { change: ScheduleChange; onC
     </Sheet>
   ) : (
     <Sheet title={t('approval.title', { range })} onClose={onClose}>
-      <WhatIsApproved change={change} />
-      <PasswordForm change={change} onClose={onClose} />
+      <PasswordForm change={change} summary={<WhatIsApproved change={change} />} onClose={onClose} />
     </Sheet>
   );
 }

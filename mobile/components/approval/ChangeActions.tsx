@@ -7,7 +7,6 @@ import { Button, PageFooter, layout } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import { dismissOutcome } from '@/services/approval';
 import { isDoubt, isEnding, wasCancelledTooLate } from '@/stores/attempts';
-import { PINNED_TEXT_SCALE } from '@/theme';
 import { ApprovalSheet } from './ApprovalSheet';
 import { OnwardButton } from './OnwardButton';
 import { useApproveButton } from './useApproveButton';
@@ -30,6 +29,11 @@ export function ChangeActions({ change }: { change: ScheduleChange }) {
     setEndingNews(isPending);
   }
 
+  function beginApproval() {
+    if (state) dismiss();
+    void approve.press();
+  }
+
   const showsSheet = wantsSheet && state?.kind !== 'approved';
   // Without these, the screen would read as if the change simply waited.
   const mustStay = isDoubt(state) || (isPending && isEnding(state));
@@ -37,10 +41,10 @@ export function ChangeActions({ change }: { change: ScheduleChange }) {
   function news() {
     if (showsSheet) return null;
     if (approve.needsConnection && isPending && !mustStay) {
-      return <VerdictCard verdict={offlineVerdict(t)} maxScale={PINNED_TEXT_SCALE} />;
+      return <VerdictCard verdict={offlineVerdict(t)} />;
     }
     if (!verdict || !(isEndingNews || wasCancelledTooLate(state))) return null;
-    return <VerdictCard verdict={verdict} maxScale={PINNED_TEXT_SCALE} onDismiss={mustStay ? undefined : dismiss} />;
+    return <VerdictCard verdict={verdict} onDismiss={mustStay ? undefined : dismiss} />;
   }
 
   return (
@@ -51,7 +55,7 @@ export function ChangeActions({ change }: { change: ScheduleChange }) {
         {isEnding(state) ? (
           !showsSheet && <OnwardButton change={change} ending={state} />
         ) : (
-          <Button label={t('approval.approve')} busy={approve.isTrying} onPress={approve.press} style={layout.grow} />
+          <Button label={t('approval.approve')} busy={approve.isTrying} onPress={beginApproval} style={layout.grow} />
         )}
       </View>
       {showsSheet && <ApprovalSheet change={change} onClose={() => setWantsSheet(false)} />}

@@ -1,7 +1,7 @@
 import { APPROVAL_TRIES, type ScheduleChange } from '@crewsched/core';
-import { useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Field, layout } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
@@ -10,7 +10,14 @@ import { useVerdict } from './useVerdict';
 import { VerdictCard } from './VerdictCard';
 import { lockedVerdict } from './verdicts';
 
-export function PasswordForm({ change, onClose }: { change: ScheduleChange; onClose(): void }) {
+interface Props {
+  change: ScheduleChange;
+  /** Bad news takes its place, since under it the news could be out of view. */
+  summary: ReactNode;
+  onClose(): void;
+}
+
+export function PasswordForm({ change, summary, onClose }: Props) {
   const { t } = useTranslation();
   const session = useSession();
   const { state, tries, verdict } = useVerdict(change);
@@ -42,9 +49,16 @@ export function PasswordForm({ change, onClose }: { change: ScheduleChange; onCl
   }
 
   const busy = state?.kind === 'sending';
-  const hasNews = state?.kind === 'failed' || state?.kind === 'unconfirmed';
+  const lineTrouble = state?.kind === 'failed' || state?.kind === 'unconfirmed' ? verdict : undefined;
+  const news = tries.lockedForSec ? lockedVerdict(t, tries) : lineTrouble;
+  const newsTitle = news?.title;
+  useEffect(() => {
+    if (newsTitle && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [newsTitle]);
+
   return (
     <>
+      {news ? <VerdictCard verdict={news} /> : summary}
       <Field
         secret
         autoFocus
@@ -61,8 +75,6 @@ export function PasswordForm({ change, onClose }: { change: ScheduleChange; onCl
         onSubmitEditing={confirm}
         error={fieldError()}
       />
-      {tries.lockedForSec > 0 && <VerdictCard verdict={lockedVerdict(t, tries)} />}
-      {hasNews && verdict && <VerdictCard verdict={verdict} />}
       <View style={[layout.wrap, layout.stack]}>
         <Button kind="secondary" label={t('common.cancel')} onPress={cancel} style={layout.grow} />
         <Button label={t('approval.confirm')} busy={busy} onPress={confirm} style={layout.grow} />

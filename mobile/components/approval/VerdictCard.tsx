@@ -2,12 +2,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Text, layout } from '@/components/ui';
-import { corner, size, space, useTints } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, size, space, useTints } from '@/theme';
 import type { Verdict } from './verdicts';
 
 interface Props {
   verdict: Verdict;
-  maxScale?: number;
   onDismiss?(): void;
 }
 
@@ -17,7 +16,8 @@ const styles = StyleSheet.create({
   words: { paddingVertical: space.md, gap: space.hair },
 });
 
-export function VerdictCard({ verdict: { tone, icon, title, lines }, maxScale, onDismiss }: Props) {
+/** Its text grows only so far, since all of it must be in view without scrolling. */
+export function VerdictCard({ verdict: { tone, icon, title, lines }, onDismiss }: Props) {
   const { t } = useTranslation();
   useEffect(() => {
     // iOS has no live regions.
@@ -27,11 +27,11 @@ export function VerdictCard({ verdict: { tone, icon, title, lines }, maxScale, o
     <View testID="verdict" style={[layout.row, styles.card, onDismiss && styles.dismissible, useTints()[tone]]}>
       <Icon name={icon} tone={tone} size={size.iconLarge} />
       <View style={[layout.fill, styles.words]}>
-        <Text kind="subheading" tone={tone} maxScale={maxScale} role="alert" aria-live="assertive">
+        <Text kind="subheading" tone={tone} maxScale={PINNED_TEXT_SCALE} role="alert" aria-live="assertive">
           {title}
         </Text>
         {lines.map((line, index) => (
-          <Text key={index} kind="small" maxScale={maxScale}>
+          <Text key={index} kind="small" maxScale={PINNED_TEXT_SCALE}>
             {line}
           </Text>
         ))}

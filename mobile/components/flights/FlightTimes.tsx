@@ -5,7 +5,7 @@ import { ClockTime } from '@/components/schedule/ClockTime';
 import { Spotlight, Text, layout } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
 import { durationLabel, fullDate, joinFacts } from '@/lib/format';
-import { latenessLabel, newsTone } from '@/lib/newsText';
+import { latenessLabel } from '@/lib/newsText';
 import { airportWithCity, placeName, stopName } from '@/lib/placeText';
 import { selectContext } from '@/lib/rosterViews';
 import { asSentences, spokenTime } from '@/lib/speech';
@@ -121,8 +121,10 @@ function Times({ ends, date, version = 'approved', news }: Props) {
     );
   }
 
-  function live(end: keyof Ends, time: LiveTime | undefined, tone: ToneName) {
+  function live(end: keyof Ends, time: LiveTime | undefined) {
     if (!time) return twoColumns && <View key={end} style={styles[end]} />;
+    // An early departure can be missed, but an early arrival harms nobody.
+    const isOffSchedule = end === 'departure' ? time.shiftMin !== 0 : time.shiftMin > 0;
     const elsewhere = time.airport !== ends[end].airport && time.airport;
     return (
       <End
@@ -132,7 +134,7 @@ function Times({ ends, date, version = 'approved', news }: Props) {
         label={t(`flight.${time.isActual ? 'actual' : 'estimated'}.${end}`)}
         moment={time}
         date={date}
-        tone={tone}
+        tone={elsewhere ? 'danger' : isOffSchedule ? 'warning' : 'accent'}
         remark={
           elsewhere
             ? t('flight.atAirport', { airport: airportWithCity(t, elsewhere, context) })
@@ -152,7 +154,7 @@ function Times({ ends, date, version = 'approved', news }: Props) {
         </Text>
         <View style={styles.hairline} />
       </View>
-      {news && hasLiveTimes && <View style={pair}>{END_NAMES.map((end) => live(end, news[end], newsTone(news)))}</View>}
+      {news && hasLiveTimes && <View style={pair}>{END_NAMES.map((end) => live(end, news[end]))}</View>}
     </>
   );
 }

@@ -21,6 +21,9 @@ export const haveSameEnds = (a: Ends, b: Ends) =>
 export function endsLabel(t: TFunction, { departure, arrival }: Ends, mode: ZoneMode, onScreen: Ends): string {
   const zone = mode === 'LCL' ? t('time.local') : mode;
   const label = (end: Moment, after: Moment) =>
-    `${end.airport}\u00a0${timePhrase(t, end, { mode, date: readClock(after, mode).date }, zone)}`;
+    `${end.airport}\u00a0${timePhrase(t, end, { mode, date: readClock(after, mode).date }, zone)}`.replace(
+      ` ${zone}`,
+      `\u00a0${zone}`,
+    );
   return `${label(departure, onScreen.departure)} → ${label(arrival, departure)}`;
 }
