@@ -49,6 +49,7 @@ async function launchAs(userId: string) {
   socket = createFakeSocket();
   session = { ...real, socket, api: { ...real.api, request } };
   await session.outbox.store.persist.rehydrate();
+  jest.mocked(AppState.addEventListener).mockClear();
   const stops = [
     followEvents(session),
     new QueryObserver(session.cache, threadQuery(session, 'c')).subscribe(() => undefined),
@@ -139,7 +140,7 @@ test('staff get no read tick while the app is in the background', async () => {
   socket.emit({ type: 'message', message: store() });
   expect(socket.sent).toEqual([]);
   AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener('active');
   await repliesIn();
   expect(socket.sent).toEqual([{ type: 'read', conversationId: 'c', upTo: 'm1' }]);
 });

@@ -33,7 +33,7 @@ export function Composer({ conversationId }: { conversationId: string }) {
   const { draft, type, file, attach, detach, problem, canSend, send } = useComposer(conversationId);
   return (
     <View style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
-      {problem ? <Banner urgent tone="danger" icon="warning" text={problem} /> : null}
+      {problem ? <Banner pinned urgent tone="danger" icon="warning" text={problem} /> : null}
       {file && (
         <Card style={[layout.row, layout.spread, styles.file]}>
           <FileLabel {...file} />

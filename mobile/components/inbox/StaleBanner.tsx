@@ -8,6 +8,7 @@ export function StaleBanner({ error, onRetry }: { error: unknown; onRetry(): voi
   if (!error) return null;
   return (
     <Banner
+      pinned
       urgent
       tone="warning"
       icon="offline"

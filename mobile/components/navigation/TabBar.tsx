@@ -42,7 +42,16 @@ const useStyles = themedStyles((palette) => ({
     transformOrigin: 'bottom',
   },
   blur: { borderRadius: corner.pill, overflow: 'hidden', backgroundColor: palette.frosted },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.hair, borderRadius: corner.pill },
+  // Each takes the width of its label first, so that the longest stays inside its pill.
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.hair,
+    borderRadius: corner.pill,
+  },
   current: { backgroundColor: palette.fill.tint },
   badge: { position: 'absolute', top: 0, left: '50%', marginLeft: space.sm },
 }));

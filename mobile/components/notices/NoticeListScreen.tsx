@@ -43,6 +43,7 @@ export function NoticeListScreen() {
         banner={
           searchedFor ? (
             <Banner
+              pinned
               tone="accent"
               icon="search"
               text={searchedFor}

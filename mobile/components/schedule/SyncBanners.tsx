@@ -15,10 +15,12 @@ function ClockBanner() {
   const { t } = useTranslation();
   const isInDoubt = useIsClockInDoubt();
   const skewMs = usePreferences((preferences) => preferences.clockSkewMs);
-  if (isInDoubt) return <Banner urgent tone="warning" icon="time" text={t('sync.clockInDoubt')} />;
+  if (isInDoubt) return <Banner pinned urgent tone="warning" icon="time" text={t('sync.clockInDoubt')} />;
   if (!isLargeSkew(skewMs)) return null;
   const length = waitLabel(t, Math.round(Math.abs(skewMs) / MINUTE_MS));
-  return <Banner tone="warning" icon="time" text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', { length })} />;
+  return (
+    <Banner pinned tone="warning" icon="time" text={t(skewMs > 0 ? 'sync.clockSlow' : 'sync.clockFast', { length })} />
+  );
 }
 
 /** Says so whenever what is on screen may be out of date. */
@@ -33,6 +35,7 @@ export function SyncBanners() {
     <>
       {failure && (
         <Banner
+          pinned
           urgent
           tone="warning"
           icon="offline"
@@ -47,7 +50,7 @@ export function SyncBanners() {
           onPress={onRefresh}
         />
       )}
-      {saveFailed && <Banner tone="danger" icon="warning" text={t('sync.saveFailed')} />}
+      {saveFailed && <Banner pinned tone="danger" icon="warning" text={t('sync.saveFailed')} />}
       <ClockBanner />
     </>
   );

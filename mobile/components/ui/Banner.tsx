@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, useTints, type ToneName } from '@/theme';
+import { PINNED_TEXT_SCALE, corner, size, space, useTints, type ToneName } from '@/theme';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,6 +17,8 @@ interface Props {
   actionLabel?: string;
   /** Has a screen reader announce it as it appears. */
   urgent?: boolean;
+  /** For one that stays on screen, whose text must leave room for the page. */
+  pinned?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -30,14 +32,16 @@ const styles = StyleSheet.create({
   action: { textDecorationLine: 'underline' },
 });
 
-export function Banner({ text, hint, tone, icon, onPress, actionLabel, urgent = false }: Props) {
+export function Banner({ text, hint, tone, icon, onPress, actionLabel, urgent = false, pinned = false }: Props) {
   const style = [layout.row, styles.banner, useTints()[tone]];
+  const maxScale = pinned ? PINNED_TEXT_SCALE : undefined;
   const content = (
     <>
       <Icon name={icon} tone={tone} size={size.iconSmall} />
       <View style={[layout.fill, layout.wrap, layout.spread]}>
         <Text
           kind="smallStrong"
+          maxScale={maxScale}
           tone={tone}
           role={urgent ? 'alert' : undefined}
           aria-live={urgent ? 'assertive' : undefined}
@@ -45,12 +49,12 @@ export function Banner({ text, hint, tone, icon, onPress, actionLabel, urgent = 
           {text}
         </Text>
         {hint ? (
-          <Text kind="small" style={styles.hint}>
+          <Text kind="small" maxScale={maxScale} style={styles.hint}>
             {hint}
           </Text>
         ) : null}
         {actionLabel ? (
-          <Text kind="smallStrong" style={styles.action}>
+          <Text kind="smallStrong" maxScale={maxScale} style={styles.action}>
             {actionLabel}
           </Text>
         ) : null}

@@ -1,8 +1,10 @@
 import { StyleSheet, View, type TextStyle } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
-import { corner, size, space, useTints, type ToneName } from '@/theme';
+import { corner, size, space, textScale, useTints, type ToneName } from '@/theme';
 import { Text } from './Text';
+
+const BADGE_TEXT_SCALE = 1.3;
 
 const styles = StyleSheet.create({
   tag: {
@@ -16,7 +18,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   count: {
-    minWidth: size.icon,
+    minWidth: size.icon * Math.min(textScale, BADGE_TEXT_SCALE),
     borderRadius: corner.pill,
     paddingHorizontal: space.xs,
     paddingVertical: space.hair,
@@ -49,7 +51,7 @@ export function CountBadge({ count, tone = 'alarm', testID }: { count: number; t
   if (count === 0) return null;
   return (
     <View testID={testID} style={[styles.count, tints[tone]]}>
-      <Text kind="tag" tone={tone} maxScale={1.3}>
+      <Text kind="tag" tone={tone} maxScale={BADGE_TEXT_SCALE}>
         {count}
       </Text>
     </View>
