@@ -10,7 +10,7 @@ import {
   ok,
   test,
 } from './support';
-import { aug, beInAugust } from './support/august';
+import { aug, august, beInAugust } from './support/august';
 import { socketReady } from './support/messaging';
 import { returnAfter, setClocks } from './support/steps';
 
@@ -47,6 +47,16 @@ test.describe('at 04:30, with a report at 05:30', () => {
     await tell(server, 'CS011', '08:10', { atdUtc: at('07:02'), ataUtc: at('08:05') });
     await expect(card(page)).toContainText('Arrived 08:05 · 30 min late · Departed 07:02 · as of just now');
     await expect(panel(page)).toContainText('CS014 departs');
+  });
+
+  test('no report is said to stand while staff ask for another', async ({ page, server, desk }) => {
+    const [morning, night] = august().filter(({ date }) => date === aug(23));
+    await desk.send([{ ...morning, reportUtc: at('05:00') }, night]);
+    await tell(server, 'CS011', '04:25', { etdUtc: at('07:00') });
+    for (const part of [card(page), panel(page)]) {
+      await expect(part).toContainText('This news moves no report. See the pending change.');
+      await expect(part).not.toContainText('stands');
+    }
   });
 
   test('a cancellation does not read as a day off', async ({ page, server }) => {

@@ -46,16 +46,24 @@ function Heading({ text, nowAbroad }: { text: string; nowAbroad?: string }) {
   );
 }
 
-function NextStep({ upcoming, setting, isProposed }: { upcoming: Upcoming; setting: Setting; isProposed: boolean }) {
+interface StepProps {
+  upcoming: Upcoming;
+  setting: Setting;
+  /** What is approved, where the step is only what staff ask. */
+  instead?: string;
+}
+
+function NextStep({ upcoming, setting, instead }: StepProps) {
   const { t } = useTranslation();
   const { id, date: dutyDate } = upcoming.duty.day;
   const stay = selectTimeline(useRoster(), monthOf(dutyDate)).get(dutyDate)?.duties?.[id]?.stayBefore;
   const { heading, nowAbroad, time, date, localTime, detail, news } = panelText(t, upcoming, { ...setting, stay });
+  const stands = news.find((line) => line.stands)?.stands;
   return (
     <>
       <Heading text={heading} nowAbroad={nowAbroad} />
       <View style={[layout.wrap, styles.figure]}>
-        <Line kind="hero" tone={isProposed ? 'warning' : 'accent'} maxScale={1}>
+        <Line kind="hero" tone={instead ? 'warning' : 'accent'} maxScale={1}>
           {time}
         </Line>
         <Line kind="smallStrong">{date}</Line>
@@ -64,12 +72,13 @@ function NextStep({ upcoming, setting, isProposed }: { upcoming: Upcoming; setti
         {localTime}
       </Line>
       <Line tone="muted">{detail}</Line>
+      <Line>{instead}</Line>
       {news.map(({ text, tone }) => (
         <Line key={text} kind="smallStrong" tone={tone}>
           {text}
         </Line>
       ))}
-      <Line kind="smallStrong">{news.find(({ stands }) => stands)?.stands}</Line>
+      <Line kind="smallStrong">{stands && instead ? t('news.movesNothing') : stands}</Line>
     </>
   );
 }
@@ -94,20 +103,19 @@ export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {
   const ownClock = useIsClockInDoubt() ? undefined : clockNow(roster, now, approved);
   const setting = { now, mode, context: selectContext(roster), ownClock };
   const upcoming = proposed ? proposed.upcoming : approved;
-  const beneath = proposed && <Line tone="muted">{approvedText(t, approved, mode)}</Line>;
+  const instead = proposed && approvedText(t, approved, mode);
   const nothingNext = proposed ? 'next.noneLeft' : outlook ? 'next.none' : failed ? 'next.unknown' : 'common.loading';
   return (
     <Spotlight testID="next-report" style={styles.panel}>
       {upcoming ? (
         <Touchable onPress={() => onOpenDate(upcoming.duty.day.date)} style={styles.body}>
-          <NextStep upcoming={upcoming} setting={setting} isProposed={proposed !== undefined} />
-          {beneath}
+          <NextStep upcoming={upcoming} setting={setting} instead={instead} />
         </Touchable>
       ) : (
         <View style={styles.body}>
           <Heading text={t('next.report')} nowAbroad={nowAbroadText(t, setting)} />
           <Line kind="heading">{t(nothingNext)}</Line>
-          {beneath}
+          <Line>{instead}</Line>
         </View>
       )}
       {proposed && (

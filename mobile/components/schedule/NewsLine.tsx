@@ -11,8 +11,10 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
+import { useRoster } from '@/hooks/useRoster';
 import { cardTime, joinFacts } from '@/lib/format';
 import { ageLabel, newsFacts, newsTone, whatStandsLabel } from '@/lib/newsText';
+import { selectPendingOn } from '@/lib/rosterViews';
 import { useNow } from '@/stores/clock';
 import { corner, space, useTints } from '@/theme';
 
@@ -35,6 +37,7 @@ export function NewsLine({ job, day, mode, context }: Props) {
   const { t } = useTranslation();
   const tints = useTints();
   const now = useNow();
+  const isPending = selectPendingOn(useRoster(), day.date) !== undefined;
   const news = newsOf(job);
   if (!news) return null;
   const timeText = (moment: Moment) => cardTime(moment, mode, day.date);
@@ -48,7 +51,7 @@ export function NewsLine({ job, day, mode, context }: Props) {
       <Text kind={isHistory ? 'small' : 'smallStrong'} tone={isHistory ? 'muted' : tone}>
         {joinFacts([...newsFacts(t, news, timeText, context), !isFinal && ageLabel(t, news, now)])}
       </Text>
-      {stands ? <Text kind="smallStrong">{stands}</Text> : null}
+      {stands ? <Text kind="smallStrong">{isPending ? t('news.movesNothing') : stands}</Text> : null}
     </View>
   );
 }
