@@ -1,5 +1,3 @@
-import { en } from '../mobile/locales/en';
-import { ja } from '../mobile/locales/ja';
 import {
   FEBRUARY,
   button,
@@ -16,6 +14,7 @@ import {
   ok,
   test,
 } from './support';
+import { en, ja } from './support/words';
 
 const SMALL = { width: 320, height: 568 };
 

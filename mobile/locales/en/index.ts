@@ -1,11 +1,11 @@
-import account from './account.json' with { type: 'json' };
-import approval from './approval.json' with { type: 'json' };
-import changes from './changes.json' with { type: 'json' };
-import common from './common.json' with { type: 'json' };
-import calendarFile from './export.json' with { type: 'json' };
-import flights from './flights.json' with { type: 'json' };
-import messaging from './messaging.json' with { type: 'json' };
-import schedule from './schedule.json' with { type: 'json' };
+import account from './account.json';
+import approval from './approval.json';
+import changes from './changes.json';
+import common from './common.json';
+import calendarFile from './export.json';
+import flights from './flights.json';
+import messaging from './messaging.json';
+import schedule from './schedule.json';
 
 export const en = {
   ...account,
