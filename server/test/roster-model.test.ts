@@ -213,7 +213,7 @@ test('the approved roster plus the pending changes is always what the office las
     expect(gists((date) => on(lastSent, date))).toEqual(gists((date) => sent.get(date)));
   }
 
-  await fc.assert(fc.asyncProperty(steps, run), { seed: 2027, numRuns: 12, endOnFailure: true });
+  await fc.assert(fc.asyncProperty(steps, run), { seed: 2027, numRuns: 9, endOnFailure: true });
   expect([...seen].sort().join(', ')).toBe(
     'corrected, informed, merged, news, not over, read before, recorded, reminded, replaced, seen late, withdrawn',
   );

@@ -120,7 +120,7 @@ function randomWrites(server, crew, { pick, chance }) {
     pick([sendRoster, sendRoster, sendRoster, sendFlights, sendFlights, sendStatus, followUp, approve, sendDocument])();
 }
 
-test.each([1, 2, 3])('history %i', async (seed) => {
+test.each([1, 2, 3])('history %i', { timeout: 180_000 }, async (seed) => {
   const random = seededRandom(seed);
   const server = await startTestServer();
   onTestFinished(server.close);

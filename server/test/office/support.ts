@@ -28,7 +28,7 @@ export async function crewsched(args: string[], key = OFFICE_KEY) {
   vi.spyOn(console, 'log').mockImplementation((text) => void out.push(text));
   vi.spyOn(console, 'error').mockImplementation((text) => void remarks.push(text));
   vi.stubEnv('CREWSCHED_OFFICE_KEY', key);
-  const program = new Command().exitOverride();
+  const program = new Command().exitOverride().configureOutput({ writeErr: (text) => remarks.push(text) });
   addOfficeCommands(program);
   addDemoCommands(program);
   const error = await program.parseAsync(args, { from: 'user' }).then(
