@@ -3,7 +3,7 @@ import { inSameCity, type RosterContext } from './context';
 import type { DutyDay } from './contract';
 import { datesIn } from './dates';
 import { changeCovers, daysByDate, rangeOf, withChanges, type ChangeContent } from './days';
-import { boundsOf, type Duty } from './duty';
+import { boundsOf, restBetween, type Duty } from './duty';
 import { groupBy } from './lists';
 import { pairDuties, pairJobs, type DatedJob, type JobPair, type Sides } from './pairing';
 import { buildTimeline, type DateFacts } from './timeline';
@@ -29,6 +29,8 @@ export interface DateComparison {
   /** Empty for a date that is blank on both sides, and differs only in where the person is. */
   duties: DutyComparison[];
   facts: Partial<Sides<DateFacts>>;
+  /** The minutes before the date's first duty. */
+  rest: Partial<Sides<number>>;
   differs: boolean;
 }
 
@@ -98,6 +100,15 @@ function placeSideBySide(days: Sides<DutyDay[]>, counterparts: Sides<Map<DutyDay
   return lines;
 }
 
+function restsByDate({ duties }: Whereabouts): Map<string, number | undefined> {
+  const rests = new Map<string, number | undefined>();
+  for (const [index, duty] of duties.entries()) {
+    const earlier = duties[index - 1];
+    if (!rests.has(duty.day.date)) rests.set(duty.day.date, earlier && restBetween(earlier, duty));
+  }
+  return rests;
+}
+
 /** Instants are compared, so zones play no part. `roster` supplies the days around the change. */
 export function compareChange(change: ChangeContent, roster: DutyDay[], context: RosterContext): Comparison {
   const whereabouts = whereaboutsAround(change, roster, context);
@@ -129,6 +140,7 @@ export function compareChange(change: ChangeContent, roster: DutyDay[], context:
 
   const days = onBothSides((side) => daysByDate(change[side]));
   const timelines = onBothSides((side) => buildTimeline(whereabouts[side], rangeOf(change)));
+  const rests = onBothSides((side) => restsByDate(whereabouts[side]));
   const dates = datesIn(rangeOf(change)).map((date): DateComparison => {
     const facts = onBothSides((side) => timelines[side].get(date));
     const compared = placeSideBySide(
@@ -140,7 +152,7 @@ export function compareChange(change: ChangeContent, roster: DutyDay[], context:
       rows: rowsOf(line),
     }));
     const differs = compared.some(isAltered) || staysDiffer(facts.before?.stay, facts.after?.stay, context);
-    return { date, duties: compared, facts, differs };
+    return { date, duties: compared, facts, rest: onBothSides((side) => rests[side].get(date)), differs };
   });
 
   const unpaired = onBothSides((side) => duties[side].filter(({ day }) => !counterparts[side].get(day)));

@@ -10,6 +10,7 @@ export * from './dates';
 export * from './days';
 export * from './duty';
 export * from './flightNews';
+export * from './glance';
 export * from './impact/review';
 export * from './impact/summary';
 export * from './inputs';

@@ -10,7 +10,7 @@ import { localDatesOf, type Stay, type Whereabouts } from '../whereabouts';
 import { SMALL_SHIFT_MIN, between, numbered, type Impact } from './impact';
 
 /** A rest of two days holds a day off, whose loss has a line of its own. */
-const LONGEST_REST_TOLD_MIN = 48 * 60;
+export const LONGEST_REST_TOLD_MIN = 48 * 60;
 
 const endMsOf = ({ arrival, untilMs }: Stay) => Math.max(untilMs, arrival.end.epochMs + 1);
 
