@@ -221,6 +221,7 @@ for (const [words, end] of Object.entries(STAFF_ENDINGS)) {
     await blockSockets(page);
     await launch(`/changes/${id}`);
     await expect(page.getByTestId('impact')).toBeVisible();
+    await button(page, 'Next difference').waitFor();
     await page.mouse.move(200, 400);
     await page.mouse.wheel(0, 9000);
     await expect(page.getByTestId('lead')).not.toBeInViewport();

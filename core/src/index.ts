@@ -20,6 +20,7 @@ export * from './limits';
 export * from './lists';
 export * from './outlook';
 export * from './ownClock';
+export * from './sinceRead';
 export * from './standby';
 export * from './timeline';
 export * from './totals';

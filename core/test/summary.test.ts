@@ -74,13 +74,13 @@ test("a month's small shifts share a line, and hide neither the trip, the days o
     [...shifted.map((day) => usual(day)), off(12), off(13), off(14)],
     [...shifted.map((day) => reportingAt(day, '08:55')), ...london],
   );
-  const { lead, shown } = summarize(impacts, NOW);
-  const single: any[] = shown.filter((line) => !Array.isArray(line));
+  const { lead, lines, neverFolded } = summarize(impacts, NOW);
+  const single: any[] = lines.filter((line) => !Array.isArray(line));
   const lost = single.filter(({ kind, replaces }) => kind === 'dayOffLost' || replaces === 'OFF');
   expect(lead).toMatchObject({ kind: 'stayAdded', stay: { airport: 'LHR' } });
   expect(lost.flatMap(({ dates }) => dates)).toEqual([feb(12), feb(13), feb(14)]);
-  expect(kindsOf(single)).toContain('passportNeeded');
-  expect(shown.filter(Array.isArray)).toMatchObject([shifted.map((day) => ({ dates: [feb(day)], minutes: -5 }))]);
+  expect(kindsOf(neverFolded.flat())).toEqual(expect.arrayContaining(['dutyAdded', 'passportNeeded']));
+  expect(neverFolded.filter(Array.isArray)).toMatchObject([shifted.map((day) => ({ dates: [feb(day)], minutes: -5 }))]);
 });
 
 test('the approval sheet gives the true next report, which the change may leave as it is', () => {

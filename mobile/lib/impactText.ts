@@ -28,7 +28,8 @@ import {
 } from '@crewsched/core';
 import type { ParseKeys, TFunction } from 'i18next';
 import { dayLabel, durationLabel, fullDate, joinFacts, routeLabel, waitLabel } from './format';
-import { airportWithCity, callsPhrase, cityName, jobName, stepPhrase, timeAndPlace, timePhrase } from './stepText';
+import { airportWithCity, cityName } from './placeText';
+import { callsPhrase, jobName, stepPhrase, timeAndPlace, timePhrase } from './stepText';
 
 /** Who reads a summary, and when. */
 export interface Reader {
@@ -184,6 +185,18 @@ function jobText(t: TFunction, impact: Extract<Impact, Sides<Job>>, reader: Read
   return say(t, kind, { ...words, before: jobName(before) });
 }
 
+const workName = (t: TFunction, job: Job) =>
+  job.deadhead ? t('impact.asDeadhead', { name: jobName(job) }) : jobName(job);
+
+function jobListText(t: TFunction, { kind, jobs, dates }: Extract<Impact, { jobs: Job[] }>, reader: Reader): string {
+  const { mode, context, nameDate } = reader;
+  const days = listOf(t, [...new Set(jobs.map((job) => readClock(jobStart(job), mode).date))].map(nameDate));
+  const isWayHome = (job: Job) => job.deadhead && inSameCity(job.arrAirport, context.baseOn(dates[0] ?? ''), context);
+  const losesWayHome = kind === 'jobsRemoved' && jobs.every(isWayHome);
+  const named = jobs.map((job) => `${losesWayHome ? jobName(job) : workName(t, job)} ${routeLabel(job)}`);
+  return say(t, losesWayHome ? 'deadheadHomeRemoved' : kind, { days, jobs: listOf(t, named) });
+}
+
 function impactText(t: TFunction, impact: Impact, reader: Reader): string {
   const { nameDate, context } = reader;
   const days = listOf(t, impact.dates.map(nameDate));
@@ -223,7 +236,11 @@ function impactText(t: TFunction, impact: Impact, reader: Reader): string {
     case 'dutyRemoved':
     case 'dutyMerged': {
       const { day, style } = dutyWords(t, impact, reader);
-      const jobs = listOf(t, impact.duty.day.jobs.map(jobName)) || impact.duty.day.dutyCode;
+      const jobs =
+        listOf(
+          t,
+          impact.duty.day.jobs.map((job) => workName(t, job)),
+        ) || impact.duty.day.dutyCode;
       return say(t, impact.kind, { day, jobs, time: timePhrase(t, impact.duty.start, style) });
     }
     case 'stayAltered':
@@ -236,13 +253,7 @@ function impactText(t: TFunction, impact: Impact, reader: Reader): string {
     }
     case 'jobsRemoved':
     case 'jobsAdded':
-      return say(t, impact.kind, {
-        days,
-        jobs: listOf(
-          t,
-          impact.jobs.map((job) => `${jobName(job)} ${routeLabel(job)}`),
-        ),
-      });
+      return jobListText(t, impact, reader);
     case 'rerouted':
     case 'deadhead':
     case 'replaced':
@@ -252,8 +263,11 @@ function impactText(t: TFunction, impact: Impact, reader: Reader): string {
       return jobText(t, impact, reader);
     case 'hotel':
       return say(t, 'hotel', { days, hotel: joinFacts(Object.values(impact.day.stay ?? {})) });
+    case 'hotelRemoved':
+      return say(t, 'hotelRemoved', { days, hotel: impact.day.stay?.hotel ?? '' });
     case 'note':
-      return say(t, 'note', { days, note: impact.day.note ?? '' });
+    case 'noteRemoved':
+      return say(t, impact.kind, { days, note: impact.day.note ?? '' });
     case 'code':
       return say(t, 'code', { days, before: impact.before, after: impact.after });
     case 'rest': {

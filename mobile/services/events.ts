@@ -14,11 +14,12 @@ import { followOpenAttempts } from './openAttempts';
 import { pushGateway } from './push/gateway';
 import { CONVERSATIONS_KEY } from './queries/conversations';
 import { deviceQuery, registerDevice } from './queries/device';
+import { reportLooks, restoreSeen } from './queries/looks';
 import { THREADS_KEY, noteStaffRead, receiveMessage } from './queries/messages';
 import { NOTICES_KEY } from './queries/notices';
 import { readAfresh } from './queries/pages';
 import { SYNC_KEY } from './queries/roster';
-import { heldCursor, syncNext, syncNow, syncSettled } from './queries/sync';
+import { heldCursor, syncNext, syncNow, syncQuery, syncSettled } from './queries/sync';
 import type { Session } from './session/session';
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
@@ -152,12 +153,17 @@ export function followEvents(session: Session): () => void {
     onNetworkEvent(onNetwork),
     onEachMinute(onMinute),
     followOpenAttempts(session),
+    // A sync that gets through shows that the line is there for what was read offline.
+    new QueryObserver(cache, { ...syncQuery(session), enabled: false }).subscribe(({ isSuccess, isFetching }) => {
+      if (isSuccess && !isFetching) reportLooks(session).catch(logError);
+    }),
     new QueryObserver(cache, deviceQuery).subscribe(({ data }) => data === null && register()),
     ...[syncRoster, syncShared, readConversations, readNotices, readThreads, reconnect].map(({ cancel }) => cancel),
   ];
   i18n.on('languageChanged', register);
   socket.open(session.token);
   register();
+  restoreSeen(session).catch(logError);
 
   return () => {
     for (const stop of stops) stop();

@@ -63,8 +63,8 @@ export function passportImpacts(comparison: Comparison): Impact[] {
 
 export const wordingImpacts = ({ dates }: Comparison, context: RosterContext): Impact[] =>
   dates
-    .flatMap(({ duties }) => duties)
-    .flatMap(({ before, after: day, fields }) => {
+    .flatMap(({ duties, facts }) => duties.map((duty) => ({ ...duty, facts })))
+    .flatMap(({ before, after: day, fields, facts }) => {
       if (!day || fields.length === 0) return [];
       const duty = asDuty(day, context);
       const timing = duty ? during(duty) : throughout([day.date]);
@@ -74,5 +74,9 @@ export const wordingImpacts = ({ dates }: Comparison, context: RosterContext): I
       }
       if (fields.includes('stay') && day.stay) impacts.push({ kind: 'hotel', day, ...timing });
       if (fields.includes('note') && day.note) impacts.push({ kind: 'note', day, ...timing });
+      // Where the stay itself goes, it goes without saying that its hotel does.
+      const stillStays = facts.after?.duties?.[day.id]?.stayAfter;
+      if (before?.stay && !day.stay && stillStays) impacts.push({ kind: 'hotelRemoved', day: before, ...timing });
+      if (before?.note && !day.note) impacts.push({ kind: 'noteRemoved', day: before, ...timing });
       return impacts;
     });

@@ -42,7 +42,7 @@ export type Difference =
   | { kind: 'stayRemoved'; stay: Stay }
   | { kind: 'jobsRemoved' | 'jobsAdded'; jobs: Job[] }
   | ({ kind: 'rerouted' | 'deadhead' | 'replaced' | 'retimed' | 'venue' | 'clock' } & Sides<Job>)
-  | { kind: 'hotel' | 'note'; day: DutyDay }
+  | { kind: 'hotel' | 'note' | 'hotelRemoved' | 'noteRemoved'; day: DutyDay }
   | ({ kind: 'rest'; before?: number; after: number } & NumberedDuty)
   | ({ kind: 'flightTime' } & Sides<number>)
   | { kind: 'nightsAway'; more: number };

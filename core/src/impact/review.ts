@@ -21,7 +21,7 @@ import { restImpacts, stayImpacts } from './stays';
 /** How far outside a change its trips and rests are followed. */
 const NEIGHBOUR_DAYS = 21;
 
-export const rangeAround = ({ fromDate, toDate }: ChangeContent) => ({
+export const rangeAround = ({ fromDate, toDate }: Pick<ChangeContent, 'fromDate' | 'toDate'>) => ({
   from: addDays(fromDate, -NEIGHBOUR_DAYS),
   to: addDays(toDate, NEIGHBOUR_DAYS),
 });

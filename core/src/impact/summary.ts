@@ -53,6 +53,8 @@ const WEIGHTS: Record<Exclude<Impact['kind'], 'shift'>, Weight> = {
   code: 'other',
   hotel: 'other',
   note: 'other',
+  hotelRemoved: 'other',
+  noteRemoved: 'other',
   details: 'minor',
   nightsAway: 'totals',
   flightTime: 'totals',
@@ -114,13 +116,13 @@ export type SummaryLine = Impact | ShiftImpact[];
 
 export interface Summary {
   lead?: Impact;
-  /** What shows under the lead at first. However many there are of one weight, they crowd out no other. */
-  shown: SummaryLine[];
-  /** Those and the rest, in order. */
+  /** All but the lead, in order. */
   lines: SummaryLine[];
+  /** Those of them that show however little room there is. */
+  neverFolded: SummaryLine[];
+  /** The others, in the order in which they get room. However many there are of one weight, they crowd out no other. */
+  foldable: SummaryLine[];
 }
-
-const LINES_AT_FIRST = 8;
 
 export function summarize(impacts: Impact[], now: number): Summary {
   const lead = leadOf(impacts, now);
@@ -129,17 +131,20 @@ export function summarize(impacts: Impact[], now: number): Summary {
   const heads = others.filter((impact) => !isSmallShift(impact) || impact === small[0]);
 
   const weights = heads.map(weightOf);
-  const firsts = heads.filter(
-    (impact, index) =>
-      rankOf(impact) <= WEIGHTIEST_FIRST.indexOf('rest') && weights.indexOf(weightOf(impact)) === index,
-  );
-  const conditional = heads.filter(({ needsOthers }) => needsOthers);
-  const shown = new Set([...firsts, ...conditional]);
-  for (const impact of heads) if (shown.size < LINES_AT_FIRST) shown.add(impact);
+  const firstsDownTo = (weight: Weight) =>
+    heads.filter(
+      (impact, index) =>
+        rankOf(impact) <= WEIGHTIEST_FIRST.indexOf(weight) && weights.indexOf(weightOf(impact)) === index,
+    );
+  const neverFolded = new Set([
+    ...firstsDownTo('slightlyEarlierStart'),
+    ...heads.filter(({ needsOthers }) => needsOthers),
+  ]);
+  const foldable = [...new Set([...firstsDownTo('rest'), ...heads])].filter((impact) => !neverFolded.has(impact));
 
-  const toLine = (impact: Impact): SummaryLine =>
-    small.length > 1 && impact === small[0] ? [...small].sort((a, b) => a.fromMs - b.fromMs) : impact;
-  return { lead, shown: heads.filter((impact) => shown.has(impact)).map(toLine), lines: heads.map(toLine) };
+  const sharedLine = [...small].sort((a, b) => a.fromMs - b.fromMs);
+  const toLine = (impact: Impact): SummaryLine => (small.length > 1 && impact === small[0] ? sharedLine : impact);
+  return { lead, lines: heads.map(toLine), neverFolded: [...neverFolded].map(toLine), foldable: foldable.map(toLine) };
 }
 
 const TURN_UP_KINDS: Impact['kind'][] = ['callOut', 'dutyAdded', 'dutyRemoved'];
@@ -152,7 +157,7 @@ const isVital = (impact: Impact) =>
     ? callsOf(impact.duty).includes(impact.after) && isEarlierStart(impact)
     : VITAL_KINDS.includes(impact.kind);
 
-const saysWhenToTurnUp = (impact: Impact) =>
+export const saysWhenToTurnUp = (impact: Impact) =>
   impact.kind === 'shift' ? impact.edge === 'start' : TURN_UP_KINDS.includes(impact.kind);
 
 /** A date's marker: the lead among what concerns it, then its weightiest new time and whatever else is vital. */

@@ -1,4 +1,4 @@
-import type { ScheduleChange } from '@crewsched/core';
+import { mostUrgentFirst, type ScheduleChange } from '@crewsched/core';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,29 +8,42 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRoster } from '@/hooks/useRoster';
 import { useSyncFailure } from '@/hooks/useSync';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
-import { selectPending } from '@/lib/rosterViews';
+import { selectContext, selectPending } from '@/lib/rosterViews';
+import { useNow } from '@/stores/clock';
 import { space } from '@/theme';
 import { ChangeCard } from './ChangeCard';
 import { useChangeHistory } from './useChange';
+import { useIsUnread } from './useSeen';
 
-type Item = ScheduleChange | 'toApprove' | 'nonePending' | 'history';
+type Item = ScheduleChange | 'toApprove' | 'withdrawnSince' | 'nonePending' | 'history';
+
+const section = (title: Item, changes: ScheduleChange[]) => (changes.length ? [title, ...changes] : []);
 
 const styles = StyleSheet.create({ title: { paddingVertical: space.sm } });
 
 export function ChangeListScreen() {
   const { t } = useTranslation();
   const roster = useRoster();
-  const pending = selectPending(roster);
+  const pending = mostUrgentFirst(selectPending(roster), useNow(), selectContext(roster));
+  const isUnread = useIsUnread();
   const isDownloaded = roster.changes !== undefined;
   const failed = useSyncFailure() !== null;
   const { history, hasOlder, loadOlder, loadingOlder, olderError } = useChangeHistory();
   const pull = usePullToRefresh();
   const underTabBar = useUnderTabBar();
-  const items: Item[] = [pending.length ? 'toApprove' : 'nonePending', ...pending];
-  if (history.length) items.push('history', ...history);
+  const withdrawn = history.filter(isUnread);
+  const items: Item[] = [
+    ...section('toApprove', pending),
+    ...section('withdrawnSince', withdrawn),
+    ...(pending.length || withdrawn.length ? [] : ['nonePending' as const]),
+    ...section(
+      'history',
+      history.filter((change) => !withdrawn.includes(change)),
+    ),
+  ];
 
   function renderItem({ item }: { item: Item }) {
-    if (typeof item === 'object') return <ChangeCard change={item} />;
+    if (typeof item === 'object') return <ChangeCard change={item} isFirst={item === pending[0]} />;
     if (item === 'nonePending')
       return <Empty icon="done" title={t('changes.nonePending')} hint={t('changes.nonePendingHint')} />;
     return (

@@ -1,35 +1,23 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ChangeActions } from '@/components/approval/ChangeActions';
-import { SyncBanners } from '@/components/schedule/SyncBanners';
 import { ZoneSelector } from '@/components/schedule/ZoneSelector';
-import { BackHeader, Failed, Loading, Page, Text, layout } from '@/components/ui';
+import { BackHeader, Failed, Loading, Page } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { hasStatus } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
 import { useToday } from '@/stores/clock';
-import { ChangeStanding } from './ChangeStanding';
-import { Comparison } from './Comparison';
-import { ImpactSummary } from './ImpactSummary';
-import { useChange, useReview } from './useChange';
+import { ChangeReview } from './ChangeReview';
+import { useChange } from './useChange';
+import { useMarkSeen } from './useSeen';
 
-function Review({ change }: { change: ScheduleChange }) {
-  const { t } = useTranslation();
-  const { dates, summary, reader } = useReview(change);
-  const header = (
-    <View style={layout.stack}>
-      <SyncBanners />
-      <ChangeStanding change={change} />
-      {change.reason ? <Text>{t('changes.reason', { reason: change.reason })}</Text> : null}
-      <ImpactSummary summary={summary} reader={reader} />
-    </View>
-  );
+function OpenChange({ change, latestId = change.id }: { change: ScheduleChange; latestId?: string }) {
+  useMarkSeen(change);
   return (
     <>
-      <Comparison days={dates} summary={header} />
-      <ChangeActions change={change} />
+      <ChangeReview change={change} />
+      <ChangeActions change={latestId === change.id ? change : { ...change, supersededBy: latestId }} />
     </>
   );
 }
@@ -38,7 +26,7 @@ export function ChangeScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { change, error, retry } = useChange(id);
+  const { change, latestId, error, retry } = useChange(id);
   if (!change && hasStatus(error, 404)) return <Redirect href={routes.changes} />;
   return (
     <Page>
@@ -49,7 +37,7 @@ export function ChangeScreen() {
         <ZoneSelector />
       </BackHeader>
       {change ? (
-        <Review key={change.id} change={change} />
+        <OpenChange key={change.id} change={change} latestId={latestId} />
       ) : error ? (
         <Failed error={error} onRetry={retry} />
       ) : (

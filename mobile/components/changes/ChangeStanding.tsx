@@ -1,51 +1,58 @@
-import { isOverdue, type ScheduleChange } from '@crewsched/core';
+import { answerDueMs, areDaysOver, isOverdue, toInstant, type ScheduleChange } from '@crewsched/core';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Tag, Text, layout } from '@/components/ui';
+import { Text, layout } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
-import { joinFacts, officeTimeLabel } from '@/lib/format';
+import { minutesUntil, waitLabel } from '@/lib/format';
 import { selectContext } from '@/lib/rosterViews';
 import { useNow } from '@/stores/clock';
-import { useZoneMode } from '@/stores/preferences';
+import type { ToneName } from '@/theme';
+import { standingOf } from './standing';
+import { useStampText } from './useStampText';
 
-const TONES = { pending: 'warning', approved: 'accent', replaced: 'muted', withdrawn: 'muted' } as const;
+const TONES = {
+  pending: 'warning',
+  approved: 'accent',
+  recorded: 'info',
+  replaced: 'muted',
+  withdrawn: 'muted',
+} as const;
 
-function standingOf({ status, supersededBy }: ScheduleChange): keyof typeof TONES {
-  if (status === 'SUPERSEDED') return supersededBy ? 'replaced' : 'withdrawn';
-  return status === 'PENDING' ? 'pending' : 'approved';
-}
-
-/** A change's status, with the time that goes with it and who issued it. */
+/** "Pending · answer in 1 h 50 min" */
 export function ChangeStanding({ change }: { change: ScheduleChange }) {
   const { t } = useTranslation();
   const now = useNow();
-  const mode = useZoneMode();
+  const stamp = useStampText();
   const context = selectContext(useRoster());
   const standing = standingOf(change);
-  const when = change.approvedAt
-    ? officeTimeLabel(t, change.approvedAt, mode)
-    : standing === 'pending' &&
-      change.respondBy &&
-      t('changes.answerBy', { time: officeTimeLabel(t, change.respondBy, mode) });
+  const settledAt = change.approvedAt ?? change.recordedAt;
+
+  const facts: [string, ToneName][] = [[t(`changes.${standing}`), TONES[standing]]];
+  if (settledAt) facts.push([stamp(settledAt), 'muted']);
+  if (standing === 'pending') {
+    const isLate = isOverdue(change, now, context);
+    if (isLate) facts.push([t('changes.overdue'), 'danger']);
+    if (areDaysOver(change, now, context)) facts.push([t('changes.daysOver'), 'muted']);
+    else if (!isLate) {
+      const length = waitLabel(t, minutesUntil(toInstant(answerDueMs(change, context)), now));
+      facts.push([t('changes.answerIn', { length }), 'muted']);
+    }
+  }
   return (
-    <View style={layout.tightStack}>
-      <View style={layout.wrap}>
-        <Tag
-          label={t(`changes.${standing}`)}
-          tone={TONES[standing]}
-          icon={standing === 'approved' ? 'done' : undefined}
-        />
-        {isOverdue(change, now, context) && <Tag label={t('changes.overdue')} tone="danger" icon="warning" />}
-        {when ? <Text kind="small">{when}</Text> : null}
-      </View>
-      <View style={layout.wrap}>
-        <Text kind="small" tone="muted">
-          {joinFacts([change.issuedBy, change.desk !== change.issuedBy && change.desk])}
-        </Text>
-        <Text kind="small" tone="muted">
-          {t('changes.issued', { time: officeTimeLabel(t, change.issuedAt, mode) })}
-        </Text>
-      </View>
+    <View testID="standing" style={[layout.wrap, layout.shrink]}>
+      {facts.map(([text, tone], index) => (
+        <Fragment key={index}>
+          {index > 0 && (
+            <Text aria-hidden kind="label" tone="muted">
+              ·
+            </Text>
+          )}
+          <Text kind="label" tone={tone}>
+            {text}
+          </Text>
+        </Fragment>
+      ))}
     </View>
   );
 }

@@ -1,61 +1,56 @@
-import { SIDES, type DateComparison } from '@crewsched/core';
+import type { DateComparison } from '@crewsched/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, IconButton, Text, layout } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Banner, layout } from '@/components/ui';
 import { joinFacts, rangeLabel } from '@/lib/format';
 import { useToday } from '@/stores/clock';
-import { space, themedStyles } from '@/theme';
-import { Pair } from './cells';
+import { space } from '@/theme';
 import { DayPairs } from './DayPairs';
 import { foldUnchanged, type ComparisonItem } from './folding';
+import { Stepper } from './Stepper';
+import { useStepping } from './useStepping';
 
 /** Fewer differing days than this fit a screen or two, and need no stepper. */
 const STEPPER_FROM = 3;
 
+export const isLong = (days: DateComparison[]) => days.filter(({ differs }) => differs).length >= STEPPER_FROM;
+
 /** A week's change is drawn whole, so that find-in-page and screen readers reach all of it. */
-const DRAWN_WHOLE = { days: 7, px: 2400 };
+const DRAWN_WHOLE = { days: 7, px: 3600 };
 
-const useStyles = themedStyles((palette) => ({
+const NO_ITEMS: ComparisonItem[] = [];
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm, paddingBottom: space.sm },
   fold: { paddingBottom: space.lg },
-  titles: { paddingVertical: space.sm, backgroundColor: palette.page },
-  pinned: { position: 'absolute', top: 0, left: 0, right: 0, borderBottomWidth: 1, borderColor: palette.line },
-  stepper: { borderTopWidth: 1, borderColor: palette.line },
-}));
+});
 
-function ColumnTitles({ pinned = false }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <View aria-hidden={pinned} style={[styles.titles, pinned && [layout.gutter, styles.pinned]]}>
-      <Pair>
-        {SIDES.map((side) => (
-          <Text key={side} kind="smallStrong" tone="muted" style={layout.fill}>
-            {t(`compare.${side}`)}
-          </Text>
-        ))}
-      </Pair>
-    </View>
-  );
+interface Props {
+  changeId: string;
+  days: DateComparison[];
+  /** The date whose unchanged first rows begin folded. */
+  leadInFoldedOn?: string;
+  /** What scrolls above the days. */
+  children: ReactNode;
 }
 
-export function Comparison({ days, summary }: { days: DateComparison[]; summary: ReactElement }) {
+export function Comparison({ changeId, days, leadInFoldedOn, children }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const today = useToday();
   const list = useRef<FlashListRef<ComparisonItem>>(null);
   const [opened, setOpened] = useState<string[]>([]);
-  const [step, setStep] = useState(-1);
-  const [pinned, setPinned] = useState(false);
-  const items = useMemo(() => foldUnchanged(days, opened), [days, opened]);
+  const [leadIn, setLeadIn] = useState<'folded' | 'open'>('folded');
+  const [summaryHeight, setSummaryHeight] = useState(0);
+  const [listHeight, setListHeight] = useState(0);
+  const items = foldUnchanged(days, opened);
+  const hasStepper = isLong(days);
+  // A long change paints its summary first.
+  const drawsDays = !hasStepper || listHeight > 0;
   const stops = items.flatMap((item, index) => ('differs' in item && item.differs ? index : []));
-
-  function stepTo(wanted: number) {
-    const next = Math.min(Math.max(wanted, 0), stops.length - 1);
-    setStep(next);
-    void list.current?.scrollToIndex({ index: stops[next] ?? 0, viewOffset: -space.huge });
-  }
+  const { step, stepTo, onScrolledTo } = useStepping(list, stops);
+  const toggleLeadIn = () => setLeadIn((state) => (state === 'open' ? 'folded' : 'open'));
 
   const renderItem = ({ item }: { item: ComparisonItem }) =>
     'hidden' in item ? (
@@ -72,45 +67,41 @@ export function Comparison({ days, summary }: { days: DateComparison[]; summary:
         />
       </View>
     ) : (
-      <DayPairs day={item} />
+      // The last day fills the list, so that every step can bring its day to the top.
+      <View style={hasStepper && item === days.at(-1) && { minHeight: listHeight }}>
+        <DayPairs
+          changeId={changeId}
+          day={item}
+          leadIn={item.date === leadInFoldedOn ? leadIn : undefined}
+          onToggleLeadIn={toggleLeadIn}
+        />
+      </View>
     );
 
   return (
     <>
-      <View style={layout.fill}>
+      <View style={layout.fill} onLayout={({ nativeEvent }) => setListHeight(nativeEvent.layout.height)}>
         <FlashList
           ref={list}
           testID="comparison"
           tabIndex={0}
-          data={items}
+          data={drawsDays ? items : NO_ITEMS}
+          // FlashList measures where its rows begin only as it draws, so it must draw whenever the summary grows.
+          extraData={summaryHeight}
           renderItem={renderItem}
           keyExtractor={(item) => item.date}
           getItemType={(item) => ('hidden' in item ? 'fold' : 'day')}
           drawDistance={stops.length <= DRAWN_WHOLE.days ? DRAWN_WHOLE.px : undefined}
           contentContainerStyle={layout.gutter}
-          onScroll={({ nativeEvent }) =>
-            setPinned(nativeEvent.contentOffset.y > (list.current?.getFirstItemOffset() ?? 0) - space.xxl)
-          }
+          onScroll={({ nativeEvent }) => onScrolledTo(nativeEvent.contentOffset.y)}
           ListHeaderComponent={
-            <>
-              {summary}
-              <ColumnTitles />
-            </>
+            <View style={styles.summary} onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
+              {children}
+            </View>
           }
         />
-        {pinned && <ColumnTitles pinned />}
       </View>
-      {stops.length >= STEPPER_FROM && (
-        <View style={[layout.row, layout.gutter, styles.stepper]}>
-          <Text kind="small" tone="muted" aria-live="polite" style={layout.fill}>
-            {step < 0
-              ? t('compare.differingDays', { value: stops.length })
-              : t('compare.step', { step: step + 1, value: stops.length })}
-          </Text>
-          <IconButton icon="up" tone="accent" label={t('compare.previous')} onPress={() => stepTo(step - 1)} />
-          <IconButton icon="down" tone="accent" label={t('compare.next')} onPress={() => stepTo(step + 1)} />
-        </View>
-      )}
+      {hasStepper && drawsDays && <Stepper days={days.filter(({ differs }) => differs)} step={step} onStep={stepTo} />}
     </>
   );
 }

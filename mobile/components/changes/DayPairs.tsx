@@ -1,63 +1,82 @@
-import { SIDES, staysDiffer, type DateComparison, type Side } from '@crewsched/core';
+import { SIDES, travels, type DateComparison } from '@crewsched/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
-import { idleStay, spillLabels } from '@/lib/dateText';
-import { fullDate, joinFacts } from '@/lib/format';
 import { selectContext } from '@/lib/rosterViews';
-import { stayLabel } from '@/lib/stepText';
 import { useZoneMode } from '@/stores/preferences';
 import { space } from '@/theme';
-import { Cell, CellText, Pair } from './cells';
-import { DutyPairs } from './DutyPairs';
+import { Pair } from './cells';
+import { leadInOf, rowsOf, type DateRow } from './dateRows';
+import { DayGlance } from './DayGlance';
+import { BlankCell, FieldsPair, HeadPair, StayPair } from './DutyPairs';
+import { JobPair } from './JobPair';
 
-const styles = StyleSheet.create({ day: { gap: space.xs, paddingBottom: space.lg }, duties: { gap: space.lg } });
+const styles = StyleSheet.create({
+  day: { gap: space.xs, paddingBottom: space.lg },
+  title: { flex: 1, paddingTop: space.xs, paddingHorizontal: space.sm },
+  laterDuty: { marginTop: space.sm },
+});
 
-export const DayPairs = memo(function DayPairs({ day: { date, duties, facts } }: { day: DateComparison }) {
+interface Props {
+  changeId: string;
+  day: DateComparison;
+  /** Set where the unchanged rows above the first difference would push it off the screen. */
+  leadIn?: 'folded' | 'open';
+  onToggleLeadIn(): void;
+}
+
+export const DayPairs = memo(function DayPairs({ changeId, day, leadIn, onToggleLeadIn }: Props) {
   const { t } = useTranslation();
   const mode = useZoneMode();
   const context = selectContext(useRoster());
-  const staysAlter = staysDiffer(idleStay(facts.before), idleStay(facts.after), context);
+  const shared = { day, mode, context };
+  const rows = rowsOf(day, context);
+  const unchanged = leadInOf(rows);
+  const fold = leadIn && {
+    label: t(unchanged.jobs.every(travels) ? 'compare.unchangedLegs' : 'compare.unchangedJobs', {
+      count: unchanged.jobs.length,
+    }),
+    isOpen: leadIn === 'open',
+    onToggle: onToggleLeadIn,
+  };
 
-  /** Where a side with no duty of its own leaves the person. */
-  function idleLines(side: Side) {
-    if (facts[side]?.duties) return undefined;
-    const stay = idleStay(facts[side]);
-    const { ending, beginning } = spillLabels(t, facts[side], mode, date);
-    const text = joinFacts([ending, stay && stayLabel(t, stay, context), beginning], '\n');
-    return text ? <CellText side={side} differs={staysAlter && stay !== undefined} text={text} /> : undefined;
-  }
-
-  function blankCell(side: Side) {
-    const lines = idleLines(side);
-    return (
-      <Cell key={side} tone={lines && (staysAlter ? 'warning' : 'muted')}>
-        {lines ?? (
-          <Text kind="small" tone="muted">
-            {t('blank.ready')}
-          </Text>
-        )}
-      </Cell>
-    );
+  function pairFor(row: DateRow, index: number) {
+    switch (row.kind) {
+      case 'head':
+        return (
+          <View key={index} style={index > 0 && styles.laterDuty}>
+            <HeadPair row={row} {...shared} />
+          </View>
+        );
+      case 'job':
+        return <JobPair key={index} changeId={changeId} row={row.row} duty={row.duty} date={day.date} mode={mode} />;
+      case 'fields':
+        return <FieldsPair key={index} row={row} {...shared} />;
+      case 'stay':
+        return <StayPair key={index} row={row} {...shared} />;
+    }
   }
 
   return (
-    <View testID={`compare-${date}`} style={styles.day}>
-      <Text kind="subheading" role="heading" aria-level={2}>
-        {fullDate(t, date)}
-      </Text>
-      {duties.length === 0 && <Pair>{SIDES.map(blankCell)}</Pair>}
-      <View style={styles.duties}>
-        {duties.map((duty, index) => (
-          <DutyPairs
-            key={index}
-            {...{ date, duty, facts, mode, context, idleLines }}
-            blankCell={(side) => index === 0 && duties.every((other) => !other[side]) && blankCell(side)}
-          />
+    <View testID={`compare-${day.date}`} style={styles.day}>
+      <DayGlance fold={fold} {...shared} />
+      <Pair>
+        {SIDES.map((side) => (
+          <Text key={side} kind="label" tone="muted" style={styles.title}>
+            {t(`compare.${side}`)}
+          </Text>
         ))}
-      </View>
+      </Pair>
+      {rows.length === 0 && (
+        <Pair>
+          {SIDES.map((side) => (
+            <BlankCell key={side} side={side} {...shared} />
+          ))}
+        </Pair>
+      )}
+      {rows.slice(leadIn === 'folded' ? unchanged.rows : 0).map(pairFor)}
     </View>
   );
 });

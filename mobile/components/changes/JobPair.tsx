@@ -14,25 +14,39 @@ import {
 } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CodeChip } from '@/components/schedule/CodeChip';
 import { FlightLink } from '@/components/schedule/FlightLink';
 import { Text, layout } from '@/components/ui';
 import { fullDate, offsetLabel, zonesOfJob } from '@/lib/format';
 import { asSentences, spokenJob } from '@/lib/speech';
 import { space, textScale } from '@/theme';
-import { Cell, Pair, Value, marks } from './cells';
+import { Cell, Pair, Value, marks, toneOf } from './cells';
+import { isForeignClock } from './fieldText';
 
-const TONES = { same: 'muted', changed: 'warning', added: 'accent', removed: 'danger', moved: 'info' } as const;
-
-/** Of "10:00 – 11:35" at the usual text size. */
+/** Of "10:00 – 11:35" in small text of the usual size. */
 const TIMES_WIDTH = 80;
 
+/** A narrower screen has no room for large times beside the job's code. */
+const LARGE_TIMES_FROM = 375;
+
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginHorizontal: -space.xs },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.hair,
+    marginHorizontal: -space.xs,
+  },
   // With large text the job no longer fits beside its code, and moves below it.
-  job: { justifyContent: 'center', flexGrow: 1, flexShrink: 1, flexBasis: TIMES_WIDTH * textScale },
-  verdict: { marginRight: space.xs },
+  job: {
+    justifyContent: 'center',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: TIMES_WIDTH * textScale,
+  },
+  roomy: { columnGap: space.xs + space.hair },
+  title: { columnGap: space.hair, paddingRight: space.xs },
   times: { letterSpacing: -0.3 },
 });
 
@@ -54,6 +68,7 @@ function extraLines(t: TFunction, job: Job, side: Side, differing: JobField[]): 
 }
 
 interface SideProps {
+  changeId: string;
   row: JobRow;
   duty: DutyComparison;
   side: Side;
@@ -61,12 +76,13 @@ interface SideProps {
   mode: ZoneMode;
 }
 
-function JobSide({ row, duty, side, date, mode }: SideProps) {
+function JobSide({ changeId, row, duty, side, date, mode }: SideProps) {
   const { t } = useTranslation();
+  const hasLargeTimes = useWindowDimensions().width >= LARGE_TIMES_FROM * textScale;
   const item = row[side];
   if (!item) return <Cell />;
   const { job } = item;
-  const tone = TONES[row.kind];
+  const tone = toneOf(row.kind, side);
   const differs = (field: JobField) => row.fields.includes(field);
   const value = (field: JobField, text: string) => (
     <Value side={side} differs={differs(field)}>
@@ -81,44 +97,51 @@ function JobSide({ row, duty, side, date, mode }: SideProps) {
     : (row.kind === 'removed' || row.kind === 'added' || (row.kind === 'changed' && side === 'after')) &&
       t(`compare.${row.kind}`);
   const gone = row.kind === 'removed' && marks.before;
+  const ink = gone ? tone : row.kind === 'same' ? 'muted' : 'plain';
   const extras = extraLines(t, job, side, row.fields);
   const label = asSentences(t, [t(`compare.${side}`), verdict, spokenJob(t, job, mode, item.date), ...extras]);
+  const hasNumber = job.flightNo !== null || differs('flightNo');
+  const route = (
+    <Text kind="small" tone={ink} style={gone}>
+      {value('depAirport', job.depAirport)}
+      {(job.arrAirport !== job.depAirport || differs('arrAirport')) && (
+        <>
+          {'\u00a0→ '}
+          {value('arrAirport', job.arrAirport)}
+        </>
+      )}
+    </Text>
+  );
   return (
     <Cell tone={isElsewhere ? undefined : tone}>
-      <View style={styles.columns}>
+      <View style={[styles.columns, hasLargeTimes && styles.roomy]}>
         <CodeChip kind="JOB" code={job.jobCode} textStyle={differs('jobCode') ? marks[side] : undefined} />
-        <FlightLink job={job} label={label} style={[layout.tall, styles.job]}>
-          <View style={[layout.wrap, layout.spread]}>
-            {(job.flightNo !== null || differs('flightNo')) && (
-              <Text kind="smallStrong" style={gone}>
+        <FlightLink job={job} from={{ changeId, side }} label={label} style={[layout.tall, styles.job]}>
+          <View style={[layout.wrap, layout.spread, styles.title]}>
+            {hasNumber ? (
+              <Text kind="smallStrong" tone={ink} style={gone}>
                 {value('flightNo', job.flightNo ?? t('compare.none'))}
               </Text>
+            ) : (
+              route
             )}
             {verdict ? (
-              <Text kind="tiny" tone={tone} style={styles.verdict}>
+              <Text kind="tiny" tone={tone}>
                 {verdict}
               </Text>
             ) : null}
           </View>
-          <Text kind="small" style={gone}>
-            {value('depAirport', job.depAirport)}
-            {(job.arrAirport !== job.depAirport || differs('arrAirport')) && (
-              <>
-                {'\u00a0→ '}
-                {value('arrAirport', job.arrAirport)}
-              </>
-            )}
-          </Text>
-          <Text kind="smallStrong" style={[styles.times, gone]}>
+          {hasNumber && route}
+          <Text kind={hasLargeTimes ? 'subheading' : 'smallStrong'} tone={ink} style={[styles.times, gone]}>
             {value('startUtc', time(jobStart(job)))} – {value('endUtc', time(jobEnd(job)))}
           </Text>
-          {mode === 'LCL' && (
+          {[jobStart(job), jobEnd(job)].some((moment) => isForeignClock(moment, mode)) && (
             <Text kind="tiny" tone="muted">
               {zonesOfJob(t, job)}
             </Text>
           )}
           {job.place !== null && !differs('place') && (
-            <Text kind="small" style={gone}>
+            <Text kind="small" tone={ink} style={gone}>
               {job.place}
             </Text>
           )}

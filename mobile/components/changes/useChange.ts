@@ -1,29 +1,46 @@
-import { SETTLED_CHANGES_KEPT, monthOf, summarize, type ScheduleChange } from '@crewsched/core';
+import { SETTLED_CHANGES_KEPT, monthOf, successionOf, summarize, type ScheduleChange } from '@crewsched/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useMonthsAround, useRoster } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
 import { dateNamer, type Reader } from '@/lib/impactText';
 import { selectContext, selectReview } from '@/lib/rosterViews';
-import { changeQuery, historyCursorAfter, olderChangesQuery } from '@/services/queries/changes';
+import { changeQuery, historyCursorAfter, latestReplacementQuery, olderChangesQuery } from '@/services/queries/changes';
 import { useClock } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 
-/** Pending and recent changes come with the roster, so they open offline. Older ones are fetched. */
+/**
+ * Pending and recent changes come with the roster, so they open offline. Older ones are fetched.
+ * `latestId` is that of the last in the line of changes that have replaced it.
+ */
 export function useChange(id: string) {
-  const kept = useRoster().changes?.find((change) => change.id === id);
-  const { data, error, refetch } = useQuery({ ...changeQuery(useSession(), id), enabled: !kept });
-  return { change: kept ?? data, error, retry: () => void refetch() };
+  const session = useSession();
+  const held = useRoster().changes ?? [];
+  const kept = held.find((change) => change.id === id);
+  const { data, error, refetch } = useQuery({ ...changeQuery(session, id), enabled: !kept });
+  const change = kept ?? data;
+  const lastHeld = change && successionOf(change, held).at(-1);
+  const missingId = lastHeld?.supersededBy ?? undefined;
+  const beyond = useQuery({ ...latestReplacementQuery(session, missingId ?? ''), enabled: missingId !== undefined });
+  return {
+    // Shown any sooner, an old change would lead to another that has been replaced.
+    change: kept ?? (beyond.isLoading && !beyond.isFetched ? undefined : data),
+    latestId: missingId ? (beyond.data ?? missingId) : lastHeld?.id,
+    error,
+    retry: () => void refetch(),
+  };
+}
+
+export function useReader(range: Pick<ScheduleChange, 'fromDate' | 'toDate'>, now: number | undefined): Reader {
+  const { t } = useTranslation();
+  return { mode: useZoneMode(), context: selectContext(useRoster()), now, nameDate: dateNamer(t, range) };
 }
 
 export function useReview(change: ScheduleChange) {
-  const { t } = useTranslation();
-  const roster = useRoster();
-  const mode = useZoneMode();
   const now = useClock((clock) => (change.status === 'PENDING' ? clock.now : undefined));
   useMonthsAround(monthOf(change.fromDate));
-  const { dates, impacts } = selectReview(roster, change);
-  const reader: Reader = { mode, context: selectContext(roster), now, nameDate: dateNamer(t, change) };
+  const { dates, impacts } = selectReview(useRoster(), change);
+  const reader = useReader(change, now);
   // A settled change is summed up as it stood when it was issued.
   return { dates, reader, summary: summarize(impacts, now ?? Date.parse(change.issuedAt)) };
 }

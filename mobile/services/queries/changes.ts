@@ -15,6 +15,17 @@ export const changeQuery = ({ api }: Session, id: string) =>
     ...NOT_KEPT,
   });
 
+export const heldChange = ({ cache }: Session, id: string) =>
+  cache.getQueryData(documentKey('changes'))?.find((change) => change.id === id);
+
+async function latestFrom(session: Session, id: string): Promise<string> {
+  const { supersededBy } = heldChange(session, id) ?? (await session.api.request<ScheduleChange>(changePath(id)));
+  return supersededBy ? latestFrom(session, supersededBy) : id;
+}
+
+export const latestReplacementQuery = (session: Session, id: string) =>
+  queryOptions({ queryKey: [...LOOKUPS_KEY, 'latest', id], queryFn: () => latestFrom(session, id), ...NOT_KEPT });
+
 export const historyCursorAfter = (page: ScheduleChange[]) => page[SETTLED_CHANGES_KEPT - 1]?.id;
 
 /** Settled changes that are older than the one named. */
