@@ -1,5 +1,3 @@
-import { en } from '../mobile/locales/en';
-import { ja } from '../mobile/locales/ja';
 import {
   button,
   doubleTextSize,
@@ -13,6 +11,7 @@ import {
   upload,
 } from './support';
 import { publishNotice, push, scriptPush, startChat } from './support/messaging';
+import { en, ja } from './support/words';
 
 const LOOKS = [
   {

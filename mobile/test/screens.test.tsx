@@ -84,7 +84,7 @@ test('a change arrives, is compared side by side, and is approved', async () => 
   fireEvent.changeText(screen.getByLabelText('Crew-system password'), PASSWORD);
   await press('Confirm');
   await press('View schedule');
-  await waitFor(() => expect(screen.getByTestId(`day-${tomorrow}`)).toHaveTextContent(/08:30 – 10:05/));
+  await waitFor(() => expect(screen.getByTestId(`day-${tomorrow}`)).toHaveTextContent(/08:30 HND.*10:05 CTS/));
   expect(screen.queryByTestId('badge-changes')).toBeNull();
 });
 
