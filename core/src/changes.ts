@@ -2,20 +2,28 @@
 import { contentDiffers, jobContent } from './content';
 import type { RosterContext } from './context';
 import type { DutyDay, ScheduleChange } from './contract';
-import { addDays, datesIn, jstMidnight } from './dates';
+import { DAY_MS, datesIn, jstMidnight } from './dates';
 import { daysByDate, rangeOf, type ChangeContent } from './days';
-import { dutiesIn, type Step } from './duty';
+import { boundsOf, dutiesIn, type Step } from './duty';
 
-function alteredDates(change: ChangeContent) {
+function datesOf(change: ChangeContent) {
   const before = daysByDate(change.before);
   const after = daysByDate(change.after);
-  return datesIn(rangeOf(change))
-    .map((date) => ({ date, before: before.get(date) ?? [], after: after.get(date) ?? [] }))
-    .filter((sides) => contentDiffers(sides.before, sides.after));
+  return datesIn(rangeOf(change)).map((date) => ({
+    date,
+    before: before.get(date) ?? [],
+    after: after.get(date) ?? [],
+  }));
 }
+type DateOfChange = ReturnType<typeof datesOf>[number];
+
+const isAltered = ({ before, after }: DateOfChange) => contentDiffers(before, after);
 
 /** Leaves out the dates inside its range that stay as they are. */
-export const datesAlteredBy = (change: ChangeContent) => alteredDates(change).map(({ date }) => date);
+export const datesAlteredBy = (change: ChangeContent) =>
+  datesOf(change)
+    .filter(isAltered)
+    .map(({ date }) => date);
 
 type DutyStep = Step & { day: DutyDay };
 
@@ -33,21 +41,22 @@ const missingFrom = (others: DutyStep[], steps: DutyStep[]) =>
   steps.filter((step) => !others.some((other) => isSameStep(step, other)));
 
 /** The times of the steps that only one side has. A date that differs with no such step does so from its beginning. */
-function momentsAlteredBy(change: ChangeContent, context: RosterContext): number[] {
+function momentsAlteredOn(sides: DateOfChange, context: RosterContext): number[] {
+  if (!isAltered(sides)) return [];
   const stepsIn = (days: DutyDay[]) =>
     dutiesIn(days, context).flatMap(({ day, steps }) => steps.map((step) => ({ ...step, day })));
-  return alteredDates(change).flatMap(({ date, ...days }) => {
-    const before = stepsIn(days.before);
-    const after = stepsIn(days.after);
-    const altered = [...missingFrom(after, before), ...missingFrom(before, after)];
-    return altered.length ? altered.map(({ epochMs }) => epochMs) : jstMidnight(date);
-  });
+  const before = stepsIn(sides.before);
+  const after = stepsIn(sides.after);
+  const altered = [...missingFrom(after, before), ...missingFrom(before, after)];
+  return altered.length ? altered.map(({ epochMs }) => epochMs) : [jstMidnight(sides.date)];
 }
 
 function daysEndMs({ before, after, toDate }: ChangeContent, context: RosterContext): number {
-  const duties = dutiesIn([...before, ...after], context);
+  const lastDateBegins = jstMidnight(toDate);
+  const lastDays = [...before, ...after].filter((day) => (boundsOf(day)?.endMs ?? 0) >= lastDateBegins);
+  const duties = dutiesIn(lastDays, context);
   const endsFree = !duties.some(({ day }) => day.date === toDate);
-  return Math.max(jstMidnight(addDays(toDate, endsFree ? 1 : 0)), ...duties.map(({ end }) => end.epochMs));
+  return Math.max(endsFree ? lastDateBegins + DAY_MS : 0, ...duties.map(({ end }) => end.epochMs));
 }
 
 /** Every duty on both sides has ended. A last date with no duty lasts until midnight JST. */
@@ -56,8 +65,14 @@ export const areDaysOver = (change: ChangeContent, now: number, context: RosterC
 
 /** The first moment that it alters and that was still ahead when it was issued. Failing that, the end of its days. */
 function takesEffectMs(change: ScheduleChange, context: RosterContext): number {
-  const ahead = momentsAlteredBy(change, context).filter((epochMs) => epochMs > Date.parse(change.issuedAt));
-  return ahead.length ? Math.min(...ahead) : daysEndMs(change, context);
+  const issuedMs = Date.parse(change.issuedAt);
+  let first = Infinity;
+  for (const sides of datesOf(change)) {
+    // A duty may begin the day before its date, with standby or a pick-up.
+    if (first < jstMidnight(sides.date) - DAY_MS) break;
+    first = Math.min(first, ...momentsAlteredOn(sides, context).filter((epochMs) => epochMs > issuedMs));
+  }
+  return first < Infinity ? first : daysEndMs(change, context);
 }
 
 /** When an answer is due, in epoch milliseconds: the deadline, or with none, when the change takes effect. */

@@ -53,6 +53,14 @@ test.each([
   expect(toInstant(answerDueMs(pending, context))).toBe(at(10, due));
 });
 
+test("the first moment may be the next date's, and may follow dates that were over when it was issued", () => {
+  const earlyPickup = duty(11, ['CS106 HND 01:30 LAX 11:30'], { pickupUtc: at(10, '23:00') });
+  const pending = change([off(5), off(10), off(11), off(20)], [duty(5, [A]), leave(10), earlyPickup, duty(20, [A])], {
+    issuedAt: at(10, '12:00'),
+  });
+  expect(toInstant(answerDueMs(pending, context))).toBe(at(10, '23:00'));
+});
+
 test.each([
   ['the later of the two releases', [sapporo], [diverted], '14:40'],
   ['a release after midnight', [off(10)], [duty(10, ['CS106 HND 22:55 LAX 32:55'])], '33:25'],
