@@ -467,9 +467,14 @@ for (const { name, words, use, large } of [
       }
       if (large) await doubleTextSize(page);
       await launch(`/changes/${changeId}`);
+      await button(page, words.approval.approve).click();
+      await page.getByLabel(words.approval.password).fill('wrong');
+      await page.keyboard.press('Enter');
+      await check(words.approval.notApproved);
+      await expect(page.getByText(words.approval.wrong_other.replace('{{count}}', '2'))).toBeInViewport({ ratio: 1 });
+
       await page.route(/approve$/, (route) => route.abort(), { times: 1 });
       const closing = await holdReplies(page, /close-attempt$/);
-      await button(page, words.approval.approve).click();
       await page.getByLabel(words.approval.password).fill(PASSWORD);
       await page.keyboard.press('Enter');
       await check(words.approval.unconfirmed);

@@ -127,7 +127,7 @@ test.describe('flight status', () => {
 
     await desk.send([dayOff(NINTH)]);
     await expect(page.getByTestId('roster-note')).toHaveText('Change pendingStaff ask to take you off this flight.');
-    await expect(status).toContainText('read the pending change');
+    await expect(status).toContainText('See the pending change');
     await expect(status).not.toContainText('stands');
   });
 
@@ -226,6 +226,9 @@ for (const { name, use, large } of [
       await button(page, 'UTC').click();
       await expect(page.getByTestId('live-arrival')).toContainText('23:00 −1');
       await fontsLoaded(page);
+      const linesOf = (time: HTMLElement) =>
+        Math.round(time.offsetHeight / parseFloat(getComputedStyle(time).lineHeight));
+      expect(await page.getByTestId('departure').getByText('20:00').evaluate(linesOf)).toBe(1);
       await expectNothingCutOff(page);
       await expectAccessible(page);
     });

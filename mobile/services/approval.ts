@@ -137,6 +137,12 @@ export function takeClosedAttempt(session: Session, attempt: Attempt, closed: Cl
   );
 }
 
+/** For a change that neither the server nor the phone has any more, as after a restore. */
+export function forgetOrphanedAttempt(session: Session, { id, changeId }: Attempt): void {
+  if (keptChanges(session).some((change) => change.id === changeId)) return;
+  session.lockout.setState(({ open }) => ({ open: open.filter((attempt) => attempt.id !== id) }));
+}
+
 /** Brings the attempts and the tries into line with the phone's copy of the changes. */
 export async function matchKeptChanges(session: Session): Promise<void> {
   const { lockout } = session;

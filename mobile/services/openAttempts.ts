@@ -1,12 +1,12 @@
 // Finds out how each unanswered attempt at approval ended, whichever screen is open.
 import type { ClosedAttempt } from '@crewsched/core';
 import { QueriesObserver, QueryObserver, notifyManager, type QueryObserverOptions } from '@tanstack/react-query';
-import { ApiError } from '@/lib/apiError';
+import { ApiError, hasStatus } from '@/lib/apiError';
 import { apiUrl } from '@/lib/apiUrl';
 import { logError } from '@/lib/logError';
 import type { Attempt } from '@/stores/attempts';
 import { jsonOf } from './api';
-import { matchKeptChanges, takeClosedAttempt } from './approval';
+import { forgetOrphanedAttempt, matchKeptChanges, takeClosedAttempt } from './approval';
 import { changePath } from './queries/changes';
 import { SYNC_KEY, documentQuery } from './queries/roster';
 import { NOT_KEPT, rowNameOf } from './session/cache';
@@ -39,7 +39,10 @@ const requestClosing = ({ api }: Session, { id, changeId }: Attempt, cancelled: 
 const closingQuery = (session: Session, attempt: Attempt): QueryObserverOptions => ({
   queryKey: [...ATTEMPTS_KEY, attempt.id],
   async queryFn({ signal }) {
-    const closed = await requestClosing(session, attempt, signal);
+    const closed = await requestClosing(session, attempt, signal).catch((error: unknown) => {
+      if (hasStatus(error, 404)) forgetOrphanedAttempt(session, attempt);
+      throw error;
+    });
     await takeClosedAttempt(session, attempt, closed);
     return closed;
   },

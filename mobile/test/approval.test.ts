@@ -48,3 +48,13 @@ test('an attempt that was open at sign-out is closed by the next session', async
   stop();
   expect((await crew.post(`/changes/${changeId}/approve`, stillOnItsWay)).status).toBe(410);
 });
+
+test('an attempt on a change that the server has lost is not asked about for ever', async () => {
+  await pendingChange();
+  const session = currentSession();
+  await approveChange(session, 'CHG-LOST', PASSWORD);
+  expect(session.lockout.getState().open).toHaveLength(1);
+  const stop = followOpenAttempts(session);
+  await waitFor(() => expect(session.lockout.getState().open).toEqual([]), PATIENTLY);
+  stop();
+});

@@ -8,7 +8,7 @@ import { useSession } from '@/hooks/useSession';
 import { approveChange, cancelApproval } from '@/services/approval';
 import { useVerdict } from './useVerdict';
 import { VerdictCard } from './VerdictCard';
-import { lockedVerdict } from './verdicts';
+import { lockedVerdict, notApprovedVerdict } from './verdicts';
 
 interface Props {
   change: ScheduleChange;
@@ -50,11 +50,13 @@ export function PasswordForm({ change, summary, onClose }: Props) {
 
   const busy = state?.kind === 'sending';
   const lineTrouble = state?.kind === 'failed' || state?.kind === 'unconfirmed' ? verdict : undefined;
-  const news = tries.lockedForSec ? lockedVerdict(t, tries) : lineTrouble;
-  const newsTitle = news?.title;
+  const setback = tries.lockedForSec ? lockedVerdict(t, tries) : lineTrouble;
+  const news = setback ?? (state?.kind === 'wrongPassword' && notApprovedVerdict(t));
+  // The keyboard could hide the news, and only a wrong password needs more typing.
+  const setbackTitle = setback?.title;
   useEffect(() => {
-    if (newsTitle && Keyboard.isVisible()) Keyboard.dismiss();
-  }, [newsTitle]);
+    if (setbackTitle && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [setbackTitle]);
 
   return (
     <>

@@ -22,6 +22,8 @@ const doubt = (t: TFunction, ...lines: string[]): Verdict => ({
   lines,
 });
 
+export const notApprovedVerdict = (t: TFunction, ...lines: string[]) => refusal(t('approval.notApproved'), ...lines);
+
 export const offlineVerdict = (t: TFunction): Verdict => ({
   ...refusal(t('failure.unreachable'), t('approval.why.offline')),
   icon: 'offline',
@@ -36,10 +38,10 @@ export const lockedVerdict = (t: TFunction, { lockedForSec }: Tries): Verdict =>
 function passwordVerdict(t: TFunction, tries: Tries): Verdict {
   if (tries.lockedForSec) {
     const { title, lines } = lockedVerdict(t, tries);
-    return refusal(t('approval.notApproved'), title, ...lines);
+    return notApprovedVerdict(t, title, ...lines);
   }
   return tries.triesLeft < APPROVAL_TRIES
-    ? refusal(t('approval.notApproved'), t('approval.wrong', { count: tries.triesLeft }))
+    ? notApprovedVerdict(t, t('approval.wrong', { count: tries.triesLeft }))
     : refusal(t('approval.confirmAgain'));
 }
 
@@ -63,9 +65,9 @@ export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, of
     case 'withdrawn':
       return refusal(t(`changes.${state.kind}`), t(`approval.why.${state.kind}`));
     case 'superseded':
-      return refusal(t('approval.notApproved'), t('approval.why.superseded'));
+      return notApprovedVerdict(t, t('approval.why.superseded'));
     case 'cancelled':
-      return refusal(t('approval.notApproved'), t('approval.why.cancelled'));
+      return notApprovedVerdict(t, t('approval.why.cancelled'));
     case 'wrongPassword':
     case 'locked':
       return passwordVerdict(t, tries);

@@ -14,8 +14,11 @@ import { manualTextScale, space, themedStyles, type ToneName } from '@/theme';
 import { END_NAMES, type Ends } from './ends';
 import type { ShownLeg } from './findLeg';
 
-/** Below this width, at the normal text size, two times with day markers do not fit side by side. */
-const TWO_COLUMNS_FROM = 320;
+/** The screen that two times with day markers need side by side, at the normal text size. */
+const WIDTH_FOR_TWO = { title: 320, hero: 360 };
+
+/** Any larger, and one such time would break in two on the narrowest screen. */
+const TIME_SCALE = 1.75;
 
 const useStyles = themedStyles((palette) => ({
   pair: { flexDirection: 'row', gap: space.sm },
@@ -28,9 +31,9 @@ const useStyles = themedStyles((palette) => ({
   struck: { textDecorationLine: 'line-through' },
 }));
 
-function useFitsTwoColumns() {
+function useFitsTwo(kind: keyof typeof WIDTH_FOR_TWO) {
   const { width, fontScale } = useWindowDimensions();
-  return width >= TWO_COLUMNS_FROM * fontScale * manualTextScale;
+  return width >= WIDTH_FOR_TWO[kind] * fontScale * manualTextScale;
 }
 
 interface EndProps {
@@ -51,7 +54,8 @@ function End({ testID, end, label, place, moment, date, tone, voidedBy, remark }
   const { t } = useTranslation();
   const styles = useStyles();
   const mode = useZoneMode();
-  const twoColumns = useFitsTwoColumns();
+  const twoColumns = useFitsTwo('title');
+  const timeKind = useFitsTwo('hero') || !twoColumns ? 'hero' : 'title';
   const aligned = twoColumns && end === 'arrival' && styles.toRight;
   const spoken = asSentences(t, [label, place, spokenTime(t, moment, mode, date), remark, voidedBy]);
   return (
@@ -65,7 +69,12 @@ function End({ testID, end, label, place, moment, date, tone, voidedBy, remark }
           {place !== moment.airport && <Text kind="code" tone="muted">{` ${moment.airport}`}</Text>}
         </Text>
       ) : null}
-      <Text kind="hero" tone={voidedBy ? 'muted' : tone} style={voidedBy ? styles.struck : undefined}>
+      <Text
+        kind={timeKind}
+        maxScale={TIME_SCALE}
+        tone={voidedBy ? 'muted' : tone}
+        style={voidedBy ? styles.struck : undefined}
+      >
         <ClockTime moment={moment} mode={mode} date={date} />
       </Text>
       <Text kind="small" tone="muted" style={aligned}>
@@ -94,7 +103,7 @@ function Times({ ends, date, version = 'approved', news }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const context = selectContext(useRoster());
-  const twoColumns = useFitsTwoColumns();
+  const twoColumns = useFitsTwo('title');
   const pair = twoColumns ? styles.pair : layout.stack;
   const nameOf = inSameCity(ends.departure.airport ?? '', ends.arrival.airport ?? '', context) ? placeName : stopName;
   const hasLiveTimes = Boolean(news?.departure ?? news?.arrival);

@@ -17,7 +17,7 @@ function advice(t: TFunction, news: FlightNews, leg: ShownLeg, now: number, time
   const duty = boundsOf(leg.day);
   if (!duty || duty.endMs <= now || !isDisrupted(news)) return [];
   // To say that the approved report stands would contradict what staff now ask.
-  if (leg.pending) return [t('flight.newsMovesNothing')];
+  if (leg.pending) return [t('news.movesNothing')];
   const calls = callsStandLabel(t, leg.day, now, timeText);
   const isOffPlan = news.state === 'cancelled' || news.state === 'diverted';
   const dutyStands = isOffPlan || (!calls && duty.startMs > now) ? t('flight.dutyStands') : undefined;
