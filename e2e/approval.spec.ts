@@ -1,6 +1,4 @@
 import type { Page } from '@playwright/test';
-import en from '../mobile/locales/en/approval.json' with { type: 'json' };
-import ja from '../mobile/locales/ja/approval.json' with { type: 'json' };
 import {
   FEBRUARY,
   PASSWORD,
@@ -26,6 +24,7 @@ import {
   signOut,
   storedText,
 } from './support/steps';
+import { en, ja } from './support/words';
 
 const TENTH = '2027-02-10';
 
@@ -379,7 +378,9 @@ for (const { arrives, words } of [
     expect(await storedText(page)).not.toContain(PASSWORD);
 
     await page.goto('/changes');
+    await expect(card).toContainText('Not confirmed yet');
     await card.click();
+    await expect(page.getByTestId('standing').last()).toHaveText(/^Not confirmed yet/);
     await expectVerdict(page, 'Not confirmed yet');
 
     await page.unroute('**/api/**');

@@ -155,12 +155,15 @@ test.describe('from a change', () => {
     await ok(server.office.put(PATH, flightDetails(NINTH, { stdUtc: at('10:20') })));
     const { changeId } = await desk.send([flyingDay(NINTH, '08:30')]);
     const note = page.getByTestId('roster-note');
-    await launch(column(changeId, 'after'));
+    const inColumns = page.getByTestId('job-changed').getByText('CS053');
+    await launch(`/changes/${changeId}`);
+    await inColumns.nth(1).click();
     await expect(page.getByTestId('departure')).toContainText('HND08:30');
     await expect(note).toHaveText('Waiting for your approvalYour approved roster hasHND 10:00 JST → CTS 11:35 JST');
     await expect(page.getByTestId('record-note')).toContainText('HND 10:20 JST');
 
-    await page.goto(column(changeId, 'before'));
+    await button(page, 'Back').click();
+    await inColumns.first().click();
     await expect(page.getByTestId('departure')).toContainText('HND10:00');
     await expect(note).toHaveText('Change pendingStaff now ask forHND 08:30 JST → CTS 10:05 JST');
   });

@@ -60,7 +60,6 @@ export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, of
         ? { tone: 'warning', icon: 'done', title: t('approval.doneBeforeCancel'), lines: [t('approval.why.tooLate')] }
         : { tone: 'accent', icon: 'done', title: t('approval.done'), lines: [] };
     case 'recorded':
-      return refusal(t('approval.recorded'), t('approval.why.recorded'));
     case 'replaced':
     case 'withdrawn':
       return refusal(t(`changes.${state.kind}`), t(`approval.why.${state.kind}`));

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, layout } from '@/components/ui';
+import { useIsUnconfirmed } from '@/hooks/useIsUnconfirmed';
 import { useRoster } from '@/hooks/useRoster';
 import { minutesUntil, waitLabel } from '@/lib/format';
 import { selectContext } from '@/lib/rosterViews';
@@ -27,8 +28,9 @@ export function ChangeStanding({ change }: { change: ScheduleChange }) {
   const context = selectContext(useRoster());
   const standing = standingOf(change);
   const settledAt = change.approvedAt ?? change.recordedAt;
+  const name = t(useIsUnconfirmed(change) ? 'approval.unconfirmed' : `changes.${standing}`);
 
-  const facts: [string, ToneName][] = [[t(`changes.${standing}`), TONES[standing]]];
+  const facts: [string, ToneName][] = [[name, TONES[standing]]];
   if (settledAt) facts.push([stamp(settledAt), 'muted']);
   if (standing === 'pending') {
     const isLate = isOverdue(change, now, context);
