@@ -16,10 +16,17 @@ for (const { name, before, after, neighbour, now, lead, says = [], never, ...els
       await expect(page.getByTestId(`day-${feb(Number(day))}`).getByText(/^Change pending/)).toContainText(words);
     }
 
+    await page.setViewportSize({ width: 390, height: 844 });
     await page.getByRole('tab', { name: 'Changes' }).click();
     await page.getByTestId(`change-${changeId}`).getByText(lead).click();
     await expect(page.getByTestId('lead')).toHaveText(lead);
     for (const words of says) await expect(page.getByTestId('impact')).toContainText(words);
+    const differences = page
+      .getByTestId(/^(job-(?!same)|after-value)/)
+      .or(button(page.getByTestId('comparison'), 'AL'));
+    await expect(differences.first()).toBeInViewport();
+    for (const toggle of await page.getByTestId('impact').getByRole('button').all()) await toggle.click();
+    for (const words of elsewhere.saysExpanded ?? []) await expect(page.getByTestId('impact')).toContainText(words);
     if (never) await expect(page.getByTestId('impact')).not.toContainText(never);
     for (const [day, words] of Object.entries(elsewhere.afterColumn ?? {})) {
       const values = page.getByTestId(`compare-${feb(Number(day))}`).getByTestId('after-value');

@@ -79,8 +79,8 @@ test("a month's small shifts share a line, and hide neither the trip, the days o
   const lost = single.filter(({ kind, replaces }) => kind === 'dayOffLost' || replaces === 'OFF');
   expect(lead).toMatchObject({ kind: 'stayAdded', stay: { airport: 'LHR' } });
   expect(lost.flatMap(({ dates }) => dates)).toEqual([feb(12), feb(13), feb(14)]);
-  expect(kindsOf(neverFolded.flat())).toEqual(expect.arrayContaining(['dutyAdded', 'passportNeeded']));
-  expect(neverFolded.filter(Array.isArray)).toMatchObject([shifted.map((day) => ({ dates: [feb(day)], minutes: -5 }))]);
+  expect(kindsOf(neverFolded.flat())).toEqual(expect.arrayContaining(['dutyAdded', 'dayOffLost', 'passportNeeded']));
+  expect(lines.filter(Array.isArray)).toMatchObject([shifted.map((day) => ({ dates: [feb(day)], minutes: -5 }))]);
 });
 
 test('the approval sheet gives the true next report, which the change may leave as it is', () => {

@@ -28,6 +28,7 @@ export interface SummaryCase {
   lead: string;
   /** Without expanding the summary. */
   says?: string[];
+  saysExpanded?: string[];
   never?: RegExp;
   nextCall?: string;
   /** By day of February. */
@@ -55,8 +56,8 @@ export const DIVERSION: SummaryCase = {
     'CS625 goes to FUK, not KOJ, on Wed 10: 13:30 – 15:45 JST',
     'Removed on Wed 10: CS628 KOJ → HND',
     'You deadhead on CS246 on Thu 11',
-    'Hakata Station Hotel *4*',
   ],
+  saysExpanded: ['Hakata Station Hotel *4*'],
   never: /07:00/,
   nextCall: 'Your next report: Thu 11 Feb, 09:05 JST at FUK',
   markers: { 11: 'Report 15 min later on Thu 11: 09:05 JST at FUK' },
@@ -155,8 +156,8 @@ export const SUMMARY_CASES: SummaryCase[] = [
       'Day off lost on Fri 12: report 08:25 JST at HND',
       'Day off lost on Sat 13, Sun 14',
       'Passport now needed on Fri 12, Mon 15',
-      'Small shifts: report Wed 10, 08:55 JST (5 min earlier); report Thu 11, 08:55 JST',
     ],
+    saysExpanded: ['Small shifts: report Wed 10, 08:55 JST (5 min earlier); report Thu 11, 08:55 JST'],
   },
   {
     name: 'the next report is one that the change leaves alone',

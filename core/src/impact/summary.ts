@@ -118,9 +118,9 @@ export interface Summary {
   lead?: Impact;
   /** All but the lead, in order. */
   lines: SummaryLine[];
-  /** Those of them that show however little room there is. */
+  /** Those that show however little room there is. However many there are of one weight, they crowd out no other. */
   neverFolded: SummaryLine[];
-  /** The others, in the order in which they get room. However many there are of one weight, they crowd out no other. */
+  /** The others, in the order in which they get room. */
   foldable: SummaryLine[];
 }
 
@@ -131,16 +131,14 @@ export function summarize(impacts: Impact[], now: number): Summary {
   const heads = others.filter((impact) => !isSmallShift(impact) || impact === small[0]);
 
   const weights = heads.map(weightOf);
-  const firstsDownTo = (weight: Weight) =>
-    heads.filter(
-      (impact, index) =>
-        rankOf(impact) <= WEIGHTIEST_FIRST.indexOf(weight) && weights.indexOf(weightOf(impact)) === index,
-    );
+  const isFirstOfWeight = (impact: Impact) => heads[weights.indexOf(weightOf(impact))] === impact;
+  const downTo = (weight: Weight) => heads.filter((impact) => rankOf(impact) <= WEIGHTIEST_FIRST.indexOf(weight));
   const neverFolded = new Set([
-    ...firstsDownTo('slightlyEarlierStart'),
+    ...downTo('passport').filter((impact) => isFirstOfWeight(impact) || DATE_LIST_KINDS.includes(impact.kind)),
     ...heads.filter(({ needsOthers }) => needsOthers),
   ]);
-  const foldable = [...new Set([...firstsDownTo('rest'), ...heads])].filter((impact) => !neverFolded.has(impact));
+  const byNeed = new Set([...downTo('slightlyEarlierStart'), ...downTo('rest').filter(isFirstOfWeight), ...heads]);
+  const foldable = [...byNeed].filter((impact) => !neverFolded.has(impact));
 
   const sharedLine = [...small].sort((a, b) => a.fromMs - b.fromMs);
   const toLine = (impact: Impact): SummaryLine => (small.length > 1 && impact === small[0] ? sharedLine : impact);

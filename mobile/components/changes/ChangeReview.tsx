@@ -38,7 +38,7 @@ export function ChangeReview({ change }: { change: ScheduleChange }) {
     { width, height, barsHeight: top + bottom },
   );
   return (
-    <Comparison changeId={change.id} days={dates} leadInFoldedOn={shown.foldsLeadIn ? firstDay?.date : undefined}>
+    <Comparison change={change} days={dates} leadInFoldedOn={shown.foldsLeadIn ? firstDay?.date : undefined}>
       <SyncBanners />
       <ChangeSpotlight {...{ change, summary, reader, nextCall }} shown={shown.summaryLines} />
       <ReasonsCard change={change} since={since} shown={shown} />

@@ -5,6 +5,7 @@ import { Spotlight, Text } from '@/components/ui';
 import { useDeadlineText } from '@/hooks/useDeadlineText';
 import { plainSentence, type Reader } from '@/lib/impactText';
 import { space } from '@/theme';
+import { marks } from './cells';
 import { ChangeStanding } from './ChangeStanding';
 import { ImpactLine } from './ImpactLine';
 import { isVoid, standingOf } from './standing';
@@ -58,7 +59,7 @@ export function ChangeSpotlight({ change, summary, reader, nextCall, shown }: Pr
             </Text>
           </TitleRow>
           {isVoid(change) && (
-            <Text testID="lead" kind="small" tone="muted">
+            <Text testID="lead" kind="small" tone="muted" style={standing === 'withdrawn' && marks.before}>
               {lead}
             </Text>
           )}

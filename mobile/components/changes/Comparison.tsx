@@ -1,4 +1,4 @@
-import type { DateComparison } from '@crewsched/core';
+import type { DateComparison, ScheduleChange } from '@crewsched/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  changeId: string;
+  change: ScheduleChange;
   days: DateComparison[];
   /** The date whose unchanged first rows begin folded. */
   leadInFoldedOn?: string;
@@ -36,7 +36,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Comparison({ changeId, days, leadInFoldedOn, children }: Props) {
+export function Comparison({ change, days, leadInFoldedOn, children }: Props) {
   const { t } = useTranslation();
   const today = useToday();
   const list = useRef<FlashListRef<ComparisonItem>>(null);
@@ -70,7 +70,7 @@ export function Comparison({ changeId, days, leadInFoldedOn, children }: Props) 
       // The last day fills the list, so that every step can bring its day to the top.
       <View style={hasStepper && item === days.at(-1) && { minHeight: listHeight }}>
         <DayPairs
-          changeId={changeId}
+          change={change}
           day={item}
           leadIn={item.date === leadInFoldedOn ? leadIn : undefined}
           onToggleLeadIn={toggleLeadIn}

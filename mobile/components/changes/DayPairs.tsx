@@ -1,4 +1,4 @@
-import { SIDES, travels, type DateComparison } from '@crewsched/core';
+import { SIDES, travels, type DateComparison, type ScheduleChange } from '@crewsched/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,7 @@ import { leadInOf, rowsOf, type DateRow } from './dateRows';
 import { DayGlance } from './DayGlance';
 import { BlankCell, FieldsPair, HeadPair, StayPair } from './DutyPairs';
 import { JobPair } from './JobPair';
+import { isVoid } from './standing';
 
 const styles = StyleSheet.create({
   day: { gap: space.xs, paddingBottom: space.lg },
@@ -20,14 +21,14 @@ const styles = StyleSheet.create({
 });
 
 interface Props {
-  changeId: string;
+  change: ScheduleChange;
   day: DateComparison;
   /** Set where the unchanged rows above the first difference would push it off the screen. */
   leadIn?: 'folded' | 'open';
   onToggleLeadIn(): void;
 }
 
-export const DayPairs = memo(function DayPairs({ changeId, day, leadIn, onToggleLeadIn }: Props) {
+export const DayPairs = memo(function DayPairs({ change, day, leadIn, onToggleLeadIn }: Props) {
   const { t } = useTranslation();
   const mode = useZoneMode();
   const context = selectContext(useRoster());
@@ -51,7 +52,7 @@ export const DayPairs = memo(function DayPairs({ changeId, day, leadIn, onToggle
           </View>
         );
       case 'job':
-        return <JobPair key={index} changeId={changeId} row={row.row} duty={row.duty} date={day.date} mode={mode} />;
+        return <JobPair key={index} changeId={change.id} row={row.row} duty={row.duty} date={day.date} mode={mode} />;
       case 'fields':
         return <FieldsPair key={index} row={row} {...shared} />;
       case 'stay':
@@ -65,7 +66,7 @@ export const DayPairs = memo(function DayPairs({ changeId, day, leadIn, onToggle
       <Pair>
         {SIDES.map((side) => (
           <Text key={side} kind="label" tone="muted" style={styles.title}>
-            {t(`compare.${side}`)}
+            {t(side === 'after' && isVoid(change) ? 'compare.voidAfter' : `compare.${side}`)}
           </Text>
         ))}
       </Pair>

@@ -88,9 +88,12 @@ export function fitFirstScreen(t: TFunction, contents: Contents, screen: Screen)
   ) {
     for (const item of items.filter((candidate) => !shown.has(candidate))) {
       const height = heightOf(item);
-      if (height > room && when !== 'always') return;
-      room -= height;
-      shown.add(item);
+      if (height <= room || when === 'always') {
+        room -= height;
+        shown.add(item);
+      }
+      // A month's small shifts can be too long for any screen, and must not keep out what follows them.
+      if (!shown.has(item) && !Array.isArray(item)) return;
     }
   }
   show(summary.neverFolded, summaryHeight, 'always');
