@@ -377,6 +377,8 @@ for (const { arrives, words } of [
     await expect(button(page, 'Dismiss this message')).toHaveCount(0);
     expect(await storedText(page)).not.toContain(PASSWORD);
 
+    await page.goto('/');
+    await expect(page.getByTestId('schedule-list')).toContainText('Your approval is not confirmed yet');
     await page.goto('/changes');
     await expect(card).toContainText('Not confirmed yet');
     await card.click();

@@ -49,8 +49,11 @@ test('a launch, a change, an approval, 38 flights and ten network events each co
   ]);
 
   const marker = card(page, 9).getByText(/^Change pending/);
-  const change = () => desk.send([flyingDay(feb(9), '08:30')]).then(() => marker.click());
+  const change = () => desk.send([flyingDay(feb(9), '08:30')]).then(() => marker.waitFor());
   expect(await requestsDuring(page, change)).toEqual(['/sync']);
+
+  const reading = () => Promise.all([page.waitForResponse(/api\/sync/), marker.click()]);
+  expect(await requestsDuring(page, reading)).toEqual([expect.stringMatching(/seen$/), '/sync']);
 
   const approval = () => approveWith(page, PASSWORD).then(() => button(page, 'View schedule').click());
   expect(await requestsDuring(page, approval)).toEqual([expect.stringMatching(/approve$/), '/sync']);

@@ -11,7 +11,7 @@ const config: ExpoConfig = {
   name: process.env.CREWSCHED_APP_NAME ?? 'Crew Schedule',
   slug: 'crewsched',
   scheme: process.env.CREWSCHED_APP_SCHEME ?? 'crewsched',
-  version: '0.2.0',
+  version: '0.3.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {

@@ -42,11 +42,12 @@ export function newsFrom(status: FlightStatus, scheduledDeparture: Moment, sched
 
 export const newsOf = (job: Job) => job.status && newsFrom(job.status, jobStart(job), jobEnd(job));
 
+export const isOffPlan = ({ state }: FlightNews) => state === 'cancelled' || state === 'diverted';
+
 /** Cancelled, diverted, or yet to arrive and off its schedule. */
-export const isDisrupted = ({ state, departure, arrival }: FlightNews) =>
-  state === 'cancelled' ||
-  state === 'diverted' ||
-  (state !== 'arrived' && (Boolean(departure?.shiftMin) || (arrival?.shiftMin ?? 0) > 0));
+export const isDisrupted = (news: FlightNews) =>
+  isOffPlan(news) ||
+  (news.state !== 'arrived' && (Boolean(news.departure?.shiftMin) || (news.arrival?.shiftMin ?? 0) > 0));
 
 /** The estimated or actual time of a flight's departure or arrival. */
 export function liveTimeOf({ kind, job }: Step): LiveTime | undefined {

@@ -1,11 +1,11 @@
 // The words for a flight's status, shared by its card, the top panel and Flight Detail.
 import {
+  boundsOf,
   isDisrupted,
-  newsOf,
+  isOffPlan,
   stepOf,
   type DutyDay,
   type FlightNews,
-  type Job,
   type LiveTime,
   type Moment,
   type RosterContext,
@@ -19,7 +19,7 @@ import { stepPhrase } from './stepText';
 type TimeText = (moment: Moment) => string;
 
 export function newsTone(news: FlightNews): ToneName {
-  if (news.state === 'cancelled' || news.state === 'diverted') return 'danger';
+  if (isOffPlan(news)) return 'danger';
   return isDisrupted(news) ? 'warning' : 'accent';
 }
 
@@ -57,22 +57,27 @@ export function ageLabel(t: TFunction, { asOf }: FlightNews, now: number): strin
   return minutes < 1 ? t('news.justNow') : t('news.age', { length: waitLabel(t, minutes) });
 }
 
-/** A delayed or cancelled flight moves no pick-up or report. Undefined once they are past. */
-export function callsStandLabel(t: TFunction, day: DutyDay, now: number, timeText: TimeText): string | undefined {
+/** What a disrupted flight leaves as it was, so that nobody stays at home or goes home on its news alone. */
+export function whatStandsLabel(
+  t: TFunction,
+  news: FlightNews,
+  { day, isPending }: { day: DutyDay; isPending: boolean },
+  now: number,
+  timeText: TimeText,
+): string {
+  const duty = boundsOf(day);
+  if (!duty || duty.endMs <= now || !isDisrupted(news)) return '';
   const calls = (['pickup', 'report'] as const)
     .flatMap((kind) => stepOf(day, kind) ?? [])
     .filter(({ epochMs }) => epochMs > now)
     .map((call) => stepPhrase(t, call, timeText(call)));
-  return calls.length
-    ? t('news.callsStand', { count: calls.length, calls: joinFacts(calls, t('news.and')) })
-    : undefined;
-}
-
-/** What a disrupted flight leaves as it was, so that nobody stays at home or goes home on its news alone. */
-export function whatStandsLabel(t: TFunction, day: DutyDay, job: Job, now: number, timeText: TimeText) {
-  const news = newsOf(job);
-  if (!news || !isDisrupted(news)) return undefined;
-  const isAhead = (utc: string) => Date.parse(utc) > now;
-  const bearsOnDuty = news.state === 'cancelled' ? isAhead(job.endUtc) : !day.reportUtc && isAhead(job.startUtc);
-  return callsStandLabel(t, day, now, timeText) ?? (bearsOnDuty ? t('news.dutyStands') : undefined);
+  const stands = joinFacts(
+    [
+      calls.length > 0 && t('news.callsStand', { count: calls.length, calls: calls.join(t('news.and')) }),
+      (isOffPlan(news) || (calls.length === 0 && duty.startMs > now)) && t('news.dutyStands'),
+    ],
+    '\n',
+  );
+  // To say that the approved duty stands would contradict what staff now ask.
+  return stands && isPending ? t('news.movesNothing') : stands;
 }

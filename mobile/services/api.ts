@@ -16,6 +16,7 @@ interface Call {
   method?: 'GET' | 'POST' | 'PUT';
   body?: unknown;
   cancelled?: AbortSignal;
+  patienceMs?: number;
 }
 
 /** What one exchange with the server needs. */
@@ -84,11 +85,14 @@ export function createApi({ token, ended, onUnauthorized }: Caller = {}) {
     }
   }
 
-  async function request<Data>(path: string, { method = 'GET', body, cancelled }: Call = {}): Promise<Data> {
+  async function request<Data>(
+    path: string,
+    { method = 'GET', body, cancelled, patienceMs = TIMEOUT_MS }: Call = {},
+  ): Promise<Data> {
     const json = JSON.stringify(body);
     const sentAt = Date.now();
     const { response, data } = await exchange(
-      TIMEOUT_MS,
+      patienceMs,
       async ({ signal }) => {
         const reply = await fetch(apiUrl(path), {
           method,

@@ -2,10 +2,8 @@
 import type { ClosedAttempt } from '@crewsched/core';
 import { QueriesObserver, QueryObserver, notifyManager, type QueryObserverOptions } from '@tanstack/react-query';
 import { ApiError, hasStatus } from '@/lib/apiError';
-import { apiUrl } from '@/lib/apiUrl';
 import { logError } from '@/lib/logError';
 import type { Attempt } from '@/stores/attempts';
-import { jsonOf } from './api';
 import { forgetOrphanedAttempt, matchKeptChanges, takeClosedAttempt } from './approval';
 import { changePath } from './queries/changes';
 import { SYNC_KEY, documentQuery } from './queries/roster';
@@ -17,24 +15,16 @@ const ATTEMPTS_KEY = ['attempts'];
 /** Nobody waits for this call, and it must get through on the line that was too slow for the approval. */
 const PATIENCE_MS = 60_000;
 
-const requestClosing = ({ api }: Session, { id, changeId }: Attempt, cancelled: AbortSignal) =>
-  api.exchange(
-    PATIENCE_MS,
-    async ({ headers, signal, refusal }) => {
-      const response = await fetch(apiUrl(`${changePath(changeId)}/close-attempt`), {
-        method: 'POST',
-        signal,
-        redirect: 'error',
-        headers: { ...headers, 'Content-Type': 'application/json' },
-        body: JSON.stringify({ attemptId: id }),
-      });
-      const body = (await jsonOf(response)) as ClosedAttempt | undefined;
-      if (!response.ok) throw refusal(response.status, body);
-      if (body?.change?.id !== changeId) throw new ApiError('unreachable', { cause: 'Not a closed attempt' });
-      return body;
-    },
+async function requestClosing({ api }: Session, { id, changeId }: Attempt, cancelled: AbortSignal) {
+  const closed = await api.request<ClosedAttempt | undefined>(`${changePath(changeId)}/close-attempt`, {
+    method: 'POST',
+    body: { attemptId: id },
     cancelled,
-  );
+    patienceMs: PATIENCE_MS,
+  });
+  if (closed?.change?.id !== changeId) throw new ApiError('unreachable', { cause: 'Not a closed attempt' });
+  return closed;
+}
 
 const closingQuery = (session: Session, attempt: Attempt): QueryObserverOptions => ({
   queryKey: [...ATTEMPTS_KEY, attempt.id],

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, IconButton, Spotlight, Text, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { useIsUnconfirmed } from '@/hooks/useIsUnconfirmed';
 import { useOutlook } from '@/hooks/useOutlook';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRoster } from '@/hooks/useRoster';
 import { useSyncFailure } from '@/hooks/useSync';
 import type { Roster } from '@/lib/roster';
-import { selectContext, selectOwnClock, selectTimeline } from '@/lib/rosterViews';
+import { selectContext, selectOwnClock, selectPending, selectPendingOn, selectTimeline } from '@/lib/rosterViews';
 import { useIsClockInDoubt, useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 import { PINNED_TEXT_SCALE, size, space } from '@/theme';
@@ -56,9 +57,14 @@ interface StepProps {
 function NextStep({ upcoming, setting, instead }: StepProps) {
   const { t } = useTranslation();
   const { id, date: dutyDate } = upcoming.duty.day;
-  const stay = selectTimeline(useRoster(), monthOf(dutyDate)).get(dutyDate)?.duties?.[id]?.stayBefore;
-  const { heading, nowAbroad, time, date, localTime, detail, news } = panelText(t, upcoming, { ...setting, stay });
-  const stands = news.find((line) => line.stands)?.stands;
+  const roster = useRoster();
+  const isPending = selectPendingOn(roster, dutyDate) !== undefined;
+  const stay = selectTimeline(roster, monthOf(dutyDate)).get(dutyDate)?.duties?.[id]?.stayBefore;
+  const { heading, nowAbroad, time, date, localTime, detail, news } = panelText(t, upcoming, {
+    ...setting,
+    stay,
+    isPending,
+  });
   return (
     <>
       <Heading text={heading} nowAbroad={nowAbroad} />
@@ -78,7 +84,7 @@ function NextStep({ upcoming, setting, instead }: StepProps) {
           {text}
         </Line>
       ))}
-      <Line kind="smallStrong">{stands && instead ? t('news.movesNothing') : stands}</Line>
+      <Line kind="smallStrong">{news.findLast(({ stands }) => stands)?.stands}</Line>
     </>
   );
 }
@@ -102,6 +108,7 @@ export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {
   const { approved, proposed } = outlook ?? {};
   const ownClock = useIsClockInDoubt() ? undefined : clockNow(roster, now, approved);
   const setting = { now, mode, context: selectContext(roster), ownClock };
+  const isUnconfirmed = useIsUnconfirmed(selectPending(roster).find(({ id }) => id === proposed?.changeId));
   const upcoming = proposed ? proposed.upcoming : approved;
   const instead = proposed && approvedText(t, approved, mode);
   const nothingNext = proposed ? 'next.noneLeft' : outlook ? 'next.none' : failed ? 'next.unknown' : 'common.loading';
@@ -123,7 +130,7 @@ export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {
           <Banner
             tone="warning"
             icon="change"
-            text={t('next.waiting')}
+            text={t(isUnconfirmed ? 'pending.unconfirmed' : 'next.waiting')}
             onPress={() => router.push(routes.change(proposed.changeId))}
           />
         </View>

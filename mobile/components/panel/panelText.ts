@@ -2,6 +2,7 @@
 import {
   isAbroad,
   isDisrupted,
+  isOffPlan,
   isStandbyJob,
   isWaiting,
   newsOf,
@@ -28,6 +29,8 @@ export interface Setting {
   ownClock?: Moment;
   /** The stay that the duty ends. */
   stay?: Stay;
+  /** A change to the duty is waiting. */
+  isPending?: boolean;
 }
 
 /** The flight is off its schedule, and the news gives no other time for this step. */
@@ -83,7 +86,7 @@ function placeText(t: TFunction, { step, duty }: Upcoming, airport: string, { co
 }
 
 /** The news of the step's own flight, and the worst that bears on the rest of the duty. */
-function newsLines(t: TFunction, { duty, step, live }: Upcoming, { now, mode, context }: Setting) {
+function newsLines(t: TFunction, { duty, step, live }: Upcoming, { now, mode, context, isPending = false }: Setting) {
   const reports = duty.day.jobs.flatMap((job) => {
     const news = newsOf(job);
     return news ? { job, news } : [];
@@ -92,7 +95,7 @@ function newsLines(t: TFunction, { duty, step, live }: Upcoming, { now, mode, co
     ({ job, news }) =>
       job !== step.job && (news.divertedTo || (isDisrupted(news) && Date.parse(job.startUtc) >= step.epochMs)),
   );
-  const worst = troubled.find(({ news }) => newsTone(news) === 'danger') ?? troubled[0];
+  const worst = troubled.find(({ news }) => isOffPlan(news)) ?? troubled[0];
   const timeText = (moment: Moment) => cardTime(moment, mode, readClock(live ?? step, mode).date);
   return reports
     .filter((report) => report.job === step.job || report === worst)
@@ -102,7 +105,11 @@ function newsLines(t: TFunction, { duty, step, live }: Upcoming, { now, mode, co
         ? [t('news.scheduled', { time: timeText(step) }), latenessLabel(t, live)]
         : [job !== step.job && jobName(job), ...newsFacts(t, news, timeText, context).slice(0, 2)];
       const text = joinFacts([...facts, ageLabel(t, news, now)]);
-      return { tone: newsTone(news), text, stands: whatStandsLabel(t, duty.day, job, now, timeText) };
+      return {
+        tone: newsTone(news),
+        text,
+        stands: whatStandsLabel(t, news, { day: duty.day, isPending }, now, timeText),
+      };
     });
 }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { useIsUnconfirmed } from '@/hooks/useIsUnconfirmed';
 import { useSession } from '@/hooks/useSession';
 import { markerLabels } from '@/lib/dateText';
 import type { DateView } from '@/lib/rosterViews';
@@ -16,6 +17,7 @@ export function DateMarkers({ view, mode, now }: { view: DateView; mode: ZoneMod
   const { t } = useTranslation();
   const session = useSession();
   const { pendingChange, date } = view;
+  const isUnconfirmed = useIsUnconfirmed(pendingChange);
   const { pending, updated } = markerLabels(t, view, mode, now);
   return (
     <View style={[layout.tightStack, styles.markers]}>
@@ -33,6 +35,7 @@ export function DateMarkers({ view, mode, now }: { view: DateView; mode: ZoneMod
           tone="warning"
           icon="change"
           text={pending}
+          hint={isUnconfirmed ? t('pending.unconfirmed') : undefined}
           onPress={() => router.push(routes.change(pendingChange.id))}
         />
       ) : null}

@@ -1,6 +1,7 @@
 import {
   HOUR_MS,
   isDisrupted,
+  isOffPlan,
   newsOf,
   type DutyDay,
   type Job,
@@ -43,15 +44,15 @@ export function NewsLine({ job, day, mode, context }: Props) {
   const timeText = (moment: Moment) => cardTime(moment, mode, day.date);
   const tone = newsTone(news);
   const times = [job.endUtc, news.departure?.utc, news.arrival?.utc];
-  const isHistory = tone !== 'danger' && times.every((utc) => !utc || now - Date.parse(utc) > HISTORY_AFTER_MS);
+  const isHistory = !isOffPlan(news) && times.every((utc) => !utc || now - Date.parse(utc) > HISTORY_AFTER_MS);
   const isFinal = isHistory && news.state === 'arrived';
-  const stands = whatStandsLabel(t, day, job, now, timeText);
+  const stands = whatStandsLabel(t, news, { day, isPending }, now, timeText);
   return (
     <View testID="flight-news" style={isDisrupted(news) && !isHistory && [styles.box, tints[tone]]}>
       <Text kind={isHistory ? 'small' : 'smallStrong'} tone={isHistory ? 'muted' : tone}>
         {joinFacts([...newsFacts(t, news, timeText, context), !isFinal && ageLabel(t, news, now)])}
       </Text>
-      {stands ? <Text kind="smallStrong">{isPending ? t('news.movesNothing') : stands}</Text> : null}
+      {stands ? <Text kind="smallStrong">{stands}</Text> : null}
     </View>
   );
 }
