@@ -5,8 +5,6 @@ import { fullDate, joinFacts, zoneLabel } from './format';
 
 export const jobName = (job: Job) => job.flightNo ?? job.jobCode;
 
-export { airportWithCity, cityName, stayLabel } from './placeText';
-
 /** Within a sentence: "report 07:30", or "CS053 departs 10:00". */
 export function stepPhrase(t: TFunction, { kind, job }: Step, time: string): string {
   if (kind !== 'jobStart' && kind !== 'jobEnd') return t(`step.${kind}`, { time });
