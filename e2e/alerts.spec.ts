@@ -107,3 +107,20 @@ test('signing out offline clears chat now, and the device token once online', as
   await page.context().setOffline(false);
   await expect.poll(async () => (await crew.get('/me')).status).toBe(401);
 });
+
+test('an alert of an unknown kind brings a sync, and no banner', async ({ page, desk, launch }) => {
+  await desk.send([flyingDay('2027-02-10')]);
+  let isConnected = false;
+  await page.routeWebSocket(/socket/, (socket) =>
+    socket.connectToServer().onMessage((frame) => {
+      isConnected = true;
+      socket.send(String(frame).replace('schedule_change', 'newer_kind'));
+    }),
+  );
+  await launch();
+  await expect(page.getByTestId('day-2027-02-10')).toBeVisible();
+  await expect.poll(() => isConnected).toBe(true);
+  await desk.send([flyingDay('2027-02-10', '08:30')]);
+  await expect(page.getByTestId('badge-changes')).toHaveText('1');
+  await expect(page.getByTestId('alert-banner')).toHaveCount(0);
+});

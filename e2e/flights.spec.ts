@@ -122,7 +122,9 @@ test.describe('flight status', () => {
     await sendStatus(server, { cancelled: true });
     await launch(PATH);
     const status = page.getByTestId('flight-status');
-    await expect(status).toContainText('CancelledYour report 09:00 JST stands.Your duty stands until staff change it.');
+    await expect(status).toContainText(
+      'CancelledYour report 09:00 JST stands. Your duty stands until staff change it.',
+    );
     await expect(page.getByTestId('departure')).toHaveAccessibleName(/10:00 JST.*Cancelled/);
 
     await desk.send([dayOff(NINTH)]);

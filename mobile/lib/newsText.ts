@@ -30,7 +30,7 @@ export const latenessLabel = (t: TFunction, { shiftMin }: LiveTime) =>
     : t(shiftMin > 0 ? 'news.late' : 'news.early', { length: durationLabel(t, Math.abs(shiftMin)) });
 
 /** "Estimated departure 08:40", or "Arrived 07:33". */
-export const liveTimeLabel = (t: TFunction, end: 'departure' | 'arrival', live: LiveTime, timeText: TimeText) =>
+const liveTimeLabel = (t: TFunction, end: 'departure' | 'arrival', live: LiveTime, timeText: TimeText) =>
   t(`news.${end}.${live.isActual ? 'actual' : 'estimated'}`, { time: timeText(live) });
 
 /** What matters most, and then the rest. */

@@ -52,7 +52,7 @@ export const selectDays = (roster: Roster, months: string[]) =>
   joined(...months.map((month) => daysOfMonth(roster, month) ?? NO_DAYS));
 
 /** A month with its neighbours, so that trips and rests are seen across its ends. */
-export const selectDaysAround = (roster: Roster, month: string) => selectDays(roster, withNeighbours(month));
+const selectDaysAround = (roster: Roster, month: string) => selectDays(roster, withNeighbours(month));
 
 const review = weakMapMemoize(
   (change: ScheduleChange, days: DutyDay[], allPending: ScheduleChange[], rules: RosterContext) =>

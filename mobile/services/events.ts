@@ -12,6 +12,7 @@ import type { SocketEvent } from './chatSocket';
 import { onNetworkEvent } from './network';
 import { followOpenAttempts } from './openAttempts';
 import { pushGateway } from './push/gateway';
+import { alertFromPayload } from './push/payload';
 import { CONVERSATIONS_KEY } from './queries/conversations';
 import { deviceQuery, registerDevice } from './queries/device';
 import { reportLooks, restoreSeen } from './queries/looks';
@@ -89,6 +90,8 @@ export function followEvents(session: Session): () => void {
       case 'roster_updated':
         return event.shared ? syncShared() : syncRoster();
       case 'alert':
+        // A later server may send a kind that this app has no words for.
+        if (!alertFromPayload(event.alert)) return syncRoster();
         heardAt.set(nameOf(event.alert), Date.now());
         // A chat message comes in frames of its own.
         if (event.alert.type !== 'chat') catchUpOn(event.alert);
