@@ -1,5 +1,6 @@
 import { createInstance, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { weakMapMemoize } from 'reselect';
 import { en } from '@/locales/en';
 import { ja } from '@/locales/ja';
 
@@ -22,4 +23,4 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export const languageOf = (t: TFunction) => t('languageCode') as Language;
+export const languageOf = weakMapMemoize((t: TFunction) => t('languageCode') as Language);

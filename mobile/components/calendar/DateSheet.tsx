@@ -9,12 +9,11 @@ import { useZoneMode } from '@/stores/preferences';
 
 function OneDate({ date, isFirst }: { date: string; isFirst: boolean }) {
   const { view, now } = useDate(date);
-  const mode = useZoneMode();
   if (view.coverage === 'loading') return <Skeleton />;
   return (
     <>
       {isFirst && view.facts?.stay && <StayCard stay={view.facts.stay} context={view.context} />}
-      <DateCards view={view} mode={mode} now={now} />
+      <DateCards view={view} now={now} />
     </>
   );
 }

@@ -12,12 +12,12 @@ import { ChangeReview } from './ChangeReview';
 import { useChange } from './useChange';
 import { useMarkSeen } from './useSeen';
 
-function OpenChange({ change, latestId = change.id }: { change: ScheduleChange; latestId?: string }) {
+function OpenChange({ change, latestId }: { change: ScheduleChange; latestId?: string }) {
   useMarkSeen(change);
   return (
     <>
       <ChangeReview change={change} />
-      <ChangeActions change={latestId === change.id ? change : { ...change, supersededBy: latestId }} />
+      <ChangeActions change={latestId && latestId !== change.id ? { ...change, supersededBy: latestId } : change} />
     </>
   );
 }

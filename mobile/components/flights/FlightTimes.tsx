@@ -105,16 +105,14 @@ function Times({ ends, date, version = 'approved', news }: Props) {
   const context = selectContext(useRoster());
   const twoColumns = useFitsTwo('title');
   const pair = twoColumns ? styles.pair : layout.stack;
-  const nameOf = inSameCity(ends.departure.airport ?? '', ends.arrival.airport ?? '', context) ? placeName : stopName;
+  const isWithinCity = inSameCity(ends.departure.airport ?? '', ends.arrival.airport ?? '', context);
+  const nameOf = isWithinCity ? placeName : stopName;
+  const state = news?.state;
   const hasLiveTimes = Boolean(news?.departure ?? news?.arrival);
 
   function scheduled(end: keyof Ends) {
-    const voidedBy =
-      news?.state === 'cancelled'
-        ? t('news.cancelled')
-        : end === 'arrival' && news?.divertedTo
-          ? t('flight.diverted')
-          : undefined;
+    const isMissed = end === 'arrival' && state === 'diverted';
+    const voidedBy = state === 'cancelled' ? t('news.cancelled') : isMissed ? t('flight.diverted') : undefined;
     return (
       <End
         key={end}

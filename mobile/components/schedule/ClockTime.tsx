@@ -6,7 +6,7 @@ interface Props {
   mode: ZoneMode;
   date: string;
   /** Whose clock it is, after the marker. */
-  clock?: string;
+  clock?: string | null;
 }
 
 /** HH:MM and its day marker, as a span. The no-break space keeps the marker with its time. */

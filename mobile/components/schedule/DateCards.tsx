@@ -1,44 +1,48 @@
-import type { Stay, ZoneMode } from '@crewsched/core';
+import type { DutyDay, Stay } from '@crewsched/core';
 import { Fragment, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui';
 import { usePresent } from '@/hooks/usePresent';
-import { dateSentence, idleStay, spillLabels } from '@/lib/dateText';
-import { cardTime } from '@/lib/format';
+import { dateSentence, idleStay } from '@/lib/dateText';
 import { stayLabel } from '@/lib/placeText';
 import { isBlank, type DateView } from '@/lib/rosterViews';
+import { useZoneMode } from '@/stores/preferences';
 import { space } from '@/theme';
 import { DateHeading } from './DateHeading';
-import { DateMarkers } from './DateMarkers';
 import { DayEntry } from './DayEntry';
 import { RestLine, restText } from './RestLine';
 import { StayCard } from './StayCard';
 
 const IS_WEB = Platform.OS === 'web';
 
-const styles = StyleSheet.create({ entries: { gap: space.sm }, line: { paddingBottom: space.sm } });
+const styles = StyleSheet.create({ entries: { gap: space.sm } });
+
+const factsOfDuty = ({ facts }: DateView, day?: DutyDay) => (day && facts?.duties?.[day.id]) ?? {};
 
 interface Props {
   view: DateView;
-  mode: ZoneMode;
   now: number;
   /** A stay whose card is not after the duty that arrives, but at the top of the date where the list opens. */
   movedStay?: Stay;
 }
 
-/** All of one date: its duties or its free day, and the stays and rests between them. */
-export function DateCards({ view, mode, now, movedStay }: Props) {
+/**
+ * All of one date: its duties or its free day, and the stays and rests between them.
+ * Each time on it reads the zone for itself, so that another zone redraws no whole card.
+ */
+export function DateCards({ view, now, movedStay }: Props) {
   const { t } = useTranslation();
   // A spoken time names its own zone, so it stays true while a new zone is painted first.
-  const spokenMode = useDeferredValue(mode);
+  const spokenMode = useDeferredValue(useZoneMode());
   const { date, days, facts, context, pendingChange, updates, coverage } = view;
   const isToday = usePresent(({ today }) => today === date);
   const isOpening = usePresent(({ opening }) => opening === date);
-  const blankText = isBlank(view, mode) ? t(`blank.${coverage}`) : undefined;
+  const blankText = isBlank(view, spokenMode) ? t(`blank.${coverage}`) : undefined;
   const sentence = dateSentence(t, view, { mode: spokenMode, now, isToday, blankText });
-  const { ending, beginning } = spillLabels(t, facts, mode, date, (_, ...reading) => cardTime(...reading));
   const idle = idleStay(facts);
+  const remark = idle ? stayLabel(t, idle, context) : blankText;
+  const spokenHeading = IS_WEB ? undefined : sentence;
+  const movedId = movedStay?.arrival.day.id;
   return (
     // On a phone a labelled container would hide its buttons, so there the date carries the sentence.
     <View
@@ -48,49 +52,26 @@ export function DateCards({ view, mode, now, movedStay }: Props) {
       style={styles.entries}
     >
       {isOpening && movedStay && <StayCard stay={movedStay} context={context} />}
-      {(days.length ? days : [undefined]).map((day, index) => {
-        const isFirst = index === 0;
-        const isLast = index >= days.length - 1;
-        const { restAfter, stayAfter } = (day && facts?.duties?.[day.id]) ?? {};
-        const restStandsOut = restAfter && (!isLast || restAfter.minutes < 0);
-        const head = (
-          <>
-            <DateHeading
-              view={view}
-              day={day}
-              isToday={isToday}
-              remark={blankText ?? (idle && stayLabel(t, idle, context))}
-              spoken={isFirst && !IS_WEB ? sentence : undefined}
-            />
-            {isFirst && ending ? (
-              <Text kind="small" tone="muted" style={styles.line}>
-                {ending}
-              </Text>
-            ) : null}
-          </>
-        );
-        const foot = isLast && (
-          <>
-            {beginning ? (
-              <Text kind="strong" style={styles.line}>
-                {beginning}
-              </Text>
-            ) : null}
-            {(pendingChange || updates) && <DateMarkers view={view} mode={mode} now={now} />}
-          </>
-        );
+      {(days.length ? days : [undefined]).map((day, turn) => {
+        const { restAfter, stayAfter } = factsOfDuty(view, day);
+        const restStandsOut = restAfter && (turn < days.length - 1 || restAfter.minutes < 0);
         return (
-          <Fragment key={index}>
+          <Fragment key={turn}>
             <DayEntry
               view={view}
-              day={day}
-              mode={mode}
+              turn={turn}
               restAfter={restAfter && !restStandsOut ? restText(t, restAfter) : undefined}
-              head={head}
-              foot={foot}
-            />
+            >
+              <DateHeading
+                view={view}
+                day={day}
+                isToday={isToday}
+                remark={remark}
+                spoken={turn === 0 ? spokenHeading : undefined}
+              />
+            </DayEntry>
             {restStandsOut && <RestLine rest={restAfter} />}
-            {stayAfter && day?.id !== movedStay?.arrival.day.id && <StayCard stay={stayAfter} context={context} />}
+            {stayAfter && stayAfter.arrival.day.id !== movedId && <StayCard stay={stayAfter} context={context} />}
           </Fragment>
         );
       })}

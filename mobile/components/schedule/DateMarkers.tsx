@@ -1,4 +1,3 @@
-import type { ZoneMode } from '@crewsched/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,16 +8,18 @@ import { useSession } from '@/hooks/useSession';
 import { markerLabels } from '@/lib/dateText';
 import type { DateView } from '@/lib/rosterViews';
 import { markUpdatesSeen } from '@/services/queries/changes';
+import { useNow } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
 import { space } from '@/theme';
 
 const styles = StyleSheet.create({ markers: { paddingBottom: space.sm, paddingTop: space.xs } });
 
-export function DateMarkers({ view, mode, now }: { view: DateView; mode: ZoneMode; now: number }) {
+export function DateMarkers({ view }: { view: DateView }) {
   const { t } = useTranslation();
   const session = useSession();
   const { pendingChange, date } = view;
   const isUnconfirmed = useIsUnconfirmed(pendingChange);
-  const { pending, updated } = markerLabels(t, view, mode, now);
+  const { pending, updated } = markerLabels(t, view, useZoneMode(), useNow());
   return (
     <View style={[layout.tightStack, styles.markers]}>
       {updated ? (

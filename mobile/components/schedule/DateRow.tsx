@@ -6,7 +6,6 @@ import { useDate } from '@/hooks/useDate';
 import { usePresent } from '@/hooks/usePresent';
 import { useRoster } from '@/hooks/useRoster';
 import { longMonthName } from '@/lib/format';
-import { useZoneMode } from '@/stores/preferences';
 import { space } from '@/theme';
 import { DateCards } from './DateCards';
 
@@ -16,7 +15,6 @@ const styles = StyleSheet.create({ withCards: { paddingVertical: space.xs }, mon
 export const DateRow = memo(function DateRow({ date }: { date: string }) {
   const { t } = useTranslation();
   const { view, now } = useDate(date);
-  const mode = useZoneMode();
   const opensRange = useRoster().me?.publishedRanges.some(({ from }) => from === date);
   // While a stay lasts, its card moves down with the days, so that the hotel is always in view.
   const movedStay = usePresent(({ stay, opening }) => (stay && stay.arrival.day.date < opening ? stay : undefined));
@@ -29,7 +27,7 @@ export const DateRow = memo(function DateRow({ date }: { date: string }) {
           {t('date.monthYear', { year: date.slice(0, 4), month: longMonthName(t, date) })}
         </Text>
       )}
-      {isLoading ? <Skeleton /> : <DateCards view={view} mode={mode} now={now} movedStay={movedStay} />}
+      {isLoading ? <Skeleton /> : <DateCards view={view} now={now} movedStay={movedStay} />}
     </View>
   );
 });

@@ -1,8 +1,9 @@
-import { stepsOf, type DayStepKind, type DutyDay, type RosterContext, type Step, type ZoneMode } from '@crewsched/core';
+import { stepsOf, type DayStepKind, type DutyDay, type RosterContext, type Step } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text, layout } from '@/components/ui';
 import { remoteZone } from '@/lib/format';
+import { useZoneMode } from '@/stores/preferences';
 import { space, themedStyles } from '@/theme';
 import { ClockTime } from './ClockTime';
 import { JobLine } from './JobLine';
@@ -23,16 +24,20 @@ function inLines(steps: Step[]): [Step, ...Step[]][] {
   return lines;
 }
 
+function StepTime({ step, date }: { step: Step; date: string }) {
+  const mode = useZoneMode();
+  return <ClockTime moment={step} mode={mode} date={date} clock={remoteZone(step, mode)} />;
+}
+
 interface Props {
   day: DutyDay;
-  mode: ZoneMode;
   context: RosterContext;
   /** What comes after the duty. It shares the release's line where there is room. */
   afterwards?: string;
 }
 
 /** In order of time, so that whatever comes first is read first. */
-export function DutySteps({ day, mode, context, afterwards }: Props) {
+export function DutySteps({ day, context, afterwards }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const lines: Step[][] = inLines(stepsOf(day));
@@ -40,13 +45,13 @@ export function DutySteps({ day, mode, context, afterwards }: Props) {
   return (afterwards && !endsWithRelease ? [...lines, []] : lines).map((steps, index, all) => {
     const job = steps[0]?.job;
     const rule = index > 0 && !job !== !all[index - 1]?.[0]?.job && styles.ruled;
-    if (job) return <JobLine key={index} job={job} day={day} mode={mode} context={context} style={rule} />;
+    if (job) return <JobLine key={index} job={job} day={day} context={context} style={rule} />;
     return (
       <View key={index} style={[layout.wrap, layout.spread, styles.line, rule]}>
         {steps.map((step) => (
           <Text key={step.kind} kind={step.kind === 'release' && day.jobs.length > 0 ? 'subheading' : 'heading'}>
             <Text kind="small" tone="muted">{`${t(`duty.name.${step.kind as DayStepKind}`)} `}</Text>
-            <ClockTime moment={step} mode={mode} date={day.date} clock={remoteZone(step, mode)} />
+            <StepTime step={step} date={day.date} />
           </Text>
         ))}
         {afterwards && index === all.length - 1 ? (

@@ -16,6 +16,7 @@ import { Text, layout } from '@/components/ui';
 import { remoteZone } from '@/lib/format';
 import { stopsOf } from '@/lib/placeText';
 import { spokenJob } from '@/lib/speech';
+import { useZoneMode } from '@/stores/preferences';
 import { size, space, textScale, themedStyles, typeScale } from '@/theme';
 import { ClockTime } from './ClockTime';
 import { CodeChip } from './CodeChip';
@@ -39,21 +40,32 @@ const useStyles = themedStyles((palette) => ({
   cancelled: { textDecorationLine: 'line-through' },
 }));
 
+/** A code beside a time reads as that airport's clock, so on any other clock the codes go with the names. */
+const remoteZoneOf = (job: Job, mode: ZoneMode) => remoteZone(jobStart(job), mode) ?? remoteZone(jobEnd(job), mode);
+
+function StopCode({ job, airport }: { job: Job; airport: string }) {
+  return remoteZoneOf(job, useZoneMode()) && <Text kind="code" tone="muted">{`\u00a0${airport}`}</Text>;
+}
+
+function JobTime({ job, date, isEnd = false }: { job: Job; date: string; isEnd?: boolean }) {
+  const mode = useZoneMode();
+  const moment = isEnd ? jobEnd(job) : jobStart(job);
+  const clock = isEnd && !goesElsewhere(job) ? null : (remoteZoneOf(job, mode) ?? moment.airport);
+  return <ClockTime moment={moment} mode={mode} date={date} clock={clock} />;
+}
+
 interface Props {
   job: Job;
   day: DutyDay;
-  mode: ZoneMode;
   context: RosterContext;
   style: StyleProp<ViewStyle>;
 }
 
-export function JobLine({ job, day, mode, context, style }: Props) {
+export function JobLine({ job, day, context, style }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const spokenMode = useDeferredValue(mode);
+  const spokenMode = useDeferredValue(useZoneMode());
   const hasRoomForLength = useWindowDimensions().width >= ROOM_FOR_LENGTH * textScale;
-  // A code beside a time reads as that airport's clock, so on any other clock the codes go with the names.
-  const zone = remoteZone(jobStart(job), mode) ?? remoteZone(jobEnd(job), mode);
   const struck = job.status?.cancelled && styles.cancelled;
   return (
     <View style={[styles.job, style]}>
@@ -64,7 +76,7 @@ export function JobLine({ job, day, mode, context, style }: Props) {
             {stopsOf(t, job, context).map(({ airport, name }, index) => (
               <Fragment key={index}>
                 {index > 0 ? ` → ${name}` : name}
-                {zone && name !== airport && <Text kind="code" tone="muted">{`\u00a0${airport}`}</Text>}
+                {name !== airport && <StopCode job={job} airport={airport} />}
               </Fragment>
             ))}
             {job.deadhead && <Text kind="inherit" tone="info">{` · ${t('duty.deadhead')}`}</Text>}
@@ -72,7 +84,7 @@ export function JobLine({ job, day, mode, context, style }: Props) {
           {job.place !== null && <Text kind="small">{job.place}</Text>}
           <View style={[layout.wrap, styles.times]}>
             <Text kind="heading" style={struck}>
-              <ClockTime moment={jobStart(job)} mode={mode} date={day.date} clock={zone ?? job.depAirport} />
+              <JobTime job={job} date={day.date} />
             </Text>
             <View style={styles.rule} />
             {hasRoomForLength && (
@@ -84,18 +96,13 @@ export function JobLine({ job, day, mode, context, style }: Props) {
               </>
             )}
             <Text kind="heading" style={[styles.arrival, struck]}>
-              <ClockTime
-                moment={jobEnd(job)}
-                mode={mode}
-                date={day.date}
-                clock={goesElsewhere(job) ? (zone ?? job.arrAirport) : undefined}
-              />
+              <JobTime job={job} date={day.date} isEnd />
             </Text>
           </View>
         </FlightLink>
         <CodeChip kind="JOB" code={job.jobCode} style={styles.code} />
       </View>
-      {job.status && <NewsLine job={job} day={day} mode={mode} context={context} />}
+      {job.status && <NewsLine job={job} day={day} context={context} />}
     </View>
   );
 }

@@ -7,7 +7,6 @@ import {
   type Job,
   type Moment,
   type RosterContext,
-  type ZoneMode,
 } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +16,7 @@ import { cardTime, joinFacts } from '@/lib/format';
 import { ageLabel, newsFacts, newsTone, whatStandsLabel } from '@/lib/newsText';
 import { selectPendingOn } from '@/lib/rosterViews';
 import { useNow } from '@/stores/clock';
+import { useZoneMode } from '@/stores/preferences';
 import { corner, space, useTints } from '@/theme';
 
 /** By then the flight is over, whether or not the office has said so. */
@@ -29,14 +29,14 @@ const styles = StyleSheet.create({
 interface Props {
   job: Job;
   day: DutyDay;
-  mode: ZoneMode;
   context: RosterContext;
 }
 
 /** A flight's status, under its scheduled times. Only trouble gets a box. */
-export function NewsLine({ job, day, mode, context }: Props) {
+export function NewsLine({ job, day, context }: Props) {
   const { t } = useTranslation();
   const tints = useTints();
+  const mode = useZoneMode();
   const now = useNow();
   const isPending = selectPendingOn(useRoster(), day.date) !== undefined;
   const news = newsOf(job);
