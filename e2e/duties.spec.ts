@@ -138,3 +138,17 @@ test("a comparison shows none of the office's ids", async ({ page, launch, desk 
   await expect(page.getByTestId('after-value')).toHaveText(['New flight details', 'Part of another trip']);
   await expect(page.getByTestId('comparison')).not.toContainText(/TRIP_|REC_/);
 });
+
+test('a proposed pick-up is from the proposed hotel', async ({ page, launch, desk, server }) => {
+  const trip = (airport: string, hotel: string) => [
+    on(10, `DOM, CS267 HND 18:10 ${airport} 20:05`, { stay: { hotel } }),
+    on(11, `DOM, pickup 07:45, report 09:00, CS240 ${airport} 10:00 HND 11:30`),
+  ];
+  await desk.send(trip('KOJ', 'Sakurajima Inn'));
+  await desk.send(trip('FUK', 'Canal Hotel'));
+  await setClocks(page, server, jst(feb(10), '22:00'));
+  await launch();
+  await expect(page.getByTestId('next-report')).toContainText(
+    /Canal Hotel · Then report 09:00 at FUKApproved: .* at KOJ/,
+  );
+});

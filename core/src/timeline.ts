@@ -18,7 +18,6 @@ export interface DutyFacts {
   trip?: TripDay;
   /** `exact` is false when a leg has no release after it or no report before it, so that the gap runs between jobs. */
   restAfter?: { minutes: number; exact: boolean };
-  stayBefore?: Stay;
   stayAfter?: Stay;
 }
 
@@ -122,7 +121,7 @@ export function buildTimeline(whereabouts: Whereabouts, range: DateRange): Timel
       noteDates(readyOn, readyOn, () => ({ beginsLocally: duty }));
     const endsOn = lastDateOf(duty);
     if (bringsHome(duty, whereabouts)) noteDates(endsOn, endsOn, () => ({ homecoming: end }));
-    noteDuty(duty, { stayBefore: whereabouts.at(duty.start.epochMs - 1).stay });
+    noteDuty(duty, {});
     // An overlap must not be hidden by the rest that follows it.
     if (endingLast && !timeline.get(endingLast.day.date)?.duties?.[endingLast.day.id]?.restAfter) {
       const exact = !isLegsOwnTime(endingLast.end) && !isLegsOwnTime(duty.start);

@@ -100,9 +100,9 @@ export const markedTime = (moment: Moment, mode: ZoneMode, date: string) => cloc
 export const remoteZone = (moment: Moment, mode: ZoneMode) =>
   shownOffsetMin(moment, mode) === moment.offsetMin ? undefined : mode;
 
-/** A time on a card, which names only a zone that could be mistaken. */
+/** A time on a card, which names only a zone that could be mistaken. It never breaks across lines. */
 export const cardTime = (moment: Moment, mode: ZoneMode, date: string) =>
-  joinFacts([markedTime(moment, mode, date), remoteZone(moment, mode)], ' ');
+  joinFacts([markedTime(moment, mode, date), remoteZone(moment, mode)], ' ').replaceAll(' ', '\u00a0');
 
 /** A time on a duty date. In LCL it names the airport, since the selector alone cannot. */
 export function timeOnDate(t: TFunction, moment: Moment, mode: ZoneMode, dutyDate: string): string {

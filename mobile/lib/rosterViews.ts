@@ -9,14 +9,15 @@ import {
   monthOf,
   monthRange,
   monthsIn,
-  soonestFirst,
   ownClockAt,
   rangeAround,
   readClock,
   reviewChange,
   rosterContext,
+  soonestFirst,
   totalsFor,
   whereaboutsOf,
+  withChanges,
   type CodeDefinition,
   type CrewUser,
   type Duty,
@@ -85,6 +86,18 @@ const selectWhereabouts = (roster: Roster, epochMs: number) =>
 
 export const selectOwnClock = (roster: Roster, epochMs: number) =>
   ownClockAt(epochMs, selectWhereabouts(roster, epochMs), selectContext(roster));
+
+const changed = weakMapMemoize(withChanges);
+
+/** Where the person stays before a duty. One that staff propose follows the stay that they propose. */
+export function selectStayBefore(roster: Roster, { day, start }: Duty, isProposed: boolean) {
+  const approved = selectDaysAround(roster, monthOf(day.date));
+  const days = isProposed ? changed(approved, selectPending(roster)) : approved;
+  const { stay } = whereabouts(days, selectContext(roster)).at(start.epochMs - 1);
+  if (!stay) return undefined;
+  const rebooked = days.findLast((other) => other.stay && stay.arrival.day.date < other.date && other.date < day.date);
+  return { airport: stay.airport, hotel: (rebooked ?? stay.arrival.day).stay?.hotel };
+}
 
 export interface Present {
   /** In LCL, the date where the roster puts the person. Otherwise Japan's, as every row's date is. */

@@ -1,4 +1,4 @@
-import { monthOf, newsOf, toInstant, type Moment, type Upcoming } from '@crewsched/core';
+import { newsOf, toInstant, type Moment, type Upcoming } from '@crewsched/core';
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRoster } from '@/hooks/useRoster';
 import { useSyncFailure } from '@/hooks/useSync';
 import type { Roster } from '@/lib/roster';
-import { selectContext, selectOwnClock, selectPending, selectPendingOn, selectTimeline } from '@/lib/rosterViews';
+import { selectContext, selectOwnClock, selectPending, selectPendingOn, selectStayBefore } from '@/lib/rosterViews';
 import { useIsClockInDoubt, useNow } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 import { PINNED_TEXT_SCALE, size, space } from '@/theme';
@@ -56,10 +56,9 @@ interface StepProps {
 
 function NextStep({ upcoming, setting, instead }: StepProps) {
   const { t } = useTranslation();
-  const { id, date: dutyDate } = upcoming.duty.day;
   const roster = useRoster();
-  const isPending = selectPendingOn(roster, dutyDate) !== undefined;
-  const stay = selectTimeline(roster, monthOf(dutyDate)).get(dutyDate)?.duties?.[id]?.stayBefore;
+  const isPending = selectPendingOn(roster, upcoming.duty.day.date) !== undefined;
+  const stay = selectStayBefore(roster, upcoming.duty, instead !== undefined);
   const { heading, nowAbroad, time, date, localTime, detail, news } = panelText(t, upcoming, {
     ...setting,
     stay,

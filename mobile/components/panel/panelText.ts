@@ -11,7 +11,6 @@ import {
   travels,
   type Moment,
   type RosterContext,
-  type Stay,
   type Upcoming,
   type ZoneMode,
 } from '@crewsched/core';
@@ -28,7 +27,7 @@ export interface Setting {
   /** The clock that the person is living on, now. Absent while the app cannot check the time. */
   ownClock?: Moment;
   /** The stay that the duty ends. */
-  stay?: Stay;
+  stay?: { airport: string; hotel?: string };
   /** A change to the duty is waiting. */
   isPending?: boolean;
 }
@@ -77,7 +76,7 @@ function readOn(t: TFunction, moment: Moment, mode: ZoneMode, { ownClock }: Sett
 
 /** A pick-up is from the hotel. A duty with no jobs is wherever the person then is. */
 function placeText(t: TFunction, { step, duty }: Upcoming, airport: string, { context, stay }: Setting) {
-  if (step.kind === 'pickup') return stay?.arrival.day.stay?.hotel;
+  if (step.kind === 'pickup') return stay?.hotel;
   const place = placeWithCode(t, airport, context);
   const job = step.job ?? (step.kind === 'report' ? duty.steps[duty.steps.indexOf(step) + 1]?.job : undefined);
   if (!step.job || !travels(step.job)) return joinFacts([job?.place, place]);
