@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { button, dayOff, expect, flyingDay, mixedDays, test } from './support';
-import { aug, beInAugust } from './support/august';
+import { button, dayOff, dutyOn, expect, flyingDay, jst, mixedDays, test } from './support';
+import { aug, august, beInAugust } from './support/august';
 import { goOffline, returnAfter, storedText } from './support/steps';
 
 const row = (page: Page, day: number) => page.getByTestId(`day-${aug(day)}`);
@@ -38,6 +38,19 @@ test.describe('on Thursday at 07:00 in New York', () => {
     await expect(cell(page, 6)).toHaveText('6INT home 17:05');
     await cell(page, 5).click();
     await expect(page.getByRole('dialog')).toContainText(/Midtown Crew Hotel.*CS005/);
+  });
+
+  test('a pending change marks the stay, and the local date on which its duty begins', async ({ page, desk }) => {
+    await button(page, 'LCL').click();
+    const home = august().find(({ date }) => date === aug(6));
+    await desk.send([{ ...home, pickupUtc: jst(aug(5), '22:10') }]);
+    await expect(row(page, 5)).toContainText(/A pending change may alter this stay.*Change pending.*09:10/);
+    await expect(row(page, 5)).not.toContainText('left');
+    await expect(row(page, 4)).not.toContainText('Change pending');
+
+    await page.goto(`/?date=${aug(16)}`);
+    await desk.send([dutyOn(aug(18), 'INT, report 03:00, CS009 JFK 04:30 HND 18:40')]);
+    await expect(row(page, 17)).toContainText(/OFFChange pending.*14:00/s);
   });
 
   test('a tap on the panel opens the duty in either view', async ({ page }) => {

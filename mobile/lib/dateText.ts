@@ -30,6 +30,8 @@ export interface DateDetails {
   /** The pending change that would alter the date, and all that it means. */
   pendingChange?: ScheduleChange;
   pendingImpacts?: Impact[];
+  /** Another date, where it is that date's duty that begins on this one and would alter. */
+  pendingDate?: string;
   /** What has altered with no approval since the person last looked. */
   updates?: Impact[];
   holiday?: Holiday;
@@ -81,14 +83,15 @@ export function spillLabels(
 }
 
 export function markerLabels(t: TFunction, details: DateDetails, mode: ZoneMode, now: number) {
-  const { date, pendingChange, pendingImpacts = [], updates, context } = details;
+  const { date, pendingChange, pendingDate, pendingImpacts = [], updates, context } = details;
   function label(marker: string, impacts: Impact[], nameDate: (date: string) => string) {
     const sentences = impacts.map((impact) => plainSentence(t, impact, { mode, context, now, nameDate }));
     return joinFacts([marker, sentences.join(`${t('speech.separator').trim()}\n`)]);
   }
   return {
     pending:
-      pendingChange && label(t('pending.marker'), headlinesFor(date, pendingImpacts, now), dateNamer(t, pendingChange)),
+      pendingChange &&
+      label(t('pending.marker'), headlinesFor(pendingDate ?? date, pendingImpacts, now), dateNamer(t, pendingChange)),
     updated: updates && label(t('updated.marker'), updates, (named) => dayLabel(t, named)),
   };
 }

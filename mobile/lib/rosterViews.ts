@@ -5,6 +5,7 @@ import {
   changeCovers,
   daysByDate,
   expectedMs,
+  inRange,
   jstDate,
   monthOf,
   monthRange,
@@ -150,18 +151,32 @@ export interface DateView extends DateDetails {
 /** Each list of parts gets one holder, in which the first view made of them is kept. */
 const holderFor = weakMapMemoize((..._parts: unknown[]): { view?: DateView } => ({}));
 
-export function selectDate(roster: Roster, date: string): DateView {
+/** The date whose pending change bears on this one: itself, or that of a duty that begins on it, or would. */
+function selectPendingDate(roster: Roster, date: string, mode: ZoneMode): string | undefined {
+  const changes = selectPending(roster);
+  if (!changes.some((change) => inRange(date, rangeAround(change)))) return undefined;
+  const month = monthOf(date);
+  const approved = selectDaysAround(roster, month);
+  const begun = [approved, changed(approved, changes)].map(
+    (days) => beginningOn(timeline(days, selectContext(roster), month).get(date), mode)?.day.date,
+  );
+  return [date, ...begun].find((other) => other && selectPendingOn(roster, other));
+}
+
+export function selectDate(roster: Roster, date: string, mode: ZoneMode): DateView {
   const month = monthOf(date);
   const rules = selectContext(roster);
   const daysHeld = daysOfMonth(roster, month);
   const days = dated(daysHeld ?? NO_DAYS).get(date) ?? NO_DAYS;
-  const pendingChange = selectPendingOn(roster, date);
+  const pendingDate = selectPendingDate(roster, date, mode);
+  const pendingChange = pendingDate ? selectPendingOn(roster, pendingDate) : undefined;
   const lastSeen = roster.lastSeen?.[date];
   const view = {
     context: rules,
     facts: selectTimeline(roster, month).get(date),
     days,
     pendingChange,
+    pendingDate,
     pendingImpacts: pendingChange && selectReview(roster, pendingChange).impacts,
     updates: lastSeen && daysHeld && updates(lastSeen, days, selectDaysAround(roster, month), rules, date),
     holiday: holidays(roster.holidays).get(date),

@@ -11,8 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text, layout } from '@/components/ui';
 import { usePresent } from '@/hooks/usePresent';
+import { useRoster } from '@/hooks/useRoster';
 import { dayLabel, minutesUntil, waitLabel } from '@/lib/format';
 import { stayLabel } from '@/lib/placeText';
+import { selectPendingOn } from '@/lib/rosterViews';
 import { stepPhrase } from '@/lib/stepText';
 import { useIsClockInDoubt, useNow } from '@/stores/clock';
 import { corner, space, themedStyles } from '@/theme';
@@ -49,6 +51,8 @@ export function StayCard({ stay, context }: { stay: Stay; context: RosterContext
   const styles = useStyles();
   const { id, date, stay: lodging } = stay.arrival.day;
   const isUnderWay = usePresent((present) => present.stay?.arrival.day.id === id);
+  const roster = useRoster();
+  const isPending = [stay.arrival, stay.onward].some((duty) => duty && selectPendingOn(roster, duty.day.date));
   const from = stay.arrival.end;
   const until = stay.freeUntil;
   const freeMin = until ? minutesBetween(from.utc, until.utc) : 0;
@@ -76,7 +80,13 @@ export function StayCard({ stay, context }: { stay: Stay; context: RosterContext
         {` ${isAbroad(from, context) ? t('time.local') : 'JST'}`}
         {!until && `\n${t('stay.openEnded')}`}
       </Text>
-      {isUnderWay && until && <TimeLeft from={from} until={until} />}
+      {isPending ? (
+        <Text kind="smallStrong" tone="warning">
+          {t('stay.pending')}
+        </Text>
+      ) : (
+        isUnderWay && until && <TimeLeft from={from} until={until} />
+      )}
       {lodging && <Hotel lodging={lodging} />}
     </Card>
   );
