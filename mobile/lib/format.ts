@@ -116,7 +116,7 @@ export function momentLabel(t: TFunction, moment: Moment, mode: ZoneMode): strin
   return t('time.dateAndTime', { date: fullDate(t, date), time, zone: zoneLabel(t, moment, mode) });
 }
 
-/** For instants that belong to no airport, such as a deadline. LCL shows them in Japan time, and says so. */
+/** For instants that belong to no airport, such as a message's. LCL shows them in Japan time, and says so. */
 export function officeClock(utc: string, mode: ZoneMode): ClockReading & { zone: ZoneMode } {
   const zone = mode === 'UTC' ? 'UTC' : 'JST';
   return { ...readClock(inJapan(utc), zone), zone };

@@ -9,7 +9,7 @@ export function cityName(t: TFunction, airport: string, context: RosterContext):
 }
 
 /** The airport itself, or one of the company's places: "Haneda". */
-export function placeName(t: TFunction, airport: string, context: RosterContext): string {
+function placeName(t: TFunction, airport: string, context: RosterContext): string {
   const place = context.placeOf(airport);
   return (languageOf(t) === 'ja' && place?.nameJa) || place?.name || airport;
 }
@@ -25,7 +25,7 @@ export function airportWithCity(t: TFunction, airport: string, context: RosterCo
 }
 
 /** One end of a flight. Japanese crew call an airport in Japan by its own name, and any other by its city's. */
-export const stopName = (t: TFunction, airport: string, context: RosterContext) =>
+const stopName = (t: TFunction, airport: string, context: RosterContext) =>
   (languageOf(t) === 'ja' && context.placeOf(airport)?.zone === JAPAN_ZONE ? placeName : cityName)(t, airport, context);
 
 type Route = Pick<Job, 'depAirport' | 'arrAirport'>;

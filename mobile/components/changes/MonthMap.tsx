@@ -1,29 +1,16 @@
-import { datesIn, monthOf, monthRange, weekdayOf, type DateComparison } from '@crewsched/core';
+import { monthOf, type DateComparison } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MonthWeeks } from '@/components/calendar/MonthWeeks';
 import { spokenAs } from '@/components/schedule/spokenAs';
 import { SectionTitle, Sheet, Text, Touchable, layout } from '@/components/ui';
 import { idleStay } from '@/lib/dateText';
-import { joinFacts, monthLabel, spokenDate, weekdayName } from '@/lib/format';
-import { corner, size, space, useTints } from '@/theme';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-
-/** Seven cells share the width whatever the text size. */
-const MAX_SCALE = 1.15;
+import { joinFacts, monthLabel, spokenDate } from '@/lib/format';
+import { CELL_TEXT_SCALE, corner, size, space, useTints } from '@/theme';
 
 const styles = StyleSheet.create({
-  // Seven targets need all but a little of a 320 px screen.
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: WEEKDAYS.length * size.target + 1,
-  },
-  column: { width: '14.28%' },
-  cell: { minHeight: size.target + space.xs, padding: space.hair },
-  face: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: corner.cell },
+  cell: { minHeight: size.target + space.xs },
+  face: { flex: 1, margin: space.hair, alignItems: 'center', justifyContent: 'center', borderRadius: corner.cell },
 });
 
 interface Props {
@@ -42,9 +29,9 @@ function MapCell({ date, days, step, onPick }: Omit<Props, 'onClose'> & { date: 
   const number = Number(date.slice(8));
   if (!day) {
     return (
-      <View aria-hidden style={[styles.column, styles.cell]}>
+      <View aria-hidden style={[layout.fill, styles.cell]}>
         <View style={styles.face}>
-          <Text kind="small" tone="muted" maxScale={MAX_SCALE}>
+          <Text kind="small" tone="muted" maxScale={CELL_TEXT_SCALE}>
             {number}
           </Text>
         </View>
@@ -59,13 +46,13 @@ function MapCell({ date, days, step, onPick }: Omit<Props, 'onClose'> & { date: 
       testID={`map-${date}`}
       {...spokenAs(joinFacts([spokenDate(t, date), code ?? t('blank.ready')], t('common.comma')))}
       onPress={() => onPick(index)}
-      style={[styles.column, styles.cell]}
+      style={[layout.fill, styles.cell]}
     >
       <View style={[styles.face, tints[tone]]}>
-        <Text kind="subheading" tone={tone} maxScale={MAX_SCALE}>
+        <Text kind="subheading" tone={tone} maxScale={CELL_TEXT_SCALE}>
           {number}
         </Text>
-        <Text kind="tiny" tone={tone} maxScale={MAX_SCALE} style={layout.centered}>
+        <Text kind="tiny" tone={tone} maxScale={CELL_TEXT_SCALE} style={layout.centered}>
           {code ?? '–'}
         </Text>
       </View>
@@ -82,26 +69,7 @@ export function MonthMap({ onClose, ...cellProps }: Props) {
       {months.map((month) => (
         <View key={month} style={layout.tightStack}>
           <SectionTitle>{monthLabel(t, month)}</SectionTitle>
-          <View style={styles.grid}>
-            {WEEKDAYS.map((weekday) => (
-              <Text
-                key={weekday}
-                aria-hidden
-                kind="label"
-                tone="muted"
-                maxScale={MAX_SCALE}
-                style={[styles.column, layout.centered]}
-              >
-                {weekdayName(t, weekday)}
-              </Text>
-            ))}
-            {WEEKDAYS.slice(0, weekdayOf(`${month}-01`)).map((weekday) => (
-              <View key={weekday} style={styles.column} />
-            ))}
-            {datesIn(monthRange(month)).map((date) => (
-              <MapCell key={date} date={date} {...cellProps} />
-            ))}
-          </View>
+          <MonthWeeks month={month} cellFor={(date) => <MapCell date={date} {...cellProps} />} />
         </View>
       ))}
       <Text kind="small" tone="muted">

@@ -1,4 +1,4 @@
-import { inSameCity, minutesBetween, readClock, type FlightNews, type LiveTime, type Moment } from '@crewsched/core';
+import { minutesBetween, readClock, type FlightNews, type LiveTime, type Moment } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { View, useWindowDimensions } from 'react-native';
 import { ClockTime } from '@/components/schedule/ClockTime';
@@ -6,7 +6,7 @@ import { Spotlight, Text, layout } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
 import { durationLabel, fullDate, joinFacts } from '@/lib/format';
 import { latenessLabel } from '@/lib/newsText';
-import { airportWithCity, placeName, stopName } from '@/lib/placeText';
+import { airportWithCity, stopsOf } from '@/lib/placeText';
 import { selectContext } from '@/lib/rosterViews';
 import { asSentences, spokenTime } from '@/lib/speech';
 import { useZoneMode } from '@/stores/preferences';
@@ -105,8 +105,8 @@ function Times({ ends, date, version = 'approved', news }: Props) {
   const context = selectContext(useRoster());
   const twoColumns = useFitsTwo('title');
   const pair = twoColumns ? styles.pair : layout.stack;
-  const isWithinCity = inSameCity(ends.departure.airport ?? '', ends.arrival.airport ?? '', context);
-  const nameOf = isWithinCity ? placeName : stopName;
+  const route = { depAirport: ends.departure.airport ?? '', arrAirport: ends.arrival.airport ?? '' };
+  const stops = stopsOf(t, route, context);
   const state = news?.state;
   const hasLiveTimes = Boolean(news?.departure ?? news?.arrival);
 
@@ -119,7 +119,7 @@ function Times({ ends, date, version = 'approved', news }: Props) {
         testID={end}
         end={end}
         label={t(hasLiveTimes ? `flight.scheduled.${end}` : `flight.${end}`)}
-        place={nameOf(t, ends[end].airport ?? '', context)}
+        place={stops.find(({ airport }) => airport === ends[end].airport)?.name}
         moment={ends[end]}
         date={date}
         tone={hasLiveTimes ? 'plain' : VERSION_TONES[version]}
