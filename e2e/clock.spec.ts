@@ -2,19 +2,13 @@
 import { HOUR_MS, MINUTE_MS } from '@crewsched/core';
 import type { Page } from '@playwright/test';
 import { NOW, dayOff, expect, flyingDay, test } from './support';
-import { blockSockets, storedText } from './support/steps';
+import { blockSockets, setVisibility, storedText } from './support/steps';
 
 const doubt = (page: Page) => page.getByText('The app cannot check the time');
 const assurance = (page: Page) => page.getByText('Times here are right');
 
 const setPhoneClock = (page: Page, hoursFromNow: number) =>
   page.clock.setSystemTime(Date.parse(NOW) + hoursFromNow * HOUR_MS);
-
-const setVisibility = (page: Page, state: DocumentVisibilityState) =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
 
 const WAYS_TO_SET = {
   async closed(page: Page, hours: number) {

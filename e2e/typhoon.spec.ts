@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   FEBRUARY,
   PASSWORD,
@@ -15,7 +14,7 @@ import {
   ok,
   test as base,
 } from './support';
-import { goOffline, setClocks } from './support/steps';
+import { goOffline, setClocks, setVisibility } from './support/steps';
 import { BEFORE_TYPHOON, TYPHOON_SENDS } from './support/typhoon';
 
 const test = base.extend<{ sendTyphoon(index: number, language?: 'en' | 'ja'): Promise<string> }>({
@@ -28,12 +27,6 @@ const test = base.extend<{ sendTyphoon(index: number, language?: 'en' | 'ja'): P
 });
 
 test.beforeEach(({ desk }) => desk.send([...BEFORE_TYPHOON, dayOff(feb(12))], FEBRUARY));
-
-const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
-  page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, state);
 
 test.describe(() => {
   test.use({ locale: 'ja-JP', viewport: { width: 320, height: 568 }, serviceWorkers: 'allow' });

@@ -45,17 +45,20 @@ function nextStep(now: number, duty: Duty, context: RosterContext): Step | undef
   return call && awaited && call.epochMs < expectedMs(awaited) ? call : awaited;
 }
 
+type StepPicker = (duty: Duty, next: Step) => Step | undefined;
+
 /** The earliest of the steps that `pick` takes, one from each unfinished duty. */
-function earliest(now: number, days: DutyDay[], context: RosterContext, pick: (duty: Duty) => Step | undefined) {
+function earliest(now: number, days: DutyDay[], context: RosterContext, pick: StepPicker) {
   let found: Upcoming | undefined;
   let foundMs = Infinity;
   for (const day of days) {
     if (found && day.date > addDays(jstDate(foundMs), LONGEST_DUTY_DAYS)) break;
     const duty = asDuty(day, context);
-    const step = duty && nextStep(now, duty, context) && pick(duty);
+    const next = duty && nextStep(now, duty, context);
+    const step = duty && next && pick(duty, next);
     if (!duty || !step) continue;
     const calls = turnUpStepsOf(duty, context);
-    const isToTurnUp = calls.includes(step) && (step.epochMs > now || step !== nextStep(now, duty, context));
+    const isToTurnUp = calls.includes(step) && (step.epochMs > now || step !== next);
     const stepMs = isToTurnUp ? step.epochMs : expectedMs(step);
     if (foundMs <= stepMs) continue;
     foundMs = stepMs;
@@ -89,14 +92,9 @@ const whatToDo = (upcoming?: Upcoming) => upcoming && [upcoming.step, ...upcomin
 
 /** The next step, both as approved and as staff propose. `days` are in date order. */
 export function outlookAt(now: number, days: DutyDay[], pending: ScheduleChange[], context: RosterContext): Outlook {
-  const approved = earliest(now, days, context, (duty) => nextStep(now, duty, context));
+  const approved = earliest(now, days, context, (_, next) => next);
   const nextWith = (changes: ScheduleChange[]) =>
-    earliest(
-      now,
-      withChanges(days, changes),
-      context,
-      (duty) => missedCall(now, duty, days, context) ?? nextStep(now, duty, context),
-    );
+    earliest(now, withChanges(days, changes), context, (duty, next) => missedCall(now, duty, days, context) ?? next);
   const upcoming = pending.length ? nextWith(pending) : approved;
   if (whatToDo(approved) === whatToDo(upcoming)) return { approved };
   const altering = pending.filter((candidate) => whatToDo(nextWith([candidate])) !== whatToDo(approved));

@@ -38,17 +38,18 @@ export const showDate = (page: Page, date: string) =>
     dispatchEvent(new PopStateEvent('popstate'));
   }, `/?date=${date}`);
 
+export const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, state);
+
 /** The app goes to the background, and comes back this much later on both clocks. */
 export async function returnAfter(page: Page, server: TestServer, minutes: number) {
-  const show = (state: string) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }, state);
-  await show('hidden');
+  await setVisibility(page, 'hidden');
   server.clock.advance(minutes * 60_000);
   await page.clock.setSystemTime(server.clock.now());
-  await show('visible');
+  await setVisibility(page, 'visible');
 }
 
 /** As on a network that lets no socket through. Call it before launching. */

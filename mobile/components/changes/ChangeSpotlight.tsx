@@ -48,7 +48,7 @@ export function ChangeSpotlight({ change, summary, reader, nextCall, shown }: Pr
       {nextCall ? <Text>{nextCall}</Text> : null}
       {standing === 'pending' && change.respondBy ? (
         <Text kind="small" tone="muted">
-          {t('changes.answerBy', { time: deadlineText(change.respondBy).when })}
+          {t('changes.answerBy', { time: deadlineText(change.respondBy) })}
         </Text>
       ) : null}
       {(summary.lines.length > 0 || isVoid(change)) && (

@@ -1,9 +1,7 @@
 import {
   SIDES,
-  clockText,
   jobEnd,
   jobStart,
-  readClock,
   type DutyComparison,
   type Job,
   type JobField,
@@ -18,7 +16,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { CodeChip } from '@/components/schedule/CodeChip';
 import { FlightLink } from '@/components/schedule/FlightLink';
 import { Text, layout } from '@/components/ui';
-import { fullDate, offsetLabel, zonesOfJob } from '@/lib/format';
+import { fullDate, markedTime, offsetLabel, zonesOfJob } from '@/lib/format';
 import { asSentences, spokenJob } from '@/lib/speech';
 import { space, textScale } from '@/theme';
 import { Cell, Pair, Value, marks, toneOf } from './cells';
@@ -89,7 +87,7 @@ function JobSide({ changeId, row, duty, side, date, mode }: SideProps) {
       {text}
     </Value>
   );
-  const time = (moment: Moment) => clockText(readClock(moment, mode, item.date)).replace(' ', '\u00a0');
+  const time = (moment: Moment) => markedTime(moment, mode, item.date).replace(' ', '\u00a0');
   const isElsewhere = item.day !== duty[side];
   const otherPlace = item.date === date ? t('compare.otherDuty') : fullDate(t, item.date);
   const verdict = isElsewhere

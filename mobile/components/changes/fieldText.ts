@@ -2,8 +2,6 @@
 import {
   JST_OFFSET_MIN,
   boundsOf,
-  clockText,
-  readClock,
   stepOf,
   type DayField,
   type DayStepKind,
@@ -13,7 +11,7 @@ import {
   type ZoneMode,
 } from '@crewsched/core';
 import type { TFunction } from 'i18next';
-import { joinFacts, timeOnDate } from '@/lib/format';
+import { joinFacts, markedTime, timeOnDate } from '@/lib/format';
 import { stepLabel } from '@/lib/stepText';
 
 /** The duty's code is a chip. */
@@ -36,7 +34,7 @@ const timeText =
     const step = stepOf(day, kind);
     if (!step) return undefined;
     if (isForeignClock(step, mode)) return stepLabel(t, step, timeOnDate(t, step, mode, day.date));
-    const time = clockText(readClock(step, mode, day.date));
+    const time = markedTime(step, mode, day.date);
     const other = day === sides.before ? sides.after : sides.before;
     const otherAirport = (other && stepOf(other, kind)?.airport) ?? step.airport;
     const isElsewhere = kind !== 'pickup' && step.airport && step.airport !== otherAirport;
