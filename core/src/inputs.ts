@@ -3,6 +3,8 @@
 export const MAX_RANGE_DAYS = 366;
 export const MAX_DUTIES_PER_DATE = 8;
 export const MAX_JOBS_PER_DAY = 24;
+export const MAX_WINDOW_DAYS = 366;
+export const MAX_WINDOW_MONTHS = 12;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;

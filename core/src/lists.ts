@@ -8,6 +8,8 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
 /** The first of the items that have the lowest value. */
 export const leastBy = <Item>(items: Item[], valueOf: (item: Item) => number): Item | undefined =>
   items.length ? items.reduce((least, item) => (valueOf(item) < valueOf(least) ? item : least)) : undefined;

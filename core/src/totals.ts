@@ -4,6 +4,7 @@ import { datesIn, inRange, minutesBetween } from './dates';
 import { daysByDate } from './days';
 import { freeDayAmong } from './duty';
 import { goesElsewhere } from './jobs';
+import { sum } from './lists';
 import { isNightAway, whereaboutsOf } from './whereabouts';
 
 export interface Totals {
@@ -13,8 +14,6 @@ export interface Totals {
   daysOff: number;
   nightsAway: number;
 }
-
-const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
 const operatedLegs = (days: DutyDay[], context: RosterContext) =>
   days.flatMap((day) => day.jobs).filter((job) => isOperatedLeg(job, context));

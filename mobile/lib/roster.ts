@@ -36,6 +36,9 @@ export const NO_DAYS: DutyDay[] = [];
 
 export const withNeighbours = (month: string) => [-1, 0, 1].map((offset) => addMonths(month, offset));
 
+/** Months from this one on are read without being asked for, and stay on a phone that is full. */
+export const firstRecentMonth = (today: string) => addMonths(monthOf(today), -3);
+
 export const isKnownEmpty = (extent: Extent | undefined, month: string) =>
   extent !== undefined && month >= extent.keptFrom && !extent.filledMonths.includes(month);
 

@@ -42,11 +42,11 @@ async function setUp() {
 }
 
 describe('a whole sync', () => {
-  test("holds what the other routes give, from three months back to the end of the roster's last month", async () => {
+  test("holds what the other routes give, from a year back to the end of the roster's last month", async () => {
     const { server, crew, desk, putFlight } = await setUp();
     await ok(server.office.put('/codes', CODES));
     await ok(server.office.put('/contact-categories', CONTACTS));
-    await desk.send([flyingDay('2026-09-30'), flyingDay('2026-10-01')]);
+    await desk.send([flyingDay('2025-12-31'), flyingDay('2026-01-01')]);
     await desk.send([flyingDay('2027-02-03'), flyingDay('2027-02-04')]);
     for (const date of ['2027-02-03', '2027-02-04']) await putFlight(date);
     await desk.send([dayOff(DATE)]);
@@ -60,8 +60,11 @@ describe('a whole sync', () => {
       places: await ok(crew.get('/places')),
       holidays: await ok(crew.get('/holidays')),
       contacts: await ok(crew.get('/contact-categories')),
-      ranges: [{ from: '2026-10-01', to: '2027-02-28' }],
-      days: await desk.schedule({ from: '2026-10-01', to: '2027-02-28' }),
+      ranges: [{ from: '2026-01-01', to: '2027-02-28' }],
+      days: [
+        ...(await desk.schedule({ from: '2026-01-01', to: '2026-12-31' })),
+        ...(await desk.schedule({ from: '2027-01-01', to: '2027-02-28' })),
+      ],
       changes: await desk.pending(),
       flights: await ok(crew.get('/flights?from=2027-01-18&to=2027-02-03')),
     });
@@ -71,7 +74,7 @@ describe('a whole sync', () => {
   test('reaches the end of this month when nothing is published', async () => {
     const { server } = await setUp();
     expect(await syncSince(await server.addCrew())).toMatchObject({
-      ranges: [{ from: '2026-10-01', to: '2027-01-31' }],
+      ranges: [{ from: '2026-01-01', to: '2027-01-31' }],
       days: [],
       changes: [],
       flights: [],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isActivationCode } from '../inputs';
+import { HourLimit, Role } from './hours';
 import { AirportInput, Id, Instant, IsoDate, Password, name } from './primitives';
 
 export const FormerBase = z.object({ airport: z.string(), through: IsoDate });
@@ -11,6 +12,8 @@ export const CrewUser = z.object({
   displayName: z.string(),
   baseAirport: z.string(),
   formerBases: z.array(FormerBase).describe('Each earlier base with its last date, oldest first'),
+  role: z.string().nullable(),
+  hourLimits: z.array(HourLimit).describe('Those that hold for this role'),
   activatedAt: Instant,
   pushToken: z.string().nullable(),
   publishedFrom: IsoDate.nullable(),
@@ -36,6 +39,7 @@ export const CrewInput = z.object({
   displayName: name(120),
   baseAirport: AirportInput,
   baseFrom: IsoDate.optional().describe('The first date at this base. If left out, a transfer counts from today'),
+  role: Role.nullish().describe('Picks the hour limits. If left out, the stored one stands. Null removes it'),
   password: Password.optional(),
   crewPassword: Password.optional(),
   active: z.boolean().optional(),

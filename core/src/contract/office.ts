@@ -11,6 +11,7 @@ export const CrewRecord = z.object({
   displayName: z.string(),
   baseAirport: z.string(),
   formerBases: CrewUser.shape.formerBases,
+  role: z.string().nullable(),
   active: z.boolean(),
   activatedAt: Instant.nullable(),
 });

@@ -4,7 +4,7 @@ import { logError } from '@/lib/logError';
 import { daysOfMonth, type Roster } from '@/lib/roster';
 import { selectContext, selectPendingOn } from '@/lib/rosterViews';
 import { readRow, writeRow } from '@/services/disk';
-import { shareCalendar } from '@/services/shareCalendar';
+import { shareText } from '@/services/files/shareText';
 import { trueNow } from '@/stores/clock';
 import { calendarFile, eventIdsOf, sequenceAt } from './calendarFile';
 
@@ -41,8 +41,9 @@ export async function exportMonth(
   const sequence = Math.max(sequenceAt(now), past.sequence + 1);
   await writeRow(row, { eventIds, sequence } satisfies PastExports).catch(logError);
   const isPending = (date: string) => selectPendingOn(roster, date) !== undefined;
-  await shareCalendar(
+  await shareText(
     `roster-${month}.ics`,
+    'text/calendar',
     calendarFile(t, { days, eventIds, sequence, isPending }, selectContext(roster), now),
   );
   return 'shared';

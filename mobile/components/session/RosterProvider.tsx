@@ -1,9 +1,17 @@
-import { firstKeptMonth, monthOf, type DutyDay } from '@crewsched/core';
+import { monthOf, type DutyDay } from '@crewsched/core';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState, type ReactNode } from 'react';
 import { AskForMonths, RosterContext } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
-import { DOCUMENT_NAMES, isKnownEmpty, withNeighbours, type Documents, type Months, type Roster } from '@/lib/roster';
+import {
+  DOCUMENT_NAMES,
+  firstRecentMonth,
+  isKnownEmpty,
+  withNeighbours,
+  type Documents,
+  type Months,
+  type Roster,
+} from '@/lib/roster';
 import { monthQuery } from '@/services/queries/months';
 import { documentQuery } from '@/services/queries/roster';
 import { useToday } from '@/stores/clock';
@@ -37,7 +45,7 @@ export function RosterProvider({ children }: { children: ReactNode }) {
   const { extent } = documents;
 
   const ahead = (extent?.filledMonths ?? [])
-    .filter((month) => month >= firstKeptMonth(today))
+    .filter((month) => month >= firstRecentMonth(today))
     .slice(0, MONTHS_READ_UNASKED);
   const unasked = [...withNeighbours(monthOf(today)), ...ahead];
   // Months are only added at the end, so each keeps its place among the results.

@@ -4,6 +4,7 @@ import changes from './changes.json';
 import common from './common.json';
 import calendarFile from './export.json';
 import flights from './flights.json';
+import hours from './hours.json';
 import messaging from './messaging.json';
 import schedule from './schedule.json';
 
@@ -14,6 +15,7 @@ export const en = {
   ...common,
   ...calendarFile,
   ...flights,
+  ...hours,
   ...messaging,
   ...schedule,
 };

@@ -1,6 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
-import { CALENDARS, type DeviceFiles } from './types';
+import { EXPORTS, type DeviceFiles } from './types';
 
 const DOWNLOADS = 'attachments';
 /** Where the two pickers leave their copies, and iOS the bodies of uploads. */
@@ -36,7 +36,7 @@ export const deviceFiles: DeviceFiles = {
   },
 
   async clear() {
-    for (const name of [DOWNLOADS, CALENDARS, ...COPIES]) {
+    for (const name of [DOWNLOADS, EXPORTS, ...COPIES]) {
       const folder = new Directory(Paths.cache, name);
       if (folder.exists) folder.delete();
     }

@@ -17,5 +17,7 @@ export interface DeviceFiles {
   clear(): Promise<void>;
 }
 
-/** The cache folder of exported calendar files. */
-export const CALENDARS = 'calendars';
+/** The cache folder of exported files. Released apps made it under this name, and sign-out must clear theirs too. */
+export const EXPORTS = 'calendars';
+
+export type TextType = 'text/calendar' | 'text/csv';

@@ -7,14 +7,12 @@ import { resumeClock } from '@/stores/clock';
 import { handPreferencesTo, restorePreferences, usePreferences } from '@/stores/preferences';
 import { hideToast } from '@/stores/toast';
 import { createApi } from '../api';
-import { CACHE_FOLDER, removeRows } from '../disk';
-import { deviceFiles } from '../files/deviceFiles';
-import { pushGateway } from '../push/gateway';
 import { restoreFirstScreen } from '../queries/restore';
 import { SYNC_KEY, documentKey } from '../queries/roster';
 import { syncNow } from '../queries/sync';
 import { readVault, writeVault } from '../vault';
 import { createSession, type Credentials, type Session } from './session';
+import { wipeDevice } from './wipeDevice';
 
 interface Secrets {
   session: Credentials | null;
@@ -49,11 +47,6 @@ function parseSecrets(stored: string | null): Partial<Secrets> {
     return {};
   }
 }
-
-const wipeDevice = () =>
-  Promise.all(
-    [removeRows(CACHE_FOLDER), deviceFiles.clear(), pushGateway.unregister()].map((step) => step.catch(logError)),
-  );
 
 /** Reads the disk before any screen is drawn, and asks the server what is new while the first is. */
 async function beginSession(credentials: Credentials): Promise<Session> {

@@ -1,9 +1,9 @@
 // One person's queries on the disk, a row for each.
-import { DAY_MS, addMonths, firstKeptMonth, jstDate, leastBy, monthOf } from '@crewsched/core';
+import { DAY_MS, addMonths, jstDate, leastBy, monthOf } from '@crewsched/core';
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
 import { createStore } from 'zustand';
 import { logError } from '@/lib/logError';
-import { SYNCED_DOCUMENTS } from '@/lib/roster';
+import { SYNCED_DOCUMENTS, firstRecentMonth } from '@/lib/roster';
 import { trueNow } from '@/stores/clock';
 import { OUTBOX_ROW } from '@/stores/outbox';
 import { cacheFolderOf, removeRows, rowNames, writeRow } from '../disk';
@@ -33,7 +33,7 @@ const isTooOld = (name: string) => isMonthBefore(addMonths(monthOf(jstDate(trueN
 const isMessaging = (name: string) => turnOf(name) === ROSTER_ROWS.length && name !== OUTBOX_ROW;
 
 /** On a full phone, these make room for the roster ahead. */
-const isExpendable = (name: string) => isMonthBefore(firstKeptMonth(jstDate(trueNow())), name) || isMessaging(name);
+const isExpendable = (name: string) => isMonthBefore(firstRecentMonth(jstDate(trueNow())), name) || isMessaging(name);
 
 const KEY_PREFIX = 'row';
 const nameIn = (storageKey: string) => storageKey.slice(`${KEY_PREFIX}-`.length);

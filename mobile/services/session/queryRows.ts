@@ -34,8 +34,10 @@ const LOADED = {
   isInvalidated: false,
 } as const;
 
+const LATER_PERSON_FIELDS = { formerBases: [], role: null, hourLimits: [] } satisfies Partial<CrewUser>;
+
 function upgradeData(name: string, data: unknown): unknown {
-  if (name === 'me') return { formerBases: [], ...(data as Omit<CrewUser, 'formerBases'>) } satisfies CrewUser;
+  if (name === 'me') return { ...LATER_PERSON_FIELDS, ...(data as Partial<CrewUser>) };
   if (name === 'changes') return (data as ScheduleChange[]).map(upgradeChange);
   return name.startsWith('months/') ? (data as DutyDay[]).map(upgradeDay) : data;
 }
@@ -50,7 +52,9 @@ async function standInFor(folder: string, name: string): Promise<unknown> {
 export async function readQueryRow(folder: string, name: string): Promise<PersistedQuery | undefined> {
   const row = await readRow<PersistedQuery | { data: unknown }>(folder + name);
   if (row && 'state' in row) {
-    return name === 'changes' ? { ...row, state: { ...row.state, data: upgradeData(name, row.state.data) } } : row;
+    return name === 'changes' || name === 'me'
+      ? { ...row, state: { ...row.state, data: upgradeData(name, row.state.data) } }
+      : row;
   }
   const data = row ? upgradeData(name, row.data) : await standInFor(folder, name);
   const state = { ...LOADED, data, dataUpdatedAt: Date.now() };

@@ -29,7 +29,8 @@ function upgraded(_key: string, value: unknown) {
   if (typeof value !== 'object' || value === null || !('id' in value)) return value;
   return {
     ...value,
-    ...('baseAirport' in value && { formerBases: [] }),
+    ...('baseAirport' in value && { formerBases: [], role: null }),
+    ...('publishedRanges' in value && { hourLimits: [] }),
     ...('dutyCode' in value && { pickupUtc: null, pickupOffsetMin: null, stay: null, note: null }),
     ...('issuedAt' in value && { seenAt: null, recordedAt: null, lastRead: null }),
     ...('jobCode' in value && { place: null }),

@@ -66,6 +66,11 @@ export function addOfficeCommands(program: Command): void {
     .addOption(sheetOption())
     .action(connected(async () => (await import('./places')).loadPlaces));
 
+  const hourLimits = program.command('hour-limits').description("load the company's maximums of flight and duty time");
+  officeCommand(hourLimits, 'load <file>', 'replace every hour limit with those in a CSV or xlsx file')
+    .addOption(sheetOption())
+    .action(connected(async () => (await import('./hour-limits')).loadHourLimits));
+
   officeCommand(program, 'unapproved', 'list the changes that await approval as CSV, most urgent first').action(
     async ({ url }: { url: string }) => (await import('./unapproved')).listUnapproved(connectOffice(url)),
   );

@@ -1,7 +1,7 @@
-import type { CrewRecord, IssuedActivationCode, PlaceInput } from '@crewsched/core';
+import { csvRow, type CrewRecord, type IssuedActivationCode, type PlaceInput } from '@crewsched/core';
 import { placeFinder } from '../../platform/places/directory';
 import { ServerRefusal, crewPath, type Client } from './client';
-import { counted, csvRow, forEachWithProgress, print, remark } from './output';
+import { counted, forEachWithProgress, print, remark } from './output';
 import { accountFinder } from './readers/accounts';
 import { CREW_TABLE, readCrewList } from './readers/crew-list';
 import { Refusal, quote } from './readers/problems';
@@ -12,9 +12,10 @@ export async function loadCrew(office: Client, file: string, { sheet, dryRun }: 
   const entries = readCrewList(table, placeFinder(await office.get<PlaceInput[]>('/places')));
   await forEachWithProgress('Loaded', entries, async ({ line, accountId, input }) => {
     if (dryRun) {
-      const { employeeNo, displayName, baseAirport, baseFrom, password, crewPassword, active } = input;
+      const { employeeNo, displayName, baseAirport, baseFrom, role, password, crewPassword, active } = input;
       const base = baseFrom ? `${baseAirport} from ${baseFrom}` : baseAirport;
       const settings = [
+        role,
         password && 'password',
         crewPassword && 'crew password',
         active !== undefined && (active ? 'active' : 'deactivated'),

@@ -20,14 +20,6 @@ export function inJst(instant: string | null): string {
   return `${date} ${time}`;
 }
 
-/** A leading apostrophe stops a spreadsheet from running a cell as a formula. */
-function csvCell(text: string): string {
-  const inert = /^\s*[=+\-@＝＋－＠]/.test(text) ? `'${text}` : text;
-  return /[",;\n]/.test(inert) ? `"${inert.replaceAll('"', '""')}"` : inert;
-}
-
-export const csvRow = (cells: string[]) => cells.map(csvCell).join(',');
-
 /**
  * Works on a few items at a time, prints each one's lines in the items' order, and reports progress on a long run.
  * The first failure stops it, once the calls under way have ended and been printed.

@@ -1,5 +1,6 @@
 import {
   compareUrgency,
+  csvRow,
   isOverdue,
   rosterContext,
   urgencyOf,
@@ -8,7 +9,7 @@ import {
   type OfficeChange,
 } from '@crewsched/core';
 import type { Client } from './client';
-import { counted, csvRow, inJst, print, remark } from './output';
+import { counted, inJst, print, remark } from './output';
 
 const PAGE_SIZE = 200;
 

@@ -18,6 +18,8 @@ import { places } from '../../resources/places/routes';
 import { push } from '../../resources/push/routes';
 import { codes } from '../../resources/reference/codes';
 import { holidays } from '../../resources/reference/holidays';
+import { hourLimits } from '../../resources/reference/hour-limits';
+import { bulkRosters } from '../../resources/rosters/bulk-routes';
 import { approvals } from '../../resources/rosters/changes/approval-routes';
 import { changes } from '../../resources/rosters/changes/routes';
 import { flights } from '../../resources/rosters/flights/routes';
@@ -41,12 +43,14 @@ const RESOURCES: Resource[] = [
   status,
   accounts,
   rosters,
+  bulkRosters,
   changes,
   approvals,
   flights,
   codes,
   places,
   holidays,
+  hourLimits,
   sync,
   zoneUpdates,
   events,

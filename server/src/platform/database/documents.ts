@@ -12,6 +12,7 @@ const SETTING_NAMES: Record<DocumentName, string> = {
   codes: 'codes',
   places: 'places',
   contacts: 'contact categories',
+  hour_limits: 'hour limits',
 };
 
 export const readDocumentJson = async (db: Queries, name: DocumentName) =>

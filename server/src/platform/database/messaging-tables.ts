@@ -9,6 +9,7 @@ export interface MessagingTables {
     name: string;
     mime_type: string;
     size_bytes: number;
+    uploaded_ms: Generated<number>;
     /** When it goes, unless a message or notice has used it by then. */
     discard_ms: number | null;
   };

@@ -3,9 +3,12 @@ import type { EngineName } from './engine';
 import { createClosedAttempts } from './migrations/approval-attempts';
 import { prepareForDisruption } from './migrations/disruption';
 import { allowSeveralDuties } from './migrations/duties';
+import { addHourLimits } from './migrations/hour-limits';
 import { createMessagingTables } from './migrations/messaging';
+import { timePushRegistrations } from './migrations/push-registration';
 import { createRosterTables } from './migrations/rosters';
 import { createSyncTables } from './migrations/sync';
+import { timeUploads } from './migrations/upload-allowance';
 
 /** In the order they run. Once released, a migration is never edited, renamed or removed. */
 const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<void>> = {
@@ -15,6 +18,9 @@ const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<vo
   sync: createSyncTables,
   disruption: prepareForDisruption,
   'approval-attempts': createClosedAttempts,
+  'hour-limits': addHourLimits,
+  'push-registration': timePushRegistrations,
+  'upload-allowance': timeUploads,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

@@ -8,7 +8,7 @@ export interface Tables extends MessagingTables {
   migrations: { name: string };
   settings: { name: string; value: string };
   /** One row. Each is a random token, replaced when that shared document alters. */
-  document_versions: { codes: string; places: string; contacts: string };
+  document_versions: { codes: string; places: string; contacts: string; hour_limits: string };
   counters: { name: string; value: number };
   crew: {
     id: string;
@@ -17,6 +17,7 @@ export interface Tables extends MessagingTables {
     employee_no: string;
     display_name: string;
     base_airport: string;
+    role: string | null;
     active: Generated<number>;
     password_hash: string | null;
     crew_password_hash: string | null;
@@ -42,6 +43,7 @@ export interface Tables extends MessagingTables {
     push_token: string | null;
     push_platform: 'ios' | 'android' | null;
     push_language: 'en' | 'ja' | null;
+    push_registered_ms: Generated<number>;
   };
   /** When any of a person's phones was last in touch. Apart from `crew`, whose rows are locks. */
   presence: { account_id: string; online_ms: number };

@@ -1,6 +1,15 @@
-import { normalizeIdentifier, type CrewRecord, type CrewUser, type DateRange, type FormerBase } from '@crewsched/core';
+import {
+  limitsOfRole,
+  normalizeIdentifier,
+  type CrewRecord,
+  type CrewUser,
+  type DateRange,
+  type FormerBase,
+  type HourLimit,
+} from '@crewsched/core';
 import type { Selectable } from 'kysely';
 import type { Queries, Trx } from '../../platform/database/database';
+import { readDocumentJson } from '../../platform/database/documents';
 import type { Tables } from '../../platform/database/tables';
 import { ApiError, notFound } from '../../platform/errors';
 import { randomToken } from '../../platform/secrets';
@@ -51,6 +60,7 @@ export const toCrewRecord = (person: Person): CrewRecord => ({
   displayName: person.display_name,
   baseAirport: person.base_airport,
   formerBases: formerBases(person),
+  role: person.role,
   active: person.active === 1,
   activatedAt: person.activated_at,
 });
@@ -71,6 +81,8 @@ export async function readCrewUser(db: Queries, sessionId: string): Promise<Crew
     displayName: person.display_name,
     baseAirport: person.base_airport,
     formerBases: formerBases(person),
+    role: person.role,
+    hourLimits: limitsOfRole(JSON.parse(await readDocumentJson(db, 'hour_limits')) as HourLimit[], person.role),
     activatedAt: person.activated_at,
     pushToken: person.push_token,
     publishedFrom: ranges.at(0)?.from ?? null,

@@ -9,7 +9,9 @@ import { findPerson, newRevision, toCrewRecord } from './crew';
 import { hashPassword } from './passwords';
 import { endSessions } from './sessions';
 
-/** A password or `active` that is left out keeps its stored value. */
+const SHOWN_COLUMNS = ['display_name', 'employee_no', 'role'] as const;
+
+/** A password, role or `active` that is left out keeps its stored value. */
 export async function savePerson({ database, options }: Services, accountId: string, input: CrewInput) {
   const baseAirport = requirePlace(await readPlaces(database.db), input.baseAirport, 'baseAirport').code;
   if (options.crewSystem && (input.password ?? input.crewPassword)) {
@@ -19,6 +21,7 @@ export async function savePerson({ database, options }: Services, accountId: str
     employee_no: input.employeeNo,
     display_name: input.displayName,
     base_airport: baseAirport,
+    role: input.role,
     active: input.active === undefined ? undefined : Number(input.active),
     password_hash: input.password && (await hashPassword(input.password)),
     crew_password_hash: input.crewPassword && (await hashPassword(input.crewPassword)),
@@ -38,9 +41,8 @@ export async function savePerson({ database, options }: Services, accountId: str
       await trx.deleteFrom('activation_codes').where('account_id', '=', person.id).execute();
       await endSessions(trx, (eb) => eb('account_id', '=', person.id));
     }
-    const isRenamed =
-      earlier && (earlier.display_name !== person.display_name || earlier.employee_no !== person.employee_no);
-    if (isRenamed) noteAlteration(trx, person.id, { documents: ['me'] });
+    const isAltered = earlier && SHOWN_COLUMNS.some((column) => earlier[column] !== person[column]);
+    if (isAltered) noteAlteration(trx, person.id, { documents: ['me'] });
     const hasMoved = earlier && (earlier.base_airport !== baseAirport || earlier.former_bases !== history);
     if (hasMoved) {
       noteAlteration(trx, person.id, { documents: ['me', 'places'] });

@@ -1,4 +1,3 @@
-import { DAY_MS } from '@crewsched/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ExpressionOrFactory, SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
@@ -8,10 +7,7 @@ import type { Presence } from '../../platform/presence';
 import { digest, randomToken } from '../../platform/secrets';
 import type { Sessions } from '../../platform/session';
 import { cursorAt, formatCursor } from '../sync/cursor';
-
-const IDLE_LIMIT_MS = 90 * DAY_MS;
-/** Renewing on every request would turn each read into a write. */
-const RENEW_AFTER_MS = DAY_MS;
+import { IDLE_LIMIT_MS, createRenewal } from './renewal';
 
 export async function startSession(trx: Trx, accountId: string): Promise<{ id: string; token: string }> {
   const session = { id: randomUUID(), token: randomToken(32) };
@@ -44,20 +40,18 @@ export function createSessions(
       .selectFrom('sessions')
       .innerJoin('crew', 'crew.id', 'sessions.account_id')
       .crossJoin('document_versions')
-      .select(['sessions.id', 'account_id as accountId', 'expires_ms', 'revision', 'codes', 'places', 'contacts'])
+      .select(['sessions.id', 'account_id as accountId', 'expires_ms', 'revision'])
+      .selectAll('document_versions')
       .where('token_hash', '=', ''),
   );
+
+  const renew = createRenewal(database, now, log);
 
   return {
     async find(token) {
       const session = await findByHash(digest(token));
       if (!session || session.expires_ms <= now()) return undefined;
-      const renewed = now() + IDLE_LIMIT_MS;
-      if (renewed - session.expires_ms >= RENEW_AFTER_MS) {
-        const renewal = database.db.updateTable('sessions').set({ expires_ms: renewed }).where('id', '=', session.id);
-        // Crew can still read their schedule on a server whose disk is full.
-        await renewal.execute().catch((err: unknown) => log.error({ err }, 'a session could not be renewed'));
-      }
+      await renew(session);
       const { id, accountId, revision } = session;
       presence.note(accountId);
       return { id, accountId, revision, cursor: formatCursor(cursorAt(now(), session)) };

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { sendVersioned } from '../../platform/http/replies';
 import type { Resource } from '../../platform/resource';
 import { AccountParams } from '../accounts/routes';
+import { DryRunQuery } from './bulk-routes';
 import { previewRoster, publishRoster, readLastSent } from './publish';
 import { checkRange } from './ranges';
 import { prepareScheduleRead } from './store';
@@ -32,7 +33,7 @@ export const rosters: Resource = {
           description:
             'With dryRun=true nothing is stored, and the reply also holds the days that the person would see.',
           params: AccountParams,
-          querystring: z.strictObject({ dryRun: z.enum(['true', 'false']).optional() }),
+          querystring: DryRunQuery,
           body: RosterInput,
           response: { 200: z.union([RosterPreview, RosterOutcome]) },
         },

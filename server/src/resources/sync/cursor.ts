@@ -4,7 +4,7 @@ import type { DocumentVersions } from '../../platform/database/documents';
 import { airportTable } from '../../platform/places/airport-table';
 import { holidaysAround } from '../reference/holidays';
 
-const PARTS = ['revision', 'today', 'codes', 'places', 'contacts', 'holidays', 'airports'] as const;
+const PARTS = ['revision', 'today', 'codes', 'places', 'contacts', 'hourLimits', 'holidays', 'airports'] as const;
 const WELL_FORMED = new RegExp(`^[\\w-]+(\\.[\\w-]+){${PARTS.length - 1}}$`);
 
 export type Cursor = Record<(typeof PARTS)[number], string>;
@@ -18,6 +18,7 @@ export function cursorAt(now: number, stored: DocumentVersions & { revision: str
     codes,
     places,
     contacts,
+    hourLimits: stored.hour_limits,
     holidays: holidaysAround(today).version,
     airports: airportTable().version,
   };

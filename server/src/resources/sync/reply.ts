@@ -64,7 +64,7 @@ async function readDelta(
   const { dates, changeIds, documents } = alteration;
   const differs = (part: keyof Cursor) => held[part] !== present[part];
   const parts: Parts = {};
-  if (documents.includes('me')) parts.me = JSON.stringify(await readCrewUser(db, id));
+  if (documents.includes('me') || differs('hourLimits')) parts.me = JSON.stringify(await readCrewUser(db, id));
   if (differs('codes')) parts.codes = await readDocumentJson(db, 'codes');
   if (documents.includes('places') || differs('places') || differs('airports')) {
     parts.places = JSON.stringify(await readOwnPlaces(db, accountId));
@@ -97,7 +97,8 @@ async function readDelta(
 export async function readSyncReply(db: Queries, session: Session, since: string, now: number): Promise<string> {
   const stored = await db
     .selectFrom(['crew', 'document_versions'])
-    .select(['revision', 'codes', 'places', 'contacts'])
+    .select('revision')
+    .selectAll('document_versions')
     .where('id', '=', session.accountId)
     .executeTakeFirstOrThrow();
   const present = cursorAt(now, stored);

@@ -39,8 +39,8 @@ export function readYesNo(tidied: string): boolean {
 }
 
 /** Checks a value by the API's own rule for it. */
-export function readWith<Value>(schema: ZodType<Value>, text: string): Value {
-  const result = schema.safeParse(text);
+export function readWith<Value>(schema: ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   throw new Refusal(issue?.code === 'too_big' ? `is over ${issue.maximum} characters long` : issue?.message);

@@ -2,8 +2,9 @@ import type { CodeDefinition } from '@crewsched/core';
 import { CodeDefinition as CodeSchema } from '@crewsched/core/contract';
 import { cellReader, readWith, requiredCellReader } from './cells';
 import type { TableRow } from './grid';
-import { Problems, Refusal, quote } from './problems';
+import { Refusal, quote } from './problems';
 import type { Table, TableShape } from './table';
+import { readUniqueRows } from './unique-rows';
 
 const COLUMNS = {
   code: ['コード'],
@@ -46,17 +47,5 @@ function readDefinition(row: TableRow<CodeColumn>): CodeDefinition {
   };
 }
 
-export function readCodeList(table: Table<CodeColumn>): CodeDefinition[] {
-  const problems = new Problems();
-  const lines = new Map<string, number>();
-  const definitions = table.rows.flatMap((row) => {
-    const definition = problems.attempt(row.line, () => readDefinition(row));
-    if (!definition) return [];
-    const key = `${definition.kind} code ${quote(definition.code)}`;
-    if (lines.has(key)) problems.add(row.line, `${key} is also on line ${lines.get(key)}`);
-    else lines.set(key, row.line);
-    return [definition];
-  });
-  problems.throwIfAny();
-  return definitions;
-}
+export const readCodeList = (table: Table<CodeColumn>) =>
+  readUniqueRows(table, readDefinition, ({ kind, code }) => ({ name: `${kind} code ${quote(code)}` }));

@@ -1,11 +1,12 @@
 import { normalizeIdentifier, type CrewInput } from '@crewsched/core';
-import { CrewInput as CrewSchema, Id, Password } from '@crewsched/core/contract';
+import { CrewInput as CrewSchema, Id, Password, Role } from '@crewsched/core/contract';
 import type { FindPlace } from '../../../platform/places/directory';
 import { cellReader, readPlace, readWith, readYesNo, requiredCellReader, withPlainSpaces } from './cells';
 import { readLoneDate } from './dates';
 import type { TableRow } from './grid';
-import { Problems, Refusal, quote } from './problems';
+import { Refusal, quote } from './problems';
 import type { Table, TableShape } from './table';
+import { readUniqueRows } from './unique-rows';
 
 export const ACCOUNT_HEADINGS = ['account id', 'crew id', 'アカウント', 'アカウントID', '乗務員ID'];
 
@@ -15,6 +16,7 @@ const COLUMNS = {
   name: ['display name', 'full name', '氏名', '名前'],
   base: ['base airport', '基地', '所属基地', 'ベース'],
   base_from: ['base since', '基地異動日', '基地適用日'],
+  role: ['crew role', '職種'],
   password: ['パスワード'],
   crew_password: ['crew system password', '承認パスワード'],
   active: ['有効', '在籍'],
@@ -23,7 +25,7 @@ type CrewColumn = keyof typeof COLUMNS;
 export const CREW_TABLE: TableShape<CrewColumn> = {
   columns: COLUMNS,
   required: ['account', 'employee_no', 'name', 'base'],
-  commonWords: ['base_from'],
+  commonWords: ['base_from', 'role'],
 };
 
 export interface CrewEntry {
@@ -52,8 +54,9 @@ function readName(saved: string): string {
   return readWith(CrewSchema.shape.displayName, name);
 }
 
-function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace): CrewEntry {
+function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace, hasRoles: boolean): CrewEntry {
   const need = requiredCellReader(row);
+  const role = cellReader(row)('role', (text) => readWith(Role, text));
   return {
     line: row.line,
     accountId: need('account', (text) => readWith(Id, text)),
@@ -62,6 +65,7 @@ function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace): CrewEntry {
       displayName: need('name', () => readName(row.cell('name'))),
       baseAirport: need('base', (text) => readPlace(text, findPlace).code),
       baseFrom: cellReader(row)('base_from', readLoneDate),
+      role: hasRoles ? (role ?? null) : undefined,
       password: readPassword(row, 'password'),
       crewPassword: readPassword(row, 'crew_password'),
       active: cellReader(row)('active', readYesNo),
@@ -69,16 +73,9 @@ function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace): CrewEntry {
   };
 }
 
-export function readCrewList(table: Table<CrewColumn>, findPlace: FindPlace): CrewEntry[] {
-  const problems = new Problems();
-  const entries = new Map<string, CrewEntry>();
-  for (const row of table.rows) {
-    const entry = problems.attempt(row.line, () => readEntry(row, findPlace));
-    if (!entry) continue;
-    const twin = entries.get(normalizeIdentifier(entry.accountId));
-    if (twin) problems.add(row.line, `account ${quote(entry.accountId)} is also on line ${twin.line}`);
-    else entries.set(normalizeIdentifier(entry.accountId), entry);
-  }
-  problems.throwIfAny();
-  return [...entries.values()];
-}
+export const readCrewList = (table: Table<CrewColumn>, findPlace: FindPlace) =>
+  readUniqueRows(
+    table,
+    (row) => readEntry(row, findPlace, 'role' in table.headings),
+    ({ accountId }) => ({ key: normalizeIdentifier(accountId), name: `account ${quote(accountId)}` }),
+  );

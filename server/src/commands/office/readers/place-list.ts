@@ -4,8 +4,9 @@ import { canonicalCode } from '../../../platform/places/company';
 import { findZone } from '../../../platform/zones/offsets';
 import { cellReader, readWith, requiredCellReader } from './cells';
 import type { TableRow } from './grid';
-import { Problems, Refusal } from './problems';
+import { Refusal } from './problems';
 import type { Table, TableShape } from './table';
+import { readUniqueRows } from './unique-rows';
 
 const COLUMNS = {
   code: ['place code', 'airport code', 'コード', '場所コード', '地点コード', '空港コード'],
@@ -46,17 +47,5 @@ function readPlace(row: TableRow<PlaceColumn>): PlaceInput {
   };
 }
 
-export function readPlaceList(table: Table<PlaceColumn>): PlaceInput[] {
-  const problems = new Problems();
-  const lines = new Map<string, number>();
-  const places = table.rows.flatMap((row) => {
-    const place = problems.attempt(row.line, () => readPlace(row));
-    if (!place) return [];
-    const code = canonicalCode(place.code);
-    if (lines.has(code)) problems.add(row.line, `${code} is also on line ${lines.get(code)}`);
-    else lines.set(code, row.line);
-    return [place];
-  });
-  problems.throwIfAny();
-  return places;
-}
+export const readPlaceList = (table: Table<PlaceColumn>) =>
+  readUniqueRows(table, readPlace, ({ code }) => ({ name: canonicalCode(code) }));
