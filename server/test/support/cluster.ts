@@ -29,8 +29,8 @@ async function freePort() {
   return port;
 }
 
-/** A throwaway PostgreSQL on loopback. */
-export async function startCluster() {
+/** A throwaway PostgreSQL on loopback. Only with `fsync` does a commit wait for the disk. */
+export async function startCluster({ fsync = false } = {}) {
   const dir = temporaryDir();
   const owner = clusterOwner();
   const port = await freePort();
@@ -53,7 +53,7 @@ export async function startCluster() {
     '--no-locale',
     '--no-sync',
   );
-  const settings = `-c port=${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=off`;
+  const settings = `-c port=${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300 -c fsync=${fsync}`;
   const start = () => run('pg_ctl', 'start', '--wait', '--log=log', `--options=${settings}`);
   const stop = () => run('pg_ctl', 'stop', '--wait', '--mode=immediate');
   await start();

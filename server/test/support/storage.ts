@@ -13,7 +13,7 @@ async function administer(clusterUrl: string, statement: string) {
 export const temporaryDir = () => mkdtempSync(join(tmpdir(), 'crewsched-test-'));
 
 /** An empty data directory, and an empty PostgreSQL database if a cluster is named. */
-export async function createStorage(clusterUrl = process.env.TEST_DATABASE_URL) {
+export async function createStorage(clusterUrl: string | null | undefined = process.env.TEST_DATABASE_URL) {
   const dataDir = temporaryDir();
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (clusterUrl) await administer(clusterUrl, `create database ${name}`);
