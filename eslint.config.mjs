@@ -24,7 +24,7 @@ const workspaceZones = [
 ];
 
 const LOCAL_TIME = '^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$';
-const TESTS = ['*/test/**', 'e2e/**'];
+const TESTS = ['*/test/**', 'mobile/__mocks__/**', 'e2e/**'];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/public/', 'mobile/ios/', 'mobile/android/', 'e2e/results/']),

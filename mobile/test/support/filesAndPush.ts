@@ -1,4 +1,4 @@
-// Stands in for the native modules behind files and push, written from their types. Uploads reach the real server.
+// Stands in for the native modules behind files, written from their types. Uploads reach the real server.
 
 jest.mock('expo-file-system', () => {
   const disk = new Map<string, Buffer>();
@@ -67,35 +67,6 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
-jest.mock('expo-notifications', () => {
-  const system = {
-    permission: { granted: false, canAskAgain: false },
-    lastResponse: null,
-    receivers: new Set(),
-    tapListeners: new Set(),
-  };
-  const subscribeTo = (listeners: Set<unknown>) => (listener: unknown) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  };
-  return {
-    system,
-    AndroidImportance: { NONE: 2, HIGH: 6 },
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(),
-    getNotificationChannelAsync: jest.fn(async () => ({ importance: 6 })),
-    getPermissionsAsync: async () => system.permission,
-    requestPermissionsAsync: jest.fn(async () => system.permission),
-    getDevicePushTokenAsync: jest.fn(async () => ({ data: `token-${process.pid}` })),
-    addNotificationReceivedListener: subscribeTo(system.receivers),
-    addNotificationResponseReceivedListener: subscribeTo(system.tapListeners),
-    getLastNotificationResponse: () => system.lastResponse,
-    clearLastNotificationResponse: () => void (system.lastResponse = null),
-    dismissAllNotificationsAsync: jest.fn(),
-    unregisterForNotificationsAsync: jest.fn(),
-  };
-});
 
 // The preset mocks every native module, Expo Go's own among them. These tests are of a real build.
 jest.mock('expo/src/environment/ExpoGo', () => ({

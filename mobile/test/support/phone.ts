@@ -33,24 +33,3 @@ jest.mock('react-native/src/private/animated/NativeAnimatedHelper', () => {
   const actual = jest.requireActual('react-native/src/private/animated/NativeAnimatedHelper');
   return { __esModule: true, default: { ...actual.default, shouldUseNativeDriver: () => false } };
 });
-
-jest.mock('expo-notifications', () => {
-  const listen = () => jest.fn(() => ({ remove: jest.fn() }));
-  const denied = async () => ({ granted: false, canAskAgain: false, status: 'denied' });
-  return {
-    AndroidImportance: { HIGH: 6 },
-    AndroidNotificationVisibility: { PRIVATE: 2 },
-    addNotificationReceivedListener: listen(),
-    addNotificationResponseReceivedListener: listen(),
-    addPushTokenListener: listen(),
-    clearLastNotificationResponse: jest.fn(),
-    dismissAllNotificationsAsync: jest.fn(async () => undefined),
-    getDevicePushTokenAsync: jest.fn(),
-    getLastNotificationResponse: jest.fn(() => null),
-    getPermissionsAsync: jest.fn(denied),
-    requestPermissionsAsync: jest.fn(denied),
-    setNotificationChannelAsync: jest.fn(async () => null),
-    setNotificationHandler: jest.fn(),
-    unregisterForNotificationsAsync: jest.fn(async () => undefined),
-  };
-});
