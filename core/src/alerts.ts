@@ -22,6 +22,9 @@ const WORDING = {
   },
 };
 
+/** With no target, the same type announces newly published dates. */
+export const concernsChange = ({ type, targetId }: Alert) => type === 'schedule_change' && targetId !== null;
+
 /** Anyone can read a lock screen, so this says what kind of thing happened and nothing about it. */
 export const lockScreenText = ({ type, targetId }: Alert, language: keyof typeof WORDING) =>
   WORDING[language][type === 'schedule_change' && targetId === null ? 'schedule_published' : type];

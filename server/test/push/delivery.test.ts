@@ -73,6 +73,42 @@ test("events of every kind reach both of a person's phones, and tell the lock sc
   expect(JSON.stringify(lockScreens)).not.toMatch(/Secret|\d/);
 });
 
+test('each push puts the pending count on the icon, and only a change breaks through Sleep Focus', async () => {
+  const { server, apple, google, iphone, settled, publish } = await setUp();
+  const desk = rosterDesk(server.office, iphone);
+  for (const event of [
+    () => desk.send([flyingDay('2027-02-10'), flyingDay('2027-02-20')]),
+    () => desk.send([flyingDay('2027-02-10', '08:00')]),
+    () => desk.send([flyingDay('2027-02-20', '08:00')]),
+    () => publish(),
+    () => desk.send([flyingDay('2027-02-10')]),
+  ]) {
+    await event();
+    await settled();
+  }
+  expect(apple.requests.map(({ payload: { aps } }) => [aps.badge, aps['interruption-level']])).toEqual([
+    [0, undefined],
+    [1, 'time-sensitive'],
+    [2, 'time-sensitive'],
+    [2, undefined],
+    [1, 'time-sensitive'],
+  ]);
+  const tray = new Map(google.requests.map(({ android: { notification } }) => [notification.tag, notification]));
+  expect([...tray.values()].map((shown) => shown.notification_count)).toEqual([undefined, 1, undefined]);
+});
+
+test('a 410 drops no token that was registered after the time that it gives', async () => {
+  const { server, apple, iphone, settled, publish } = await setUp();
+  const tokenAfter410 = async (id, timestamp) => {
+    apple.refusals.push({ status: 410, reason: 'Unregistered', timestamp });
+    await publish(id);
+    await settled();
+    return (await ok(iphone.get('/me'))).pushToken;
+  };
+  expect(await tokenAfter410('N1', server.clock.now() - 1)).toBe('apple-1');
+  expect(await tokenAfter410('N2', server.clock.now() + 1)).toBeNull();
+});
+
 test('an event that is rolled back pushes nothing', async () => {
   const { server, apple, settled } = await setUp();
   const failing = server.services.database.transact(async (trx) => {

@@ -14,6 +14,7 @@ const push: Push = {
   token: 'a1b2c3',
   language: 'ja',
   alert: { type: 'chat', targetId: 'conversation-1' },
+  pendingCount: 2,
   expiresAt: NOW + 3_600_000,
   collapseId: 'push-1',
 };
@@ -40,7 +41,11 @@ describe('APNs', () => {
           'apns-expiration': String(NOW / 1000 + 3600),
         }),
         payload: {
-          aps: { alert: { title: '新着メッセージ', body: '担当者からメッセージが届きました。' }, sound: 'default' },
+          aps: {
+            alert: { title: '新着メッセージ', body: '担当者からメッセージが届きました。' },
+            sound: 'default',
+            badge: 2,
+          },
           body: { type: 'chat', targetId: 'conversation-1' },
         },
       },
@@ -72,6 +77,22 @@ describe('APNs', () => {
     await sender.send(push);
     apple.dropConnections();
     await vi.waitFor(async () => expect(await sender.send(push)).toEqual({ kind: 'sent' }), 30_000);
+  });
+
+  test('a connection that has gone silent is given up at the first timeout', async () => {
+    const apple = await startApns();
+    const sender = createApnsSender({
+      ...apple.settings,
+      endpoint: { ...apple.settings.endpoint, requestTimeout: 4000 },
+    });
+    onTestFinished(() => sender.close());
+    await sender.send(push);
+    apple.silenceConnections();
+    expect(await Promise.all([sender.send(push), sender.send(push)])).toMatchObject([
+      { kind: 'retry' },
+      { kind: 'retry' },
+    ]);
+    expect(await sender.send(push)).toEqual({ kind: 'sent' });
   });
 
   test('a token cannot change the path of the request', async () => {

@@ -13,6 +13,7 @@ import type { FcmSettings } from '../../src/platform/push/fcm';
 export interface Refusal {
   status: number;
   reason: string;
+  timestamp?: number;
   headers?: Record<string, string>;
 }
 
@@ -42,8 +43,10 @@ export async function startApns() {
   const requests = [];
   const refusals: Refusal[] = [];
   const sessions = new Set<Http2Session>();
+  const silent = new Set<Http2Session>();
 
   const server = createSecureServer({ key: certificate.private, cert: certificate.cert }, async (request, reply) => {
+    if (silent.has(request.stream.session)) return;
     const payload = await json(request);
     const signer = verified(request.headers.authorization.replace('bearer ', ''), appleKeys.publicKey);
     const refusal =
@@ -51,7 +54,9 @@ export async function startApns() {
         ? refusals.shift()
         : { status: 403, reason: 'InvalidProviderToken' };
     requests.push({ token: request.url.replace('/3/device/', ''), headers: request.headers, payload });
-    reply.writeHead(refusal?.status ?? 200).end(refusal ? JSON.stringify({ reason: refusal.reason }) : '');
+    reply
+      .writeHead(refusal?.status ?? 200)
+      .end(refusal ? JSON.stringify({ reason: refusal.reason, timestamp: refusal.timestamp }) : '');
   });
   server.on('session', (session) => sessions.add(session));
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -69,7 +74,8 @@ export async function startApns() {
     sandbox: true,
     endpoint: { address: '127.0.0.1', port: (server.address() as AddressInfo).port, ca: [certificate.cert] },
   };
-  return { settings, requests, refusals, dropConnections };
+  const silenceConnections = () => sessions.forEach((session) => silent.add(session));
+  return { settings, requests, refusals, dropConnections, silenceConnections };
 }
 
 export async function startFcm() {

@@ -1,6 +1,6 @@
 import { JWT } from 'google-auth-library';
 import { z } from 'zod';
-import { ALERT_CHANNEL_ID, lockScreenText } from '@crewsched/core';
+import { ALERT_CHANNEL_ID, concernsChange, lockScreenText } from '@crewsched/core';
 import { SEND_TIMEOUT_MS, outcomeOfFailure, type Push, type PushOutcome, type PushSender } from './sender';
 
 export interface FcmSettings {
@@ -18,7 +18,9 @@ const FcmError = z.object({
   }),
 });
 
-function messageFor({ token, language, alert, expiresAt, collapseId }: Push, now: number) {
+function messageFor({ token, language, alert, pendingCount, expiresAt, collapseId }: Push, now: number) {
+  // A launcher adds up the counts of an app's notifications, so each change's takes the place of the last.
+  const standing = concernsChange(alert) ? { tag: alert.type, notification_count: pendingCount } : { tag: collapseId };
   return {
     token,
     notification: lockScreenText(alert, language),
@@ -27,7 +29,7 @@ function messageFor({ token, language, alert, expiresAt, collapseId }: Push, now
     android: {
       priority: 'HIGH',
       ttl: `${Math.max(0, Math.floor((expiresAt - now) / 1000))}s`,
-      notification: { channel_id: ALERT_CHANNEL_ID, tag: collapseId },
+      notification: { channel_id: ALERT_CHANNEL_ID, ...standing },
     },
   };
 }

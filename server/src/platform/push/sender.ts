@@ -7,6 +7,8 @@ export interface Push {
   token: string;
   language: PushLanguage;
   alert: Alert;
+  /** The person's pending changes as the push leaves, for the app's icon. */
+  pendingCount: number;
   /** Epoch milliseconds after which the vendor should stop trying to reach the phone. */
   expiresAt: number;
   /** The same on every try of one push, so that a repeat replaces the first on the lock screen. */
@@ -15,8 +17,8 @@ export interface Push {
 
 export type PushOutcome =
   | { kind: 'sent' }
-  /** The app is no longer on that phone. */
-  | { kind: 'unregistered' }
+  /** The app is no longer on that phone, or was not at `atMs`. */
+  | { kind: 'unregistered'; atMs?: number }
   /** The vendor will never take this push to this token. */
   | { kind: 'refused'; reason: string }
   | { kind: 'retry'; reason: string; afterMs?: number };

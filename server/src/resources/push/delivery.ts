@@ -23,6 +23,14 @@ async function sendBatch({ database, now, log }: Services, platform: PushPlatfor
   const sessions = await database.db
     .selectFrom('sessions')
     .select(['id', 'push_token', 'push_language'])
+    .select((eb) =>
+      eb
+        .selectFrom('changes')
+        .select(eb.fn.countAll().as('count'))
+        .whereRef('changes.account_id', '=', 'sessions.account_id')
+        .where('status', '=', 'PENDING')
+        .as('pending'),
+    )
     .where('id', 'in', sessionIds)
     .where('expires_ms', '>', now())
     .execute();
@@ -30,17 +38,24 @@ async function sendBatch({ database, now, log }: Services, platform: PushPlatfor
   const failures = new Map<string, number>();
 
   async function send({ id, alert_id, session_id, alert, expires_ms, tries }: PushRow) {
-    const { push_token: token, push_language: language } = phones.get(session_id) ?? {};
+    const { push_token: token, push_language: language, pending } = phones.get(session_id) ?? {};
     if (!token || expires_ms <= now()) return { id };
     const outcome = await sender.send({
       token,
       language: language ?? 'en',
       alert: JSON.parse(alert) as Alert,
+      pendingCount: Number(pending),
       expiresAt: expires_ms,
       collapseId: alert_id,
     });
     if (outcome.kind === 'unregistered') {
-      await database.db.updateTable('sessions').set({ push_token: null }).where('push_token', '=', token).execute();
+      // The app may have been installed again, with the same token, since the vendor found it gone.
+      await database.db
+        .updateTable('sessions')
+        .set({ push_token: null })
+        .where('push_token', '=', token)
+        .where('push_registered_ms', '<=', outcome.atMs ?? now())
+        .execute();
     }
     if ('reason' in outcome) failures.set(outcome.reason, (failures.get(outcome.reason) ?? 0) + 1);
     return outcome.kind === 'retry' ? { id, retryInMs: Math.max(backoffMs(tries), outcome.afterMs ?? 0) } : { id };

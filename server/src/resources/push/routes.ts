@@ -20,7 +20,7 @@ export const push: Resource = {
           // A phone that changes hands, or is activated again, must stop getting its earlier session's pushes.
           if (token) await sessions.set({ push_token: null }).where('push_token', '=', token).execute();
           await sessions
-            .set({ push_token: token, push_platform: platform, push_language: language })
+            .set({ push_token: token, push_platform: platform, push_language: language, push_registered_ms: trx.now })
             .where('id', '=', session.id)
             .execute();
         });
