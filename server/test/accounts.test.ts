@@ -16,6 +16,7 @@ async function invite(accountId, fields) {
   await server.putCrew(accountId, fields);
   return { accountId, password: PASSWORD, code: await server.issueCode(accountId) };
 }
+const statusesOf = (...phones) => Promise.all(phones.map(async (phone) => (await phone.get('/me')).status));
 const fullWidth = (text) =>
   text.replace(/[!-~]/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
 
@@ -44,6 +45,14 @@ describe('activation', () => {
     const request = await invite('A301');
     server.clock.advance(14 * DAY_MS);
     expect(await activate(request)).toMatchObject(REFUSED);
+  });
+
+  test("a new code voids the person's older one, and nobody else's", async () => {
+    const older = await invite('A310');
+    const colleague = await invite('A311');
+    const code = await server.issueCode('A310');
+    expect(await activate(older)).toMatchObject(REFUSED);
+    expect([(await activate({ ...older, code })).status, (await activate(colleague)).status]).toEqual([200, 200]);
   });
 
   test('names a malformed field', async () => {
@@ -120,6 +129,20 @@ describe('a session', () => {
     expect(await phoneSocket.closed).toBe(4401);
     expect(await phone.get('/me')).toMatchObject({ status: 401, body: { code: 'UNAUTHORIZED' } });
     expect([(await tablet.get('/me')).status, await tabletSocket.drain()]).toEqual([200, []]);
+  });
+
+  test('ends on every phone when the office signs the person out, which voids their code too', async () => {
+    const phone = await server.addCrew('D100');
+    const colleague = await server.addCrew();
+    const tablet = await server.signIn('D100');
+    const socket = await phone.connect();
+    const code = await server.issueCode('D100');
+    expect(await ok(server.office.post('/crew/d100/sign-out', {}))).toMatchObject({ id: 'D100', active: true });
+    expect(await socket.closed).toBe(4401);
+    expect(await statusesOf(phone, tablet, colleague)).toEqual([401, 401, 200]);
+    expect(await activate({ accountId: 'D100', password: PASSWORD, code })).toMatchObject(REFUSED);
+    expect(await statusesOf(await server.signIn('D100'))).toEqual([200]);
+    expect((await server.office.post('/crew/nobody/sign-out')).status).toBe(404);
   });
 
   test('ends for good when the office deactivates the person', async () => {

@@ -12,7 +12,7 @@ import type { Services } from '../../platform/resource';
 import { digest, readableCode } from '../../platform/secrets';
 import { findPerson, lockPerson, readCrewUser } from './crew';
 import { isRightPassword } from './passwords';
-import { startSession } from './sessions';
+import { endSessions, startSession } from './sessions';
 
 const CODE_LENGTH = 8;
 const CODE_LIFE_MS = 14 * DAY_MS;
@@ -23,11 +23,21 @@ export const hashCode = (accountId: string, code: string) =>
 
 const refusal = () => new ApiError('ACTIVATION_FAILED', 'Activation code invalid or expired');
 
+const voidCodes = (trx: Trx, accountId: string) =>
+  trx.deleteFrom('activation_codes').where('account_id', '=', accountId).execute();
+
+/** Codes go too, since one may be in the mail on a lost phone. The person's row must be locked. */
+export async function signOutEverywhere(trx: Trx, accountId: string): Promise<void> {
+  await voidCodes(trx, accountId);
+  await endSessions(trx, (eb) => eb('account_id', '=', accountId));
+}
+
 export async function issueCode(trx: Trx, accountId: string, reusable = false): Promise<IssuedActivationCode> {
   const person = await lockPerson(trx, accountId);
   if (!person.active) throw invalidField('accountId', `${person.id} is deactivated`);
   const code = readableCode(CODE_LENGTH);
   const expiresMs = trx.now + (reusable ? REUSABLE_CODE_LIFE_MS : CODE_LIFE_MS);
+  if (!reusable) await voidCodes(trx, person.id);
   await trx
     .insertInto('activation_codes')
     .values({ account_id: person.id, code_hash: hashCode(person.id, code), expires_ms: expiresMs })

@@ -16,8 +16,8 @@ import { createLimit } from '../../platform/http/limits';
 import { sendTagged } from '../../platform/http/replies';
 import { repeat } from '../../platform/repeat';
 import type { Resource } from '../../platform/resource';
-import { activate, hashCode, issueCode } from './activation';
-import { getPerson, readCrewUser, toCrewRecord } from './crew';
+import { activate, hashCode, issueCode, signOutEverywhere } from './activation';
+import { getPerson, lockPerson, readCrewUser, toCrewRecord } from './crew';
 import { savePerson } from './save-person';
 import { endSessions } from './sessions';
 
@@ -116,12 +116,29 @@ export const accounts: Resource = {
       '/crew/:accountId/activation-codes',
       {
         schema: {
-          summary: 'Issue a single-use activation code',
+          summary: "Issue a single-use activation code, which voids the person's earlier one",
           params: AccountParams,
           response: { 200: IssuedActivationCode },
         },
       },
       ({ params }) => database.transact((trx) => issueCode(trx, params.accountId, options.reusableCodes)),
+    );
+
+    api.post(
+      '/crew/:accountId/sign-out',
+      {
+        schema: {
+          summary: "End all of a person's sessions, and void their activation code",
+          params: AccountParams,
+          response: { 200: CrewRecord },
+        },
+      },
+      ({ params }) =>
+        database.transact(async (trx) => {
+          const person = await lockPerson(trx, params.accountId);
+          await signOutEverywhere(trx, person.id);
+          return toCrewRecord(person);
+        }),
     );
   },
 

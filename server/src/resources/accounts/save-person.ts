@@ -4,10 +4,10 @@ import { readPlaces, requirePlace } from '../../platform/places/directory';
 import type { Services } from '../../platform/resource';
 import { refreshOffsets } from '../rosters/refresh';
 import { noteAlteration } from '../sync/alterations';
+import { signOutEverywhere } from './activation';
 import { basesBefore } from './bases';
 import { findPerson, newRevision, toCrewRecord } from './crew';
 import { hashPassword } from './passwords';
-import { endSessions } from './sessions';
 
 const SHOWN_COLUMNS = ['display_name', 'employee_no', 'role'] as const;
 
@@ -37,10 +37,7 @@ export async function savePerson({ database, options }: Services, accountId: str
       .onConflict((conflict) => conflict.column('folded_id').doUpdateSet({ ...values, former_bases: history }))
       .returningAll()
       .executeTakeFirstOrThrow();
-    if (!person.active) {
-      await trx.deleteFrom('activation_codes').where('account_id', '=', person.id).execute();
-      await endSessions(trx, (eb) => eb('account_id', '=', person.id));
-    }
+    if (!person.active) await signOutEverywhere(trx, person.id);
     const isAltered = earlier && SHOWN_COLUMNS.some((column) => earlier[column] !== person[column]);
     if (isAltered) noteAlteration(trx, person.id, { documents: ['me'] });
     const hasMoved = earlier && (earlier.base_airport !== baseAirport || earlier.former_bases !== history);
