@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import purposes from './locales/en/purposes.json';
 
 const appId = process.env.CREWSCHED_APP_ID ?? 'com.example.crewsched';
 
@@ -14,10 +15,17 @@ const config: ExpoConfig = {
   version: '0.3.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: { en: './locales/en/purposes.json', ja: './locales/ja/purposes.json' },
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
-    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+    // Apple refuses an upload without a purpose for each protected call that a library links, used or not.
+    infoPlist: {
+      ...purposes.ios,
+      RCTAsyncStorageExcludeFromBackup: true,
+      NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+    },
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: appId,
@@ -28,9 +36,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: INK,
     },
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED', 'android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.CAMERA',
+      'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -49,10 +59,13 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    // The system's photo picker needs no access to the library, and the app uses no camera or microphone.
-    ['expo-image-picker', { photosPermission: false, cameraPermission: false, microphonePermission: false }],
+    'expo-image-picker',
+    'expo-calendar',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: DEEP_GREEN }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
+    // Built with Xcode 27, an app with no scene manifest crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withNoDataTransfer',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: { serverUrl: process.env.CREWSCHED_SERVER_URL },
