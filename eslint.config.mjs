@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { hermesGaps } from './scripts/lib/hermes-gaps.mjs';
 import { noImportCircle } from './scripts/lib/no-import-circle.mjs';
 
 /** In the app, a folder imports only from its own layer and those after it. */
@@ -26,6 +27,18 @@ const workspaceZones = [
 const LOCAL_TIME = '^([gs]et(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String)$';
 const TESTS = ['*/test/**', 'mobile/__mocks__/**', 'e2e/**'];
 
+const restrictedSyntax = [
+  {
+    selector: `CallExpression > MemberExpression.callee[property.name=/${LOCAL_TIME}/]`,
+    message: "The device's zone must never touch a time. Use core's dates and clock.",
+  },
+  {
+    selector:
+      ':matches(VariableDeclarator[id.type=ArrayPattern], AssignmentExpression[left.type=ArrayPattern]) > :matches(ArrayExpression, [expression.type=ArrayExpression])',
+    message: 'Declare or assign one value a line.',
+  },
+];
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'mobile/public/', 'mobile/ios/', 'mobile/android/', 'e2e/results/']),
   expo,
@@ -39,18 +52,7 @@ export default defineConfig(
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...serverZones, ...workspaceZones] }],
       'import/namespace': 'off',
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: `CallExpression > MemberExpression.callee[property.name=/${LOCAL_TIME}/]`,
-          message: "The device's zone must never touch a time. Use core's dates and clock.",
-        },
-        {
-          selector:
-            ':matches(VariableDeclarator[id.type=ArrayPattern], AssignmentExpression[left.type=ArrayPattern]) > :matches(ArrayExpression, [expression.type=ArrayExpression])',
-          message: 'Declare or assign one value a line.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...restrictedSyntax],
       'one-var': ['error', 'never'],
     },
   },
@@ -61,6 +63,15 @@ export default defineConfig(
     rules: {
       'local/no-import-circle': 'error',
       'preserve-caught-error': ['error', { requireCatchParameter: true }],
+    },
+  },
+  {
+    files: ['core/src/**', 'mobile/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/**/*.web.*', 'mobile/pdf-viewer/page.ts'],
+    rules: {
+      'no-restricted-globals': ['error', ...hermesGaps.globals],
+      'no-restricted-properties': ['error', ...hermesGaps.properties],
+      'no-restricted-syntax': ['error', ...restrictedSyntax, hermesGaps.syntax],
     },
   },
   {
