@@ -8,7 +8,7 @@ import { digest } from '../secrets';
 import type { Session } from '../session';
 import { addSocket } from '../sockets/socket';
 import { createLimits } from './limits';
-import { allowOfficeBodies } from './office-bodies';
+import { checkOfficeBodies } from './office-bodies';
 import { collectOpenApi, describeRoutes } from './openapi';
 
 declare module 'fastify' {
@@ -73,7 +73,7 @@ export async function addApi(api: Api, services: Services, resources: Resource[]
         async (scope: Api) => {
           describeRoutes(scope, caller);
           scope.addHook('onRequest', guards[caller]);
-          if (caller === 'office') allowOfficeBodies(scope);
+          if (caller === 'office') checkOfficeBodies(scope);
           await addRoutes(scope, services);
         },
         { prefix: caller === 'office' ? '/office' : '' },

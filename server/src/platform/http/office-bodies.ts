@@ -1,9 +1,16 @@
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { ApiError } from '../errors';
 import type { Api } from '../resource';
+import { strayFieldFinder } from './stray-fields';
 
 /** Both are above a year's roster with every day full. */
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
 const MAX_LIST_ITEMS = 10_000;
+/** As much of a stray field's name as a refusal quotes. */
+const MAX_NAME_LENGTH = 100;
+
+const NO_FIELDS = z.object({});
 
 function hasTooManyItems(body: unknown): boolean {
   const unvisited = [body];
@@ -17,10 +24,25 @@ function hasTooManyItems(body: unknown): boolean {
   return false;
 }
 
-export function allowOfficeBodies(scope: Api): void {
-  scope.addHook('onRoute', (route) => void (route.bodyLimit ??= MAX_BODY_BYTES));
-  // Validation describes every bad item before it looks at a list's length, and a million would fill the memory.
-  scope.addHook('preValidation', async ({ body }) => {
-    if (hasTooManyItems(body)) throw new ApiError('TOO_LARGE', `The body's lists hold over ${MAX_LIST_ITEMS} items`);
+/** In the form of a failed validation, so that the reply spells out the path as it does for any other field. */
+function strayFieldError(path: string[]): Error {
+  const names = path.map((name) => name.slice(0, MAX_NAME_LENGTH));
+  const instancePath = `/${names.join('/')}`;
+  // In quotes, a space in the name shows.
+  const message = `no field is named ${JSON.stringify(names.at(-1))}`;
+  return Object.assign(new Error(message), { validation: [{ instancePath, message }], validationContext: 'body' });
+}
+
+export function checkOfficeBodies(scope: Api): void {
+  scope.addHook('onRoute', (route) => {
+    const findStrayField = strayFieldFinder((route.schema?.body as z.ZodType | undefined) ?? NO_FIELDS);
+    async function check({ body }: FastifyRequest) {
+      // Validation describes every bad item before it looks at a list's length, and a million would fill the memory.
+      if (hasTooManyItems(body)) throw new ApiError('TOO_LARGE', `The body's lists hold over ${MAX_LIST_ITEMS} items`);
+      const stray = findStrayField(body);
+      if (stray) throw strayFieldError(stray);
+    }
+    route.bodyLimit ??= MAX_BODY_BYTES;
+    route.preValidation = [check, route.preValidation ?? []].flat();
   });
 }

@@ -6,7 +6,8 @@ import type { Api } from '../resource';
 
 const DESCRIPTION =
   'Dates are JST, and `from` and `to` are inclusive. The app also uses a WebSocket at /api/socket, with JSON frames ' +
-  'whose first is `{"type": "hello", "token": "…"}`. A back office needs only the calls under /api/office.';
+  'whose first is `{"type": "hello", "token": "…"}`. A back office needs only the calls under /api/office. ' +
+  'There, a body with a field that the server neither takes nor itself returns gets a 400 that names it.';
 
 const FILE = { type: 'string', format: 'binary' };
 const UPLOAD = { type: 'object', required: ['file'], properties: { file: FILE, name: { type: 'string' } } };
