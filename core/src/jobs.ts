@@ -11,13 +11,18 @@ export const SAME_FLIGHT_WITHIN_MS = 12 * HOUR_MS;
 /** The number, then the local date and airport of departure, then a count where legs would share an id. */
 const GENERATED_ID = /^(.+)(-\d{8}-[A-Z0-9]{3,5})(-\d{1,2})?$/;
 
+/** Most numbers are already in their plainest spelling, whether alone or at the head of a generated id. */
+const PLAIN_NUMBER = /^[A-Z]{2}[1-9]\d*(-\d{8}-[A-Z]{3})?$/;
+
 export const isDeadheadCode = (jobCode: string) => /^(DHD?|D\/H|便乗)$/.test(normalizeIdentifier(jobCode));
 
 /** Equal for CS12, cs 012 and ＣＳ0012. The zero of a carrier such as B0 is not a leading one. */
-export const flightNumberKey = (flightNo: string) =>
-  normalizeIdentifier(flightNo)
+export function flightNumberKey(flightNo: string): string {
+  if (PLAIN_NUMBER.test(flightNo)) return flightNo;
+  return normalizeIdentifier(flightNo)
     .replace(/\s|便$/g, '')
     .replace(/^([A-Z]{2,3}-?|[A-Z]\d-?|\d[A-Z]-?)?0+(?=\d)/, '$1');
+}
 
 /** As against a train's name. */
 export const isFlightNumber = (text: string) => /^([A-Z0-9]{2}[A-Z]?-?)?\d{1,5}[A-Z]{0,2}$/.test(flightNumberKey(text));
@@ -27,6 +32,7 @@ export const generatedFlightId = (flightNo: string, localDate: string, depAirpor
 
 /** Equal for two ids that differ only in how they spell the flight's number. */
 export function flightKey(flightId: string): string {
+  if (PLAIN_NUMBER.test(flightId)) return flightId;
   const [, flightNo] = GENERATED_ID.exec(flightId) ?? [];
   return flightNo ? flightNumberKey(flightNo) + flightId.slice(flightNo.length) : flightId;
 }

@@ -28,7 +28,9 @@ type UnnumberedDay = Omit<PlainDay, 'id' | 'userId' | 'version' | 'jobs'> & { jo
 /** An earlier one has the wrong date. */
 const EARLIEST_PICKUP_HOURS = 12;
 
-export const toUtc = (instant: string) => toInstant(Date.parse(instant));
+const STORED_FORM = /T\d\d:\d\d:\d\dZ$/;
+
+export const toUtc = (instant: string) => (STORED_FORM.test(instant) ? instant : toInstant(Date.parse(instant)));
 
 export const toUtcOrNull = (instant: string | null | undefined) => (instant ? toUtc(instant) : null);
 
