@@ -1,7 +1,7 @@
 import { datesIn } from '@crewsched/core';
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createStorage, crewClient, flyingDay, ok, rosterDesk } from './support';
 import { buildCommand } from './support/command';
 
@@ -26,14 +26,14 @@ async function readPages(client, path, cursorAfter) {
   }
 }
 
+let command;
+beforeAll(async () => void (command = await buildCommand()));
+afterAll(() => command.remove());
+
 test('twenty kill -9s during publishing, approval and chat lose nothing acknowledged, and leave nothing half done', async () => {
-  const [command, storage] = await Promise.all([buildCommand(), createStorage()]);
+  const storage = await createStorage();
   let server = await command.serve(storage);
-  onTestFinished(async () => {
-    await server.stop('SIGKILL');
-    command.remove();
-    await storage.remove();
-  });
+  onTestFinished(() => server.stop('SIGKILL').then(storage.remove));
 
   const people = [];
   for (const approves of [false, true]) {
@@ -105,3 +105,28 @@ test('twenty kill -9s during publishing, approval and chat lose nothing acknowle
     await checkWhatSurvived();
   }
 }, 240_000);
+
+test('a kill -9 during a call for many people leaves each roster whole or untouched, and the same call finishes it', async () => {
+  const storage = await createStorage();
+  let server = await command.serve(storage);
+  onTestFinished(() => server.stop('SIGKILL').then(storage.remove));
+  const ranges = Array.from({ length: 100 }, (_, index) => ({ accountId: `C${index}`, ...RANGE }));
+  await Promise.all(ranges.map(({ accountId }) => server.putCrew(accountId, { password: undefined })));
+  const rosters = ranges.map((range) => ({ ...range, days: edition(1), issuedBy: 'Sato' }));
+  const dayCounts = async () => (await ok(server.office.post('/rosters/read', ranges))).map(({ days }) => days.length);
+
+  const socket = await (await server.addCrew('C0')).connect();
+  const cut = expect(server.office.put('/rosters', rosters)).rejects.toThrow('fetch failed');
+  await socket.next('alert');
+  await server.stop('SIGKILL');
+  await cut;
+
+  server = await command.serve(storage);
+  const survived = await dayCounts();
+  expect([...new Set(survived)]).toEqual([31, 0]);
+  const results = await ok(server.office.put('/rosters', rosters));
+  expect(results.map(({ published, changeId }) => [published, changeId])).toEqual(
+    survived.map((days) => [31 - days, null]),
+  );
+  expect(await dayCounts()).toEqual(ranges.map(() => 31));
+});

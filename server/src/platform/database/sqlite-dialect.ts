@@ -9,6 +9,7 @@ import {
   type Dialect,
   type Driver,
   type QueryResult,
+  type SelectModifierNode,
 } from 'kysely';
 import type { Writer } from './sqlite-writer';
 
@@ -33,6 +34,13 @@ class Connection implements DatabaseConnection {
   }
 }
 
+class QueryCompiler extends SqliteQueryCompiler {
+  /** SQLite has no row locks, and needs none: its transactions run one at a time. */
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+}
+
 /** As on PostgreSQL, a read outside a transaction waits for no writer, and sees only what has been committed. */
 export function sqliteDialect(reader: Sqlite.Database, writer: Writer): Dialect {
   const driver: Driver = {
@@ -54,7 +62,7 @@ export function sqliteDialect(reader: Sqlite.Database, writer: Writer): Dialect 
   return {
     createDriver: () => driver,
     createAdapter: () => new SqliteAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new QueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),
   };
 }

@@ -1,42 +1,55 @@
-import {
-  inRange,
-  type DateRange,
-  type DutyDay,
-  type RosterInput,
-  type RosterOutcome,
-  type RosterPreview,
-} from '@crewsched/core';
-import type { Trx } from '../../platform/database/database';
+// One person's roster is a list of one. A list is read and written in a few statements, and names nobody twice.
+import type { RosterInput, RosterOutcome, RosterPreview } from '@crewsched/core';
+import type { PersonRosterInput } from '@crewsched/core/contract';
+import { onlyItem } from '../../platform/database/batches';
+import type { Queries, Trx } from '../../platform/database/database';
 import { readPlaces } from '../../platform/places/directory';
-import { publishedRanges, type Person } from '../accounts/crew';
+import { getPeople, lockPeople, type WithPerson } from '../accounts/people';
 import { raiseAlert } from '../push/alerts';
 import { issueChange } from './changes/issue';
-import { readPending, updateChange } from './changes/store';
+import { updateChange } from './changes/store';
+import { flightKeysOf, type PlainDay } from './derived';
+import { lockNewFlights } from './flights/locks';
 import { readRoster } from './intake';
-import { lastSentDays, planRoster, type RosterPlan, type RosterState } from './plan';
-import { spanOf } from './ranges';
-import { deriveDays } from './refresh';
-import { lockRoster, noteSent, readDays, replaceDays } from './store';
+import { planRoster, type RosterPlan, type RosterState } from './plan';
+import { deriveDays, readFlightNews } from './refresh';
+import { readStates } from './state';
+import { noteSent, replaceDaysOfEach } from './store';
 import { noteOffsetsWritten } from './zone-version';
 
-async function readState(trx: Trx, person: Person, range: DateRange): Promise<RosterState> {
-  const pending = await readPending(trx, person.id);
-  const span = spanOf([range.from, range.to, ...pending.flatMap(({ fromDate, toDate }) => [fromDate, toDate])]);
-  return { approved: await readDays(trx, person.id, span ?? range), pending, published: publishedRanges(person) };
+function newFlightKeys({ approved, pending }: RosterState, sent: PlainDay[]): string[] {
+  const held = approved.concat(pending.flatMap(({ before, after }) => [...before, ...after]));
+  const known = new Set(held.flatMap(flightKeysOf));
+  return sent.flatMap(flightKeysOf).filter((key) => !known.has(key));
 }
 
-async function makePlan(trx: Trx, accountId: string, roster: RosterInput) {
-  const person = await lockRoster(trx, accountId);
-  const findPlace = await readPlaces(trx);
-  const days = await deriveDays(trx, person, readRoster(roster, person.id, findPlace), findPlace);
-  const state = await readState(trx, person, roster);
-  return { person, days, state, plan: planRoster(state, roster, days, trx.now) };
+async function makePlans(
+  db: Queries,
+  rosters: WithPerson<PersonRosterInput>[],
+  now: number,
+  holdFlights?: (keys: string[]) => Promise<void>,
+) {
+  const findPlace = await readPlaces(db);
+  const checked = rosters.map((roster) => ({ ...roster, sent: readRoster(roster, roster.person.id, findPlace) }));
+  const sends = await readStates(db, checked);
+  await holdFlights?.(sends.flatMap(({ state, sent }) => newFlightKeys(state, sent)));
+  const news = await readFlightNews(
+    db,
+    sends.flatMap(({ sent }) => sent),
+  );
+  return sends.map(({ person, state, sent, ...roster }) => {
+    const days = deriveDays(person, sent, findPlace, news);
+    return { person, roster, days, state, plan: planRoster(state, roster, days, now) };
+  });
 }
 
 const summarize = ({ firstPublished, corrected, superseded }: RosterPlan) => ({
   published: [...firstPublished.values()].flat().length + corrected.size,
   superseded: superseded.map(({ id }) => id),
 });
+
+const altersAnything = ({ firstPublished, corrected, superseded, change }: RosterPlan) =>
+  firstPublished.size > 0 || corrected.size > 0 || superseded.length > 0 || change !== null;
 
 /** The live change goes last, since a phone that was in flight may get only its last push. */
 async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId: string | null): Promise<void> {
@@ -46,44 +59,66 @@ async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId:
   for (const targetId of targets) await raiseAlert(trx, { accountId }, { type: 'schedule_change', targetId });
 }
 
-export async function publishRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterOutcome> {
-  const { person, days, plan } = await makePlan(trx, accountId, roster);
-  const direct = new Map([...plan.firstPublished, ...plan.corrected]);
-  if (direct.size === 0 && plan.superseded.length === 0 && !plan.change) return { ...summarize(plan), changeId: null };
-
+/** Stores what needs no approval. */
+async function storeDirect(trx: Trx, plans: Awaited<ReturnType<typeof makePlans>>): Promise<void> {
+  const altering = plans.filter(({ plan }) => altersAnything(plan));
+  if (altering.length === 0) return;
   await noteOffsetsWritten(trx);
-  await replaceDays(trx, person.id, [...plan.corrected.keys()], [...direct.values()].flat());
-  await noteSent(trx, person, roster, days);
+  const direct = altering.map(({ person, plan: { firstPublished, corrected } }) => ({
+    accountId: person.id,
+    dates: [...corrected.keys()],
+    days: [...firstPublished.values(), ...corrected.values()].flat(),
+  }));
+  await replaceDaysOfEach(trx, direct);
+  await noteSent(trx, altering);
+}
+
+/** Gives the id of the new change, if there is one. */
+async function storeChanges(trx: Trx, accountId: string, plan: RosterPlan, roster: RosterInput) {
   // The new one first, so that the flights it carries on from the old ones do not count as new.
-  const changeId = plan.change && (await issueChange(trx, person.id, plan.change, plan, roster));
+  const changeId = plan.change && (await issueChange(trx, accountId, plan.change, plan, roster));
   for (const old of plan.superseded) {
     const supersededBy = plan.replaced.includes(old) ? changeId : null;
     await updateChange(trx, { ...old, status: 'SUPERSEDED', supersededBy });
   }
-  await announce(trx, person.id, plan, changeId);
-  return { ...summarize(plan), changeId };
+  return changeId;
 }
 
-export async function previewRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterPreview> {
-  const { state, plan } = await makePlan(trx, accountId, roster);
-  return {
-    ...summarize(plan),
-    changeId: null,
-    publishedDays: [...plan.firstPublished.values()].flat(),
-    corrections: [...plan.corrected].flatMap(([date, after]) => {
-      const before = state.approved.filter((day) => day.date === date);
-      const length = Math.max(before.length, after.length);
-      return Array.from({ length }, (_, index) => ({
-        date,
-        before: before[index] ?? null,
-        after: after[index] ?? null,
-      }));
-    }),
-    change: plan.change,
-  };
+export async function publishRosters(trx: Trx, rosters: PersonRosterInput[]) {
+  const plans = await makePlans(trx, await lockPeople(trx, rosters), trx.now, (keys) => lockNewFlights(trx, keys));
+  await storeDirect(trx, plans);
+  const outcomes: (RosterOutcome & { accountId: string })[] = [];
+  for (const { person, roster, plan } of plans) {
+    const changeId = await storeChanges(trx, person.id, plan, roster);
+    await announce(trx, person.id, plan, changeId);
+    outcomes.push({ accountId: roster.accountId, ...summarize(plan), changeId });
+  }
+  return outcomes;
 }
 
-export async function readLastSent(trx: Trx, accountId: string, range: DateRange): Promise<DutyDay[]> {
-  const state = await readState(trx, await lockRoster(trx, accountId), range);
-  return lastSentDays(state).filter(({ date }) => inRange(date, range));
+const previewOf = (state: RosterState, plan: RosterPlan): RosterPreview => ({
+  ...summarize(plan),
+  changeId: null,
+  publishedDays: [...plan.firstPublished.values()].flat(),
+  corrections: [...plan.corrected].flatMap(([date, after]) => {
+    const before = state.approved.filter((day) => day.date === date);
+    const length = Math.max(before.length, after.length);
+    return Array.from({ length }, (_, index) => ({
+      date,
+      before: before[index] ?? null,
+      after: after[index] ?? null,
+    }));
+  }),
+  change: plan.change,
+});
+
+export async function publishRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterOutcome> {
+  const { accountId: _accountId, ...outcome } = onlyItem(await publishRosters(trx, [{ ...roster, accountId }]));
+  return outcome;
+}
+
+/** It takes no lock, so give it a snapshot. */
+export async function previewRoster(db: Queries, roster: PersonRosterInput, now: number): Promise<RosterPreview> {
+  const { state, plan } = onlyItem(await makePlans(db, await getPeople(db, [roster]), now));
+  return previewOf(state, plan);
 }

@@ -1,9 +1,15 @@
 import { MAX_RANGE_DAYS, addDays, daysBetween, type DateRange } from '@crewsched/core';
 import { invalidField } from '../../platform/errors';
 
-export function checkRange({ from, to }: DateRange): void {
-  if (to < from) throw invalidField('to', 'is before from');
-  if (daysBetween(from, to) >= MAX_RANGE_DAYS) throw invalidField('to', `makes a range of over ${MAX_RANGE_DAYS} days`);
+/** What is wrong with its `to`, if anything. */
+export function rangeFault({ from, to }: DateRange): string | undefined {
+  if (to < from) return 'is before from';
+  return daysBetween(from, to) >= MAX_RANGE_DAYS ? `makes a range of over ${MAX_RANGE_DAYS} days` : undefined;
+}
+
+export function checkRange(range: DateRange): void {
+  const fault = rangeFault(range);
+  if (fault) throw invalidField('to', fault);
 }
 
 export const overlaps = (a: DateRange, b: DateRange) => a.from <= b.to && b.from <= a.to;

@@ -1,6 +1,6 @@
 import { baseOn, type DateRange, type DutyDay } from '@crewsched/core';
 import { isDeepStrictEqual } from 'node:util';
-import type { Trx } from '../../platform/database/database';
+import type { Queries, Trx } from '../../platform/database/database';
 import { readPlaces, requirePlace, type FindPlace } from '../../platform/places/directory';
 import { toCrewRecord, type Person } from '../accounts/crew';
 import { readPending, updateChange } from './changes/store';
@@ -9,13 +9,21 @@ import { flightsWithMemo } from './flights/links';
 import { readStatuses } from './flights/status-store';
 import { readDays, replaceDays } from './store';
 
-export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], findPlace: FindPlace): Promise<DutyDay[]> {
+/** Which of these days' flights have a memo, and their statuses. */
+export async function readFlightNews(db: Queries, days: PlainDay[]) {
+  const keys = [...new Set(days.flatMap(flightKeysOf))];
+  return { memos: await flightsWithMemo(db, keys), statuses: await readStatuses(db, keys) };
+}
+
+export function deriveDays(
+  person: Person,
+  days: PlainDay[],
+  findPlace: FindPlace,
+  { memos, statuses }: Awaited<ReturnType<typeof readFlightNews>>,
+): DutyDay[] {
   const record = toCrewRecord(person);
   // Looked up only if a day needs it: a base that has closed leaves the data set.
   const baseZone = (date: string) => () => requirePlace(findPlace, baseOn(record, date), 'baseAirport').zone;
-  const keys = days.flatMap(flightKeysOf);
-  const memos = await flightsWithMemo(trx, keys);
-  const statuses = await readStatuses(trx, keys);
   const derived = days.map((day) => withDerivedFields(day, baseZone(day.date), memos));
   return statuses.size > 0 ? derived.map((day) => withStatuses(day, statuses)) : derived;
 }
@@ -23,8 +31,8 @@ export async function deriveDays(trx: Trx, person: Person, days: PlainDay[], fin
 /** Brings offsets, memo marks and statuses up to date, in the range and in pending changes. */
 export async function refreshDerived(trx: Trx, person: Person, range: DateRange): Promise<void> {
   const findPlace = await readPlaces(trx);
-  const refresh = (days: DutyDay[]) => deriveDays(trx, person, days, findPlace);
-  const stored = await readDays(trx, person.id, range);
+  const refresh = async (days: DutyDay[]) => deriveDays(person, days, findPlace, await readFlightNews(trx, days));
+  const stored = await readDays(trx, [{ accountId: person.id, ...range }]);
   const days = await refresh(stored);
   const dates = new Set(days.filter((day, index) => !isDeepStrictEqual(day, stored[index])).map(({ date }) => date));
   await replaceDays(
@@ -34,7 +42,7 @@ export async function refreshDerived(trx: Trx, person: Person, range: DateRange)
     days.filter(({ date }) => dates.has(date)),
   );
 
-  for (const change of await readPending(trx, person.id)) {
+  for (const change of await readPending(trx, [person.id])) {
     const { before, after, lastRead } = change;
     const refreshed = {
       ...change,

@@ -2,10 +2,12 @@ import { DateRange, DutyDay, RosterInput, RosterOutcome, RosterPreview } from '@
 import { z } from 'zod';
 import { sendVersioned } from '../../platform/http/replies';
 import type { Resource } from '../../platform/resource';
+import { getPerson } from '../accounts/crew';
 import { AccountParams } from '../accounts/routes';
 import { DryRunQuery } from './bulk-routes';
-import { previewRoster, publishRoster, readLastSent } from './publish';
+import { previewRoster, publishRoster } from './publish';
 import { checkRange } from './ranges';
+import { readLastSent } from './state';
 import { prepareScheduleRead } from './store';
 
 const Days = z.array(DutyDay);
@@ -24,7 +26,7 @@ export const rosters: Resource = {
     );
   },
 
-  office(api, { database }) {
+  office(api, { database, now }) {
     api.put(
       '/crew/:accountId/roster',
       {
@@ -38,10 +40,10 @@ export const rosters: Resource = {
           response: { 200: z.union([RosterPreview, RosterOutcome]) },
         },
       },
-      ({ params, query, body }) =>
-        database.transact((trx) =>
-          (query.dryRun === 'true' ? previewRoster : publishRoster)(trx, params.accountId, body),
-        ),
+      ({ params: { accountId }, query, body }) =>
+        query.dryRun === 'true'
+          ? database.snapshot((db) => previewRoster(db, { ...body, accountId }, now()))
+          : database.transact((trx) => publishRoster(trx, accountId, body)),
     );
 
     api.get(
@@ -54,9 +56,10 @@ export const rosters: Resource = {
           response: { 200: Days },
         },
       },
-      ({ params, query }) => {
+      async ({ params, query }) => {
         checkRange(query);
-        return database.transact((trx) => readLastSent(trx, params.accountId, query));
+        const person = await getPerson(database.db, params.accountId);
+        return database.snapshot((db) => readLastSent(db, { ...query, person }));
       },
     );
   },

@@ -1,22 +1,18 @@
 import { daysByDate, type DateRange, type DutyDay } from '@crewsched/core';
+import type { PersonRange } from '@crewsched/core/contract';
 import { sql } from 'kysely';
 import { inBatches } from '../../platform/database/batches';
 import type { Database, Queries, Trx } from '../../platform/database/database';
 import { jsonList } from '../../platform/http/replies';
-import { lockPerson, placeCodes, publishedRanges, type Person } from '../accounts/crew';
+import { placeCodes, publishedRanges, type Person } from '../accounts/crew';
+import { updatePeople } from '../accounts/people';
 import { noteAlteration } from '../sync/alterations';
 import { placeCodesOf } from './derived';
 import { APPROVED_ROSTER, linkFlights, noteNewFlights } from './flights/links';
 import { addRange } from './ranges';
+import { within } from './within';
 
-/**
- * Begins every transaction on a roster. Flight records hold still meanwhile, so that a memo and a day naming its
- * flight cannot miss each other.
- */
-export async function lockRoster(trx: Trx, accountId: string): Promise<Person> {
-  await trx.lock('flights', 'shared');
-  return lockPerson(trx, accountId);
-}
+export { lockPerson as lockRoster } from '../accounts/crew';
 
 /** Gives the list to store. If it has grown, the person's phones will fetch their places again. */
 function addPlaces(trx: Trx, person: Person, codes: string[]): string {
@@ -27,48 +23,41 @@ function addPlaces(trx: Trx, person: Person, codes: string[]): string {
 }
 
 export async function notePlaces(trx: Trx, person: Person, codes: string[]): Promise<void> {
-  await trx
-    .updateTable('crew')
-    .set({ place_codes: addPlaces(trx, person, codes) })
-    .where('id', '=', person.id)
-    .execute();
+  await updatePeople(trx, ['place_codes'], [{ id: person.id, place_codes: addPlaces(trx, person, codes) }]);
 }
 
-/** Notes the dates and places of a roster that the office has sent. */
-export async function noteSent(trx: Trx, person: Person, range: DateRange, days: DutyDay[]): Promise<void> {
-  const ranges = JSON.stringify(addRange(publishedRanges(person), range));
-  if (ranges !== person.published_ranges) noteAlteration(trx, person.id, { documents: ['me'] });
-  await trx
-    .updateTable('crew')
-    .set({ published_ranges: ranges, place_codes: addPlaces(trx, person, placeCodesOf(days)) })
-    .where('id', '=', person.id)
-    .execute();
+/** Notes the dates and places of rosters that the office has sent. */
+export async function noteSent(
+  trx: Trx,
+  sends: { person: Person; roster: DateRange; days: DutyDay[] }[],
+): Promise<void> {
+  const people = sends.map(({ person, roster, days }) => {
+    const ranges = JSON.stringify(addRange(publishedRanges(person), roster));
+    if (ranges !== person.published_ranges) noteAlteration(trx, person.id, { documents: ['me'] });
+    return { id: person.id, published_ranges: ranges, place_codes: addPlaces(trx, person, placeCodesOf(days)) };
+  });
+  await updatePeople(trx, ['published_ranges', 'place_codes'], people);
 }
 
-const selectDays = (db: Queries, accountId: string, { from, to }: DateRange) =>
-  db
-    .selectFrom('days')
-    .select('json')
-    .where('account_id', '=', accountId)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .orderBy('date')
-    .orderBy('position');
+const selectDays = (db: Queries, ranges: PersonRange[]) =>
+  db.selectFrom('days').select('json').where(within('days', ranges)).orderBy('date').orderBy('position');
 
-export async function readDays(db: Queries, accountId: string, range: DateRange): Promise<DutyDay[]> {
-  return (await selectDays(db, accountId, range).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
+export async function readDays(db: Queries, ranges: PersonRange[]): Promise<DutyDay[]> {
+  return (await selectDays(db, ranges).execute()).map(({ json }) => JSON.parse(json) as DutyDay);
 }
 
 export async function listDays(db: Queries, accountId: string, ranges: DateRange[]): Promise<string> {
   const rows = [];
-  for (const range of ranges) rows.push(await selectDays(db, accountId, range).execute());
+  for (const range of ranges) rows.push(await selectDays(db, [{ accountId, ...range }]).execute());
   return jsonList(rows.flat());
 }
 
 /** The database joins the days into the reply, so none is parsed. */
 export function prepareScheduleRead({ db, prepare }: Database) {
   const list = sql<string>`concat('[', string_agg(json, ','), ']')`;
-  const read = prepare(db.selectFrom(selectDays(db, '', { from: '', to: '' }).as('days')).select(list.as('json')));
+  const read = prepare(
+    db.selectFrom(selectDays(db, [{ accountId: '', from: '', to: '' }]).as('days')).select(list.as('json')),
+  );
   return async (accountId: string, { from, to }: DateRange) => (await read(accountId, from, to))?.json ?? '[]';
 }
 
@@ -86,9 +75,7 @@ function datesThatDiffer(before: DayRow[], after: DayRow[]): string[] {
   return [...missingFrom(before, after), ...missingFrom(after, before)].map(({ date }) => date);
 }
 
-/** Empties the dates, then stores the days. */
-export async function replaceDays(trx: Trx, accountId: string, dates: string[], days: DutyDay[]): Promise<void> {
-  await noteNewFlights(trx, accountId, days);
+async function removeDays(trx: Trx, accountId: string, dates: string[]): Promise<DayRow[]> {
   const removed: DayRow[] = [];
   for (const batch of inBatches(dates)) {
     const removal = trx.deleteFrom('days').where('account_id', '=', accountId).where('date', 'in', batch);
@@ -100,17 +87,34 @@ export async function replaceDays(trx: Trx, accountId: string, dates: string[], 
       .where('change_id', '=', APPROVED_ROSTER)
       .execute();
   }
-  const rows = [...daysByDate(days)].flatMap(([date, duties]) =>
-    duties.map((day, position) => ({ account_id: accountId, date, position, json: JSON.stringify(day) })),
-  );
-  for (const batch of inBatches(rows)) await trx.insertInto('days').values(batch).execute();
-  await linkFlights(trx, accountId, APPROVED_ROSTER, days);
-  noteAlteration(trx, accountId, { dates: datesThatDiffer(removed, rows) });
+  return removed;
 }
+
+/** For each person, empties the dates, then stores the days. */
+export async function replaceDaysOfEach(
+  trx: Trx,
+  people: { accountId: string; dates: string[]; days: DutyDay[] }[],
+): Promise<void> {
+  const allDays = people.flatMap(({ days }) => days);
+  await noteNewFlights(trx, allDays);
+  const allRows = [];
+  for (const { accountId, dates, days } of people) {
+    const rows = [...daysByDate(days)].flatMap(([date, duties]) =>
+      duties.map((day, position) => ({ account_id: accountId, date, position, json: JSON.stringify(day) })),
+    );
+    noteAlteration(trx, accountId, { dates: datesThatDiffer(await removeDays(trx, accountId, dates), rows) });
+    allRows.push(...rows);
+  }
+  for (const batch of inBatches(allRows)) await trx.insertInto('days').values(batch).execute();
+  await linkFlights(trx, APPROVED_ROSTER, allDays);
+}
+
+export const replaceDays = (trx: Trx, accountId: string, dates: string[], days: DutyDay[]) =>
+  replaceDaysOfEach(trx, [{ accountId, dates, days }]);
 
 /** For derived fields only: the date keeps its duties and its flights. Gives the days as amended. */
 export async function amendDate(trx: Trx, accountId: string, date: string, amend: (day: DutyDay) => DutyDay) {
-  const days = (await readDays(trx, accountId, { from: date, to: date })).map(amend);
+  const days = (await readDays(trx, [{ accountId, from: date, to: date }])).map(amend);
   for (const [position, day] of days.entries()) {
     await trx
       .updateTable('days')

@@ -1,8 +1,10 @@
 // Each person's log of what their latest revisions altered.
 import { sql } from 'kysely';
+import { inBatches } from '../../platform/database/batches';
 import type { Queries, Trx } from '../../platform/database/database';
 import { sendFrame } from '../../platform/sockets/send-frame';
-import { lockPerson, newRevision } from '../accounts/crew';
+import { newRevision } from '../accounts/crew';
+import { lockPeople, updatePeople, type WithPerson } from '../accounts/people';
 
 /** Each flight or status that the office sends is a revision. A phone that is further behind gets a whole sync. */
 export const REVISIONS_KEPT = 250;
@@ -25,36 +27,37 @@ const merge = (alterations: Partial<Alteration>[]): Alteration => ({
   documents: unique(alterations.flatMap(({ documents = [] }) => documents)),
 });
 
-const logOf = (db: Queries, accountId: string) => db.selectFrom('alterations').where('account_id', '=', accountId);
-
-async function addRevision(trx: Trx, accountId: string, alteration: Alteration): Promise<void> {
-  const person = await lockPerson(trx, accountId);
-  const revision = newRevision();
-  await trx.updateTable('crew').set({ revision }).where('id', '=', accountId).execute();
-  const { position } = await trx
-    .insertInto('alterations')
-    .values({
-      account_id: accountId,
-      position: logOf(trx, accountId).select(sql<number>`coalesce(max(position), 0) + 1`.as('next')),
-      from_revision: person.revision,
-      to_revision: revision,
-      summary: JSON.stringify(alteration),
-    })
-    .returning('position')
-    .executeTakeFirstOrThrow();
-  if (position <= REVISIONS_KEPT) return;
+async function logRevisions(trx: Trx, altered: WithPerson<{ summary: string }>[]): Promise<void> {
+  const steps = altered.map(({ person, summary }) => ({
+    account_id: person.id,
+    position: sql<number>`(select coalesce(max(position), 0) + 1 from alterations where account_id = ${person.id})`,
+    from_revision: person.revision,
+    to_revision: newRevision(),
+    summary,
+  }));
+  const revised = steps.map((step) => ({ id: step.account_id, revision: step.to_revision }));
+  await updatePeople(trx, ['revision'], revised);
+  const logged = await trx.insertInto('alterations').values(steps).returning(['account_id', 'position']).execute();
+  const tooOld = logged
+    .filter(({ position }) => position > REVISIONS_KEPT)
+    .map(
+      ({ account_id, position }) =>
+        sql<boolean>`account_id = ${account_id} and position <= ${position - REVISIONS_KEPT}`,
+    );
+  if (tooOld.length === 0) return;
   await trx
     .deleteFrom('alterations')
-    .where('account_id', '=', accountId)
-    .where('position', '<=', position - REVISIONS_KEPT)
+    .where((eb) => eb.or(tooOld))
     .execute();
 }
 
 async function addRevisions(trx: Trx, noted: Map<string, Partial<Alteration>[]>): Promise<void> {
+  const altered = [...noted].map(([accountId, parts]) => ({ accountId, summary: JSON.stringify(merge(parts)) }));
+  for (const batch of inBatches(await lockPeople(trx, altered))) await logRevisions(trx, batch);
+
   const alerts = trx.broadcasts.filter((broadcast) => 'frame' in broadcast && broadcast.frame.type === 'alert');
   const alerted = new Set(alerts.flatMap(({ to }) => (to === 'everyone' ? [] : to.accountId)));
-  for (const [accountId, alterations] of noted) {
-    await addRevision(trx, accountId, merge(alterations));
+  for (const accountId of noted.keys()) {
     if (!alerted.has(accountId)) sendFrame(trx, { accountId }, { type: 'roster_updated' });
   }
 }
@@ -82,7 +85,7 @@ export async function readAlteration(
   from: string,
   to: string,
 ): Promise<Alteration | undefined> {
-  const log = logOf(db, accountId);
+  const log = db.selectFrom('alterations').where('account_id', '=', accountId);
   const first = log.select('position').where('from_revision', '=', from);
   const steps = await log.selectAll().where('position', '>=', first).orderBy('position').execute();
   let reached = from;

@@ -11,8 +11,9 @@ import {
 import type { Trx } from '../../../platform/database/database';
 import { readDocumentJson } from '../../../platform/database/documents';
 import { ApiError, notFound } from '../../../platform/errors';
+import { lockPerson } from '../../accounts/crew';
 import { raiseAlert } from '../../push/alerts';
-import { lockRoster, replaceDays } from '../store';
+import { replaceDays } from '../store';
 import { deadlinesFor } from './deadlines';
 import { supersededRefusal } from './refusals';
 import { getChangeRow, parseChange, updateChange } from './store';
@@ -21,7 +22,7 @@ import { getChangeRow, parseChange, updateChange } from './store';
 async function lockChange(trx: Trx, id: string): Promise<ScheduleChange> {
   const owner = await trx.selectFrom('changes').select('account_id').where('id', '=', id).executeTakeFirst();
   if (!owner) throw notFound('Change');
-  await lockRoster(trx, owner.account_id);
+  await lockPerson(trx, owner.account_id);
   return parseChange(await getChangeRow(trx, owner.account_id, id));
 }
 

@@ -1,7 +1,7 @@
 import { toInstant, type ScheduleChange } from '@crewsched/core';
 import { isDeepStrictEqual } from 'node:util';
 import type { Trx } from '../../../platform/database/database';
-import { lockRoster } from '../store';
+import { lockPerson } from '../../accounts/crew';
 import { lastReadOf } from './last-read';
 import { getChangeRow, parseChange, readReplacedBy, updateChange } from './store';
 
@@ -17,7 +17,7 @@ async function passOnReading(trx: Trx, { userId, supersededBy }: ScheduleChange)
 
 /** The first time stands. A phone's clock may be wrong, so its time is held between the issue and now. */
 export async function markSeen(trx: Trx, accountId: string, id: string, lookedAt?: string | null) {
-  await lockRoster(trx, accountId);
+  await lockPerson(trx, accountId);
   const change = parseChange(await getChangeRow(trx, accountId, id));
   if (change.seenAt) return change;
   const lookedMs = Math.min(lookedAt ? Date.parse(lookedAt) : Infinity, trx.now);

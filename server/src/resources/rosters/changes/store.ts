@@ -21,10 +21,10 @@ export async function getChangeRow(db: Queries, accountId: string, id: string) {
   return row;
 }
 
-/** Oldest first. */
-export async function readPending(db: Queries, accountId: string): Promise<ScheduleChange[]> {
-  const rows = await changesOf(db, accountId).select('json').where('status', '=', 'PENDING').orderBy('seq').execute();
-  return rows.map(parseChange);
+/** Each person's oldest first. */
+export async function readPending(db: Queries, accountIds: string[]): Promise<ScheduleChange[]> {
+  const pending = db.selectFrom('changes').where('account_id', 'in', accountIds).where('status', '=', 'PENDING');
+  return (await pending.select('json').orderBy('account_id').orderBy('seq').execute()).map(parseChange);
 }
 
 /** Oldest first. */
@@ -37,8 +37,8 @@ export async function insertChange(trx: Trx, change: ScheduleChange, deadlines: 
   const { id, userId, status } = change;
   const days = [...change.before, ...change.after];
   noteAlteration(trx, userId, { changeIds: [id] });
-  await noteNewFlights(trx, userId, days);
-  await linkFlights(trx, userId, id, days);
+  await noteNewFlights(trx, days);
+  await linkFlights(trx, id, days);
   const seq = await nextNumber(trx, 'changes');
   await trx
     .insertInto('changes')

@@ -7,6 +7,7 @@ import { readPlaces } from '../../../platform/places/directory';
 import type { Resource } from '../../../platform/resource';
 import { checkRange } from '../ranges';
 import { listOwnFlights } from './lists';
+import { transactOnFlight } from './locks';
 import { saveStatus } from './status';
 import { readStatus } from './status-intake';
 import { toFlight, saveFlight } from './store';
@@ -63,7 +64,9 @@ export const flights: Resource = {
       async ({ params, body }) => {
         const findPlace = await readPlaces(database.db);
         const flight = toFlight(params.id, body, findPlace);
-        return database.transact((trx) => saveFlight(trx, flight, 'flight_key', findPlace));
+        return transactOnFlight(database, params.id, (trx, crew) =>
+          saveFlight(trx, crew, flight, 'flight_key', findPlace),
+        );
       },
     );
 
@@ -83,7 +86,9 @@ export const flights: Resource = {
       async ({ params, body }) => {
         const findPlace = await readPlaces(database.db);
         const status = readStatus(body, now(), findPlace);
-        return database.transact((trx) => saveStatus(trx, params.id, status, findPlace));
+        return transactOnFlight(database, params.id, (trx, crew) =>
+          saveStatus(trx, crew, params.id, status, findPlace),
+        );
       },
     );
   },

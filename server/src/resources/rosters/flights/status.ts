@@ -3,26 +3,21 @@ import { flightKey, groupBy, type DutyDay, type Job, type StatusReport } from '@
 import { isDeepStrictEqual } from 'node:util';
 import type { Trx } from '../../../platform/database/database';
 import type { FindPlace } from '../../../platform/places/directory';
-import { lockPerson } from '../../accounts/crew';
 import { raiseAlert } from '../../push/alerts';
 import { noteAlteration } from '../../sync/alterations';
 import { getChangeRow, parseChange, updateChange } from '../changes/store';
 import { withStatuses } from '../derived';
 import { amendDate, notePlaces } from '../store';
 import { noteOffsetsWritten } from '../zone-version';
-import { APPROVED_ROSTER, currentLinks } from './links';
+import { APPROVED_ROSTER } from './links';
+import type { OnFlight } from './locks';
 import { deservesAlert } from './status-alerts';
 import { findStatus, writeStatus, type StoredStatus } from './status-store';
-import { lockFlights, showOnRecords } from './store';
-
-interface Link {
-  date: string;
-  changeId: string;
-}
+import { showOnRecords } from './store';
 
 /** Rewrites only the dates and pending changes that name the flight. Gives the person's jobs on it. */
-async function showOnRoster(trx: Trx, accountId: string, links: Link[], key: string, status: StoredStatus) {
-  const person = await lockPerson(trx, accountId);
+async function showOnRoster(trx: Trx, { person, links }: OnFlight, key: string, status: StoredStatus) {
+  const accountId = person.id;
   const show = (day: DutyDay) => withStatuses(day, new Map([[key, status]]));
   const days: DutyDay[] = [];
   for (const [changeId, dates] of groupBy(links, (link) => link.changeId)) {
@@ -42,26 +37,20 @@ async function showOnRoster(trx: Trx, accountId: string, links: Link[], key: str
 /** Gives the status that now stands, which is the stored one if that is newer. */
 export async function saveStatus(
   trx: Trx,
+  crew: OnFlight[],
   flightId: string,
   status: StoredStatus,
   findPlace: FindPlace,
 ): Promise<StatusReport> {
   const { report } = status;
   const key = flightKey(flightId);
-  await lockFlights(trx);
   const stored = await findStatus(trx, key);
   if (stored && (report.asOf < stored.report.asOf || isDeepStrictEqual(report, stored.report))) return stored.report;
 
   await noteOffsetsWritten(trx);
   await showOnRecords(trx, key, status, findPlace);
-  const links = await currentLinks(trx)
-    .select(['flight_links.account_id as accountId', 'date', 'change_id as changeId'])
-    .where('flight_key', '=', key)
-    .execute();
   const jobsByPerson = new Map<string, Job[]>();
-  for (const [accountId, own] of groupBy(links, (link) => link.accountId)) {
-    jobsByPerson.set(accountId, await showOnRoster(trx, accountId, own, key, status));
-  }
+  for (const member of crew) jobsByPerson.set(member.person.id, await showOnRoster(trx, member, key, status));
 
   // Rosters may disagree about the schedule. A crew is alerted together, so that all of them were last told the same.
   const alerts = [...jobsByPerson.values()].flat().some((job) => deservesAlert(job, report, stored?.alerted, trx.now));

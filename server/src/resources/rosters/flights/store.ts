@@ -1,17 +1,17 @@
 import { flightKey, type Flight } from '@crewsched/core';
 import type { FlightInput } from '@crewsched/core/contract';
 import type { z } from 'zod';
-import type { Trx } from '../../../platform/database/database';
+import type { Queries, Trx } from '../../../platform/database/database';
 import { invalidField } from '../../../platform/errors';
 import { requirePlace, type FindPlace } from '../../../platform/places/directory';
 import { offsetAt } from '../../../platform/zones/offsets';
-import { lockPerson } from '../../accounts/crew';
 import { raiseAlert } from '../../push/alerts';
 import { noteAlteration } from '../../sync/alterations';
 import { toUtc } from '../intake';
+import { spanOf } from '../ranges';
 import { refreshDerived } from '../refresh';
 import { noteOffsetsWritten } from '../zone-version';
-import { currentLinks } from './links';
+import type { OnFlight } from './locks';
 import { findStatus, statusBetween, type StoredStatus } from './status-store';
 
 export function toFlight(id: string, input: z.output<typeof FlightInput>, findPlace: FindPlace): Flight {
@@ -35,13 +35,15 @@ export function toFlight(id: string, input: z.output<typeof FlightInput>, findPl
 
 export const parseFlight = ({ json }: { json: string }) => JSON.parse(json) as Flight;
 
-/** Call it before reading a flight in order to write it. Every roster holds still until the transaction ends. */
-export const lockFlights = (trx: Trx) => trx.lock('flights', 'exclusive');
-
 const withStatus = (flight: Flight, status: StoredStatus, findPlace: FindPlace): Flight => ({
   ...flight,
   status: statusBetween(status, findPlace(flight.depAirport)?.zone, findPlace(flight.arrAirport)?.zone),
 });
+
+export async function withStoredStatus(db: Queries, flight: Flight, findPlace: FindPlace): Promise<Flight> {
+  const status = await findStatus(db, flightKey(flight.id));
+  return status ? withStatus(flight, status, findPlace) : flight;
+}
 
 export async function showOnRecords(trx: Trx, key: string, status: StoredStatus, findPlace: FindPlace): Promise<void> {
   const rows = await trx.selectFrom('flights').select('json').where('flight_key', '=', key).execute();
@@ -51,21 +53,17 @@ export async function showOnRecords(trx: Trx, key: string, status: StoredStatus,
   }
 }
 
-/**
- * Stores the flight in place of any with the same `identity`, and tells everybody who has it on their roster or in a
- * pending change. Gives it as stored, with its status.
- */
+/** Stores the flight in place of any with the same `identity`, and tells its crew. Gives it as stored, with its status. */
 export async function saveFlight(
   trx: Trx,
+  crew: OnFlight[],
   details: Flight,
   identity: 'flight_key' | 'id',
   findPlace: FindPlace,
 ): Promise<Flight> {
   const { id, memo } = details;
   const key = flightKey(id);
-  await lockFlights(trx);
-  const status = await findStatus(trx, key);
-  const flight = status ? withStatus(details, status, findPlace) : details;
+  const flight = await withStoredStatus(trx, details, findPlace);
   const row = {
     id,
     flight_key: key,
@@ -80,14 +78,11 @@ export async function saveFlight(
   await trx.insertInto('flights').values(row).execute();
 
   const oldMemo = stored ? parseFlight(stored).memo : null;
-  const people = await currentLinks(trx)
-    .select(({ fn }) => ['flight_links.account_id as accountId', fn.min('date').as('from'), fn.max('date').as('to')])
-    .where('flight_key', '=', key)
-    .groupBy('flight_links.account_id')
-    .execute();
-  for (const { accountId, ...dates } of people) {
+  for (const { person, links } of crew) {
+    const accountId = person.id;
+    const dates = spanOf(links.map(({ date }) => date));
     noteAlteration(trx, accountId, { flightKeys: [key] });
-    if (Boolean(memo) !== Boolean(oldMemo)) await refreshDerived(trx, await lockPerson(trx, accountId), dates);
+    if (dates && Boolean(memo) !== Boolean(oldMemo)) await refreshDerived(trx, person, dates);
     if (memo && memo !== oldMemo) await raiseAlert(trx, { accountId }, { type: 'flight_memo', targetId: id });
   }
   return flight;

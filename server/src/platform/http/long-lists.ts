@@ -1,0 +1,53 @@
+// Lists that take too long to check or to send in one go. Other requests are served between their items.
+import type { FastifyReply, FastifyRequest, FastifySchemaCompiler } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { z } from 'zod';
+
+/** In the form of a failed validation, so that the reply spells out the path as it does for any other field. */
+export function invalidItem(path: PropertyKey[], message: string): Error {
+  const validation = [{ instancePath: `/${path.join('/')}`, message }];
+  return Object.assign(new Error(message), { validation, validationContext: 'body' });
+}
+
+/** Options for a route whose body is `list`. The handler runs only if every item is valid. */
+export function checkedItemByItem(list: z.ZodArray<z.ZodType>) {
+  const outline = list.clone({ ...list.def, element: z.unknown() });
+  const checkOutline: FastifySchemaCompiler<unknown> = (part) =>
+    validatorCompiler({ ...part, schema: part.httpPart === 'body' ? outline : (part.schema as z.ZodType) });
+
+  async function checkItems({ body }: FastifyRequest) {
+    const items = body as unknown[];
+    for (const [index, item] of items.entries()) {
+      await setImmediate();
+      const { data, error } = list.element.safeParse(item);
+      const [issue] = error?.issues ?? [];
+      if (issue) throw invalidItem([index, ...issue.path], issue.message);
+      items[index] = data;
+    }
+  }
+  return { validatorCompiler: checkOutline, preHandler: checkItems };
+}
+
+/**
+ * For a handler to return. Each answer is made as the caller takes the one before, and a fault cuts the connection.
+ * The handler ends at once, so a slow caller keeps no place among the office's writes.
+ */
+export function answerItemByItem<Item, Answer>(
+  reply: FastifyReply,
+  items: Item[],
+  answer: (item: Item) => Promise<Answer>,
+) {
+  async function* pieces() {
+    yield '[';
+    for (const [index, item] of items.entries()) {
+      await setImmediate();
+      yield (index > 0 ? ',' : '') + JSON.stringify(await answer(item));
+    }
+    yield ']';
+  }
+  reply.type('application/json; charset=utf-8');
+  // Typed as what the caller gets, so that the compiler still holds it to the contract.
+  return Readable.from(pieces(), { objectMode: false }) as unknown as Answer[];
+}

@@ -1,0 +1,71 @@
+// Many people's rosters, with the result of sending them one after another.
+import { MAX_RANGE_DAYS, daysBetween, normalizeIdentifier, sum } from '@crewsched/core';
+import type { PersonRange, PersonRosterInput, PersonRosterResult } from '@crewsched/core/contract';
+import PQueue from 'p-queue';
+import { onlyItem } from '../../platform/database/batches';
+import type { Database } from '../../platform/database/database';
+import { ApiError } from '../../platform/errors';
+import { previewRoster, publishRosters } from './publish';
+
+/** Enough to share the cost of a commit, and few enough that an approval does not wait long for its turn. */
+const PEOPLE_PER_COMMIT = 16;
+const DATES_PER_COMMIT = MAX_RANGE_DAYS;
+/** However many calls are under way, other writers wait for no more than these. */
+const COMMITS_AT_ONCE = 2;
+
+const isSamePerson = (a: PersonRange, b: PersonRange) =>
+  normalizeIdentifier(a.accountId) === normalizeIdentifier(b.accountId);
+
+const canJoin = (group: PersonRange[], roster: PersonRange) =>
+  group.length < PEOPLE_PER_COMMIT &&
+  sum([...group, roster].map(({ from, to }) => daysBetween(from, to) + 1)) <= DATES_PER_COMMIT &&
+  !group.some((other) => isSamePerson(other, roster));
+
+function inCommits(rosters: PersonRosterInput[]): PersonRosterInput[][] {
+  const groups: PersonRosterInput[][] = [];
+  for (const roster of rosters) {
+    const last = groups.at(-1);
+    if (last && canJoin(last, roster)) last.push(roster);
+    else groups.push([roster]);
+  }
+  return groups;
+}
+
+/** What is wrong with a roster. Anything else, such as a full disk, is thrown on and ends the call. */
+function refusalIn(error: unknown) {
+  if (error instanceof ApiError && error.status < 500) return error.body;
+  throw error;
+}
+
+export function createPublisher(database: Database) {
+  const commits = new PQueue({ concurrency: COMMITS_AT_ONCE });
+
+  /** A refusal undoes a group's transaction, and then each of its rosters gets one of its own. */
+  async function publish(groups: PersonRosterInput[][]): Promise<PersonRosterResult[]> {
+    const results: PersonRosterResult[] = [];
+    for (const group of groups) {
+      try {
+        results.push(...(await commits.add(() => database.transact((trx) => publishRosters(trx, group)))));
+      } catch (thrown) {
+        const error = refusalIn(thrown);
+        if (group.length === 1) results.push({ accountId: onlyItem(group).accountId, error });
+        else results.push(...(await publish(group.map((roster) => [roster]))));
+      }
+    }
+    return results;
+  }
+  return (rosters: PersonRosterInput[]) => publish(inCommits(rosters));
+}
+
+export async function previewOne(
+  database: Database,
+  roster: PersonRosterInput,
+  now: number,
+): Promise<PersonRosterResult> {
+  const { accountId } = roster;
+  try {
+    return { accountId, ...(await database.snapshot((db) => previewRoster(db, roster, now))) };
+  } catch (thrown) {
+    return { accountId, error: refusalIn(thrown) };
+  }
+}
