@@ -44,14 +44,29 @@ export function addOfficeCommands(program: Command): void {
     .option('--respond-by <instant>', 'their deadline, such as 2030-02-01T18:00+09:00')
     .action(connected(async () => (await import('./import-roster')).importRoster));
 
-  const crew = program.command('crew').description('load a crew list, issue activation codes, or deactivate somebody');
-  officeCommand(crew, 'load <file>', 'add or update the people in a CSV or xlsx file')
+  const crew = program
+    .command('crew')
+    .description('load a crew list, issue activation codes, or reset or deactivate somebody');
+  officeCommand(
+    crew,
+    'load <file>',
+    'add or update the people in a CSV or xlsx file. A changed password signs its owner out',
+  )
     .option('--dry-run', 'print the people as they were read, and store nothing')
     .addOption(sheetOption())
     .action(connected(async () => (await import('./crew')).loadCrew));
-  officeCommand(crew, 'activation-codes [accounts...]', 'issue single-use activation codes, printed as CSV')
-    .option('--not-activated', 'for every active person who has never signed in')
+  officeCommand(
+    crew,
+    'activation-codes [accounts...]',
+    "issue single-use activation codes, printed as CSV. Each voids the person's older codes",
+  )
+    .option('--not-activated', 'for every active person who has never signed in, even one who holds a code')
     .action(connected(async () => (await import('./crew')).issueActivationCodes));
+  officeCommand(
+    crew,
+    'reset <account>',
+    'for a lost phone: sign a person out everywhere, and print a new activation code',
+  ).action(connected(async () => (await import('./crew')).reset));
   officeCommand(crew, 'deactivate <accounts...>', 'sign people out everywhere, and stop them signing in').action(
     connected(async () => (await import('./crew')).deactivate),
   );

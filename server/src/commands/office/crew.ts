@@ -43,6 +43,19 @@ function findAll(crew: CrewRecord[], accountIds: string[]): CrewRecord[] {
   return [...new Set(people)];
 }
 
+function refuseDeactivated(people: CrewRecord[]) {
+  const deactivated = people.find(({ active }) => !active);
+  if (deactivated) throw new Refusal(`${deactivated.id} is deactivated. Nothing was done.`);
+}
+
+async function printNewCodes(office: Client, people: CrewRecord[]) {
+  print(csvRow(['account', 'name', 'code', 'expires']));
+  await forEachWithProgress('Issued', people, async ({ id, displayName }) => {
+    const { code, expiresAt } = await office.post<IssuedActivationCode>(`${crewPath(id)}/activation-codes`);
+    return [csvRow([id, displayName, code, expiresAt])];
+  });
+}
+
 export async function issueActivationCodes(
   office: Client,
   accountIds: string[],
@@ -53,15 +66,22 @@ export async function issueActivationCodes(
   const people = notActivated
     ? crew.filter(({ active, activatedAt }) => active && !activatedAt)
     : findAll(crew, accountIds);
-  const deactivated = people.find(({ active }) => !active);
-  if (deactivated) throw new Refusal(`${deactivated.id} is deactivated. Nothing was done.`);
+  refuseDeactivated(people);
+  await printNewCodes(office, people);
+  remark(
+    `Issued ${counted(people.length, 'code')}. Older codes of these people no longer work. The server cannot show a code again.`,
+  );
+}
 
-  print(csvRow(['account', 'name', 'code', 'expires']));
-  await forEachWithProgress('Issued', people, async ({ id, displayName }) => {
-    const { code, expiresAt } = await office.post<IssuedActivationCode>(`${crewPath(id)}/activation-codes`);
-    return [csvRow([id, displayName, code, expiresAt])];
-  });
-  remark(`Issued ${counted(people.length, 'code')}. The server cannot show a code again.`);
+export async function reset(office: Client, accountId: string) {
+  const people = findAll(await office.get<CrewRecord[]>('/crew'), [accountId]);
+  refuseDeactivated(people);
+  for (const { id, displayName } of people) {
+    await office.post(`${crewPath(id)}/sign-out`);
+    remark(`${id} ${displayName} is signed out on every phone.`);
+  }
+  await printNewCodes(office, people);
+  remark('They sign in with this code and their password. Older codes no longer work.');
 }
 
 export async function deactivate(office: Client, accountIds: string[]) {
