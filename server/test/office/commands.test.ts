@@ -1,3 +1,4 @@
+import { datesIn } from '@crewsched/core';
 import Encoding from 'encoding-japanese';
 import { once } from 'node:events';
 import { readFileSync, readdirSync } from 'node:fs';
@@ -124,25 +125,84 @@ describe('import', () => {
     });
   });
 
+  /** Passes calls on to the server, and lets `onWrite` see each write first. If it gives false, the reply is lost. */
+  const relay = (onWrite: (rosters: any[]) => unknown) =>
+    standIn(async (request, response) => {
+      const body = request.method === 'GET' ? undefined : JSON.parse(Buffer.concat(await request.toArray()).toString());
+      const isLost = request.method === 'PUT' && (await onWrite(body)) === false;
+      const reply = await server.office.call(request.method!, request.url!.replace('/api/office', ''), body);
+      if (isLost) response.destroy();
+      else response.writeHead(reply.status).end(JSON.stringify(reply.body));
+    });
+
+  async function addPeople(count: number) {
+    const ids = Array.from({ length: count }, (_, index) => `C${2000 + index}`);
+    for (const id of ids) await server.putCrew(id, { password: undefined });
+    return ids;
+  }
+
   test('a run whose replies are lost part-way can be run again, and changes nothing twice', async () => {
-    const ids = ['C1001', ...Array.from({ length: 9 }, (_, index) => `C200${index}`)];
-    for (const id of ids.slice(1)) await server.putCrew(id, { password: undefined });
+    const ids = await addPeople(14);
     await run('import', file(...ids.map((id) => `${id},2030-02-04,OFF`)));
 
-    let writes = 0;
-    const unreliable = await standIn(async (request, response) => {
-      const body = request.method === 'PUT' ? JSON.parse(Buffer.concat(await request.toArray()).toString()) : undefined;
-      const reply = await server.office.call(request.method!, request.url!.replace('/api/office', ''), body);
-      if (body && ++writes > 2) response.destroy();
-      else response.end(JSON.stringify(reply.body));
-    });
-    const leave = file(...ids.map((id) => `${id},2030-02-04,AL`));
-    const { error } = await crewsched(['import', leave, '--url', unreliable]);
-    expect(error).toMatch(/Stopped after 2 of 10 people. It is safe to run the same command again/);
+    const unreliable = await relay(([first]) => first.accountId === ids[0]);
+    // So long a range puts only four people in a call.
+    const args = [
+      'import',
+      file(...ids.map((id) => `${id},2030-02-04,AL`)),
+      '--from',
+      '2030-01-01',
+      '--to',
+      '2030-12-31',
+    ];
+    const { out, error } = await crewsched([...args, '--url', unreliable]);
+    expect(out.match(/^\w+(?=: change)/gm)).toEqual(ids.slice(0, 4));
+    expect(error).toMatch(/Stopped after 4 of 14 people. It is safe to run the same command again/);
 
-    await run('import', leave);
+    await run(...args);
     const changes = await ok(server.office.get('/changes'));
     expect(changes.map(({ status }: { status: string }) => status)).toEqual(ids.map(() => 'PENDING'));
+  });
+
+  test('a fault in the last row of many calls stores nothing', async () => {
+    const rows = (await addPeople(9)).map((id) => `${id},2030-02-04,OFF`);
+    const path = file('C1001,2030-02-04,OFF', ...rows, ',2030-02-05,SBY,9:99');
+    expect((await run('import', path, '--from', '2030-01-01', '--to', '2030-12-31')).error).toMatch(/line 12: report/);
+    expect(await dutiesSent()).toEqual([]);
+  });
+
+  test('a person whom the server refuses is named, and holds up nobody else', async () => {
+    await server.putCrew('C1002', { displayName: 'Ono' });
+    await ok(server.office.put('/places', [{ code: 'XTC1', zone: 'Asia/Tokyo', name: 'Centre' }]));
+    const droppingPlace = await relay(() => ok(server.office.put('/places', [])));
+    const path = file('C1002,2030-02-04,TRN,,,XTC1,09:00,,17:00', 'C1001,2030-02-04,OFF');
+    expect(await crewsched(['import', path, '--url', droppingPlace])).toMatchObject({
+      out: '1 person: 1 day published, 0 changes to approve, 0 superseded.',
+      error: expect.stringMatching(/^The server refused the roster of C1002 Ono: .*XTC1 is not a known airport/),
+    });
+    expect(await dutiesSent()).toEqual(['2030-02-04 OFF']);
+  });
+
+  test.each([
+    ['list items', 8, ''],
+    ['bytes', 1, '連'.repeat(1000)],
+  ])('rosters with more %s than the server takes in one body go in several', async (_, jobs, note) => {
+    const dates = datesIn({ from: '2030-01-01', to: '2030-11-30' });
+    const rows = (await addPeople(4)).flatMap((id) =>
+      dates.flatMap((date) =>
+        Array.from({ length: jobs }, (_, hour) => `${id},${date},TRN,1${hour}:00,1${hour}:30,${note}`),
+      ),
+    );
+    const sizes: number[] = [];
+    const url = await relay((rosters) => sizes.push(rosters.length));
+    const { out } = await crewsched([
+      'import',
+      saved(['account,date,duty,start,end,note', ...rows].join('\n')),
+      '--url',
+      url,
+    ]);
+    expect(out).toMatch(/^4 people: 1336 days published/);
+    expect(sizes).toEqual([3, 1]);
   });
 
   test.each([
@@ -219,7 +279,8 @@ describe('import', () => {
 
 describe('crew', () => {
   const list = (...rows: string[]) => ['account,employee_no,name,base,password', ...rows].join('\n');
-  const shiftJis = (text: string) => Buffer.from(Encoding.convert(text, { to: 'SJIS', type: 'array' }));
+  const shiftJis = (text: string) =>
+    Buffer.from(Encoding.convert(text, { from: 'UNICODE', to: 'SJIS', type: 'array' }));
   const everybody = () => ok(server.office.get('/crew'));
 
   test('a loaded person signs in with an issued code, until they are deactivated', async () => {
@@ -237,6 +298,24 @@ describe('crew', () => {
     expect((await server.anonymous.get('/me', { authorization: `Bearer ${token}` })).status).toBe(401);
     expect(await everybody()).toMatchObject([{ active: false }, { active: true }]);
     expect((await run('crew', 'activation-codes', 'C1001')).error).toMatch(/C1001 is deactivated/);
+  });
+
+  test('reset shuts out the lost phone and any older code, and its own code lets the person back in', async () => {
+    await run('crew', 'load', saved(list('C1001,1,Sato,HND,secret-1')));
+    const codeFrom = async (command: string) => (await run('crew', command, 'c1001')).out.split('\n')[1]?.split(',')[2];
+    const activate = (code?: string) =>
+      server.anonymous.post('/auth/activate', { accountId: 'C1001', password: 'secret-1', code });
+    const { token } = await ok(activate(await codeFrom('activation-codes')));
+    const older = await codeFrom('activation-codes');
+
+    const code = await codeFrom('reset');
+    expect((await server.anonymous.get('/me', { authorization: `Bearer ${token}` })).status).toBe(401);
+    expect((await activate(older)).status).toBe(401);
+    expect((await activate(code)).status).toBe(200);
+
+    expect((await run('crew', 'reset', 'C1010')).error).toMatch(/no account "C1010"/);
+    await run('crew', 'deactivate', 'C1001');
+    expect((await run('crew', 'reset', 'C1001')).error).toMatch(/C1001 is deactivated/);
   });
 
   test('one mistyped account stops the whole command', async () => {

@@ -59,7 +59,7 @@ describe('several duties on a date', () => {
     [['2030-02-04,SBY,,,,,ITM,07:00,,12:00', MORNING], /line 2: this duty overlaps the duty on line 3/],
     [[EVENING, MORNING.replace('2030-02-04', '')], /line 3: report "05:30" .*before the one on line 2/],
     [[EVENING, '2030-02-04,GND,,,,,HND,00:30,,01:30'], /line 3: start "00:30" .*before the one on line 2/],
-    [[MORNING.replace('08:05', ''), ',dom.,,,,CS014,ITM,08:15,HND,09:25'], /line 3: duty "dom." differs from "DOM"/],
+    [[MORNING.replace('08:05', ''), ',dom,,,,CS014,ITM,08:15,HND,09:25'], /line 3: duty "dom" differs from "DOM"/],
     [[...'012345678'].map((hour) => `2030-02-04,SBY,,0${hour}:00`), /line 2: 2030-02-04 in Japan has over 8 duties/],
   ])('%j is refused', (rows, cause) => expect(read(rows)).rejects.toThrow(cause));
 });

@@ -20,11 +20,14 @@ describe('free text', () => {
     },
   );
 
-  test.each(['\v', '\x1b'])('the control character %j is named, and garbles nothing', async (character) => {
-    await expect(read('note', `${LEG},北${character}口`)).rejects.toThrow(
-      'line 2: holds an invisible control character',
-    );
-  });
+  test.each(['\0', '\x01', '\v', '\x1b', '\x7f'])(
+    'the control character %j is named, and garbles nothing',
+    async (character) => {
+      await expect(read('note', `${LEG},北${character}口`)).rejects.toThrow(
+        'line 2: holds an invisible control character',
+      );
+    },
+  );
 
   test.each(['0115550100', "'0115550100", '="0115550100"'])('the phone number %s keeps its zero', async (phone) => {
     expect(await read('hotel,hotel_phone', `${LEG},Inn,${phone}`)).toMatchObject([{ stay: { phone: '0115550100' } }]);

@@ -40,7 +40,7 @@ export async function crewsched(args: string[], key = OFFICE_KEY) {
   return { out: out.join('\n'), remarks: remarks.join('\n'), error };
 }
 
-const CREW = ['C1001', 'C1002'].map((id) => ({
+const CREW = ['C1001', 'C1002', 'C1030'].map((id) => ({
   id,
   employeeNo: id,
   displayName: id,
@@ -58,49 +58,66 @@ export async function rostersIn(
 ) {
   const table = await parseTable(Buffer.from(content), ROSTER_TABLE, sheet);
   const airline = { crew: CREW, codes: [], findPlace: placeFinder([]) };
-  const rosters = readRosters(table, { times: 'local', ...options }, airline);
+  const rosters = [...readRosters(table, { times: 'local', ...options }, airline)];
   return rosters.map(({ from, to, duties }) => ({ from, to, days: duties.map(({ day }) => day) }));
 }
 
 export const daysIn = async (...args: Parameters<typeof rostersIn>) =>
   (await rostersIn(...args)).flatMap(({ days }) => days);
 
-/** Text, a plain number, a number shown as a date or time, or a cell's attributes and content as XML. */
-export type SheetCell = string | number | { serial: number } | { xml: string };
+/** A number is the id of one of Excel's own formats. */
+const FORMATS = [0, 22, 14, 20, 31, 32, 57, '[h]:mm', '0', '0.00', '0000', '#,##0', '00\\:00', ';;;'] as const;
+
+/** Text, a plain number, a number with a format (by default, date and time), or a cell's attributes and content as XML. */
+export type SheetCell = string | number | { serial: number; format?: (typeof FORMATS)[number] } | { xml: string };
 
 function cellXml(cell: SheetCell, address: string): string {
   if (typeof cell === 'string') return cell && `<c r="${address}" t="inlineStr"><is><t>${cell}</t></is></c>`;
   if (typeof cell === 'number') return `<c r="${address}"><v>${cell}</v></c>`;
-  return 'serial' in cell ? `<c r="${address}" s="1"><v>${cell.serial}</v></c>` : `<c r="${address}"${cell.xml}</c>`;
+  if ('xml' in cell) return `<c r="${address}"${cell.xml}</c>`;
+  return `<c r="${address}" s="${FORMATS.indexOf(cell.format ?? 22)}"><v>${cell.serial}</v></c>`;
 }
 
-export const sheetXml = (rows: SheetCell[][]) =>
-  rows
-    .map((cells, index) => {
-      const content = cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (index + 1)));
-      return `<row r="${index + 1}">${content.join('')}</row>`;
-    })
-    .join('');
+/** `after` is the XML that follows the rows, such as merges. */
+export function sheetXml(rows: SheetCell[][], after = '') {
+  const rowsXml = rows.map((cells, index) => {
+    const content = cells.map((cell, column) => cellXml(cell, String.fromCharCode(65 + column) + (index + 1)));
+    return `<row r="${index + 1}">${content.join('')}</row>`;
+  });
+  return `<sheetData>${rowsXml.join('')}</sheetData>${after}`;
+}
 
-/** A workbook, from the XML of each sheet's rows. */
-export function workbook(sheets: Record<string, string>): Uint8Array {
+function stylesXml() {
+  const ids = FORMATS.map((format, index) => (typeof format === 'number' ? format : 164 + index));
+  const custom = FORMATS.map((format, index) =>
+    typeof format === 'number' ? '' : `<numFmt numFmtId="${ids[index]}" formatCode="${format}"/>`,
+  );
+  return `<numFmts>${custom.join('')}</numFmts><cellXfs>${ids.map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs>`;
+}
+
+/** A workbook, from the XML of each sheet. It is written without SheetJS, so that the reader is not its own judge. */
+export function workbook(sheets: Record<string, string>, { date1904 = false } = {}): Uint8Array {
   const names = Object.keys(sheets);
-  const relations = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-  const main = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"';
+  const schemas = 'http://schemas.openxmlformats.org';
+  const relations = `${schemas}/officeDocument/2006/relationships`;
+  const main = `xmlns="${schemas}/spreadsheetml/2006/main"`;
   const relation = (id: string, type: string, target: string) =>
     `<Relationship Id="${id}" Type="${relations}/${type}" Target="${target}"/>`;
+  const contentType = (part: string, type: string) =>
+    `<Override PartName="/xl/${part}.xml" ContentType="application/vnd.openxmlformats-officedocument.spreadsheetml.${type}+xml"/>`;
   const parts = {
-    'xl/workbook.xml': `<workbook ${main} xmlns:r="${relations}"><sheets>${names
+    '[Content_Types].xml': `<Types xmlns="${schemas}/package/2006/content-types">${contentType('workbook', 'sheet.main')}${contentType('styles', 'styles')}</Types>`,
+    'xl/workbook.xml': `<workbook ${main} xmlns:r="${relations}"><workbookPr date1904="${date1904}"/><sheets>${names
       .map((name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="s${index}"/>`)
       .join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${relation('styles', 'styles', 'styles.xml')}${names
       .map((_, index) => relation(`s${index}`, 'worksheet', `worksheets/s${index}.xml`))
       .join('')}</Relationships>`,
-    'xl/styles.xml': `<styleSheet ${main}><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>`,
+    'xl/styles.xml': `<styleSheet ${main}>${stylesXml()}</styleSheet>`,
     ...Object.fromEntries(
-      Object.values(sheets).map((rows, index) => [
+      Object.values(sheets).map((xml, index) => [
         `xl/worksheets/s${index}.xml`,
-        `<worksheet ${main}><sheetData>${rows}</sheetData></worksheet>`,
+        `<worksheet ${main}>${xml}</worksheet>`,
       ]),
     ),
   };

@@ -59,7 +59,7 @@ export function createClient(base: string, token: string | undefined, transport:
       const { code, message, retryAfterSec = 1 } = (reply ?? {}) as Partial<ApiErrorBody>;
       if (!code || !message) throw notOurServer(base, response);
       if (code === 'UNAUTHORIZED') throw new Refusal('The server did not accept the key. Check CREWSCHED_OFFICE_KEY.');
-      if (code !== 'RATE_LIMITED' || waits === MAX_RATE_WAITS) throw new ServerRefusal(code, message);
+      if (!['RATE_LIMITED', 'BUSY'].includes(code) || waits === MAX_RATE_WAITS) throw new ServerRefusal(code, message);
       await setTimeout(Math.min(retryAfterSec, MAX_RATE_WAIT_SEC) * 1000);
     }
   }

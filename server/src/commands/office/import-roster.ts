@@ -3,25 +3,22 @@ import {
   inRange,
   type CodeDefinition,
   type CrewRecord,
-  type DutyDay,
   type PlaceInput,
   type RosterInput,
-  type RosterOutcome,
-  type RosterPreview,
 } from '@crewsched/core';
-import { RosterInput as RosterSchema } from '@crewsched/core/contract';
+import { RosterInput as RosterSchema, type PersonRosterResult } from '@crewsched/core/contract';
 import { placeFinder } from '../../platform/places/directory';
-import { crewPath, readSentRoster, type Client } from './client';
-import { counted, forEachWithProgress, print, remark } from './output';
+import { readSentRosters, sendRosters } from './bulk-calls';
+import { checkRosterFile, type RosterBatch } from './checked-rosters';
+import type { Client } from './client';
+import { counted, forEachWithProgress, print } from './output';
 import { ZONE_MODE, describePreview } from './preview';
-import { rowDatingOf, settleEdges, type SettledRoster } from './range-edges';
+import { settleEdges, type SettledRoster } from './range-edges';
 import type { PersonRoster } from './readers/person-roster';
-import { Refusal, quote } from './readers/problems';
+import { Refusal } from './readers/problems';
 import { splitRange } from './readers/ranges';
-import { readRosters, type RosterFileOptions } from './readers/read-roster';
-import { ROSTER_TABLE } from './readers/roster-columns';
+import type { RosterFileOptions } from './readers/read-roster';
 import { withStoredFreeDays } from './readers/stored-free-days';
-import { readTableFile } from './table-file';
 
 export interface ImportOptions
   extends RosterFileOptions, Pick<RosterInput, 'issuedBy' | 'desk' | 'reason' | 'respondBy'> {
@@ -29,8 +26,12 @@ export interface ImportOptions
   dryRun?: boolean;
 }
 
-const requestsFor = (roster: SettledRoster, { issuedBy, desk, reason, respondBy }: ImportOptions): RosterInput[] =>
+/** The command makes one ready while the server stores the other. */
+const BATCHES_AT_ONCE = 2;
+
+const requestsFor = (accountId: string, roster: SettledRoster, { issuedBy, desk, reason, respondBy }: ImportOptions) =>
   splitRange(roster).map((range) => ({
+    accountId,
     ...range,
     days: roster.days.filter(({ date }) => inRange(date, range)),
     issuedBy,
@@ -39,11 +40,9 @@ const requestsFor = (roster: SettledRoster, { issuedBy, desk, reason, respondBy 
     respondBy,
   }));
 
-/** Reaches a date past each end, where a duty of the file's own rows may lie. */
-async function readStoredDays(office: Client, { person, from, to }: PersonRoster): Promise<DutyDay[]> {
-  const ranges = splitRange({ from: addDays(from, -1), to: addDays(to, 1) });
-  return (await Promise.all(ranges.map((range) => readSentRoster(office, person.id, range)))).flat();
-}
+/** They reach a date past each end, where a duty of the file's own rows may lie. */
+const rangesToRead = ({ person, from, to }: PersonRoster) =>
+  splitRange({ from: addDays(from, -1), to: addDays(to, 1) }).map((range) => ({ accountId: person.id, ...range }));
 
 function checkOptions(options: ImportOptions) {
   const { shape } = RosterSchema;
@@ -61,45 +60,52 @@ export async function importRoster(office: Client, file: string, options: Import
     office.get<CodeDefinition[]>('/codes'),
     office.get<PlaceInput[]>('/places').then(placeFinder),
   ]);
-  const table = await readTableFile(file, ROSTER_TABLE, options.sheet);
-  for (const { heading, column } of table.lookalikes) {
-    remark(`If ${quote(heading)} is the ${column} that crew should see, call it "${column}".`);
-  }
-  const rosters = readRosters(table, options, { crew, codes, findPlace });
-  const dating = rowDatingOf(rosters, options.times);
+  const { batches, dating, people } = await checkRosterFile(file, options, { crew, codes, findPlace });
 
   const totals = { people: 0, published: 0, changes: 0, superseded: 0 };
-  async function send(roster: PersonRoster): Promise<string[]> {
-    const { id, displayName } = roster.person;
-    const path = `${crewPath(id)}/roster`;
-    const lines = [];
-    const stored = await readStoredDays(office, roster);
-    const settled = settleEdges(withStoredFreeDays(roster, stored), stored, dating, codes);
-    for (const request of requestsFor(settled, options)) {
-      const preview = options.dryRun ? await office.put<RosterPreview>(`${path}?dryRun=true`, request) : undefined;
-      const { published, changeId, superseded } = preview ?? (await office.put<RosterOutcome>(path, request));
-      totals.published += published;
-      totals.superseded += superseded.length;
-      if (changeId ?? preview?.change) totals.changes++;
+  const refusals: string[] = [];
+
+  /** Counts one person's results, and gives the lines to print for them. */
+  function report({ person: { id, displayName }, from, to }: PersonRoster, results: PersonRosterResult[]): string[] {
+    const lines: string[] = [];
+    for (const result of results) {
+      if ('error' in result) {
+        refusals.push(`The server refused the roster of ${id} ${displayName}: ${result.error.message}`);
+        continue;
+      }
+      const preview = 'publishedDays' in result ? result : undefined;
+      totals.published += result.published;
+      totals.superseded += result.superseded.length;
+      if (result.changeId ?? preview?.change) totals.changes++;
       if (preview) lines.push(...describePreview(preview, options.times));
-      if (changeId) lines.push(`${id}: change ${changeId} awaits approval`);
+      if (result.changeId) lines.push(`${id}: change ${result.changeId} awaits approval`);
     }
-    totals.people++;
+    const isRefused = results.some((result) => 'error' in result);
+    if (!isRefused) totals.people++;
     if (!options.dryRun) return lines;
-    return [
-      `${id} ${displayName}, ${roster.from} to ${roster.to}`,
-      ...(lines.length > 0 ? lines : ['  Nothing new.']),
-      '',
-    ];
+    if (isRefused) lines.push('  Refused by the server.');
+    return [`${id} ${displayName}, ${from} to ${to}`, ...(lines.length > 0 ? lines : ['  Nothing new.']), ''];
+  }
+
+  async function send(batch: RosterBatch): Promise<string[]> {
+    const rosters = batch.open();
+    const storedDaysOf = await readSentRosters(office, rosters.flatMap(rangesToRead));
+    const requests = rosters.flatMap((roster) => {
+      const stored = storedDaysOf(roster.person.id);
+      const settled = settleEdges(withStoredFreeDays(roster, stored), stored, dating, codes);
+      return requestsFor(roster.person.id, settled, options);
+    });
+    const resultsOf = await sendRosters(office, requests, options.dryRun);
+    return rosters.flatMap((roster) => report(roster, resultsOf(roster.person.id)));
   }
 
   if (options.dryRun) print(`Dates are JST, and times are ${ZONE_MODE[options.times]}, as the app would show them.\n`);
-  await forEachWithProgress(options.dryRun ? 'Previewed' : 'Sent', rosters, send).catch((error: Error) => {
-    throw new Refusal(
-      `${error.message}\nStopped after ${totals.people} of ${counted(rosters.length, 'person', 'people')}. It is safe to run the same command again.`,
-      { cause: error },
-    );
+  const pace = { atOnce: BATCHES_AT_ONCE, sizeOf: (batch: RosterBatch) => batch.people };
+  await forEachWithProgress(options.dryRun ? 'Previewed' : 'Sent', batches, send, pace).catch((error: Error) => {
+    const stopped = `Stopped after ${totals.people} of ${counted(people, 'person', 'people')}. It is safe to run the same command again.`;
+    throw new Refusal([...refusals, error.message, stopped].join('\n'), { cause: error });
   });
   const summary = `${counted(totals.people, 'person', 'people')}: ${counted(totals.published, 'day')} published, ${counted(totals.changes, 'change')} to approve, ${totals.superseded} superseded.`;
   print(options.dryRun ? `Dry run, so nothing was stored. It would give, for ${summary}` : summary);
+  if (refusals.length > 0) throw new Refusal(refusals.sort().join('\n'));
 }

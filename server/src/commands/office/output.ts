@@ -1,4 +1,4 @@
-import { inJapan, readClock } from '@crewsched/core';
+import { inJapan, readClock, sum } from '@crewsched/core';
 
 const PROGRESS_EVERY_MS = 2000;
 const CALLS_AT_ONCE = 4;
@@ -24,7 +24,12 @@ export function inJst(instant: string | null): string {
  * Works on a few items at a time, prints each one's lines in the items' order, and reports progress on a long run.
  * The first failure stops it, once the calls under way have ended and been printed.
  */
-export async function forEachWithProgress<Item>(label: string, items: Item[], work: (item: Item) => Promise<string[]>) {
+export async function forEachWithProgress<Item>(
+  label: string,
+  items: Item[],
+  work: (item: Item) => Promise<string[]>,
+  { atOnce = CALLS_AT_ONCE, sizeOf = () => 1 }: { atOnce?: number; sizeOf?: (item: Item) => number } = {},
+) {
   const underWay: Promise<string[]>[] = [];
   const failures: unknown[] = [];
   let done = 0;
@@ -34,9 +39,13 @@ export async function forEachWithProgress<Item>(label: string, items: Item[], wo
     done++;
   }
 
-  const progress = setInterval(() => remark(`${label} ${done} of ${items.length}`), PROGRESS_EVERY_MS);
+  const sizes = items.map(sizeOf);
+  const progress = setInterval(
+    () => remark(`${label} ${sum(sizes.slice(0, done))} of ${sum(sizes)}`),
+    PROGRESS_EVERY_MS,
+  );
   for (const item of items) {
-    if (underWay.length === CALLS_AT_ONCE) await printOldest();
+    if (underWay.length === atOnce) await printOldest();
     if (failures.length > 0) break;
     underWay.push(
       work(item).catch((error: unknown) => {

@@ -27,8 +27,8 @@ export interface RowDating {
   times: TimeBasis;
   /** Some duty reports on the day before its row's date, so a stored duty's row date cannot be told for sure. */
   countsBack: boolean;
-  /** And every row has its duty's JST date. */
-  keepsToJstDates: boolean;
+  /** Some duty's JST date is not its row's. */
+  leavesRowDates: boolean;
 }
 
 export interface SettledRoster extends DateRange {
@@ -37,14 +37,12 @@ export interface SettledRoster extends DateRange {
 
 type StoredDuty = Duty & { rowDate: string };
 
-export function rowDatingOf(rosters: PersonRoster[], times: TimeBasis): RowDating {
-  const countsBack = rosters.some(({ duties }) => duties.some((duty) => duty.countsBack && isTimed(duty)));
-  return {
-    times,
-    countsBack,
-    keepsToJstDates: countsBack && !rosters.some(({ duties }) => duties.some(leavesRowDate)),
-  };
-}
+/** What is known of a file's dating once one more of its rosters has been seen. */
+export const datingWith = (dating: RowDating, { duties }: PersonRoster): RowDating => ({
+  times: dating.times,
+  countsBack: dating.countsBack || duties.some((duty) => duty.countsBack && isTimed(duty)),
+  leavesRowDates: dating.leavesRowDates || duties.some(leavesRowDate),
+});
 
 function withRowDates(days: DutyDay[], times: TimeBasis, codes: CodeDefinition[]): StoredDuty[] {
   const isFreeCode = freeCodeTest(codes);
@@ -69,7 +67,8 @@ function overlaps({ start, end }: Duty, day: DayInput): boolean {
 }
 
 /** Whether one of the file's duties takes the place of a stored one on its date, whichever file that came from. */
-function takesPlaceOf(own: DatedDuty, stored: StoredDuty, { times, keepsToJstDates }: RowDating): boolean {
+function takesPlaceOf(own: DatedDuty, stored: StoredDuty, { times, countsBack, leavesRowDates }: RowDating): boolean {
+  const keepsToJstDates = countsBack && !leavesRowDates;
   const speaksForJstDate = isTimed(own) ? keepsToJstDates : own.countsBack || leavesRowDate(own);
   // A duty with no jobs is stored with no place, so its local date is not known.
   const isSameBareDuty =

@@ -26,6 +26,22 @@ export const isDitto = (tidied: string) => /^(〃|′′|同上|")$/.test(tidied
 
 export const isSpreadsheetError = (text: string) => /^\s*(#(N\/A|[A-Z/0]+[!?])|#{3,})\s*$/.test(text);
 
+export const CONTROL_CHARACTER = /[^\P{Cc}\t\r\n]/u;
+
+export function controlCharacterCause(character: string): string {
+  const code = character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
+  const advice = character === '\0' ? 'Save the file again as .xlsx or CSV UTF-8' : 'Type that part again';
+  return `holds an invisible control character (U+${code}), perhaps from pasted text or an export. ${advice}`;
+}
+
+/** Why no column can take the cell. Empty if one can. */
+export function faultOfCell(saved: string): string {
+  if (isSpreadsheetError(saved)) return `holds the spreadsheet error ${saved}. Recalculate or mend it, and save again`;
+  if (saved.includes('\uFFFD')) return 'has lost characters. Type them again, and save the file as .xlsx or CSV UTF-8';
+  const control = CONTROL_CHARACTER.exec(saved);
+  return control ? controlCharacterCause(control[0]) : '';
+}
+
 const YES = /^(y|yes|t|true|on|1|1\.0|[○〇◯◎●✓✔☑✅レ]|はい|有り?|あり|要|必要|有効)\uFE0F?$/i;
 const NO = /^(n|no|f|false|off|0|0\.0|[×✕✗☐]|いいえ|無し?|なし|不要|無効)$/i;
 

@@ -13,7 +13,11 @@ const COLUMNS = {
   group: ['グループ', '分類'],
 };
 type CodeColumn = keyof typeof COLUMNS;
-export const CODE_TABLE: TableShape<CodeColumn> = { columns: COLUMNS, required: ['code', 'kind', 'description'] };
+export const CODE_TABLE: TableShape<CodeColumn> = {
+  columns: COLUMNS,
+  required: ['code', 'kind', 'description'],
+  freeText: ['description'],
+};
 
 const JAPANESE_WORDS = new Map(
   Object.entries({

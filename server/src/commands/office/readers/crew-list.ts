@@ -25,6 +25,7 @@ type CrewColumn = keyof typeof COLUMNS;
 export const CREW_TABLE: TableShape<CrewColumn> = {
   columns: COLUMNS,
   required: ['account', 'employee_no', 'name', 'base'],
+  freeText: ['name', 'password', 'crew_password'],
   commonWords: ['base_from', 'role'],
 };
 
@@ -45,7 +46,7 @@ function readPassword(row: TableRow<CrewColumn>, column: CrewColumn): string | u
 }
 
 /** Shift_JIS saves a character that it lacks as "?", and reads the é of a Western file as a kanji. */
-const GARBLED = /[?\uFFFD\p{Cc}]|[a-z][\p{Script=Han}\uFF61-\uFF9F]|[\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
+const GARBLED = /\?|[a-z][\p{Script=Han}\uFF61-\uFF9F]|[\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
 
 /** Takes the cell as it was saved, since tidying would turn the old forms of kanji into common ones. */
 function readName(saved: string): string {

@@ -1,10 +1,14 @@
 import { CsvError, parse } from 'csv-parse/sync';
 import Encoding from 'encoding-japanese';
-import { MAX_CELLS, MAX_ROWS, MAX_ROW_LENGTH, type GridRow } from './grid';
+import { CONTROL_CHARACTER, controlCharacterCause } from './cells';
+import { Grid, MAX_CELLS, MAX_ROWS, MAX_ROW_LENGTH } from './grid';
 import { Refusal } from './problems';
 
 const SEPARATORS = [',', ';', '\t', '|', '，'];
 const LINES_SEARCHED_FOR_HEADER = 100;
+
+// The encodings that offices save in. Given all that it knows, the library takes half-width katakana for EUC-JP.
+Encoding.orders.splice(0, Infinity, 'UTF8', 'SJIS', 'UTF16');
 
 /** The separator is the one that splits some early line into the most known column names. */
 function separatorOf(lines: string[], isColumnName: (cell: string) => boolean) {
@@ -13,7 +17,8 @@ function separatorOf(lines: string[], isColumnName: (cell: string) => boolean) {
   return SEPARATORS.reduce((best, separator) => (score(separator) > score(best) ? separator : best));
 }
 
-function checkSize(text: string, separator: string) {
+/** The most cells that the text can hold. */
+function checkSize(text: string, separator: string): number {
   let rows = 0;
   let cells = 0;
   let rowStart = 0;
@@ -29,27 +34,23 @@ function checkSize(text: string, separator: string) {
   if (rows > MAX_ROWS || cells > MAX_CELLS) {
     throw new Refusal(`The file has over ${MAX_ROWS} rows or ${MAX_CELLS} cells. Split it by person.`);
   }
+  return cells + rows + 1;
 }
 
-/** One is enough for a UTF-8 file to be read as Shift_JIS, which garbles all its Japanese. */
+/** Even in a column that is not used: one can be enough for UTF-8 to be read as Shift_JIS, which garbles the rest. */
 function refuseControlCharacters(text: string) {
-  const index = text.search(/[^\P{Cc}\t\n]/u);
-  if (index < 0) return;
-  const line = text.slice(0, index).split('\n').length;
-  throw new Refusal(
-    `line ${line}: holds an invisible control character, perhaps from pasted text. Type that part again`,
-  );
+  const found = CONTROL_CHARACTER.exec(text);
+  if (!found) return;
+  const line = text.slice(0, found.index).split('\n').length;
+  throw new Refusal(`line ${line}: ${controlCharacterCause(found[0])}`);
 }
 
-export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boolean): GridRow[] {
-  // Left to choose among all that it knows, the library takes half-width katakana for EUC-JP.
-  const from = Encoding.detect(bytes, ['UTF16', 'UTF8', 'SJIS']) || undefined;
-  const text = Encoding.convert(bytes, { from, to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
+export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boolean): Grid {
+  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
   const delimiter = separatorOf(text.split('\n', LINES_SEARCHED_FOR_HEADER), isColumnName);
-  checkSize(text, delimiter);
+  const grid = new Grid(checkSize(text, delimiter));
   refuseControlCharacters(text);
 
-  const rows: GridRow[] = [];
   let line = 1;
   try {
     parse(text, {
@@ -60,7 +61,7 @@ export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boole
       relax_column_count: true,
       relax_quotes: true,
       on_record(cells, { lines }) {
-        rows.push({ line, cells });
+        grid.add({ line, cells });
         line = lines + 1;
         return null;
       },
@@ -70,5 +71,5 @@ export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boole
       throw new Refusal(`line ${line}: has a quotation mark that is not closed properly`, { cause: error });
     throw error;
   }
-  return rows;
+  return grid;
 }

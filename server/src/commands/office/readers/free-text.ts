@@ -7,7 +7,7 @@ import { Refusal } from './problems';
 import type { RosterColumn } from './roster-columns';
 
 /** Shift_JIS saves a character that it lacks as "?", and reads the ô of a Western file as a kanji. */
-const GARBLED_NAME = /[?\uFFFD]|[A-Za-z][\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
+const GARBLED_NAME = /\?|[A-Za-z][\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
 /** What a spreadsheet makes of +81-3-5555-0100 and of 819055550100. */
 const CALCULATED_PHONE = /^-\d+$|^[\d.,]+e\+\d+$/i;
 
@@ -31,24 +31,35 @@ function readPhone(written: string): string {
   return readWith(LodgingInput.shape.phone.unwrap().unwrap(), written.replace(/^'/, ''));
 }
 
-/** Takes the rows in the file's order, so that a ditto mark can repeat the cell above it. */
-function textColumn(column: RosterColumn, read: (written: string) => string | undefined) {
+type Row = TableRow<RosterColumn>;
+
+/** What each ditto mark in the column stands for. */
+function dittosIn(rows: Row[], column: RosterColumn) {
+  const repeated = new Map<Row, string | undefined>();
   let above: string | undefined;
-  return (row: TableRow<RosterColumn>) => {
-    const repeatable = above;
-    above = undefined;
-    return cellReader(row)(column, (tidied) => {
-      above = isDitto(tidied) ? repeatable : row.cell(column).trim();
-      if (above === undefined) throw new Refusal('has nothing above it to repeat');
-      return read(above.replace(/^="(.*)"$/s, '$1'));
-    });
-  };
+  for (const row of rows) {
+    const hasDitto = cellReader(row)(column, isDitto);
+    if (hasDitto) repeated.set(row, above);
+    else above = hasDitto === undefined ? undefined : row.cell(column);
+  }
+  return repeated;
 }
 
-export const createTextReaders = () => ({
-  place: textColumn('place', nameReader(JobInput.shape.place.unwrap().unwrap())),
-  hotel: textColumn('hotel', readHotel),
-  phone: textColumn('hotel_phone', readPhone),
-  address: textColumn('hotel_address', nameReader(LodgingInput.shape.address.unwrap().unwrap())),
-  note: textColumn('note', (written) => readWith(DayInput.shape.note.unwrap().unwrap(), written)),
-});
+export function createTextReaders(rows: Row[]) {
+  function textColumn(column: RosterColumn, read: (written: string) => string | undefined) {
+    const repeated = dittosIn(rows, column);
+    return (row: Row) =>
+      cellReader(row)(column, (tidied) => {
+        const written = isDitto(tidied) ? repeated.get(row) : row.cell(column);
+        if (written === undefined) throw new Refusal('has nothing above it to repeat');
+        return read(written.trim().replace(/^="(.*)"$/s, '$1'));
+      });
+  }
+  return {
+    place: textColumn('place', nameReader(JobInput.shape.place.unwrap().unwrap())),
+    hotel: textColumn('hotel', readHotel),
+    phone: textColumn('hotel_phone', readPhone),
+    address: textColumn('hotel_address', nameReader(LodgingInput.shape.address.unwrap().unwrap())),
+    note: textColumn('note', (written) => readWith(DayInput.shape.note.unwrap().unwrap(), written)),
+  };
+}

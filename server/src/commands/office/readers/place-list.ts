@@ -16,7 +16,11 @@ const COLUMNS = {
   city: ['city name', 'city code', '都市', '都市名', '都市コード'],
 };
 type PlaceColumn = keyof typeof COLUMNS;
-export const PLACE_TABLE: TableShape<PlaceColumn> = { columns: COLUMNS, required: ['code', 'zone', 'name'] };
+export const PLACE_TABLE: TableShape<PlaceColumn> = {
+  columns: COLUMNS,
+  required: ['code', 'zone', 'name'],
+  freeText: ['name', 'name_ja', 'city'],
+};
 
 /** These are zones too, but seldom the one that is meant: EST has no summer time, and Etc/GMT+9 is west of UTC. */
 const FIXED_OFFSET = /^([A-Z]ST|GMT|Etc\/GMT[+-]\d+)$/;

@@ -1,6 +1,7 @@
 import { JST_OFFSET_MIN, type DateRange } from '@crewsched/core';
 import { tidy } from './cells';
 import type { DateOrder } from './dates';
+import { memoized } from './memoized';
 import { toPersonRoster, type PersonRoster } from './person-roster';
 import { Problems, Refusal, quote } from './problems';
 import { TIME_COLUMNS, type RosterColumn } from './roster-columns';
@@ -25,7 +26,7 @@ const BASIS_WORDS: Record<TimeBasis, RegExp> = {
 /** In "Printed 10:00 JST", the zone is that of the printing. */
 const STAMP = /\d:\d\d ?\(?(utc|gmt|jst)/gi;
 
-/** A file that says it is in UTC, in its title, a heading or a zone column, must not be read as local time. */
+/** A file that says it is in UTC, in its title, a heading, a footnote or a zone column, must not be read as local time. */
 function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems: Problems) {
   function check(line: number, written: string) {
     const text = tidy(written);
@@ -36,38 +37,42 @@ function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems
       problems.add(line, `${quote(text)} needs --times ${stated[0]}, but times are being read as ${times}`);
     }
   }
-  for (const { line, cells } of table.preamble) check(line, cells.join(' '));
+  for (const { line, cells } of [...table.preamble, ...table.footer]) check(line, cells.join(' '));
   for (const column of TIME_COLUMNS) check(table.headerLine, table.headings[column] ?? '');
-  for (const { line, cell } of table.headings.zone ? table.rows : []) {
-    const zone = tidy(cell('zone'));
+  for (const row of table.headings.zone ? table.rows : []) {
+    const zone = tidy(row.cell('zone'));
     if (zone && !BASIS_WORDS[times].test(zone)) {
-      problems.add(line, `zone ${quote(zone)} is not ${times}. Set --times to local, utc or jst for the whole file`);
+      problems.add(
+        row.line,
+        `zone ${quote(zone)} is not ${times}. Set --times to local, utc or jst for the whole file`,
+      );
       break;
     }
   }
   problems.throwIfAny();
 }
 
-/** Every person's roster, or a refusal that lists every problem in the file. */
-export function readRosters(
+/** Each person's roster in turn. None may be used before the last, after which a faulty file's problems are thrown. */
+export function* readRosters(
   table: Table<RosterColumn>,
   options: RosterFileOptions,
   airline: ServerLists,
-): PersonRoster[] {
+): Generator<PersonRoster> {
   const problems = new Problems();
   checkStatedBasis(table, options.times, problems);
   const rules = {
     wanted: options,
-    findPlace: airline.findPlace,
+    findPlace: memoized(airline.findPlace),
     fixedOffsetMin: FIXED_OFFSETS[options.times],
-    isFreeCode: freeCodeTest(airline.codes),
+    isFreeCode: memoized(freeCodeTest(airline.codes)),
   };
-  const rosters = readRows(table, airline, options.dateOrder, problems).flatMap(
-    ({ person, rows }) => toPersonRoster(person, rows, rules, problems) ?? [],
-  );
-  problems.throwIfAny();
-  if (!rosters.some(({ duties }) => duties.length > 0)) {
-    throw new Refusal('The file has no duties between --from and --to.');
+  let hasDuties = false;
+  for (const { person, rows } of readRows(table, airline, options.dateOrder, problems)) {
+    const roster = toPersonRoster(person, rows, rules, problems);
+    if (!roster) continue;
+    hasDuties ||= roster.duties.length > 0;
+    yield roster;
   }
-  return rosters;
+  problems.throwIfAny();
+  if (!hasDuties) throw new Refusal('The file has no duties between --from and --to.');
 }

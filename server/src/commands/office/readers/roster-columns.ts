@@ -78,6 +78,7 @@ const TEXT_COLUMNS: RosterColumn[] = ['place', 'hotel', 'hotel_phone', 'hotel_ad
 export const ROSTER_TABLE: TableShape<RosterColumn> = {
   columns: COLUMNS,
   required: ['account', 'date', 'duty'],
+  freeText: TEXT_COLUMNS,
   namedExactly: TEXT_COLUMNS,
   commonWords: ['pickup', ...TEXT_COLUMNS],
 };

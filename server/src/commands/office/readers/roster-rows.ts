@@ -1,5 +1,5 @@
 // Reads the cells of a roster file, row by row. Times are still as they were written.
-import { foldForSearch, isDeadheadCode, type CodeDefinition, type CrewRecord } from '@crewsched/core';
+import { foldForSearch, groupBy, isDeadheadCode, type CodeDefinition, type CrewRecord } from '@crewsched/core';
 import { JobInput, DayInput } from '@crewsched/core/contract';
 import type { FindPlace } from '../../../platform/places/directory';
 import { accountFinder } from './accounts';
@@ -8,10 +8,11 @@ import { readDate, settleDateOrder, type DateOrder } from './dates';
 import { flightNoOf, isTrain, readFlightOrTrain } from './flights';
 import { createTextReaders } from './free-text';
 import type { TableRow } from './grid';
+import { memoized } from './memoized';
 import { Refusal, inCell, type Problems } from './problems';
 import { TIME_COLUMNS, type RosterColumn, type TimeColumn } from './roster-columns';
 import type { Table } from './table';
-import { hasDroppedZeros, readTime } from './times';
+import { hasDottedTimes, hasDroppedZeros, readTime } from './times';
 import type { TimeCell, WrittenJob, WrittenRow } from './written-duty';
 
 const FLIGHT_JOB_CODE = 'FLT';
@@ -26,10 +27,16 @@ export interface ServerLists {
 
 type Row = TableRow<RosterColumn>;
 
-/** A month's file repeats the same few dates, times and codes many thousands of times. */
-function memoized<Result>(read: (text: string) => Result) {
-  const results = new Map<string, Result>();
-  return (text: string) => results.get(text) ?? (results.set(text, read(text)).get(text) as Result);
+/** "DH." would be another code than "DH", and no deadhead. The stops of "A.L." are meant. */
+const STRAY_STOP = /^[^.]+[.。,、]$/;
+
+function readUndefinedCode(text: string): string {
+  if (STRAY_STOP.test(text)) {
+    throw new Refusal(
+      'ends with a stray full stop or comma. Remove it, or define the code with "crewsched codes load"',
+    );
+  }
+  return readWith(JobInput.shape.jobCode, text);
 }
 
 function createReaders(rows: Row[], airline: ServerLists, dateOrder: DateOrder | undefined, problems: Problems) {
@@ -42,23 +49,23 @@ function createReaders(rows: Row[], airline: ServerLists, dateOrder: DateOrder |
   }
   const order = dateOrder ?? settleDateOrder(firstLines, problems);
   const date = memoized((text) => readDate(text, order));
-  const dropsZeros = hasDroppedZeros([...writtenTimes].map(tidy));
+  const times = [...writtenTimes].map(tidy);
+  const timeStyle = { readDate: date, dropsZeros: hasDroppedZeros(times), isDotted: hasDottedTimes(times) };
   const findPerson = accountFinder(airline.crew);
   const definedCodes = new Map(airline.codes.map(({ code }) => [foldForSearch(code), code]));
   const exactCodes = new Set(airline.codes.map(({ code }) => code));
 
   return {
-    ...createTextReaders(),
+    ...createTextReaders(rows),
     date,
     person: memoized((text) => {
       const person = findPerson(text);
       if (!person) throw new Refusal('is not on the server. Add the person first, with "crewsched crew load"');
       return person;
     }),
-    time: memoized((text) => readTime(text, { readDate: date, dropsZeros })),
+    time: memoized((text) => readTime(text, timeStyle)),
     code: memoized(
-      (text) =>
-        (exactCodes.has(text) ? text : definedCodes.get(foldForSearch(text))) ?? readWith(JobInput.shape.jobCode, text),
+      (text) => (exactCodes.has(text) ? text : definedCodes.get(foldForSearch(text))) ?? readUndefinedCode(text),
     ),
     trip: memoized((text) => readWith(DayInput.shape.tripId.unwrap().unwrap(), text)),
     service: memoized(readFlightOrTrain),
@@ -127,40 +134,41 @@ function readRow(row: Row, readers: Readers, rowDate: string, dutyCode: string):
 /** Reads a column in which a blank continues the row above. It gives undefined while the cell above stands refused. */
 function fillDownReader<Value>(column: RosterColumn, read: (text: string) => Value, problems: Problems) {
   let above: { value?: Value } | undefined;
-  return ({ line, cell }: Row) => {
-    const text = tidy(cell(column));
+  return (row: Row) => {
+    const { line } = row;
+    const text = tidy(row.cell(column));
     if (text && !isDitto(text)) above = { value: problems.attempt(line, () => inCell(line, column, text, read)) };
     else if (!above) problems.add(line, `${column} is blank, and there is no row above to continue`);
     return (above ??= {}).value;
   };
 }
 
-/** Each person's rows, in the file's order. */
-export function readRows(
+/** Each person's rows, in the file's order. They are read a person at a time, since they take far more memory than cells. */
+export function* readRows(
   table: Table<RosterColumn>,
   airline: ServerLists,
   dateOrder: DateOrder | undefined,
   problems: Problems,
 ) {
   const readers = createReaders(table.rows, airline, dateOrder, problems);
-  const personOf = fillDownReader('account', readers.person, problems);
-  const dateOf = fillDownReader('date', readers.date, problems);
-  const dutyCodeOf = fillDownReader('duty', readers.code, problems);
-  const byPerson = new Map<CrewRecord, WrittenRow[]>();
-  const refusedDates = new Set<string>();
+  const people = table.rows.map(fillDownReader('account', readers.person, problems));
+  const dates = table.rows.map(fillDownReader('date', readers.date, problems));
+  const dutyCodes = table.rows.map(fillDownReader('duty', readers.code, problems));
 
-  for (const row of table.rows) {
-    const person = personOf(row);
-    const date = dateOf(row);
-    const dutyCode = dutyCodeOf(row);
-    if (!person || !date || !dutyCode) continue;
-    const written = problems.attempt(row.line, () => readRow(row, readers, date, dutyCode));
-    if (!written) refusedDates.add(date + person.id);
-    else if (!byPerson.get(person)?.push(written)) byPerson.set(person, [written]);
+  for (const [person, indexes] of groupBy(people.keys(), (index) => people[index])) {
+    if (!person) continue;
+    const rows: WrittenRow[] = [];
+    const refusedDates = new Set<string>();
+    for (const index of indexes) {
+      const row = table.rows[index];
+      const date = dates[index];
+      const dutyCode = dutyCodes[index];
+      if (!row || !date || !dutyCode) continue;
+      const written = problems.attempt(row.line, () => readRow(row, readers, date, dutyCode));
+      if (written) rows.push(written);
+      else refusedDates.add(date);
+    }
+    // A duty that lacks a refused row would only give misleading problems of its own.
+    yield { person, rows: rows.filter(({ rowDate }) => !refusedDates.has(rowDate)) };
   }
-  // A duty that lacks a refused row would only give misleading problems of its own.
-  return [...byPerson].map(([person, rows]) => ({
-    person,
-    rows: rows.filter(({ rowDate }) => !refusedDates.has(rowDate + person.id)),
-  }));
 }

@@ -1,11 +1,16 @@
 // Finds the table in a CSV file or workbook, and names its cells by column.
-import { isSpreadsheetError, tidy } from './cells';
-import type { GridRow, TableRow } from './grid';
+import { faultOfCell, tidy } from './cells';
+import { isFootnote, isTotal } from './footer';
+import { Grid, type GridRow, type TableRow } from './grid';
+import { findHeader, type Header } from './header';
 import { headingReader, type ColumnNames } from './headings';
+import { memoized } from './memoized';
 import { Problems, Refusal, quote } from './problems';
 
 export interface TableShape<Column extends string> extends ColumnNames<Column> {
   required: Column[];
+  /** They may hold any words, so nothing in them is taken for a footnote or a total. */
+  freeText?: Column[];
 }
 
 export interface Table<Column extends string> {
@@ -17,79 +22,127 @@ export interface Table<Column extends string> {
   /** Those of the ignored headings that may have been meant as a column. */
   lookalikes: { heading: string; column: Column }[];
   rows: TableRow<Column>[];
+  /** Any footnotes and totals under the last row. */
+  footer: GridRow[];
 }
 
-type HeaderRules<Column extends string> = TableShape<Column> & ReturnType<typeof headingReader<Column>>;
+type TableRules<Column extends string> = TableShape<Column> & ReturnType<typeof headingReader<Column>>;
 
-const ROWS_SEARCHED_FOR_HEADER = 100;
+/** From left to right. */
+type Positions<Column extends string> = Map<Column, number>;
 
-/** The early row that names the most columns, and the required columns that it lacks. */
-function findHeader<Column extends string>(rows: GridRow[], shape: HeaderRules<Column>) {
-  const candidates = rows.slice(0, ROWS_SEARCHED_FOR_HEADER).map((row) => {
-    const columns = shape.columnsNamed(row.cells);
-    const missing = shape.required.filter((column) => !columns.includes(column));
-    return { row, columns, missing, named: new Set(columns.filter(Boolean)).size };
-  });
-  return candidates.filter(({ named }) => named >= 2).toSorted((a, b) => b.named - a.named)[0];
+/** A class, since a closure for each of a million rows would take more memory than their cells. */
+class RowInGrid<Column extends string> implements TableRow<Column> {
+  constructor(
+    private readonly grid: Grid,
+    private readonly positions: Positions<Column>,
+    private readonly index: number,
+  ) {}
+
+  get line() {
+    return this.grid.line(this.index);
+  }
+
+  cell(column: Column) {
+    const position = this.positions.get(column);
+    return position === undefined ? '' : this.grid.cell(this.index, position);
+  }
 }
 
-function toTable<Column extends string>(grid: GridRow[], shape: HeaderRules<Column>): Table<Column> {
-  const header = findHeader(grid, shape);
-  if (!header) throw new Refusal(`The file has no header row. It needs one that names ${shape.required.join(', ')}.`);
-
+function readHeader<Column extends string>(header: Header<Column>, rules: TableRules<Column>) {
   const problems = new Problems();
-  const { line: headerLine, cells: headingCells } = header.row;
-  const positions: Partial<Record<Column, number>> = {};
-  const preamble = grid.slice(0, grid.indexOf(header.row));
-  const table: Table<Column> = { preamble, headerLine, headings: {}, ignoredHeadings: [], lookalikes: [], rows: [] };
+  const headerLine = header.rows[0].line;
+  const positions: Positions<Column> = new Map();
+  const headings: Table<Column>['headings'] = {};
+  const lookalikes: Table<Column>['lookalikes'] = [];
+  const ignoredHeadings: string[] = [];
   for (const column of header.missing) problems.add(headerLine, `the header has no "${column}" column`);
-  for (const [position, heading] of headingCells.map(tidy).entries()) {
+  for (const [position, heading] of header.headings.entries()) {
     const column = header.columns[position];
     if (column) {
-      const twin = table.headings[column];
+      const twin = headings[column];
       if (twin) problems.add(headerLine, `${quote(twin)} and ${quote(heading)} both name the "${column}" column`);
-      positions[column] = position;
-      table.headings[column] = heading;
+      positions.set(column, position);
+      headings[column] = heading;
     } else if (heading) {
       // Ignoring a misspelt column would drop its values without a word.
-      const like = shape.resembledColumn(heading, header.columns);
+      const like = rules.resembledColumn(heading, header.columns);
       if (like?.isMisspelt) {
         problems.add(
           headerLine,
           `${quote(heading)} is not a column. Call it "${like.column}", or something less alike`,
         );
       } else if (like) {
-        table.lookalikes.push({ heading, column: like.column });
+        lookalikes.push({ heading, column: like.column });
       }
-      table.ignoredHeadings.push(heading);
+      ignoredHeadings.push(heading);
     }
   }
   problems.throwIfAny();
-
-  const used = Object.entries(positions) as [Column, number][];
-  for (const { line, cells } of grid) {
-    const cell = (column: Column) => cells[positions[column] ?? -1] ?? '';
-    const isHeaderAgain = shape.required.every((column) => tidy(cell(column)) === table.headings[column]);
-    if (line <= headerLine || isHeaderAgain || used.every(([column]) => !tidy(cell(column)))) continue;
-    if (cells.slice(headingCells.length).some(tidy)) {
-      problems.add(line, 'has more cells than the header. Put quotation marks around a value that holds the separator');
-    }
-    for (const [column] of used) {
-      if (isSpreadsheetError(cell(column))) {
-        problems.add(
-          line,
-          `${column} holds the spreadsheet error ${cell(column)}. Recalculate or mend it, and save again`,
-        );
-      }
-    }
-    table.rows.push({ line, cell });
-  }
-  problems.throwIfAny();
-  if (table.rows.length === 0) throw new Refusal(`line ${headerLine}: the header has no rows under it`);
-  return table;
+  return { positions, headerLine, headings, ignoredHeadings, lookalikes };
 }
 
-async function readGrid<Column extends string>(bytes: Buffer, shape: HeaderRules<Column>, sheetName?: string) {
+/** Goes up from the last row, and stops at the first that may belong to the table. */
+function findFooter<Column extends string>(
+  grid: Grid,
+  firstIndex: number,
+  positions: Positions<Column>,
+  { freeText = [] }: TableShape<Column>,
+) {
+  const freePositions = freeText.map((column) => positions.get(column));
+  const footer: GridRow[] = [];
+  let endIndex = grid.length;
+  for (; endIndex > firstIndex; endIndex--) {
+    const { line, cells } = grid.row(endIndex - 1);
+    const texts = cells.map(tidy);
+    const used = [...positions.values()].map((position) => texts[position] ?? '');
+    const firstUsed = [...positions.values()].find((position) => texts[position]);
+    const filled = texts.filter(Boolean);
+    const isAside =
+      firstUsed === undefined ||
+      (isTotal(filled) && !freePositions.includes(texts.findIndex(Boolean))) ||
+      (isFootnote(used) && !freePositions.includes(firstUsed));
+    if (!isAside) break;
+    // A template's spare rows may be numbered.
+    if (filled.some((text) => /\p{L}/u.test(text))) footer.push({ line, cells: filled });
+  }
+  return { footer: footer.reverse(), endIndex };
+}
+
+function toTable<Column extends string>(grid: Grid, rules: TableRules<Column>): Table<Column> {
+  const header = findHeader(grid, rules);
+  if (!header) throw new Refusal(`The file has no header row. It needs one that names ${rules.required.join(', ')}.`);
+  const { positions, ...named } = readHeader(header, rules);
+  const firstIndex = header.index + header.rows.length;
+  const { footer, endIndex } = findFooter(grid, firstIndex, positions, rules);
+
+  const problems = new Problems();
+  const used = [...positions];
+  const width = header.headings.length;
+  const faultOf = memoized(faultOfCell);
+  const rows: TableRow<Column>[] = [];
+  for (let index = firstIndex; index < endIndex; index++) {
+    const holds = (texts: string[]) => used.every(([, at]) => tidy(grid.cell(index, at)) === (texts[at] ?? ''));
+    if (holds([]) || header.rows.some(({ cells }) => holds(cells))) continue;
+    const row = new RowInGrid(grid, positions, index);
+    if (grid.width(index) > width && grid.row(index).cells.slice(width).some(tidy)) {
+      problems.add(
+        row.line,
+        'has more cells than the header. Put quotation marks around a value that holds the separator',
+      );
+    }
+    for (const [column, position] of used) {
+      const fault = faultOf(grid.cell(index, position));
+      if (fault) problems.add(row.line, `${column} ${fault}`);
+    }
+    rows.push(row);
+  }
+  problems.throwIfAny();
+  if (rows.length === 0) throw new Refusal(`line ${named.headerLine}: the header has no rows under it`);
+  return { ...named, preamble: grid.firstRows(header.index), rows, footer };
+}
+
+async function readGrid<Column extends string>(bytes: Buffer, rules: TableRules<Column>, sheetName?: string) {
   const signature = bytes.subarray(0, 4).toString('hex');
   if (signature === 'd0cf11e0') {
     throw new Refusal(
@@ -97,20 +150,20 @@ async function readGrid<Column extends string>(bytes: Buffer, shape: HeaderRules
     );
   }
   if (signature !== '504b0304') {
-    return (await import('./csv')).readCsv(bytes, (cell) => shape.columnsNamed([cell]).some(Boolean));
+    return (await import('./csv')).readCsv(bytes, (cell) => rules.columnsNamed([cell]).some(Boolean));
   }
 
-  const sheets = await (await import('./xlsx')).readSheets(bytes);
+  const sheets = (await import('./xlsx')).readSheets(bytes);
   const names = (list: typeof sheets) => list.map(({ name }) => quote(name)).join(', ');
   if (sheetName !== undefined) {
     const sheet = sheets.find(({ name }) => tidy(name) === tidy(sheetName));
     if (!sheet) throw new Refusal(`The workbook has no sheet ${quote(sheetName)}. It has ${names(sheets)}.`);
-    return sheet.rows;
+    return sheet.grid;
   }
-  const complete = sheets.filter(({ rows }) => findHeader(rows, shape)?.missing.length === 0);
+  const complete = sheets.filter(({ grid }) => findHeader(grid, rules)?.missing.length === 0);
   if (complete.length > 1)
     throw new Refusal(`The sheets ${names(complete)} each hold a table. Choose one with --sheet.`);
-  return (complete[0] ?? sheets.find(({ rows }) => findHeader(rows, shape)))?.rows ?? [];
+  return (complete[0] ?? sheets.find(({ grid }) => findHeader(grid, rules)))?.grid ?? new Grid(0);
 }
 
 export async function parseTable<Column extends string>(bytes: Buffer, shape: TableShape<Column>, sheet?: string) {

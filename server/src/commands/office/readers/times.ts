@@ -18,6 +18,7 @@ export interface WrittenTime {
 export interface TimeStyle {
   readDate(tidied: string): string;
   dropsZeros: boolean;
+  isDotted: boolean;
 }
 
 const MAX_HOURS = 72;
@@ -38,8 +39,17 @@ export function hasDroppedZeros(times: string[]): boolean {
   return times.some((time) => /^\d{3,4}$/.test(time)) && !times.some((time) => /^0\d+$|\d[:.h時]/i.test(time));
 }
 
-function readClock(text: string, dropsZeros: boolean, isHalfDay: boolean): [hours: number, minutes: number] {
-  if (/^0\.\d+$|^\d\.\d{3,}$/.test(text))
+/** Whether times are written as 17.10, so that 0.25 is 00:25. Otherwise it may be a spreadsheet's quarter of a day. */
+export function hasDottedTimes(times: string[]): boolean {
+  return times.some((time) => /^([3-9]|\d\d)\.\d\d$/.test(time)) && !times.some((time) => /:|\.\d{3}/.test(time));
+}
+
+function readClock(
+  text: string,
+  { dropsZeros, isDotted }: TimeStyle,
+  isHalfDay: boolean,
+): [hours: number, minutes: number] {
+  if (/^0\.\d+$|^\d\.\d{3,}$/.test(text) && !(isDotted && /^0\.\d\d$/.test(text)))
     throw new Refusal('is a spreadsheet number. Format the column as times, and save again');
   if (/^\d{1,2}$/.test(text)) {
     if (isHalfDay) return [Number(text), 0];
@@ -78,7 +88,7 @@ export function readTime(tidied: string, style: TimeStyle): WrittenTime {
   const [, japaneseHalf, englishHalf] = take(HALF_DAY);
   const half = japaneseHalf ?? englishHalf;
 
-  const [writtenHours, minutes] = readClock(text, style.dropsZeros, half !== undefined);
+  const [writtenHours, minutes] = readClock(text, style, half !== undefined);
   const hours = half ? toDayHours(writtenHours, half) : writtenHours;
   if (minutes > 59 || hours >= MAX_HOURS) throw new Refusal('is not a time. Write it as HH:MM');
 
