@@ -6,3 +6,7 @@ export function limitLevel(planned: number, maximum: number): LimitLevel {
   if (planned > maximum) return 'over';
   return planned * 10 >= maximum * 9 ? 'warning' : 'normal';
 }
+
+/** At 90% of the maximum or more. */
+export const isNearLimit = (planned: number, maximum: number) =>
+  ['warning', 'over'].includes(limitLevel(planned, maximum));

@@ -10,6 +10,7 @@ export interface ChangeColumn {
 export const routes = {
   schedule: '/',
   scheduleAt: (date: string): Href => ({ pathname: '/', params: { date } }),
+  hours: (month: string): Href => ({ pathname: '/hours', params: { month } }),
   changes: '/changes',
   change: (id: string): Href => ({ pathname: '/changes/[id]', params: { id } }),
   flight: (id: string, column?: ChangeColumn): Href => ({ pathname: '/flights/[id]', params: { id, ...column } }),

@@ -1,4 +1,4 @@
-import { addMonths } from '@crewsched/core';
+import { addMonths, monthsIn, type DateRange } from '@crewsched/core';
 import { createContext, use, useEffect } from 'react';
 import { NO_ROSTER } from '@/lib/roster';
 
@@ -9,12 +9,17 @@ export const AskForMonths = createContext<((months: string[]) => void) | null>(n
 /** All that a sync keeps, as of one moment. It holds the months ahead, and any others that have been asked for. */
 export const useRoster = () => use(RosterContext);
 
-const MARGIN = [0, -1, 1, -2, 2];
+/** Loads the months that hold these dates. */
+export function useMonthsIn(range: DateRange | undefined) {
+  const askFor = use(AskForMonths);
+  const { from, to } = range ?? {};
+  useEffect(() => {
+    if (from && to) askFor?.(monthsIn({ from, to }));
+  }, [from, to, askFor]);
+}
+
+const MARGIN = 2;
 
 /** Loads the months around one in view before they are scrolled to. */
-export function useMonthsAround(month: string | undefined) {
-  const askFor = use(AskForMonths);
-  useEffect(() => {
-    if (month) askFor?.(MARGIN.map((offset) => addMonths(month, offset)));
-  }, [month, askFor]);
-}
+export const useMonthsAround = (month: string | undefined) =>
+  useMonthsIn(month ? { from: `${addMonths(month, -MARGIN)}-01`, to: `${addMonths(month, MARGIN)}-01` } : undefined);

@@ -8,6 +8,7 @@ import {
   shownOffsetMin,
   weekdayOf,
   type ClockReading,
+  type DateRange,
   type Job,
   type Moment,
   type ZoneMode,
@@ -66,6 +67,9 @@ export function rangeLabel(t: TFunction, from: string, to: string, today: string
   if (!thisYear || from.slice(0, 7) !== to.slice(0, 7)) return `${label(from)} – ${label(to)}`;
   return t('date.daysOfMonth', { ...dayAndMonth(t, from), lastDay: dayOf(to) });
 }
+
+export const rangesLabel = (t: TFunction, ranges: DateRange[], today: string) =>
+  ranges.map(({ from, to }) => rangeLabel(t, from, to, today)).join(t('common.comma'));
 
 function unitsLabel(t: TFunction, parts: Partial<Record<'days' | 'hours' | 'minutes', number>>): string {
   const shown = (['days', 'hours', 'minutes'] as const).filter((unit) => parts[unit]);

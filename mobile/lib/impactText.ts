@@ -10,6 +10,7 @@ import {
   inSameCity,
   jobEnd,
   jobStart,
+  jstDate,
   localDatesOf,
   minutesBetween,
   monthOf,
@@ -28,6 +29,7 @@ import {
 } from '@crewsched/core';
 import type { ParseKeys, TFunction } from 'i18next';
 import { dayLabel, durationLabel, fullDate, joinFacts, routeLabel, waitLabel } from './format';
+import { windowEnd, windowLabel } from './hourText';
 import { airportWithCity, cityName } from './placeText';
 import { callsPhrase, jobName, stepPhrase, timeAndPlace, timePhrase } from './stepText';
 
@@ -197,6 +199,19 @@ function jobListText(t: TFunction, { kind, jobs, dates }: Extract<Impact, { jobs
   return say(t, losesWayHome ? 'deadheadHomeRemoved' : kind, { days, jobs: listOf(t, named) });
 }
 
+function hoursText(t: TFunction, impact: Extract<Impact, { kind: 'hours' }>): string {
+  const { limit, range, level, isWhole, fromMs } = impact;
+  const text = say(t, level === 'over' ? 'hoursOver' : 'hoursNear', {
+    measure: t(`hours.measure.${limit.measure}`),
+    window: windowLabel(t, limit),
+    end: windowEnd(t, limit, range, jstDate(fromMs)),
+    before: hoursAndMinutes(impact.before),
+    after: hoursAndMinutes(impact.after),
+    maximum: hoursAndMinutes(limit.maxMin),
+  });
+  return isWhole ? text : text + t('impact.hoursPartial');
+}
+
 function impactText(t: TFunction, impact: Impact, reader: Reader): string {
   const { nameDate, context } = reader;
   const days = listOf(t, impact.dates.map(nameDate));
@@ -276,6 +291,8 @@ function impactText(t: TFunction, impact: Impact, reader: Reader): string {
       const lengths = { before: waitLabel(t, before ?? 0), after: durationLabel(t, Math.abs(after)) };
       return say(t, key, { day: dutyWords(t, impact, reader).day, ...lengths });
     }
+    case 'hours':
+      return hoursText(t, impact);
     case 'flightTime':
       return say(t, 'flightTime', { before: hoursAndMinutes(impact.before), after: hoursAndMinutes(impact.after) });
     case 'nightsAway':
@@ -290,7 +307,8 @@ export function sentenceFor(t: TFunction, line: SummaryLine | undefined, reader:
   if (!line) return [t('impact.none')];
   const text = Array.isArray(line)
     ? smallShiftsText(t, line, reader)
-    : impactText(t, line, reader) + (line.needsOthers ? t('impact.ifBoth') : '');
+    : impactText(t, line, reader) +
+      (line.needsOthers ? t(line.kind === 'hours' ? 'impact.ifAll' : 'impact.ifBoth') : '');
   return text.split('*').map((part) => part.replaceAll('\0', '*'));
 }
 

@@ -1,5 +1,5 @@
 // The phone's copy of the roster.
-import { addMonths, inRange, monthOf, type DutyDay, type SyncReply } from '@crewsched/core';
+import { addMonths, datesIn, inRange, monthOf, type DateRange, type DutyDay, type SyncReply } from '@crewsched/core';
 import type { LastSeen } from './unseenUpdates';
 
 export const SYNCED_DOCUMENTS = ['me', 'codes', 'places', 'holidays', 'contacts', 'flights', 'changes'] as const;
@@ -59,4 +59,20 @@ export function coverageOf(roster: Roster, date: string): Coverage {
   if (roster.me && !roster.me.publishedRanges.some((range) => inRange(date, range))) return 'unpublished';
   if (daysOfMonth(roster, monthOf(date))) return 'ready';
   return roster.failedMonths.includes(monthOf(date)) ? 'notDownloaded' : 'loading';
+}
+
+export interface Uncovered extends DateRange {
+  kind: Exclude<Coverage, 'ready'>;
+}
+
+/** The runs of dates about which the phone knows nothing, in order. */
+export function uncoveredIn(roster: Roster, range: DateRange): Uncovered[] {
+  const runs: (DateRange & { kind: Coverage })[] = [];
+  for (const date of datesIn(range)) {
+    const kind = coverageOf(roster, date);
+    const last = runs.at(-1);
+    if (last?.kind === kind) last.to = date;
+    else runs.push({ kind, from: date, to: date });
+  }
+  return runs.filter((run): run is Uncovered => run.kind !== 'ready');
 }

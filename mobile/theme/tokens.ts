@@ -15,6 +15,8 @@ const light = {
   text: INK,
   line: '#DDE2D6',
   outline: '#7C877F',
+  /** A bar near its maximum. The warning's ink is too dark to tell from red. */
+  amber: '#F0A22E',
   backdrop: 'rgba(14,17,19,0.48)',
   frosted: 'rgba(255,255,255,0.8)',
   plain: { ink: INK, tint: '#FFFFFF' },
@@ -41,6 +43,7 @@ const dark: Palette = {
   text: '#EDF1F2',
   line: '#2A3134',
   outline: '#7B8689',
+  amber: '#FFB84D',
   backdrop: 'rgba(0,0,0,0.6)',
   frosted: 'rgba(28,33,36,0.8)',
   plain: { ink: '#EDF1F2', tint: '#1C2124' },

@@ -1,7 +1,8 @@
 // What a change can mean for the person. Each kind is one sentence of the summary.
-import type { DutyDay, Job } from '../contract';
+import type { DateRange, DutyDay, HourLimit, Job } from '../contract';
 import { DAY_MS, jstMidnight } from '../dates';
 import type { Duty, Step } from '../duty';
+import type { LimitLevel } from '../limits';
 import type { Sides } from '../pairing';
 import type { Stay } from '../whereabouts';
 
@@ -44,6 +45,7 @@ export type Difference =
   | ({ kind: 'rerouted' | 'deadhead' | 'replaced' | 'retimed' | 'venue' | 'clock' } & Sides<Job>)
   | { kind: 'hotel' | 'note' | 'hotelRemoved' | 'noteRemoved'; day: DutyDay }
   | ({ kind: 'rest'; before?: number; after: number } & NumberedDuty)
+  | ({ kind: 'hours'; limit: HourLimit; range: DateRange; level: LimitLevel; isWhole: boolean } & Sides<number>)
   | ({ kind: 'flightTime' } & Sides<number>)
   | { kind: 'nightsAway'; more: number };
 

@@ -6,11 +6,11 @@ import {
   type Comparison,
   type DateComparison,
 } from '../comparison';
-import type { RosterContext } from '../context';
+import { isOperatedLeg, type RosterContext } from '../context';
 import type { DutyDay } from '../contract';
-import { addDays, datesIn } from '../dates';
+import { addDays, datesIn, minutesBetween } from '../dates';
 import { rangeOf, withChanges, type ChangeContent } from '../days';
-import { flightMinutes } from '../totals';
+import { sum } from '../lists';
 import { isNightAway } from '../whereabouts';
 import { freeDayImpacts, shortenedDayOffImpacts, passportImpacts, wordingImpacts } from './days';
 import { dutyImpacts } from './duties';
@@ -31,11 +31,19 @@ export interface Review {
   impacts: Impact[];
 }
 
+/** Actual times are news, and must not read as a difference. */
+const plannedFlightMinutes = (days: DutyDay[], context: RosterContext) =>
+  sum(
+    days
+      .flatMap(({ jobs }) => jobs)
+      .map((job) => (isOperatedLeg(job, context) ? minutesBetween(job.startUtc, job.endUtc) : 0)),
+  );
+
 function totalImpacts({ change, whereabouts }: Comparison, context: RosterContext): Impact[] {
   const { from, to } = rangeOf(change);
   const timing = { ...throughout([from, to]), dates: [] };
   const around = datesIn(rangeAround(change));
-  const flown = onBothSides((side) => flightMinutes(change[side], context));
+  const flown = onBothSides((side) => plannedFlightMinutes(change[side], context));
   const nights = onBothSides((side) => around.filter((date) => isNightAway(whereabouts[side], date)).length);
   const impacts: Impact[] = [];
   if (nights.before !== nights.after)

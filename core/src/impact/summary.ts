@@ -15,6 +15,8 @@ const WEIGHTIEST_FIRST = [
   'legs',
   'laterStart',
   'laterEnd',
+  'overHours',
+  'nearHours',
   'rest',
   'other',
   'minor',
@@ -22,7 +24,7 @@ const WEIGHTIEST_FIRST = [
 ] as const;
 export type Weight = (typeof WEIGHTIEST_FIRST)[number];
 
-const WEIGHTS: Record<Exclude<Impact['kind'], 'shift'>, Weight> = {
+const WEIGHTS: Record<Exclude<Impact['kind'], 'shift' | 'hours'>, Weight> = {
   callOut: 'callOut',
   stayAdded: 'sleep',
   stayAltered: 'sleep',
@@ -71,6 +73,7 @@ const isEarlierStart = ({ edge, minutes, advancesDate }: ShiftImpact) =>
 export function weightOf(impact: Impact): Weight {
   if (impact.kind === 'dutyAdded' && impact.replaces) return 'dayOffLost';
   if ('jobs' in impact && !impact.jobs.some(travels)) return 'other';
+  if (impact.kind === 'hours') return impact.level === 'over' ? 'overHours' : 'nearHours';
   if (impact.kind !== 'shift') return WEIGHTS[impact.kind];
   const isSmall: boolean = isSmallShift(impact);
   if (isEarlierStart(impact)) return isSmall ? 'slightlyEarlierStart' : 'earlierStart';
@@ -80,8 +83,8 @@ export function weightOf(impact: Impact): Weight {
 
 const rankOf = (impact: Impact) => WEIGHTIEST_FIRST.indexOf(weightOf(impact));
 
-/** Rest and totals only follow from other differences, so they never lead. */
-const canLead = (impact: Impact) => !['rest', 'totals'].includes(weightOf(impact));
+/** Hours, rest and totals only follow from other differences, so they never lead. */
+const canLead = (impact: Impact) => impact.kind !== 'hours' && !['rest', 'totals'].includes(weightOf(impact));
 
 /** What is still ahead comes first, then by weight, then by time. */
 const inOrder = (impacts: Impact[], now: number) =>
@@ -135,7 +138,7 @@ export function summarize(impacts: Impact[], now: number): Summary {
   const downTo = (weight: Weight) => heads.filter((impact) => rankOf(impact) <= WEIGHTIEST_FIRST.indexOf(weight));
   const neverFolded = new Set([
     ...downTo('passport').filter((impact) => isFirstOfWeight(impact) || DATE_LIST_KINDS.includes(impact.kind)),
-    ...heads.filter(({ needsOthers }) => needsOthers),
+    ...heads.filter(({ kind, needsOthers }) => kind === 'hours' || needsOthers),
   ]);
   const byNeed = new Set([...downTo('slightlyEarlierStart'), ...downTo('rest').filter(isFirstOfWeight), ...heads]);
   const foldable = [...byNeed].filter((impact) => !neverFolded.has(impact));

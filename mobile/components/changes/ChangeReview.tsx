@@ -10,7 +10,7 @@ import { leadInOf, rowsOf } from './dateRows';
 import { fitFirstScreen } from './firstScreen';
 import { ReasonsCard } from './ReasonsCard';
 import { isVoid } from './standing';
-import { useReview } from './useChange';
+import { useHourImpacts, useReview } from './useChange';
 import { useNextCallText } from './useNextCallText';
 import { useSinceRead } from './useSinceRead';
 import { useStampText } from './useStampText';
@@ -21,7 +21,7 @@ export function ChangeReview({ change }: { change: ScheduleChange }) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const stamp = useStampText();
-  const { dates, summary, reader } = useReview(change);
+  const { dates, summary, reader } = useReview(change, useHourImpacts(change));
   const since = useSinceRead(change, summary);
   const nextCall = useNextCallText(change, summary.lead);
   const has = { banner: useSyncFailure() !== null, stepper: isLong(dates), deadline: change.respondBy !== null };

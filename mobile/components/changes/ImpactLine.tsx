@@ -17,6 +17,8 @@ const LOOKS: Record<Weight, [IconName, ToneName]> = {
   legs: ['flight', 'warning'],
   laterStart: ['time', 'warning'],
   laterEnd: ['time', 'warning'],
+  overHours: ['warning', 'danger'],
+  nearHours: ['warning', 'warning'],
   rest: ['rest', 'warning'],
   other: ['info', 'muted'],
   minor: ['info', 'muted'],

@@ -1,8 +1,16 @@
-import { SETTLED_CHANGES_KEPT, monthOf, successionOf, summarize, type ScheduleChange } from '@crewsched/core';
+import {
+  SETTLED_CHANGES_KEPT,
+  monthOf,
+  successionOf,
+  summarize,
+  type Impact,
+  type ScheduleChange,
+} from '@crewsched/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useMonthsAround, useRoster } from '@/hooks/useRoster';
+import { useMonthsAround, useMonthsIn, useRoster } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
+import { selectHourImpacts, selectReachOfChange } from '@/lib/hourViews';
 import { dateNamer, type Reader } from '@/lib/impactText';
 import { selectContext, selectReview } from '@/lib/rosterViews';
 import { changeQuery, historyCursorAfter, latestReplacementQuery, olderChangesQuery } from '@/services/queries/changes';
@@ -36,13 +44,20 @@ export function useReader(range: Pick<ScheduleChange, 'fromDate' | 'toDate'>, no
   return { mode: useZoneMode(), context: selectContext(useRoster()), now, nameDate: dateNamer(t, range) };
 }
 
-export function useReview(change: ScheduleChange) {
+/** Only a change's own screen loads the months that its windows of hours reach. */
+export function useHourImpacts(change: ScheduleChange): Impact[] {
+  const roster = useRoster();
+  useMonthsIn(selectReachOfChange(roster, change));
+  return selectHourImpacts(roster, change);
+}
+
+export function useReview(change: ScheduleChange, ofHours: Impact[] = []) {
   const now = useClock((clock) => (change.status === 'PENDING' ? clock.now : undefined));
   useMonthsAround(monthOf(change.fromDate));
   const { dates, impacts } = selectReview(useRoster(), change);
   const reader = useReader(change, now);
   // A settled change is summed up as it stood when it was issued.
-  return { dates, reader, summary: summarize(impacts, now ?? Date.parse(change.issuedAt)) };
+  return { dates, reader, summary: summarize([...impacts, ...ofHours], now ?? Date.parse(change.issuedAt)) };
 }
 
 /** Settled changes, newest first: the kept ones, then older pages on request. */
