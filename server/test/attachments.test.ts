@@ -1,6 +1,7 @@
-import { DAY_MS, MAX_ATTACHMENT_BYTES } from '@crewsched/core';
+import { DAY_MS, HOUR_MS, MAX_ATTACHMENT_BYTES } from '@crewsched/core';
 import { Attachment } from '@crewsched/core/contract';
-import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { randomBytes } from 'node:crypto';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { discardUnusedUploads } from '../src/resources/attachments/store';
 import { MEGABYTE, ok, pdfFile, pngFile, startTestServer, upload } from './support';
 
@@ -110,9 +111,67 @@ test('an upload that no message uses is discarded after a week', async () => {
   socket.send({ type: 'send', conversationId: id, attachmentId: used.id });
   await socket.next('ack');
 
-  const { db } = server.services.database;
-  await discardUnusedUploads(db, server.clock.now() + 6 * DAY_MS);
+  const { database } = server.services;
+  await discardUnusedUploads(database, server.clock.now() + 6 * DAY_MS);
   expect(await stored()).toHaveLength(2);
-  await discardUnusedUploads(db, server.clock.now() + 7 * DAY_MS);
+  await discardUnusedUploads(database, server.clock.now() + 7 * DAY_MS);
   expect(await stored()).toEqual([{ id: used.id }]);
+});
+
+test('a file in the longer rows of earlier releases comes back whole, to several readers at once', async () => {
+  const content = Buffer.concat([pdfFile(), randomBytes(1_200_000)]);
+  const { id } = await ok(upload(crew, content));
+  const rows = [0, 540_001, 1_100_000].map((position, index, starts) => ({
+    attachment_id: id,
+    position,
+    bytes: content.subarray(position, starts[index + 1]),
+  }));
+  await server.services.database.transact(async (trx) => {
+    await trx.deleteFrom('attachment_chunks').where('attachment_id', '=', id).execute();
+    await trx.insertInto('attachment_chunks').values(rows).execute();
+  });
+  const copies = await Promise.all([1, 2, 3, 4].map(() => ok(crew.get(`/attachments/${id}`))));
+  expect(copies.map((copy) => content.equals(copy))).toEqual([true, true, true, true]);
+});
+
+describe("a person's allowance of 500 MB in 24 hours", () => {
+  async function useUp(megabytes, client = crew) {
+    const { id } = await ok(upload(client, pdfFile()));
+    await server.services.database.transact((trx) =>
+      trx
+        .updateTable('attachments')
+        .set({ size_bytes: megabytes * MEGABYTE })
+        .where('id', '=', id)
+        .execute(),
+    );
+  }
+
+  test('refuses a file that does not fit, even after a restart, and says when it will', async () => {
+    const file = pdfFile('Manual', MAX_ATTACHMENT_BYTES);
+    for (const megabytes of [5, 10, 475]) {
+      await useUp(megabytes);
+      server.clock.advance(HOUR_MS);
+    }
+    await server.restart();
+    const refused = { status: 429, body: { code: 'RATE_LIMITED', retryAfterSec: 22 * 3600 } };
+    expect(await upload(crew, file)).toMatchObject(refused);
+    expect(await stored()).toHaveLength(3);
+    server.clock.advance(22 * HOUR_MS);
+    expect((await upload(crew, file)).status).toBe(200);
+  });
+
+  test('counts a small file as 1 MB and a refused one as nothing, over uploads at once from two phones', async () => {
+    const phones = [crew, await server.signIn(crew.id)];
+    await useUp(497);
+    expect((await upload(crew, Buffer.from('GIF89a'))).status).toBe(415);
+    const replies = await Promise.all(Array.from({ length: 8 }, (_, index) => upload(phones[index % 2], pdfFile())));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 200, 429, 429, 429, 429, 429]);
+  });
+
+  test('is their own, and the office has no such limit', async () => {
+    await useUp(500);
+    await useUp(500, server.office);
+    const replies = [crew, await server.addCrew(), server.office].map((client) => upload(client, pdfFile()));
+    expect((await Promise.all(replies)).map(({ status }) => status)).toEqual([429, 200, 200]);
+  });
 });

@@ -51,5 +51,5 @@ test('a session that is due for renewal still reads while nothing can be written
   server.clock.advance(2 * DAY_MS);
   expect(await desk.schedule(FEBRUARY)).toEqual(schedule);
   expect(await ok(crew.get('/me'))).toMatchObject({ id: crew.id });
-  expect(log.join()).toContain('could not be renewed');
+  await expect.poll(() => log.join(), { timeout: 30_000 }).toContain('could not be renewed');
 });

@@ -1,13 +1,11 @@
 // When each person was last online. It is noted in memory and saved in batches, so that a read stays a read.
 import { compareText, toInstant } from '@crewsched/core';
-import type { FastifyBaseLogger } from 'fastify';
 import { inBatches } from './database/batches';
-import type { Queries } from './database/database';
-import { repeat } from './repeat';
+import type { Database } from './database/database';
 
 const SAVE_EVERY_MS = 30_000;
 
-export function trackPresence(db: Queries, now: () => number, log: FastifyBaseLogger) {
+export function trackPresence(database: Database, now: () => number) {
   const unsaved = new Map<string, number>();
 
   async function save() {
@@ -16,20 +14,22 @@ export function trackPresence(db: Queries, now: () => number, log: FastifyBaseLo
       .sort(([a], [b]) => compareText(a, b))
       .map(([accountId, onlineMs]) => ({ account_id: accountId, online_ms: onlineMs }));
     for (const batch of inBatches(rows)) {
-      await db
-        .insertInto('presence')
-        .values(batch)
-        .onConflict((conflict) =>
-          conflict
-            .column('account_id')
-            .doUpdateSet((eb) => ({ online_ms: eb.ref('excluded.online_ms') }))
-            .whereRef('presence.online_ms', '<', 'excluded.online_ms'),
-        )
-        .execute();
+      await database.transact((trx) =>
+        trx
+          .insertInto('presence')
+          .values(batch)
+          .onConflict((conflict) =>
+            conflict
+              .column('account_id')
+              .doUpdateSet((eb) => ({ online_ms: eb.ref('excluded.online_ms') }))
+              .whereRef('presence.online_ms', '<', 'excluded.online_ms'),
+          )
+          .execute(),
+      );
       for (const row of batch) if (unsaved.get(row.account_id) === row.online_ms) unsaved.delete(row.account_id);
     }
   }
-  const stopSaving = repeat(save, SAVE_EVERY_MS, log);
+  database.keepSaving(save, SAVE_EVERY_MS);
 
   return {
     note: (accountId: string) => void unsaved.set(accountId, now()),
@@ -37,10 +37,6 @@ export function trackPresence(db: Queries, now: () => number, log: FastifyBaseLo
     lastOnlineAt(accountId: string, savedMs: number | null): string | null {
       const onlineMs = Math.max(savedMs ?? 0, unsaved.get(accountId) ?? 0);
       return onlineMs > 0 ? toInstant(onlineMs) : null;
-    },
-    async stop() {
-      await stopSaving();
-      await save().catch((err: unknown) => log.error({ err }, 'last-online times could not be saved'));
     },
   };
 }

@@ -42,6 +42,9 @@ export async function startTestServer(overrides: Partial<ServerOptions> = {}) {
     ...clientsFor(server.url),
     clock,
     options,
+    get app() {
+      return server.app;
+    },
     get services() {
       return server.services;
     },

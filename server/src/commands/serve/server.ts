@@ -1,6 +1,7 @@
 import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
 import type { AddressInfo } from 'node:net';
 import { openDatabase } from '../../platform/database/open';
+import { paceWrites, queueOfficeWrites } from '../../platform/http/admission';
 import { addApi } from '../../platform/http/api';
 import { sendError } from '../../platform/http/error-replies';
 import { addWebApp } from '../../platform/http/web-app';
@@ -65,6 +66,8 @@ const BODY_BYTES = 64 * 1024;
 const PARAM_LENGTH = 1000;
 /** A 20 MB upload on a poor connection. */
 const REQUEST_TIMEOUT_MS = 15 * 60_000;
+/** Connections waiting to be accepted. After a restart every phone comes at once, and Node's default is 511. */
+const BACKLOG = 4096;
 const SHUTDOWN_GRACE_MS = 10_000;
 const SHUTDOWN_SWEEP_MS = 50;
 
@@ -85,6 +88,8 @@ function createApp({ log = false, tls, behindTlsProxy }: ServerOptions): Fastify
     return503OnClosing: false,
   }) as FastifyInstance;
   app.setErrorHandler(sendError);
+  paceWrites(app);
+  queueOfficeWrites(app);
   app.addHook('onResponse', (req, reply, done) => {
     if (req.method !== 'GET' || reply.statusCode >= 400) {
       req.log.info({ req, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'request');
@@ -101,11 +106,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const database = await openDatabase(options, now, app.log);
   const hub = new SocketHub();
   database.subscribe(hub);
-  const presence = trackPresence(database.db, now, app.log);
+  const presence = trackPresence(database, now);
   const sessions = createSessions(database, presence, now, app.log);
   const services: Services = { options, database, hub, sessions, presence, log: app.log, now };
 
-  const stops: (() => void | Promise<void>)[] = [presence.stop];
+  const stops: (() => void | Promise<void>)[] = [];
   async function shutDown() {
     const deadline = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     // A connection that was busy is kept alive after its reply, and would be waited for.
@@ -126,7 +131,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     }
     await app.register((api: Api) => addApi(api, services, RESOURCES), { prefix: '/api' });
     if (webRoot) await app.register((scope) => addWebApp(scope, webRoot, isSecured(options)));
-    await app.listen({ port: options.port, host: listenHost(options) });
+    await app.listen({ port: options.port, host: listenHost(options), backlog: BACKLOG });
   } catch (error) {
     await close();
     throw error;

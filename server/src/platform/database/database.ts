@@ -18,13 +18,16 @@ export type Trx = Transaction<Tables> & {
 };
 
 export interface Database {
-  /** Never use this inside `transact`: it cannot see that transaction's work, and may wait for it to end. */
+  /** For reads. Never use it inside `transact`: it cannot see that transaction's work, and may wait for it to end. */
   db: Queries;
+  /** Waits its turn among the writers, who never take every connection from readers. */
   transact<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
   /** Every query of `read` sees the same moment. It waits for no writer, and none waits for it. */
   snapshot<Result>(read: (db: Queries) => Promise<Result>): Promise<Result>;
   /** For a one-row read that most requests make. Arguments take the place of the query's values, in order. */
-  prepare<Row>(query: Compilable<Row>): (...values: string[]) => Promise<Row | undefined>;
+  prepare<Row>(query: Compilable<Row>): (...values: (string | number)[]) => Promise<Row | undefined>;
+  /** For what is noted in memory so that no reader waits for it. `save` runs at intervals, and before closing. */
+  keepSaving(save: () => Promise<void>, everyMs: number): void;
   /** Hears what any server on this database broadcasts. */
   subscribe(listener: BroadcastListener): void;
   isListening(): boolean;

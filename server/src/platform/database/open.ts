@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { ServerOptions } from '../options';
+import { repeat } from '../repeat';
 import type { Broadcast, BroadcastListener } from './broadcasts';
 import type { Database, Trx } from './database';
 import { migrate } from './migrate';
@@ -18,6 +19,7 @@ export async function openDatabase(
   };
   const engine = databaseUrl ? await openPostgres(databaseUrl, everyListener, log) : openSqlite(dataDir, everyListener);
 
+  const lastSaves: (() => Promise<void>)[] = [];
   const database: Database = {
     db: engine.db,
     transact(work) {
@@ -35,9 +37,16 @@ export async function openDatabase(
       const read = engine.prepare(query.compile());
       return (...values) => read(values);
     },
+    keepSaving(save, everyMs) {
+      const stop = repeat(save, everyMs, log);
+      lastSaves.push(() => stop().then(save));
+    },
     subscribe: (listener) => void listeners.push(listener),
     isListening: engine.isListening,
-    close: engine.close,
+    async close() {
+      for (const save of lastSaves) await save().catch((err: unknown) => log.error({ err }, 'a last save failed'));
+      await engine.close();
+    },
   };
   try {
     await migrate(database, engine.name);

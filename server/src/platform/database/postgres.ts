@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect, sql } from 'kysely';
+import PQueue from 'p-queue';
 import pg from 'pg';
 import { digest } from '../secrets';
 import type { BroadcastListener } from './broadcasts';
@@ -9,6 +10,9 @@ import type { Tables } from './tables';
 
 /** A server that vanishes in a transaction would otherwise keep its locks from the others for hours. */
 const ABANDONED_AFTER_MS = 60_000;
+const CONNECTIONS = 10;
+/** The rest are left for readers. Other writers wait outside the pool, whose time limit is meant for an outage. */
+const WRITERS = 5;
 
 export async function openPostgres(url: string, listener: BroadcastListener, log: FastifyBaseLogger): Promise<Engine> {
   // Counts and millisecond columns are 64-bit, which the driver would hand over as strings.
@@ -16,7 +20,7 @@ export async function openPostgres(url: string, listener: BroadcastListener, log
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const config = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true, types };
 
-  const pool = new pg.Pool({ ...config, idle_in_transaction_session_timeout: ABANDONED_AFTER_MS });
+  const pool = new pg.Pool({ ...config, max: CONNECTIONS, idle_in_transaction_session_timeout: ABANDONED_AFTER_MS });
   const clients = new Set<pg.PoolClient>();
   // Unheard, a dropped connection's error would end the process. The pool opens another when one is next needed.
   pool.on('error', () => {});
@@ -32,16 +36,19 @@ export async function openPostgres(url: string, listener: BroadcastListener, log
   }
   const subscription = await listenForBroadcasts(config, { ...listener, interrupted }, log);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const writers = new PQueue({ concurrency: WRITERS });
 
   return {
     name: 'postgres',
     db,
     async transact(broadcasts, work) {
-      const committed = await db.transaction().execute(async (trx) => {
-        const result = await work(trx);
-        if (broadcasts.length > 0) await notify(trx, broadcasts);
-        return result;
-      });
+      const committed = await writers.add(() =>
+        db.transaction().execute(async (trx) => {
+          const result = await work(trx);
+          if (broadcasts.length > 0) await notify(trx, broadcasts);
+          return result;
+        }),
+      );
       // As on SQLite, this server's sockets have the frames by the time the caller is answered.
       if (broadcasts.length > 0) await subscription.catchUp();
       return committed;

@@ -11,6 +11,8 @@ import { CLOSE_TRY_AGAIN, CLOSE_UNAUTHORIZED, deliver } from './hub';
 const MAX_FRAME_BYTES = 32 * 1024;
 const MAX_WAITING_FRAMES = 200;
 const HELLO_TIMEOUT_MS = 15_000;
+/** For an address that is past its limit. A phone says hello as soon as its socket opens. */
+const SHORT_HELLO_TIMEOUT_MS = 2000;
 const CLOSE_TIMEOUT_MS = 3000;
 const PING_EVERY_MS = 60_000;
 const CLOSE_GOING_AWAY = 1001;
@@ -29,14 +31,28 @@ function parseJson(text: string): unknown {
 function serveSocket(socket: WebSocket, request: FastifyRequest, services: Services, limits: Limits): void {
   const { database, sessions, presence, hub, log } = services;
   const reply = (frame: ServerFrame) => deliver(socket, JSON.stringify(frame));
-  // Only a refused token closes with 4401, so that a client may sign out on it.
-  const helloTimer = setTimeout(() => socket.close(CLOSE_POLICY), HELLO_TIMEOUT_MS);
-  socket.once('close', () => clearTimeout(helloTimer));
   let token: string | undefined;
+  let pastLimit: ApiError | undefined;
+
+  function turnAway(closeCode: number) {
+    if (pastLimit) reply({ type: 'error', code: pastLimit.body.code, message: pastLimit.message });
+    socket.close(pastLimit ? CLOSE_TRY_AGAIN : closeCode);
+  }
+  // Only a refused token closes with 4401, so that a client may sign out on it.
+  let helloTimer = setTimeout(turnAway, HELLO_TIMEOUT_MS, CLOSE_POLICY);
+  socket.once('close', () => clearTimeout(helloTimer));
+
+  // Until its hello, a phone cannot be told from the strangers at its address, so their limit must not keep it out.
+  const counted = limits.stranger(request).catch((refusal: ApiError) => {
+    pastLimit = refusal;
+    clearTimeout(helloTimer);
+    helloTimer = setTimeout(turnAway, SHORT_HELLO_TIMEOUT_MS, CLOSE_POLICY);
+  });
 
   async function greet(offered: string) {
+    if (socket.readyState !== socket.OPEN) return;
     const session = await sessions.find(offered);
-    if (!session) return socket.close(CLOSE_UNAUTHORIZED);
+    if (!session) return turnAway(CLOSE_UNAUTHORIZED);
     if (!database.isListening()) return socket.close(CLOSE_TRY_AGAIN);
     if (socket.readyState !== socket.OPEN) return;
     clearTimeout(helloTimer);
@@ -54,7 +70,7 @@ function serveSocket(socket: WebSocket, request: FastifyRequest, services: Servi
 
   async function answer(json: unknown) {
     const { data: frame, error } = ClientFrame.safeParse(json);
-    if (token === undefined) return frame?.type === 'hello' ? greet(frame.token) : socket.close(CLOSE_POLICY);
+    if (token === undefined) return frame?.type === 'hello' ? greet(frame.token) : turnAway(CLOSE_POLICY);
     await limits.crew(request);
     if (!frame) throw invalidField(error.issues[0]?.path.join('.') || 'frame', error.issues[0]?.message ?? '');
     if (frame.type === 'hello') throw invalidField('type', 'hello comes once');
@@ -78,7 +94,7 @@ function serveSocket(socket: WebSocket, request: FastifyRequest, services: Servi
   }
 
   // One frame at a time, so that messages are stored in the order they were sent.
-  let queue = Promise.resolve();
+  let queue = counted;
   let waiting = 0;
   socket.on('message', (data: Buffer) => {
     if (waiting >= MAX_WAITING_FRAMES) return socket.close(CLOSE_POLICY);
@@ -109,7 +125,8 @@ export async function addSocket(api: Api, services: Services, limits: Limits): P
   }
   const stopPinging = repeat(dropSilentSockets, PING_EVERY_MS, services.log);
 
-  api.get('/socket', { websocket: true, onRequest: limits.stranger }, (socket, request) => {
+  const onRequest = async (request: FastifyRequest) => (request.ws ? undefined : limits.stranger(request));
+  api.get('/socket', { websocket: true, onRequest }, (socket, request) => {
     socket.on('pong', () => unanswered.delete(socket));
     serveSocket(socket, request, services, limits);
   });

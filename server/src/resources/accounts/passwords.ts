@@ -1,4 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
+import { availableParallelism } from 'node:os';
+import PQueue from 'p-queue';
 import { z } from 'zod';
 import { ApiError } from '../../platform/errors';
 import type { CrewSystemOptions } from '../../platform/options';
@@ -11,8 +13,11 @@ const Verdict = z.object({ valid: z.boolean() });
 
 type Purpose = 'activation' | 'approval';
 
+/** Hashing gets at most half of the cores, and of the process's four worker threads, which gzip and files need too. */
+const hashing = new PQueue({ concurrency: availableParallelism() < 4 ? 1 : 2 });
+
 /** Argon2id, at the library's default of 19 MiB and two passes. */
-export const hashPassword = (password: string) => hash(password);
+export const hashPassword = (password: string) => hashing.add(() => hash(password));
 
 async function askCrewSystem({ url, key }: CrewSystemOptions, question: object): Promise<boolean> {
   const response = await fetch(url, {
@@ -31,11 +36,13 @@ async function askCrewSystem({ url, key }: CrewSystemOptions, question: object):
   return verdict.data.valid;
 }
 
+/** `beforeHashing` runs when the check's turn has come, and may throw to give it up. */
 export async function isRightPassword(
   { options, log }: Services,
   person: Person,
   purpose: Purpose,
   password: string,
+  beforeHashing?: () => void,
 ): Promise<boolean> {
   if (options.crewSystem) {
     return askCrewSystem(options.crewSystem, { accountId: person.id, password, purpose }).catch((err: unknown) => {
@@ -44,5 +51,10 @@ export async function isRightPassword(
     });
   }
   const stored = (purpose === 'approval' && person.crew_password_hash) || person.password_hash;
-  return stored !== null && verify(stored, password);
+  if (stored === null) return false;
+  const check = () => {
+    beforeHashing?.();
+    return verify(stored, password);
+  };
+  return hashing.add(check, { priority: purpose === 'approval' ? 1 : 0 });
 }

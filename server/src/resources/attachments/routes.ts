@@ -5,7 +5,9 @@ import type { FastifyRequest } from 'fastify';
 import { Readable } from 'node:stream';
 import { repeat } from '../../platform/repeat';
 import type { Api, Resource, Services } from '../../platform/resource';
-import { discardUnusedUploads, getAttachment, readChunks } from './store';
+import { UPLOAD_ALLOWANCE_MB } from './allowance';
+import { createContentReader } from './content';
+import { discardUnusedUploads, getAttachment } from './store';
 import { UPLOAD_LIMITS, receiveUpload } from './upload';
 
 /** As RFC 8187 has it, which also keeps the name from ending the header or its parameter. */
@@ -14,6 +16,7 @@ const encodeName = (name: string) =>
 
 const routesFor = (callerOf: (request: FastifyRequest) => string | null) => async (api: Api, services: Services) => {
   const { db } = services.database;
+  const readContent = createContentReader(services.database);
   await api.register(multipart, { limits: UPLOAD_LIMITS });
 
   api.post(
@@ -23,7 +26,8 @@ const routesFor = (callerOf: (request: FastifyRequest) => string | null) => asyn
         summary: 'Upload a JPEG, PNG, HEIC or PDF of up to 20 MB',
         description:
           'A multipart form with the part `file`, and optionally a field `name` that overrides its file name. ' +
-          'An upload that no message or notice uses within 7 days is discarded.',
+          'An upload that no message or notice uses within 7 days is discarded. ' +
+          `A member of crew gets 429 past ${UPLOAD_ALLOWANCE_MB} MB in 24 hours.`,
         consumes: ['multipart/form-data'],
         response: { 200: Attachment },
       },
@@ -40,7 +44,7 @@ const routesFor = (callerOf: (request: FastifyRequest) => string | null) => asyn
         'content-length': attachment.sizeBytes,
         'content-disposition': `attachment; filename*=UTF-8''${encodeName(attachment.name)}`,
       });
-      return Readable.from(readChunks(db, attachment), { objectMode: false });
+      return Readable.from(readContent(attachment), { objectMode: false });
     },
   );
 };
@@ -48,5 +52,5 @@ const routesFor = (callerOf: (request: FastifyRequest) => string | null) => asyn
 export const attachments: Resource = {
   crew: routesFor(({ session }) => session.accountId),
   office: routesFor(() => null),
-  start: ({ database, now, log }) => repeat(() => discardUnusedUploads(database.db, now()), HOUR_MS, log),
+  start: ({ database, now, log }) => repeat(() => discardUnusedUploads(database, now()), HOUR_MS, log),
 };

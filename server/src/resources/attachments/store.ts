@@ -1,6 +1,6 @@
 import { DAY_MS, type Attachment } from '@crewsched/core';
 import type { Selectable } from 'kysely';
-import type { Queries, Trx } from '../../platform/database/database';
+import type { Database, Queries, Trx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
 import { invalidField, notFound } from '../../platform/errors';
 
@@ -55,23 +55,11 @@ export async function getAttachment(db: Queries, id: string, readerId: string | 
   return toAttachment(row);
 }
 
-/** One chunk at a time, so that a slow reader holds neither the file in memory nor the database. */
-export async function* readChunks(db: Queries, { id, sizeBytes }: Attachment): AsyncGenerator<Buffer> {
-  for (let position = 0; position < sizeBytes;) {
-    const { bytes } = await db
-      .selectFrom('attachment_chunks')
-      .select('bytes')
-      .where('attachment_id', '=', id)
-      .where('position', '=', position)
-      .executeTakeFirstOrThrow();
-    position += bytes.length;
-    yield bytes;
-  }
-}
-
 /** One file at a time, since each can hold 20 MB. */
-export async function discardUnusedUploads(db: Queries, now: number): Promise<void> {
+export async function discardUnusedUploads({ db, transact }: Database, now: number): Promise<void> {
   for (const { id } of await db.selectFrom('attachments').select('id').where('discard_ms', '<=', now).execute()) {
-    await db.deleteFrom('attachments').where('id', '=', id).where('discard_ms', '<=', now).execute();
+    await transact((trx) =>
+      trx.deleteFrom('attachments').where('id', '=', id).where('discard_ms', '<=', now).execute(),
+    );
   }
 }

@@ -9,12 +9,14 @@ import type { MultipartFile } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
 import { randomUUID } from 'node:crypto';
-import type { Queries } from '../../platform/database/database';
+import type { Database, Trx } from '../../platform/database/database';
 import { ApiError, invalidField } from '../../platform/errors';
 import type { Services } from '../../platform/resource';
+import { checkAllowance } from './allowance';
+import { writeContent } from './content';
 import { UNUSED_UPLOAD_LIFE_MS, toAttachment } from './store';
 
-const CHUNK_BYTES = 512 * 1024;
+const COMMIT_BYTES = 512 * 1024;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
 const MAX_NAME_LENGTH = 200;
 
@@ -53,13 +55,13 @@ async function* refusingBrokenForm<Item>(parsed: AsyncIterable<Item>): AsyncGene
   }
 }
 
-async function* inChunks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+async function* inCommits(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   let pieces: Buffer[] = [];
   let length = 0;
   for await (const piece of stream) {
     pieces.push(piece);
     length += piece.length;
-    if (length < CHUNK_BYTES) continue;
+    if (length < COMMIT_BYTES) continue;
     yield Buffer.concat(pieces);
     pieces = [];
     length = 0;
@@ -68,15 +70,14 @@ async function* inChunks(stream: AsyncIterable<Buffer>): AsyncGenerator<Buffer> 
 }
 
 /** A file of the wrong type is read to its end and not kept: a phone that is cut off mid-send never sees the reply. */
-async function storeContent(db: Queries, id: string, { file }: MultipartFile) {
+async function storeContent(database: Database, id: string, { file }: MultipartFile) {
   // The parser would cut the file at the limit and read on.
   file.once('limit', () => file.destroy(tooLarge()));
   let detected: Awaited<ReturnType<typeof detectType>> = {};
   let position = 0;
-  for await (const bytes of inChunks(refusingBrokenForm(file))) {
+  for await (const bytes of inCommits(refusingBrokenForm(file))) {
     if (position === 0) detected = await detectType(bytes);
-    if (detected.type)
-      await db.insertInto('attachment_chunks').values({ attachment_id: id, position, bytes }).execute();
+    if (detected.type) await database.transact((trx) => writeContent(trx, id, position, bytes));
     position += bytes.length;
   }
   if (file.truncated) throw tooLarge();
@@ -85,7 +86,7 @@ async function storeContent(db: Queries, id: string, { file }: MultipartFile) {
   return { type, sizeBytes: position };
 }
 
-async function readForm(db: Queries, id: string, request: FastifyRequest) {
+async function readForm(database: Database, id: string, request: FastifyRequest) {
   let content: Awaited<ReturnType<typeof storeContent>> | undefined;
   let partName = '';
   let givenName = '';
@@ -94,7 +95,7 @@ async function readForm(db: Queries, id: string, request: FastifyRequest) {
       if (part.fieldname === 'name') givenName = String(part.value);
     } else if (part.fieldname === 'file') {
       partName = part.filename ?? '';
-      content = await storeContent(db, id, part);
+      content = await storeContent(database, id, part);
     } else {
       part.file.resume();
     }
@@ -103,27 +104,37 @@ async function readForm(db: Queries, id: string, request: FastifyRequest) {
   return { ...content, name: nameForType(tidyName(givenName || partName), content.type) };
 }
 
+/** Until it ends, an upload counts for the most that it could hold, so that many at once cannot pass the allowance. */
+async function beginUpload(trx: Trx, uploaderId: string | null, mostBytes: number): Promise<string> {
+  if (uploaderId !== null) await checkAllowance(trx, uploaderId, mostBytes);
+  const id = randomUUID();
+  const times = { uploaded_ms: trx.now, discard_ms: trx.now + UNUSED_UPLOAD_LIFE_MS };
+  await trx
+    .insertInto('attachments')
+    .values({ id, uploader_id: uploaderId, name: '', mime_type: '', size_bytes: mostBytes, ...times })
+    .execute();
+  return id;
+}
+
 /** Nobody learns the id until the last chunk is in, so half an upload is never seen, and a crash's is discarded. */
 export async function receiveUpload(
-  { database: { db }, now }: Services,
+  { database }: Services,
   request: FastifyRequest,
   uploaderId: string | null,
 ): Promise<Attachment> {
   if (!request.isMultipart()) throw invalidField('file', 'must be sent as multipart/form-data');
-  if (Number(request.headers['content-length']) > MAX_ATTACHMENT_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
+  const formBytes = Number(request.headers['content-length'] ?? MAX_ATTACHMENT_BYTES);
+  if (formBytes > MAX_ATTACHMENT_BYTES + FORM_OVERHEAD_BYTES) throw tooLarge();
 
-  const id = randomUUID();
-  const blank = { name: '', mime_type: '', size_bytes: 0, discard_ms: now() + UNUSED_UPLOAD_LIFE_MS };
-  await db
-    .insertInto('attachments')
-    .values({ id, uploader_id: uploaderId, ...blank })
-    .execute();
+  const id = await database.transact((trx) => beginUpload(trx, uploaderId, Math.min(formBytes, MAX_ATTACHMENT_BYTES)));
   try {
-    const { name, type, sizeBytes } = await readForm(db, id, request);
-    const finished = db.updateTable('attachments').set({ name, mime_type: type, size_bytes: sizeBytes });
-    return toAttachment(await finished.where('id', '=', id).returningAll().executeTakeFirstOrThrow());
+    const { name, type, sizeBytes } = await readForm(database, id, request);
+    return await database.transact(async (trx) => {
+      const finished = trx.updateTable('attachments').set({ name, mime_type: type, size_bytes: sizeBytes });
+      return toAttachment(await finished.where('id', '=', id).returningAll().executeTakeFirstOrThrow());
+    });
   } catch (error) {
-    await db.deleteFrom('attachments').where('id', '=', id).execute();
+    await database.transact((trx) => trx.deleteFrom('attachments').where('id', '=', id).execute());
     throw error;
   }
 }

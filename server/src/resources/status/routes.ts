@@ -14,10 +14,14 @@ export const status: Resource = {
       '/health',
       { schema: { summary: 'Whether the server can reach its database', response: { 200: Health } } },
       async () => {
-        await sql`select 1`.execute(database.db).catch((err: unknown) => {
-          log.error({ err }, 'the health check could not reach the database');
-          throw unreachable();
-        });
+        // On SQLite, raw SQL would wait for the writer.
+        await database.db
+          .selectNoFrom(sql.lit(1).as('one'))
+          .execute()
+          .catch((err: unknown) => {
+            log.error({ err }, 'the health check could not reach the database');
+            throw unreachable();
+          });
         if (!database.isListening()) throw unreachable();
         return { status: 'ok' as const, tzVersion: TZ_VERSION };
       },

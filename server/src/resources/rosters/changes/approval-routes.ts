@@ -18,14 +18,15 @@ export const approvals: Resource = {
         schema: {
           summary: 'Approve a change with the crew-system password',
           description:
-            '403 for a wrong password, 409 for a superseded change, 410 for a closed attempt, and 423 during a lockout.',
+            '403 for a wrong password, 409 for a superseded change, 410 for a closed attempt, 423 during a lockout, ' +
+            'and 503 when the server is busy. Only a wrong password costs a try. A caller who hangs up is dropped.',
           params: IdParams,
           body: ApprovalRequest,
           response: { 200: ScheduleChange },
         },
       },
-      ({ session: { accountId }, params, body: { password, attemptId } }) =>
-        approver.approve({ accountId, changeId: params.id, attemptId }, password),
+      ({ session: { accountId }, params, body: { password, attemptId }, socket }) =>
+        approver.approve({ accountId, changeId: params.id, attemptId }, { password, hasGone: () => socket.destroyed }),
     );
 
     api.post(

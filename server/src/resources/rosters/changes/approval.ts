@@ -18,11 +18,20 @@ import { findClosedAttempt, saveClosedAttempt } from './closed-attempts';
 import { supersededRefusal } from './refusals';
 import { getChangeRow, parseChange, updateChange } from './store';
 
+/** As many as a small server gets through well within the 15 s that the app waits. */
+export const APPROVALS_AT_ONCE = 500;
+const BUSY_FOR_SEC = 5;
+
 interface Attempt {
   accountId: string;
   changeId: string;
   /** Without one, the attempt cannot be closed. */
   attemptId?: string;
+}
+
+interface Caller {
+  password: string;
+  hasGone(): boolean;
 }
 
 const triesOf = (person: Person, now: number) =>
@@ -74,19 +83,27 @@ async function applyChange(trx: Trx, change: ScheduleChange): Promise<ScheduleCh
   return approved;
 }
 
-async function approve(services: Services, attempt: Attempt, password: string): Promise<ScheduleChange> {
+async function approve(services: Services, attempt: Attempt, caller: Caller): Promise<ScheduleChange> {
   const { database, now } = services;
+  function dropIfGone() {
+    if (caller.hasGone()) throw new ApiError('ATTEMPT_CLOSED', 'The caller stopped waiting');
+  }
   const person = await getPerson(database.db, attempt.accountId);
   const seen = await readApprovable(database.db, person, attempt, now());
   if (seen.status === 'APPROVED') return seen;
 
   // The check is slow, so no lock is held during it. Its verdict counts, and is told, only if nothing has changed since.
-  const right = await isRightPassword(services, person, 'approval', password);
+  const right = await isRightPassword(services, person, 'approval', caller.password, dropIfGone);
   const outcome = await database.transact(async (trx) => {
     const locked = await lockRoster(trx, attempt.accountId);
     const change = await readApprovable(trx, locked, attempt, trx.now);
     if (change.status === 'APPROVED') return change;
-    return right ? applyChange(trx, change) : countWrongPassword(trx, locked, attempt);
+    // Hanging up takes back an approval, but not a guess that has been checked.
+    if (!right) return countWrongPassword(trx, locked, attempt);
+    const approved = await applyChange(trx, change);
+    // After the last wait for a lock. Throwing undoes the change.
+    dropIfGone();
+    return approved;
   });
   // Thrown inside the transaction, a wrong password would undo its own count.
   if (outcome instanceof ApiError) throw outcome;
@@ -113,8 +130,18 @@ export function createApprover(services: Services) {
     lastCall.set(accountId, thisCall);
     return thisCall.finally(() => lastCall.get(accountId) === thisCall && lastCall.delete(accountId));
   }
+
+  let underWay = 0;
+  async function approveUnlessBusy(attempt: Attempt, caller: Caller) {
+    if (underWay >= APPROVALS_AT_ONCE) {
+      throw new ApiError('BUSY', 'The server is busy. Try again shortly', { retryAfterSec: BUSY_FOR_SEC });
+    }
+    underWay += 1;
+    return approve(services, attempt, caller).finally(() => (underWay -= 1));
+  }
+
   return {
-    approve: (attempt: Attempt, password: string) => inTurn(attempt, () => approve(services, attempt, password)),
+    approve: (attempt: Attempt, caller: Caller) => inTurn(attempt, () => approveUnlessBusy(attempt, caller)),
     close: (attempt: Required<Attempt>) =>
       inTurn(attempt, () => services.database.transact((trx) => closeAttempt(trx, attempt))),
   };
