@@ -150,6 +150,32 @@ test('a reply that never comes times out after 15 s, and the change is read agai
   await expectApproved(page);
 });
 
+test('a busy server costs no try, and reads "Not approved" only once the attempt cannot arrive again', async ({
+  page,
+  launch,
+  changeId,
+}) => {
+  await launch(`/changes/${changeId}`);
+  const json = { code: 'BUSY', message: 'The server is busy. Try again shortly', retryAfterSec: 5 };
+  await page.route(/approve$/, (route) => route.fulfill({ status: 503, json }), { times: 3 });
+  const closing = await holdReplies(page, /close-attempt$/);
+  const sent = page.waitForRequest(/approve$/);
+  await approveWith(page, PASSWORD);
+  await expectVerdict(page, /Not confirmed yet.*The server is busy/);
+  closing.release();
+  const refused = /Not approved. Confirm again.*The server was busy. You have not lost a try/;
+  await expectVerdict(page, refused);
+  expect((await page.request.fetch(await sent)).status()).toBe(410);
+
+  for (let again = 0; again < 2; again++) {
+    await Promise.all([page.waitForResponse(/close-attempt$/), button(page, 'Confirm').click()]);
+    await expectVerdict(page, refused);
+  }
+  await expect(sheet(page)).not.toContainText('left');
+  await button(page, 'Confirm').click();
+  await expectApproved(page);
+});
+
 test('approval on another phone closes the sheet on this one', async ({ page, launch, server, crew, changeId }) => {
   await launch(`/changes/${changeId}`);
   await button(page, 'Approve').click();

@@ -100,12 +100,14 @@ export async function approveChange(session: Session, changeId: string, password
   try {
     await send(session, attempt, password);
   } catch (error) {
-    const count = error instanceof ApiError ? error.body : undefined;
-    if (hasStatus(error, 403)) return refuseWrongPassword(session, attempt, count);
-    if (hasStatus(error, 423)) return refuse(session, attempt, { kind: 'locked' }, lockedFrom(trueNow(), count));
+    const body = error instanceof ApiError ? error.body : undefined;
+    if (hasStatus(error, 403)) return refuseWrongPassword(session, attempt, body);
+    if (hasStatus(error, 423)) return refuse(session, attempt, { kind: 'locked' }, lockedFrom(trueNow(), body));
     logError(error);
+    // Even "busy" leaves the attempt open, since the line may have delivered it twice.
+    const failure = body?.code === 'BUSY' ? 'approval.busy' : failureKey(error);
     await lockout.setState((state) => ({
-      ...withAttemptAltered(state, attempt.id, { request: undefined, failure: failureKey(error) }),
+      ...withAttemptAltered(state, attempt.id, { request: undefined, failure }),
       ...(hasStatus(error, 409) && withOutcome(state, changeId, { kind: 'superseded' })),
     }));
     void syncNext(session);

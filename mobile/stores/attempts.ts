@@ -2,7 +2,7 @@
 import type { ScheduleChange } from '@crewsched/core';
 import type { failureKey } from '@/lib/apiError';
 
-type Failure = ReturnType<typeof failureKey>;
+type Failure = ReturnType<typeof failureKey> | 'approval.busy';
 
 /** One password sent, whose outcome is not known. */
 export interface Attempt {

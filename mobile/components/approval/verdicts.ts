@@ -49,12 +49,15 @@ export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, of
   switch (state.kind) {
     case 'sending':
       return doubt(t, t('approval.why.sending'));
-    case 'unconfirmed':
+    case 'unconfirmed': {
+      const { failure, cancelled } = state;
+      const isSlow = failure === 'failure.timeout' || failure === 'approval.busy';
       return doubt(
         t,
-        ...(offline ? [t('failure.unreachable')] : state.failure === 'failure.timeout' ? [t(state.failure)] : []),
-        t(state.cancelled ? 'approval.why.cancelling' : 'approval.why.unconfirmed'),
+        ...(offline ? [t('failure.unreachable')] : isSlow ? [t(failure)] : []),
+        t(cancelled ? 'approval.why.cancelling' : 'approval.why.unconfirmed'),
       );
+    }
     case 'approved':
       return state.despiteCancel
         ? { tone: 'warning', icon: 'done', title: t('approval.doneBeforeCancel'), lines: [t('approval.why.tooLate')] }
@@ -72,6 +75,7 @@ export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, of
       return passwordVerdict(t, tries);
     case 'failed': {
       const { failure = 'failure.unreachable' } = state;
+      if (failure === 'approval.busy') return refusal(t('approval.confirmAgain'), t('approval.why.busy'));
       return refusal(t('approval.confirmAgain'), t(failure === 'failure.unreachable' ? 'approval.why.lost' : failure));
     }
   }
