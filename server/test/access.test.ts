@@ -21,6 +21,7 @@ const FLIGHT_ID = 'CS053-20270210-HND';
 const CREW_ROUTES = {
   'GET /me': { gets: 200 },
   'PUT /me/device': { gets: 204, body: { token: 'their-own' } },
+  'POST /auth/confirm-password': { gets: 204, body: { password: PASSWORD } },
   'POST /auth/sign-out': { gets: 204 },
   'GET /schedule': { gets: 200, query: RANGE },
   'GET /flights': { gets: 200, query: RANGE },

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@crewsched/core';
 import { ActivationReply, CrewRecord } from '@crewsched/core/contract';
 import { sql } from 'kysely';
+import { setTimeout } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { OFFICE_KEY, PASSWORD, createClient, ok, openSocket, startTestServer } from './support';
 
@@ -38,6 +39,34 @@ describe('activation', () => {
     }
     const replies = await Promise.all([1, 2, 3, 4].map(() => activate(request)));
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 401, 401, 401]);
+  });
+
+  test('can be tried again by the phone whose reply was lost, and by no other', async () => {
+    const request = { ...(await invite('A250')), retryKey: crypto.randomUUID() };
+    const phoneOf = ({ token }) => createClient(`${server.url}/api`, token);
+    // The first try may be the last to arrive, and must not end the session of the second.
+    const phones = (await Promise.all([ok(activate(request)), ok(activate(request))])).map(phoneOf);
+    for (const other of [{ retryKey: crypto.randomUUID() }, { retryKey: undefined }, { password: 'wrong' }]) {
+      expect(await activate({ ...request, ...other })).toMatchObject(REFUSED);
+    }
+    expect(await statusesOf(phoneOf(await ok(activate(request))), ...phones)).toEqual([200, 200, 200]);
+  });
+
+  test('goes to one of two phones that try a code at once', async () => {
+    const request = await invite('A260');
+    const replies = await Promise.all([1, 2].map(() => activate({ ...request, retryKey: crypto.randomUUID() })));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 401]);
+  });
+
+  test.each([
+    ['a new code', (id) => server.issueCode(id)],
+    ["the office's sign-out", (id) => ok(server.office.post(`/crew/${id}/sign-out`))],
+    ["the code's expiry", () => server.clock.advance(14 * DAY_MS)],
+  ])('cannot be tried again after %s', async (_name, end) => {
+    const request = { ...(await invite('A270')), retryKey: crypto.randomUUID() };
+    await ok(activate(request));
+    await end('A270');
+    expect(await activate(request)).toMatchObject(REFUSED);
   });
 
   test('refuses an expired code, and a person with no password', async () => {
@@ -143,6 +172,32 @@ describe('a session', () => {
     expect(await activate({ accountId: 'D100', password: PASSWORD, code })).toMatchObject(REFUSED);
     expect(await statusesOf(await server.signIn('D100'))).toEqual([200]);
     expect((await server.office.post('/crew/nobody/sign-out')).status).toBe(404);
+  });
+
+  test('ends when the account password really changes, and at no other sending of the person', async () => {
+    const crew = await server.addCrew();
+    const colleague = await server.addCrew();
+    const socket = await crew.connect();
+    const resent = [{}, {}, { password: undefined }, { crewPassword: 'for approvals' }];
+    await Promise.all(resent.map((fields) => server.putCrew(crew.id, fields)));
+    expect([await statusesOf(crew), await socket.drain()]).toEqual([[200], []]);
+
+    await server.putCrew(crew.id, { password: 'reset' });
+    expect([await socket.closed, await statusesOf(crew, colleague)]).toEqual([4401, [401, 200]]);
+    const newPhone = await server.signIn(crew.id, 'reset');
+    await server.putCrew(crew.id, { password: 'reset' });
+    expect(await statusesOf(newPhone)).toEqual([200]);
+  });
+
+  test('that begins with the old password while it is being changed does not outlast it', async () => {
+    for (const headStartMs of [0, 10, 20, 40]) {
+      const request = await invite(`D2-${headStartMs}`);
+      const [{ body }] = await Promise.all([
+        setTimeout(headStartMs).then(() => activate(request)),
+        server.putCrew(request.accountId, { password: 'reset' }),
+      ]);
+      expect(await statusesOf(createClient(`${server.url}/api`, body.token))).toEqual([401]);
+    }
   });
 
   test('ends for good when the office deactivates the person', async () => {

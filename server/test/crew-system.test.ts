@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { suspendAccess } from '../src/resources/accounts/restored-sessions';
 import { PASSWORD, dayOff, flyingDay, rosterDesk, startTestServer } from './support';
 
 const verdict = (response, { password }) => response.end(JSON.stringify({ valid: password === PASSWORD }));
@@ -75,6 +76,15 @@ test.each([
   answer = verdict;
   expect((await desk.approve(changeId, 'wrong')).body.triesLeft).toBe(2);
   expect((await server.anonymous.post('/auth/activate', activation)).status).toBe(200);
+});
+
+test('after a restore it checks the account password, and its outage costs no guess', async () => {
+  await server.services.database.transact(suspendAccess);
+  answer = (response) => response.writeHead(500).end();
+  for (let tries = 0; tries < 6; tries += 1) expect((await crew.confirm()).status).toBe(503);
+  answer = verdict;
+  expect([(await crew.confirm('wrong')).status, (await crew.confirm()).status]).toEqual([403, 204]);
+  expect(questions.at(-1)).toMatchObject({ accountId: crew.id, purpose: 'activation', password: PASSWORD });
 });
 
 test('a burst of guesses reaches the crew system three times', async () => {

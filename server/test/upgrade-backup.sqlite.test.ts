@@ -6,7 +6,7 @@ import { EXPECTED_REPLIES, readReplies } from './released/expected';
 import { ok, rosterDesk, syncSince } from './support';
 import { buildCommand } from './support/command';
 
-const BACKUPS = ['backup.db.gz', 'backup-0.2.0.db.gz'];
+const BACKUPS = ['backup.db.gz', 'backup-0.2.0.db.gz', 'backup-0.3.0.db.gz'];
 
 test.each(BACKUPS)('the released %s is restored whole, with its pending change approvable', async (name) => {
   const command = await buildCommand();
@@ -18,6 +18,11 @@ test.each(BACKUPS)('the released %s is restored whole, with its pending change a
   });
   onTestFinished(server.close);
 
+  expect(await server.queries().selectFrom('activation_codes').selectAll().execute()).toEqual([]);
+  for (const phone of [server.C1001, server.P2001]) {
+    expect((await phone.get('/me')).status).toBe(428);
+    await ok(phone.confirm());
+  }
   expect(await readReplies(server)).toEqual(EXPECTED_REPLIES);
   const approval = rosterDesk(server.office, server.C1001).approve(RELEASED.pendingChanges.C1001);
   expect(await ok(approval)).toMatchObject({ status: 'APPROVED' });

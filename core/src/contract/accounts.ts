@@ -28,11 +28,18 @@ export const ActivationRequest = z.object({
   accountId: Id,
   password: Password,
   code: z.string().max(64).refine(isActivationCode, 'must be 8 letters or digits'),
+  retryKey: Id.min(16)
+    .optional()
+    .describe(
+      'A random secret that the phone makes up. With the same one, it can use the code again after a lost reply',
+    ),
 });
 export type ActivationRequest = z.infer<typeof ActivationRequest>;
 
 export const ActivationReply = z.object({ token: z.string(), user: CrewUser });
 export type ActivationReply = z.infer<typeof ActivationReply>;
+
+export const PasswordConfirmation = z.object({ password: Password.describe('The one that activation takes') });
 
 export const CrewInput = z.object({
   employeeNo: name(40),

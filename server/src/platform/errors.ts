@@ -13,6 +13,7 @@ const STATUS_BY_CODE = {
   TOO_LARGE: 413,
   UNSUPPORTED_TYPE: 415,
   LOCKED: 423,
+  PASSWORD_REQUIRED: 428,
   RATE_LIMITED: 429,
   INTERNAL: 500,
   CREW_SYSTEM_UNAVAILABLE: 503,
@@ -43,5 +44,8 @@ export const invalidField = (field: string, problem: string, options?: ErrorOpti
 export const dayKey = (date: string, earlierOnDate: number) => (earlierOnDate ? `${date}#${earlierOnDate + 1}` : date);
 
 export const notFound = (what: string) => new ApiError('NOT_FOUND', `${what} not found`);
+
+export const passwordRequired = () =>
+  new ApiError('PASSWORD_REQUIRED', 'The server was restored from a backup. Confirm the account password');
 
 export const internalError = () => new ApiError('INTERNAL', 'The server could not finish the request');

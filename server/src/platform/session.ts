@@ -5,8 +5,13 @@ export interface Session {
   revision: string;
   /** What a sync would have given as its cursor at that moment. */
   cursor: string;
+  /** After a restore. Until it has given the account password, it must be told nothing. */
+  needsPassword: boolean;
 }
 
 export interface Sessions {
+  /** Rejects with PASSWORD_REQUIRED for a session that needs the password. */
   find(token: string): Promise<Session | undefined>;
+  /** Gives such a session too. */
+  identify(token: string): Promise<Session | undefined>;
 }

@@ -93,10 +93,13 @@ export async function openSocket(origin: string) {
 }
 
 export function crewClient(origin: string, id: string, token: string) {
+  const client = createClient(`${origin}/api`, token);
   return {
-    ...createClient(`${origin}/api`, token),
+    ...client,
     id,
     token,
+    /** Gives the account password, as a session must after a restore. */
+    confirm: (password = PASSWORD) => client.post('/auth/confirm-password', { password }),
     /** A socket that is signed in and ready. */
     async connect() {
       const socket = await openSocket(origin);

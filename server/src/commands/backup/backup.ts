@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
-import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 import { refuseNewerRelease } from '../../platform/database/migrate';
 import { appliedMigrations, claimDataDir, databaseFile, withConnection } from '../../platform/database/sqlite';
+import { afterRestore } from './after-restore';
 
 function flush(path: string): void {
   const descriptor = openSync(path, 'r');
@@ -10,26 +11,30 @@ function flush(path: string): void {
   closeSync(descriptor);
 }
 
-/** Copies one consistent moment of a database, even a busy one. `target` appears only once it is whole. */
-function snapshot(source: string, target: string, beforeRename?: (copy: string) => void): void {
-  const copy = `${target}.partial`;
-  try {
-    closeSync(openSync(copy, 'w', 0o600));
-    withConnection(new Sqlite(source, { readonly: true }), (db) => db.prepare('vacuum into ?').run(copy));
-    beforeRename?.(copy);
-    flush(copy);
-    renameSync(copy, target);
-    // Windows cannot open a directory.
-    if (process.platform !== 'win32') flush(dirname(target));
-  } finally {
-    rmSync(copy, { force: true });
-  }
+/** Copies one consistent moment of a database, even a busy one. */
+function copyDatabase(source: string, copy: string): void {
+  closeSync(openSync(copy, 'w', 0o600));
+  withConnection(new Sqlite(source, { readonly: true }), (db) => db.prepare('vacuum into ?').run(copy));
+}
+
+/** `target` appears only once it is whole. */
+function putInPlace(copy: string, target: string): void {
+  flush(copy);
+  renameSync(copy, target);
+  // Windows cannot open a directory.
+  if (process.platform !== 'win32') flush(dirname(target));
 }
 
 export function backUp(dataDir: string, file: string): void {
   if (!existsSync(databaseFile(dataDir))) throw new Error(`There is no database in ${dataDir}`);
   if (existsSync(file)) throw new Error(`${file} already exists. A backup never overwrites a file`);
-  snapshot(databaseFile(dataDir), file);
+  const copy = `${file}.partial`;
+  try {
+    copyDatabase(databaseFile(dataDir), copy);
+    putInPlace(copy, file);
+  } finally {
+    rmSync(copy, { force: true });
+  }
 }
 
 function checkBackup(file: string): void {
@@ -46,32 +51,35 @@ function checkBackup(file: string): void {
   refuseNewerRelease(applied);
 }
 
-/**
- * The office may have read events that are newer than the backup. If their numbers were used again, it would skip the
- * events that bore them. The time in milliseconds is beyond any number given out so far.
- */
-const SKIP_USED_EVENT_NUMBERS = `
-  insert into counters (name, value) values ('events', ?)
-  on conflict (name) do update set value = max(value, excluded.value)`;
-
-/** Returns where the database that was there before has been moved, if there was one. */
-export function restore(file: string, dataDir: string, replace: boolean): string | undefined {
+/** `setAside` is where the database that was there before has been moved, if there was one. */
+export async function restore(file: string, dataDir: string, replace: boolean, now = Date.now) {
   checkBackup(file);
   const release = claimDataDir(dataDir);
+  // The copy is made safe here first, so that a restore that is cut short revives no access.
+  const staging = join(dataDir, 'crewsched.restoring');
+  const clearStaging = () => rmSync(staging, { recursive: true, force: true });
   try {
     const target = databaseFile(dataDir);
     const setAside = existsSync(target) ? `${target}.replaced-${Date.now()}` : undefined;
     if (setAside && !replace) throw new Error(`${dataDir} already holds a database. Add --replace to set it aside`);
-    snapshot(file, target, (copy) => {
-      withConnection(new Sqlite(copy), (db) => db.prepare(SKIP_USED_EVENT_NUMBERS).run(Date.now()));
-      // A log left beside the restored file would be replayed into it.
-      for (const suffix of ['', '-wal', '-shm']) {
-        if (setAside && existsSync(target + suffix)) renameSync(target + suffix, setAside + suffix);
-        else rmSync(target + suffix, { force: true });
-      }
-    });
-    return setAside;
+
+    clearStaging();
+    mkdirSync(staging, { mode: 0o700 });
+    const copy = databaseFile(staging);
+    copyDatabase(file, copy);
+    const sessions = await afterRestore({ dataDir: staging }, now);
+    // Takes the copy's log into its one file.
+    withConnection(new Sqlite(copy), (db) => db.pragma('journal_mode = delete'));
+
+    // A log left beside the restored file would be replayed into it.
+    for (const suffix of ['', '-wal', '-shm']) {
+      if (setAside && existsSync(target + suffix)) renameSync(target + suffix, setAside + suffix);
+      else rmSync(target + suffix, { force: true });
+    }
+    putInPlace(copy, target);
+    return { setAside, sessions };
   } finally {
+    clearStaging();
     release();
   }
 }

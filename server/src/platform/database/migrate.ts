@@ -1,5 +1,6 @@
 import type { Database, Queries } from './database';
 import type { EngineName } from './engine';
+import { prepareAccessChecks } from './migrations/access';
 import { createClosedAttempts } from './migrations/approval-attempts';
 import { prepareForDisruption } from './migrations/disruption';
 import { allowSeveralDuties } from './migrations/duties';
@@ -21,6 +22,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<vo
   'hour-limits': addHourLimits,
   'push-registration': timePushRegistrations,
   'upload-allowance': timeUploads,
+  access: prepareAccessChecks,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

@@ -34,12 +34,20 @@ export interface Tables extends MessagingTables {
     locked_until_ms: Generated<number>;
   };
   closed_attempts: { account_id: string; id: string; wrong_password: number; closed_ms: number };
-  activation_codes: { code_hash: string; account_id: string; expires_ms: number };
+  activation_codes: {
+    code_hash: string;
+    account_id: string;
+    expires_ms: number;
+    /** The hash of the retry key that it was used with. */
+    spent_by: string | null;
+  };
   sessions: {
     id: string;
     token_hash: string;
     account_id: string;
     expires_ms: number;
+    /** Set by a restore, until the session has given the account password. */
+    needs_password: Generated<number>;
     push_token: string | null;
     push_platform: 'ios' | 'android' | null;
     push_language: 'en' | 'ja' | null;

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import type { FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import { ApiError, notFound } from '../errors';
+import { ApiError, notFound, passwordRequired } from '../errors';
 import { isSecured } from '../options';
 import type { Api, Resource, Services } from '../resource';
 import { digest } from '../secrets';
@@ -15,6 +15,10 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set on crew routes only. */
     session: Session;
+  }
+  interface FastifyContextConfig {
+    /** Opens a crew route to a session that needs the password. The route must tell it nothing. */
+    beforePassword?: true;
   }
 }
 
@@ -58,8 +62,9 @@ export async function addApi(api: Api, services: Services, resources: Resource[]
   const guards = {
     open: limits.stranger,
     async crew(request: FastifyRequest) {
-      request.session = (await sessions.find(bearerToken(request))) ?? (await refuse(request, 'Not signed in'));
+      request.session = (await sessions.identify(bearerToken(request))) ?? (await refuse(request, 'Not signed in'));
       await limits.crew(request);
+      if (request.session.needsPassword && !request.routeOptions.config.beforePassword) throw passwordRequired();
     },
     async office(request: FastifyRequest) {
       if (digest(bearerToken(request)) !== officeKeyHash) await refuse(request, 'The office key is missing or wrong');

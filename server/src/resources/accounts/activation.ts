@@ -6,7 +6,9 @@ import {
   type ActivationRequest,
   type IssuedActivationCode,
 } from '@crewsched/core';
+import type { ExpressionBuilder } from 'kysely';
 import type { Trx } from '../../platform/database/database';
+import type { Tables } from '../../platform/database/tables';
 import { ApiError, invalidField } from '../../platform/errors';
 import type { Services } from '../../platform/resource';
 import { digest, readableCode } from '../../platform/secrets';
@@ -48,25 +50,30 @@ export async function issueCode(trx: Trx, accountId: string, reusable = false): 
 export async function activate(services: Services, request: ActivationRequest): Promise<ActivationReply> {
   const { database, options, now } = services;
   const person = await findPerson(database.db, request.accountId);
-  const code = { account_id: person?.id ?? '', code_hash: hashCode(request.accountId, request.code) };
+  const spentBy = request.retryKey && digest(request.retryKey);
+  const isUsable = (eb: ExpressionBuilder<Tables, 'activation_codes'>) =>
+    eb
+      .and({ account_id: person?.id ?? '', code_hash: hashCode(request.accountId, request.code) })
+      .and('expires_ms', '>', now())
+      .and(eb('spent_by', 'is', null).or('spent_by', '=', spentBy ?? ''));
   // The code comes first, so that a stranger can neither test passwords nor make the server hash them.
   const issued = await database.db
     .selectFrom('activation_codes')
-    .select('expires_ms')
-    .where((eb) => eb.and(code))
+    .select('code_hash')
+    .where(isUsable)
     .executeTakeFirst();
-  if (!person || !issued || issued.expires_ms <= now()) throw refusal();
+  if (!person || !issued) throw refusal();
   if (!(await isRightPassword(services, person, 'activation', request.password))) throw refusal();
 
   return database.transact(async (trx) => {
-    const { active, activated_at } = await lockPerson(trx, person.id);
-    if (!active) throw refusal();
+    const { active, activated_at, password_hash } = await lockPerson(trx, person.id);
+    // The password may have been changed while it was being checked.
+    if (!active || password_hash !== person.password_hash) throw refusal();
     if (!options.reusableCodes) {
-      const spent = await trx
-        .deleteFrom('activation_codes')
-        .where((eb) => eb.and(code))
-        .executeTakeFirst();
-      if (!spent.numDeletedRows) throw refusal();
+      const spending = spentBy
+        ? trx.updateTable('activation_codes').set({ spent_by: spentBy }).where(isUsable).returning('code_hash')
+        : trx.deleteFrom('activation_codes').where(isUsable).returning('code_hash');
+      if (!(await spending.executeTakeFirst())) throw refusal();
     }
     if (!activated_at) {
       await trx

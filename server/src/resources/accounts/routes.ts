@@ -1,4 +1,4 @@
-import { MINUTE_MS, leastBy, normalizeIdentifier } from '@crewsched/core';
+import { MINUTE_MS, normalizeIdentifier } from '@crewsched/core';
 import {
   ActivationReply,
   ActivationRequest,
@@ -7,67 +7,52 @@ import {
   CrewUser,
   Id,
   IssuedActivationCode,
+  PasswordConfirmation,
 } from '@crewsched/core/contract';
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { ApiError } from '../../platform/errors';
-import { createLimit } from '../../platform/http/limits';
 import { sendTagged } from '../../platform/http/replies';
 import { repeat } from '../../platform/repeat';
 import type { Resource } from '../../platform/resource';
 import { activate, hashCode, issueCode, signOutEverywhere } from './activation';
 import { getPerson, lockPerson, readCrewUser, toCrewRecord } from './crew';
+import { limitGuesses } from './guesses';
+import { confirmPassword } from './restored-sessions';
 import { savePerson } from './save-person';
 import { endSessions } from './sessions';
 
-const ACTIVATION_FAILURES = { max: 10, timeWindow: 15 * MINUTE_MS };
-
-/** Rejects with the longest wait, so that a try after it is not stopped by another limit. */
-async function passAll(counts: Promise<void>[]): Promise<void> {
-  const refusals = (await Promise.allSettled(counts)).filter((count) => count.status === 'rejected');
-  const longest = leastBy(refusals, ({ reason }) =>
-    reason instanceof ApiError ? -(reason.body.retryAfterSec ?? 0) : 0,
-  );
-  if (longest) throw longest.reason;
-}
+const ACTIVATION_GUESSES = 10;
+/** Fewer, since no code stands in front of the password. */
+const CONFIRMATION_GUESSES = 5;
 
 export const AccountParams = z.object({ accountId: Id });
 
 export const accounts: Resource = {
   open(api, services) {
-    const failuresBy = (key: (body: ActivationRequest, request: FastifyRequest) => string) =>
-      createLimit(api, {
-        ...ACTIVATION_FAILURES,
-        keyGenerator: (request) => key(request.body as ActivationRequest, request),
-      });
+    const sent = ({ body }: FastifyRequest) => body as ActivationRequest;
     // Neither count lets one person's typing, or a stranger's guessing, shut anybody else out.
-    const guessLimits = [
-      failuresBy(({ accountId }, { ip }) => `${normalizeIP(ip, 64)} ${normalizeIdentifier(accountId)}`),
-      failuresBy(({ accountId, code }) => hashCode(accountId, code)),
-    ];
+    const asGuess = limitGuesses(api, ACTIVATION_GUESSES, [
+      (request) => `${normalizeIP(request.ip, 64)} ${normalizeIdentifier(sent(request).accountId)}`,
+      (request) => hashCode(sent(request).accountId, sent(request).code),
+    ]);
 
     api.post(
       '/auth/activate',
       { schema: { summary: 'Sign in on a new phone', body: ActivationRequest, response: { 200: ActivationReply } } },
       async (request) => {
-        const refund = () => Promise.all(guessLimits.map((limit) => limit.refund(request)));
-        const attempt = passAll(guessLimits.map((limit) => limit.count(request))).then(() =>
-          activate(services, request.body),
-        );
-        const reply = await attempt.catch(async (error: unknown) => {
-          // A try that met an outage or a limit was no guess, and must not add to the wait.
-          if (!(error instanceof ApiError && error.status === 401)) await refund();
-          throw error;
-        });
-        await refund();
+        const reply = await asGuess(request, () => activate(services, request.body));
         services.presence.note(reply.user.id);
         return reply;
       },
     );
   },
 
-  crew(api, { database }) {
+  crew(api, services) {
+    const { database } = services;
+    // By session, so that guessing on a lost phone does not shut out its owner's other one.
+    const asGuess = limitGuesses(api, CONFIRMATION_GUESSES, [({ session }) => session.id]);
+
     api.get(
       '/me',
       { schema: { summary: 'The signed-in person', response: { 200: CrewUser } } },
@@ -75,8 +60,28 @@ export const accounts: Resource = {
     );
 
     api.post(
+      '/auth/confirm-password',
+      {
+        config: { beforePassword: true },
+        schema: {
+          summary: 'Give the account password, which a session must do once after a restore',
+          description: 'Until then, every other call but sign-out gets 428 PASSWORD_REQUIRED. 403 if it is wrong.',
+          body: PasswordConfirmation,
+          response: { 204: z.undefined() },
+        },
+      },
+      async (request, reply) => {
+        await asGuess(request, () => confirmPassword(services, request.session, request.body.password));
+        return reply.code(204).send();
+      },
+    );
+
+    api.post(
       '/auth/sign-out',
-      { schema: { summary: 'End this session, with its socket and pushes', response: { 204: z.undefined() } } },
+      {
+        config: { beforePassword: true },
+        schema: { summary: 'End this session, with its socket and pushes', response: { 204: z.undefined() } },
+      },
       async ({ session }, reply) => {
         await database.transact((trx) => endSessions(trx, (eb) => eb('id', '=', session.id)));
         return reply.code(204).send();

@@ -15,6 +15,15 @@ export async function appendEvent(trx: Trx, event: Unnumbered<OfficeEvent>): Pro
   await trx.insertInto('events').values({ seq, json }).execute();
 }
 
+/**
+ * The office may have read events that are newer than a restored backup. If their numbers were used again, it would skip
+ * the events that bore them. The time in milliseconds is beyond any number given out so far.
+ */
+export async function skipUsedEventNumbers(trx: Trx): Promise<void> {
+  const value = Math.max(await nextNumber(trx, 'events'), trx.now);
+  await trx.updateTable('counters').set({ value }).where('name', '=', 'events').execute();
+}
+
 export const events: Resource = {
   office(api, { database: { db } }) {
     api.get(
