@@ -32,6 +32,28 @@ test('a muted Android channel counts as alerts off', async () => {
   expect(await pushGateway.status()).toBe(Platform.OS === 'android' ? 'off' : 'on');
 });
 
+test('a tap that Android reports again after killing the app is not followed again', async () => {
+  const storage = require('@react-native-async-storage/async-storage');
+  const notifications = require('expo-notifications');
+  async function tapsAtLaunch(identifier: string, date: number) {
+    system.lastResponse = { notification: { date, request: { identifier, content: { data: { type: 'notice' } } } } };
+    const listener = jest.fn();
+    // Only the disk and the system outlive the process.
+    await jest.isolateModulesAsync(async () => {
+      jest.doMock('@react-native-async-storage/async-storage', () => storage);
+      jest.doMock('expo-notifications', () => notifications);
+      await require('@/stores/preferences').usePreferences.persist.rehydrate();
+      const stop = require('@/services/push/taps').onNotificationTap(alertFromPayload, listener);
+      stop();
+    });
+    return listener.mock.calls.length;
+  }
+  expect(await tapsAtLaunch('first', 1)).toBe(1);
+  expect(await tapsAtLaunch('second', 1)).toBe(1);
+  expect(await tapsAtLaunch('first', 1)).toBe(0);
+  expect(await tapsAtLaunch('first', 2)).toBe(1);
+});
+
 test.each([
   [
     { type: 'schedule_change', targetId: '' },

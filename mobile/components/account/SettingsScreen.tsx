@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AlertSettings } from '@/components/alerts/AlertSettings';
+import { MirrorSettings } from '@/components/mirrors/MirrorSettings';
 import { ZoneSelector } from '@/components/schedule/ZoneSelector';
 import { BackHeader, Button, Card, Page, PageScroll, SectionTitle, Sheet, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
@@ -30,6 +31,7 @@ export function SettingsScreen() {
           </Text>
         </Card>
         <AlertSettings />
+        <MirrorSettings />
         <Card>
           <SectionTitle>{t('settings.appearance')}</SectionTitle>
           <AppearanceSelector />

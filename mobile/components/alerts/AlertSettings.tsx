@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, IconTile, SectionTitle, Text, layout } from '@/components/ui';
+import { Card, IconTile, SectionTitle, Text, layout } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
-import { pushGateway } from '@/services/push/gateway';
 import { deviceQuery } from '@/services/queries/device';
+import { SystemSettingsButton } from './SystemSettingsButton';
 
 const LOOKS = {
   on: { icon: 'alerts', tone: 'accent' },
@@ -32,14 +32,7 @@ export function AlertSettings() {
           </Text>
         </View>
       </View>
-      {status === 'off' && (
-        <Button
-          compact
-          kind="secondary"
-          label={t('alerts.openSettings')}
-          onPress={() => void pushGateway.openSystemSettings()}
-        />
-      )}
+      {status === 'off' && <SystemSettingsButton />}
     </Card>
   );
 }

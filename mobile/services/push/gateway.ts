@@ -2,41 +2,30 @@ import { ALERT_CHANNEL_ID } from '@crewsched/core';
 import { isRunningInExpoGo } from 'expo';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { i18n } from '@/lib/i18n';
+import { canNotify, openChannel } from './channels';
+import { localDataOf } from './localNotifications';
 import { alertFromPayload } from './payload';
+import { onNotificationTap } from './taps';
 import type { PushGateway } from './types';
 
-// An open app shows its own banner.
+// An open app shows its own banner for a push, but only for seconds, so the push stays in the system's list.
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: false,
-    shouldShowList: false,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    const isReminder = localDataOf(request.content.data).dueMs !== undefined;
+    return { shouldShowList: true, shouldShowBanner: isReminder, shouldPlaySound: isReminder, shouldSetBadge: false };
+  },
 });
 
-/** The tap that launches the app can be reported twice: as the last response, and as an event. */
-const seenTaps = new Set<string>();
 let hasAsked = false;
-
-async function isChannelMuted() {
-  if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(ALERT_CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
-}
 
 export const pushGateway: PushGateway = {
   async register() {
     if (isRunningInExpoGo()) return null;
-    // Android shows its permission prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-        name: i18n.t('alerts.channel'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await openChannel(ALERT_CHANNEL_ID, {
+      name: i18n.t('alerts.channel'),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
     let permission = await Notifications.getPermissionsAsync();
     // Android reports "denied" before it has ever asked, so the status cannot tell a first run.
     if (!permission.granted && permission.canAskAgain && !hasAsked) {
@@ -48,7 +37,7 @@ export const pushGateway: PushGateway = {
 
   async status() {
     if (isRunningInExpoGo()) return 'unavailable';
-    return (await Notifications.getPermissionsAsync()).granted && !(await isChannelMuted()) ? 'on' : 'off';
+    return (await canNotify(ALERT_CHANNEL_ID)) ? 'on' : 'off';
   },
 
   onReceive(listener) {
@@ -59,19 +48,7 @@ export const pushGateway: PushGateway = {
     return () => subscription.remove();
   },
 
-  onTap(listener) {
-    function deliver({ notification }: Notifications.NotificationResponse) {
-      Notifications.clearLastNotificationResponse();
-      const alert = alertFromPayload(notification.request.content.data);
-      if (!alert || seenTaps.has(notification.request.identifier)) return;
-      seenTaps.add(notification.request.identifier);
-      listener(alert);
-    }
-    const subscription = Notifications.addNotificationResponseReceivedListener(deliver);
-    const launchTap = Notifications.getLastNotificationResponse();
-    if (launchTap) deliver(launchTap);
-    return () => subscription.remove();
-  },
+  onTap: (listener) => onNotificationTap(alertFromPayload, listener),
 
   openSystemSettings: openSettings,
 

@@ -2,7 +2,8 @@
 import { DAY_MS, type DeviceRegistration } from '@crewsched/core';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { Platform } from 'react-native';
-import { i18n, languageOf } from '@/lib/i18n';
+import { languageOf } from '@/lib/i18n';
+import { currentWording } from '@/stores/preferences';
 import { pushGateway } from '../push/gateway';
 import type { Session } from '../session/session';
 
@@ -23,7 +24,7 @@ export async function registerDevice(session: Session): Promise<void> {
   const token = await pushGateway.register();
   await showStatus(session);
   const platform = Platform.OS === 'ios' || Platform.OS === 'android' ? Platform.OS : undefined;
-  const body: DeviceRegistration = { token, platform, language: languageOf(i18n.t) };
+  const body: DeviceRegistration = { token, platform, language: languageOf(currentWording()) };
 
   const { data: sent, dataUpdatedAt = 0 } = session.cache.getQueryState(DEVICE_KEY) ?? {};
   if (JSON.stringify(body) === JSON.stringify(sent) && Math.abs(Date.now() - dataUpdatedAt) < DAY_MS) return;
