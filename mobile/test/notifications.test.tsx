@@ -24,7 +24,7 @@ const PATIENT = { timeout: 30_000 };
 const eventually = (check: () => unknown) => waitFor(check, PATIENT);
 const shows = (text: string | RegExp) => screen.findAllByText(text, {}, PATIENT);
 const press = async (role: string, name: string) => fireEvent.press(await screen.findByRole(role, { name }, PATIENT));
-const CALENDAR_SWITCH = 'Show my roster in the calendar app';
+const CALENDAR_SWITCH = 'Show in the calendar app';
 
 async function signedIn() {
   const person = await newCrew();
@@ -82,6 +82,20 @@ test('a refused calendar leads to system settings, and once allowed says where t
   await eventually(() => expect(madeCalendars()).toEqual([]));
 });
 
+test('a calendar that cannot be removed is owned up to, until the person says that it has gone', async () => {
+  await signedIn();
+  launchApp('/settings');
+  await press('switch', CALENDAR_SWITCH);
+  await shows(/^Stored on this phone only/);
+  calendarApp.isGranted = false;
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  await press('switch', CALENDAR_SWITCH);
+  await shows(/delete “Crew Schedule.*” in your calendar app/);
+  await press('button', 'I have deleted it myself');
+  await eventually(() => expect(screen.queryAllByText(/could not be removed/).length).toBe(0));
+  logged.mockRestore();
+});
+
 test("a push's count stays on the icon until the server has spoken, and clearing it spares other notifications", async () => {
   const { desk } = await signedIn();
   const { changeId } = await desk.send([flyingDay(inDays(3), '08:30')]);
@@ -90,6 +104,13 @@ test("a push's count stays on the icon until the server has spoken, and clearing
   await moveApp('active');
   expect(notifications.iconCount()).toBe(1);
 
+  const push = notifications.shown.get('schedule_change');
+  await moveApp('background');
+  await syncAndSave();
+  await nativeCallsDone();
+  expect(notifications.shown.get('schedule_change')).toBe(push);
+
+  await moveApp('active');
   await notifications.deliver({ identifier: 'chat', content: { data: { type: 'chat', targetId: 'c' } } });
   await notifications.deliver({
     identifier: 'again',

@@ -198,6 +198,7 @@ test('with permission withdrawn the person is told, and a removal is made up for
   await app.close();
   await clearMirrors();
   expect([titles().length, logged.mock.lastCall?.[0].message]).toEqual([2, 'No permission to remove the calendar']);
+  expect(useToast.getState().toast?.text).toMatch(/could not be removed/);
   calendarApp.isGranted = true;
   await clearMirrors();
   expect(madeCalendars()).toEqual([]);

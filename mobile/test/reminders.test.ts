@@ -242,7 +242,7 @@ test.each([
   await moveApp(state);
   await app.close();
   await clearMirrors();
-  expect(times()).toEqual([]);
+  expect([times(), useToast.getState().toast]).toEqual([[], { text: 'Reminders have stopped' }]);
   expect([...notifications.shown.values()].map(({ request }) => request.content.title)).toEqual(titles);
 });
 

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { SystemSettingsButton } from '@/components/alerts/SystemSettingsButton';
 import { Banner, Button } from '@/components/ui';
-import { phoneCalendar } from '@/services/mirrors/phoneCalendar';
+import { forgetCalendar, phoneCalendar } from '@/services/mirrors/phoneCalendar';
 import { usePreferences } from '@/stores/preferences';
 import { usePalette } from '@/theme';
 import { MirrorCard } from './MirrorCard';
@@ -19,6 +19,9 @@ function Trouble({ kind, title }: { kind: 'refused' | 'failed' | 'hidden' | 'lef
         hint={t(`phoneCalendar.${kind}Hint`, { title })}
       />
       {(kind === 'refused' || kind === 'leftBehind') && <SystemSettingsButton />}
+      {kind === 'leftBehind' && (
+        <Button kind="quiet" label={t('phoneCalendar.deletedByHand')} onPress={forgetCalendar} />
+      )}
     </>
   );
 }

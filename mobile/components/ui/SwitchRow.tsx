@@ -30,7 +30,7 @@ export function SwitchRow({ label, value, onChange }: Props) {
           value={value}
           trackColor={{ true: palette.fill.tint, false: palette.outline }}
           ios_backgroundColor={value ? palette.fill.tint : palette.outline}
-          thumbColor={value ? palette.fill.ink : palette.card}
+          thumbColor={value ? palette.text : undefined}
         />
       </View>
     </Touchable>

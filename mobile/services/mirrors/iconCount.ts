@@ -6,7 +6,7 @@ import { routes } from '@/constants/routes';
 import { i18n } from '@/lib/i18n';
 import { logError } from '@/lib/logError';
 import { openChannel } from '../push/channels';
-import type { LocalData } from '../push/localNotifications';
+import { localDataOf, type LocalData } from '../push/localNotifications';
 import { alertFromPayload } from '../push/payload';
 import { SYNC_KEY, documentKey } from '../queries/roster';
 import type { Session } from '../session/session';
@@ -26,6 +26,9 @@ const pendingCount = (changes: ScheduleChange[]) => changes.filter(({ status }) 
 async function showOnAndroid(changes: ScheduleChange[]) {
   const count = pendingCount(changes);
   const shown = (await Notifications.getPresentedNotificationsAsync()).map(({ request }) => request);
+  const hasPush = shown.some(({ identifier, content }) => identifier === COUNT_TAG && !localDataOf(content.data).route);
+  // A push that nobody has seen yet must not give way to a silent notification.
+  if (hasPush && AppState.currentState === 'background') return;
   for (const { identifier, content } of shown) {
     const changeId = alertFromPayload(content.data)?.targetId;
     const isAnswered = changes.some(({ id, status }) => id === changeId && status === 'APPROVED');
@@ -58,9 +61,7 @@ export function followIconCount(session: Session): () => void {
 
   function show() {
     const changes = cache.getQueryData(documentKey('changes'));
-    // A push that nobody has seen yet must not give way to a silent notification.
-    const isUnseen = Platform.OS === 'android' && AppState.currentState === 'background';
-    if (changes && !isUnseen) void showCount(changes);
+    if (changes) void showCount(changes);
   }
 
   function showIfSynced() {

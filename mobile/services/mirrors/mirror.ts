@@ -118,5 +118,5 @@ export function createMirror<Status extends { kind: string }>(target: MirrorTarg
     };
   }
 
-  return { status, follow, erase };
+  return { status, isFilled, follow, erase };
 }

@@ -86,3 +86,9 @@ export const phoneCalendar = createMirror({
   write,
   erase: removeOwnCalendar,
 });
+
+/** With no permission, the app can only take the person's word that the calendar has gone. */
+export function forgetCalendar(): void {
+  usePreferences.setState({ ownCalendar: undefined });
+  void phoneCalendar.erase();
+}
