@@ -1,5 +1,6 @@
 import {
   FEBRUARY,
+  PASSWORD,
   button,
   dayOff,
   doubleTextSize,
@@ -90,3 +91,46 @@ for (const { name, words, use, axe, large } of PHONES as any) {
     });
   });
 }
+
+test('an error enters the page as an alert once for each try, and not as the person types on', async ({
+  page,
+  launch,
+  desk,
+}) => {
+  await desk.send([flyingDay('2027-02-09')]);
+  const { changeId } = await desk.send([flyingDay('2027-02-09', '08:30')]);
+  await launch(`/changes/${changeId}`);
+  await button(page, en.approval.approve).click();
+  const heard = await page.evaluateHandle(() => {
+    const alerts = new Map<Element, string>();
+    new MutationObserver(() => {
+      for (const alert of document.querySelectorAll('[role=alert]'))
+        alerts.set(alert, alerts.get(alert) ?? alert.textContent);
+    }).observe(document.body, { subtree: true, childList: true });
+    return alerts;
+  });
+  const expected: string[] = [];
+  for (const [password, ...sayings] of [
+    ['', 'Enter your password'],
+    ['', 'Enter your password'],
+    ['wrong', 'Not approved', 'Wrong password. 2 tries left.'],
+  ]) {
+    await page.getByLabel(en.approval.password).pressSequentially(password);
+    await button(page, en.approval.confirm).click();
+    expected.push(...sayings);
+    await expect.poll(() => heard.evaluate((alerts) => [...alerts.values()])).toEqual(expected);
+  }
+});
+
+test('a change can be approved on a small phone held sideways', async ({ page, launch, desk }) => {
+  await page.setViewportSize({ width: SMALL.height, height: SMALL.width });
+  await desk.send([flyingDay('2027-02-09')]);
+  const { changeId } = await desk.send([flyingDay('2027-02-09', '08:30')]);
+  await launch(`/changes/${changeId}`);
+  await button(page, en.approval.approve).click();
+  await page.getByLabel(en.approval.password).fill(PASSWORD);
+  await expect(button(page, en.common.close)).toBeInViewport({ ratio: 1 });
+  await expectNothingCutOff(page);
+  await button(page, en.approval.confirm).click();
+  await expect(page.getByRole('alert')).toHaveText(en.approval.done);
+});

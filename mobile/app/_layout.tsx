@@ -7,7 +7,7 @@ import { AlertHost } from '@/components/alerts/AlertHost';
 import { FaultScreen } from '@/components/session/FaultScreen';
 import { SessionProvider } from '@/components/session/SessionProvider';
 import { useLaunch } from '@/components/session/useLaunch';
-import { ToastHost } from '@/components/ui';
+import { KeyboardHost, ToastHost } from '@/components/ui';
 import { useScheme } from '@/hooks/useScheme';
 import { languageOf } from '@/lib/i18n';
 import { useAccount } from '@/services/session/account';
@@ -61,11 +61,13 @@ export default function RootLayout() {
   return (
     <PaletteProvider scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <SessionProvider key={session?.userId} session={session}>
-        <Screens signedIn={session !== null} />
-        {session && <AlertHost />}
-      </SessionProvider>
-      <ToastHost />
+      <KeyboardHost>
+        <SessionProvider key={session?.userId} session={session}>
+          <Screens signedIn={session !== null} />
+          {session && <AlertHost />}
+        </SessionProvider>
+        <ToastHost />
+      </KeyboardHost>
     </PaletteProvider>
   );
 }

@@ -2,12 +2,14 @@ import { lockScreenText, type Alert } from '@crewsched/core';
 import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { IconName } from '@/components/icons/meanings';
 import { Card, IconButton, IconTile, Text, Touchable, layout } from '@/components/ui';
 import { routeOfAlert } from '@/constants/routes';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useChangeCount } from '@/hooks/useChangeCount';
 import { useSession } from '@/hooks/useSession';
 import { languageOf } from '@/lib/i18n';
 import { PINNED_TEXT_SCALE, depth, space, useTints } from '@/theme';
@@ -35,11 +37,11 @@ function AlertBanner({ alert }: { alert: Alert }) {
   const { alerts } = useSession();
   const dismissBanner = useCallback(() => alerts.setState({ banner: null }), [alerts]);
   const { title, body } = lockScreenText(alert, languageOf(t));
+  useAnnouncement(title, { detail: body });
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
     const timer = setTimeout(dismissBanner, VISIBLE_MS);
     return () => clearTimeout(timer);
-  }, [alert, title, dismissBanner]);
+  }, [dismissBanner]);
 
   function open() {
     dismissBanner();
@@ -67,9 +69,10 @@ function AlertBanner({ alert }: { alert: Alert }) {
 /** Shows a banner over any screen when an alert comes. */
 export function AlertHost() {
   const alert = useStore(useSession().alerts, ({ banner }) => banner);
+  const count = useChangeCount(alert);
   return (
     <View role="log" style={styles.anchor}>
-      {alert && <AlertBanner alert={alert} />}
+      {alert && <AlertBanner key={count} alert={alert} />}
     </View>
   );
 }

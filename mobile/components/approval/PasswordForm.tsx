@@ -25,6 +25,7 @@ export function PasswordForm({ change, summary, onClose }: Props) {
   const [lastOutcome, setLastOutcome] = useState(outcome);
   const [password, setPassword] = useState('');
   const [leftEmpty, setLeftEmpty] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
 
   if (outcome !== lastOutcome) {
     setLastOutcome(outcome);
@@ -32,6 +33,7 @@ export function PasswordForm({ change, summary, onClose }: Props) {
   }
 
   function confirm() {
+    setSubmitCount(submitCount + 1);
     setLeftEmpty(!password);
     if (password) void approveChange(session, change.id, password);
   }
@@ -60,7 +62,7 @@ export function PasswordForm({ change, summary, onClose }: Props) {
 
   return (
     <>
-      {news ? <VerdictCard verdict={news} /> : summary}
+      {news ? <VerdictCard key={submitCount} verdict={news} /> : summary}
       <Field
         secret
         autoFocus
@@ -76,6 +78,7 @@ export function PasswordForm({ change, summary, onClose }: Props) {
         onChangeText={setPassword}
         onSubmitEditing={confirm}
         error={fieldError()}
+        submitCount={submitCount}
       />
       <View style={[layout.wrap, layout.stack]}>
         <Button kind="secondary" label={t('common.cancel')} onPress={cancel} style={layout.grow} />

@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
-import { Icon, IconButton, Text, layout } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconButton, Text, URGENT, layout } from '@/components/ui';
 import { PINNED_TEXT_SCALE, corner, size, space, useTints } from '@/theme';
 import type { Verdict } from './verdicts';
 
@@ -19,15 +18,11 @@ const styles = StyleSheet.create({
 /** Its text grows only so far, since all of it must be in view without scrolling. */
 export function VerdictCard({ verdict: { tone, icon, title, lines }, onDismiss }: Props) {
   const { t } = useTranslation();
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
   return (
     <View testID="verdict" style={[layout.row, styles.card, onDismiss && styles.dismissible, useTints()[tone]]}>
       <Icon name={icon} tone={tone} size={size.iconLarge} />
       <View style={[layout.fill, styles.words]}>
-        <Text kind="subheading" tone={tone} maxScale={PINNED_TEXT_SCALE} role="alert" aria-live="assertive">
+        <Text kind="subheading" tone={tone} maxScale={PINNED_TEXT_SCALE} spokenDetail={lines.join('\n')} {...URGENT}>
           {title}
         </Text>
         {lines.map((line, index) => (

@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StaleBanner } from '@/components/inbox/StaleBanner';
-import { BackHeader, Empty, Failed, IconButton, Loading, Page, layout } from '@/components/ui';
+import { AboveKeyboard, BackHeader, Empty, Failed, IconButton, Loading, Page, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { hasStatus } from '@/lib/apiError';
 import { Composer } from './Composer';
@@ -12,6 +12,11 @@ import { MessageList } from './MessageList';
 import { MessageSearch } from './MessageSearch';
 import { TopicQuote } from './TopicQuote';
 import { useConversation } from './useConversation';
+
+const styles = StyleSheet.create({
+  // On a phone held sideways, it gives up its room so that the composer stays above the keyboard.
+  context: { flexShrink: 1, overflow: 'hidden' },
+});
 
 export function ConversationScreen() {
   const { t } = useTranslation();
@@ -33,8 +38,7 @@ export function ConversationScreen() {
   );
 
   return (
-    // The keyboard covers the home bar, for which the composer has already left room.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={layout.fill}>
+    <AboveKeyboard bottomInset={bottom} style={layout.fill}>
       <Page>
         <BackHeader title={conversation?.contactDesk ?? t('tabs.chat')} parent={routes.chat}>
           <IconButton
@@ -47,7 +51,7 @@ export function ConversationScreen() {
           <MessageSearch conversationId={id} />
         ) : (
           <>
-            <View style={[layout.gutter, layout.tightStack]}>
+            <View style={[layout.gutter, layout.tightStack, styles.context]}>
               {conversation && <TopicQuote conversation={conversation} />}
               {hasRows && <StaleBanner error={error} onRetry={reload} />}
             </View>
@@ -58,6 +62,6 @@ export function ConversationScreen() {
           </>
         )}
       </Page>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -12,7 +12,7 @@ import { useToday } from '@/stores/clock';
 import { usePalette } from '@/theme';
 import type { DateFieldProps } from './dateFieldProps';
 
-export function DateField({ label, value, error, onChange }: DateFieldProps) {
+export function DateField({ label, value, error, submitCount, onChange }: DateFieldProps) {
   const { t } = useTranslation();
   const language = languageOf(t);
   const palette = usePalette();
@@ -45,7 +45,7 @@ export function DateField({ label, value, error, onChange }: DateFieldProps) {
   }
 
   return (
-    <Labelled label={label} error={error}>
+    <Labelled label={label} error={error} submitCount={submitCount}>
       <View style={layout.row}>
         <Touchable
           aria-label={label}

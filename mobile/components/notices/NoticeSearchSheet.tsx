@@ -38,8 +38,14 @@ export function NoticeSearchSheet({ criteria, onSearch, onClose }: Props) {
           key={name}
           control={control}
           name={name}
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <DateField label={t(`notices.field.${name}`)} value={value} onChange={onChange} error={error?.message} />
+          render={({ field: { value, onChange }, fieldState: { error }, formState }) => (
+            <DateField
+              label={t(`notices.field.${name}`)}
+              value={value}
+              onChange={onChange}
+              error={error?.message}
+              submitCount={formState.submitCount}
+            />
           )}
         />
       ))}

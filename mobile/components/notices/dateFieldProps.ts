@@ -3,5 +3,6 @@ export interface DateFieldProps {
   /** YYYY-MM-DD, or empty for none. */
   value: string;
   error?: string;
+  submitCount?: number;
   onChange(date: string): void;
 }

@@ -3,7 +3,7 @@ import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
 import { PINNED_TEXT_SCALE, corner, size, space, useTints, type ToneName } from '@/theme';
 import { layout } from './layout';
-import { Text } from './Text';
+import { Text, URGENT } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
   /** Makes the whole banner a button, with a chevron unless `actionLabel` names what it does. */
   onPress?(): void;
   actionLabel?: string;
-  /** Has a screen reader announce it as it appears. */
+  /** Has a screen reader announce it as it appears. An error in the danger tone is urgent by default. */
   urgent?: boolean;
   /** For one that stays on screen, whose text must leave room for the page. */
   pinned?: boolean;
@@ -32,20 +32,23 @@ const styles = StyleSheet.create({
   action: { textDecorationLine: 'underline' },
 });
 
-export function Banner({ text, hint, tone, icon, onPress, actionLabel, urgent = false, pinned = false }: Props) {
+export function Banner({
+  text,
+  hint,
+  tone,
+  icon,
+  onPress,
+  actionLabel,
+  urgent = tone === 'danger',
+  pinned = false,
+}: Props) {
   const style = [layout.row, styles.banner, useTints()[tone]];
   const maxScale = pinned ? PINNED_TEXT_SCALE : undefined;
   const content = (
     <>
       <Icon name={icon} tone={tone} size={size.iconSmall} />
       <View style={[layout.fill, layout.wrap, layout.spread]}>
-        <Text
-          kind="smallStrong"
-          maxScale={maxScale}
-          tone={tone}
-          role={urgent ? 'alert' : undefined}
-          aria-live={urgent ? 'assertive' : undefined}
-        >
+        <Text kind="smallStrong" maxScale={maxScale} tone={tone} spokenDetail={hint} {...(urgent && URGENT)}>
           {text}
         </Text>
         {hint ? (

@@ -4,11 +4,13 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { corner, size, space, themedStyles, usePalette } from '@/theme';
 import { IconButton } from './Button';
 import { layout } from './layout';
-import { Text, textStyle } from './Text';
+import { Text, URGENT, textStyle } from './Text';
 
 interface Props extends TextInputProps {
   label: string;
   error?: string;
+  /** How often the form has been submitted. An error that is still there is announced again each time. */
+  submitCount?: number;
   secret?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -32,14 +34,16 @@ const useStyles = themedStyles((palette) => ({
 /** The box of a field, for inputs that are not a Field. */
 export const useInputStyle = () => useStyles().input;
 
+type LabelledProps = Pick<Props, 'label' | 'error' | 'submitCount'> & { children: ReactNode };
+
 /** An input with its label above and its error below. */
-export function Labelled({ label, error, children }: Pick<Props, 'label' | 'error'> & { children: ReactNode }) {
+export function Labelled({ label, error, submitCount, children }: LabelledProps) {
   return (
     <View style={layout.tightStack}>
       <Text kind="smallStrong">{label}</Text>
       {children}
       {error ? (
-        <Text kind="small" tone="danger" role="alert" aria-live="assertive">
+        <Text key={submitCount} kind="small" tone="danger" {...URGENT}>
           {error}
         </Text>
       ) : null}
@@ -47,12 +51,12 @@ export function Labelled({ label, error, children }: Pick<Props, 'label' | 'erro
   );
 }
 
-export function Field({ label, error, secret = false, ...input }: Props) {
+export function Field({ label, error, submitCount, secret = false, ...input }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [revealed, setRevealed] = useState(false);
   return (
-    <Labelled label={label} error={error}>
+    <Labelled label={label} error={error} submitCount={submitCount}>
       <View>
         <TextInput
           aria-label={label}

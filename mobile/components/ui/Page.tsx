@@ -6,9 +6,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { routes } from '@/constants/routes';
 import { PINNED_TEXT_SCALE, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
+import { FormScroll } from './keyboard';
 import { layout } from './layout';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
+import { ToldFailures } from './toldFailures';
 
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
@@ -31,16 +33,24 @@ export function Page({ children }: { children: ReactNode }) {
   return (
     <View role="main" style={[useStyles().page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={[layout.fill, layout.column]}>
-        <OverlayHost>{children}</OverlayHost>
+        <ToldFailures>
+          <OverlayHost>{children}</OverlayHost>
+        </ToldFailures>
       </View>
     </View>
   );
 }
 
-export function PageScroll({ contentContainerStyle, ...rest }: ScrollViewProps) {
+interface PageScrollProps extends ScrollViewProps {
+  /** Keeps the field being typed in clear of the keyboard. */
+  form?: boolean;
+}
+
+export function PageScroll({ form = false, contentContainerStyle, ...rest }: PageScrollProps) {
+  const Scroll = form ? FormScroll : ScrollView;
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
+    <Scroll
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[layout.gutter, layout.stack, { paddingBottom: bottom + space.xl }, contentContainerStyle]}

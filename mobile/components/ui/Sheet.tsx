@@ -1,12 +1,13 @@
-import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMotion } from '@/hooks/useMotion';
 import { PINNED_TEXT_SCALE, corner, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
+import { AboveKeyboard, ShrinkingFormScroll } from './keyboard';
 import { layout } from './layout';
+import { Overlay } from './Overlay';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
@@ -31,18 +32,12 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
   const insets = useSafeAreaInsets();
   const [offset, moveTo] = useMotion(space.huge);
   useEffect(() => moveTo(0), [moveTo]);
-  // A tapped notification can put another screen in front, and the sheet would cover it.
-  const isInFront = useIsFocused();
   return (
-    <Modal
-      visible={isInFront}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+    <Overlay transparent label={title} onClose={onClose}>
+      <AboveKeyboard
+        bottomInset={insets.bottom}
+        style={[styles.backdrop, { paddingLeft: insets.left, paddingRight: insets.right }]}
+      >
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           accessibilityViewIsModal
@@ -58,14 +53,14 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          <ScrollView
+          <ShrinkingFormScroll
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.gutter, layout.stack, { paddingBottom: insets.bottom + space.xl }]}
           >
             <OverlayHost>{children}</OverlayHost>
-          </ScrollView>
+          </ShrinkingFormScroll>
         </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </AboveKeyboard>
+    </Overlay>
   );
 }

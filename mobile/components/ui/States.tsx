@@ -2,12 +2,14 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { IconName } from '@/components/icons/meanings';
+import { useChangeCount } from '@/hooks/useChangeCount';
 import { failureText } from '@/lib/apiError';
 import { corner, size, space, themedStyles, usePalette } from '@/theme';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { layout } from './layout';
-import { Text } from './Text';
+import { Text, URGENT } from './Text';
+import { useFailureNews } from './toldFailures';
 
 const useStyles = themedStyles((palette) => ({
   block: { alignItems: 'center', gap: space.sm, paddingVertical: space.xxl, paddingHorizontal: space.lg },
@@ -20,13 +22,15 @@ interface EmptyProps {
   title: string;
   hint?: string;
   action?: { label: string; onPress(): void };
+  /** Has a screen reader announce it as it appears. */
+  urgent?: boolean;
 }
 
-export function Empty({ icon, title, hint, action }: EmptyProps) {
+export function Empty({ icon, title, hint, action, urgent = false }: EmptyProps) {
   return (
     <View style={useStyles().block}>
       <IconTile icon={icon} />
-      <Text kind="subheading" style={layout.centered}>
+      <Text kind="subheading" style={layout.centered} spokenDetail={hint} {...(urgent && URGENT)}>
         {title}
       </Text>
       {hint ? (
@@ -39,10 +43,23 @@ export function Empty({ icon, title, hint, action }: EmptyProps) {
   );
 }
 
-export function Failed({ error, onRetry }: { error: unknown; onRetry(): void }) {
-  const { t } = useTranslation();
-  return <Empty icon="offline" title={failureText(t, error)} action={{ label: t('common.retry'), onPress: onRetry }} />;
+interface FailedProps {
+  error: unknown;
+  onRetry(): void;
 }
+
+function OneFailure({ error, onRetry }: FailedProps) {
+  const { t } = useTranslation();
+  const title = failureText(t, error);
+  const { isNews, forget } = useFailureNews(error, title);
+  function retry() {
+    forget();
+    onRetry();
+  }
+  return <Empty urgent={isNews} icon="offline" title={title} action={{ label: t('common.retry'), onPress: retry }} />;
+}
+
+export const Failed = (failure: FailedProps) => <OneFailure key={useChangeCount(failure.error)} {...failure} />;
 
 export function Loading() {
   const { t } = useTranslation();

@@ -1,6 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useChangeCount } from '@/hooks/useChangeCount';
 import { hideToast, useToast } from '@/stores/toast';
 import { corner, depth, size, space, themedStyles } from '@/theme';
 import { Text } from './Text';
@@ -19,25 +21,30 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
+function Toast({ text }: { text: string }) {
+  useAnnouncement(text);
+  return (
+    <View style={useStyles().toast}>
+      <Text kind="strong" tone="solid">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 export function ToastHost() {
   const { toast } = useToast();
+  const count = useChangeCount(toast);
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.text);
     const timer = setTimeout(hideToast, VISIBLE_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
     <View role="status" style={[styles.anchor, { bottom: bottom + size.tabBar + space.xl }]}>
-      {toast && (
-        <View style={styles.toast}>
-          <Text kind="strong" tone="solid">
-            {toast.text}
-          </Text>
-        </View>
-      )}
+      {toast && <Toast key={count} text={toast.text} />}
     </View>
   );
 }

@@ -8,15 +8,37 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+// As the real one, it has a key for each service. With a broken key, a value that is there cannot be read and none can be
+// written, and deleting the value mends nothing.
 jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
+  const keychain = { values: new Map(), brokenServices: new Set(), isLocked: false };
+  function needKeyOf(service) {
+    if (keychain.isLocked) throw new Error('User interaction is not allowed.');
+    if (keychain.brokenServices.has(service)) throw new Error('Failed to obtain information about key');
+  }
   return {
     keychain,
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
-    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
-    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    getItemAsync: jest.fn(async (key, { keychainService = 'app' }) => {
+      const value = keychain.values.get(`${keychainService}/${key}`) ?? null;
+      if (value !== null) needKeyOf(keychainService);
+      return value;
+    }),
+    setItemAsync: jest.fn(async (key, value, { keychainService = 'app' }) => {
+      needKeyOf(keychainService);
+      keychain.values.set(`${keychainService}/${key}`, value);
+    }),
+    deleteItemAsync: async (key, { keychainService = 'app' }) =>
+      void keychain.values.delete(`${keychainService}/${key}`),
   };
 });
+
+// The library's own mock, with its views told apart.
+jest.mock('react-native-keyboard-controller', () => ({
+  ...require('react-native-keyboard-controller/jest'),
+  KeyboardAvoidingView: 'KeyboardAvoidingView',
+  KeyboardAwareScrollView: 'KeyboardAwareScrollView',
+}));
 
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');

@@ -1,0 +1,2 @@
+/** A browser's screen reader hears live regions by itself. */
+export function useAnnouncement(): void {}
