@@ -93,6 +93,21 @@ export default defineConfig(
     },
   },
   {
+    files: ['mobile/{app,components}/**'],
+    ignores: ['mobile/components/ui/{Overlay,keyboard}.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {
+          forbid: [
+            { element: 'Modal', message: 'use Overlay, which turns with an iPhone.' },
+            { element: 'KeyboardAvoidingView', message: 'use AboveKeyboard, which works edge to edge.' },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/{app,components,hooks,lib}/**'],
     rules: {
       'no-restricted-imports': [

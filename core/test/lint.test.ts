@@ -41,6 +41,11 @@ test.each([
   expect(await refusedIn(path, [...MISSING_FROM_HERMES, ...IN_HERMES], /Hermes lacks/)).toEqual(refused);
 });
 
-test("that leaves the ban on the device's zone in force", async () => {
+test("a screen cannot use React Native's own Modal or KeyboardAvoidingView", async () => {
+  const elements = ['<Modal />', '<KeyboardAvoidingView />'];
+  expect(await refusedIn('mobile/components/Sample.tsx', elements, /is forbidden/)).toEqual(elements);
+});
+
+test("the rules for Hermes leave the ban on the device's zone in force", async () => {
   expect(await refusedIn('core/src/sample.ts', ['now.getHours()'], /device's zone/)).toEqual(['now.getHours()']);
 });

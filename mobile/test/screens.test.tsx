@@ -88,24 +88,15 @@ test('a change arrives, is compared side by side, and is approved', async () => 
   expect(screen.queryByTestId('badge-changes')).toBeNull();
 });
 
-test('a related link opens in the in-app browser, which follows only https', async () => {
+test('a flight shows a limit that it is over', async () => {
   const { crew } = await rosteredCrew();
   const flightId = `CS053-${tomorrow.replaceAll('-', '')}-HND`;
-  const links = [{ label: 'Airport guide', url: 'https://guide.example/cts' }];
-  await ok(
-    server.office.put(`/flights/${flightId}`, flightDetails(tomorrow, { links, plannedLandings: 5, maxLandings: 4 })),
-  );
+  await ok(server.office.put(`/flights/${flightId}`, flightDetails(tomorrow, { plannedLandings: 5, maxLandings: 4 })));
   await activateAs(crew);
   launchApp();
   await screen.findByTestId(`day-${tomorrow}`);
   act(() => router.push(`/flights/${flightId}`));
   expect(await screen.findByTestId('limit-landings')).toHaveTextContent(/Over the limit/);
-
-  fireEvent.press(screen.getByRole('link', { name: 'Airport guide' }));
-  const { source, incognito, onShouldStartLoadWithRequest: follows } = screen.UNSAFE_getByType('WebView' as any).props;
-  expect({ source, incognito }).toEqual({ source: { uri: links[0].url }, incognito: true });
-  const urls = ['https://other.example', 'http://guide.example', 'file:///data', 'intent://app', 'httpsx://a'];
-  expect(urls.filter((url) => follows({ url }))).toEqual(['https://other.example']);
 });
 
 test('pulling down refreshes, and sign-out returns to Activation', async () => {

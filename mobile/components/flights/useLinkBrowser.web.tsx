@@ -1,5 +1,2 @@
 /** Most sites refuse to be framed, so on the web a link opens in a tab of its own. */
-export const useLinkBrowser = (url: string) => ({
-  open: () => void window.open(url, '_blank', 'noopener,noreferrer'),
-  browser: null,
-});
+export const useLinkBrowser = (url: string) => () => void window.open(url, '_blank', 'noopener,noreferrer');

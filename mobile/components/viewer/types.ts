@@ -5,3 +5,8 @@ export interface PdfViewProps {
   label: string;
   onFailure(cause?: unknown): void;
 }
+
+export interface LinkBrowserProps {
+  url: string;
+  onClose(): void;
+}

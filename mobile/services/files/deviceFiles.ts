@@ -3,8 +3,8 @@ import { Image } from 'expo-image';
 import { EXPORTS, type DeviceFiles } from './types';
 
 const DOWNLOADS = 'attachments';
-/** Where the two pickers leave their copies, and iOS the bodies of uploads. */
-const COPIES = ['DocumentPicker', 'ImagePicker', 'uploads'];
+/** Where the two pickers and the HEIC converter leave their copies, and iOS the bodies of uploads. */
+const COPIES = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'uploads'];
 
 export const deviceFiles: DeviceFiles = {
   sizeOf: ({ uri }) => new File(uri).size,

@@ -6,7 +6,7 @@ import { jsonOf, type Api } from '../api';
 import { deviceFiles } from './deviceFiles';
 
 /** 20 MB can take minutes on a hotel's line, so a transfer fails only once nothing has moved for this long. */
-const STALL_MS = 30_000;
+export const STALL_MS = 30_000;
 
 export const uploadAttachment = (api: Api, file: PickedFile, onProgress: (fraction: number) => void) =>
   api.exchange(STALL_MS, async ({ headers, signal, moved, refusal }) => {

@@ -20,6 +20,12 @@ jest.mock('expo-file-system', () => {
     write(content: Uint8Array) {
       disk.set(this.uri, Buffer.from(content));
     }
+    open() {
+      return {
+        readBytes: (length: number) => new Uint8Array(disk.get(this.uri)!.subarray(0, length)),
+        close: jest.fn(),
+      };
+    }
     async base64() {
       return disk.get(this.uri)!.toString('base64');
     }
@@ -49,7 +55,14 @@ jest.mock('expo-file-system', () => {
       this.inside.forEach((uri) => disk.delete(uri));
     }
   }
-  return { disk, File, Directory, Paths: { cache: 'file:///cache' }, UploadType: { MULTIPART: 1 } };
+  return {
+    disk,
+    File,
+    Directory,
+    Paths: { cache: 'file:///cache' },
+    UploadType: { MULTIPART: 1 },
+    FileMode: { ReadOnly: 'r' },
+  };
 });
 
 jest.mock('expo-image', () => ({
@@ -58,6 +71,27 @@ jest.mock('expo-image', () => ({
     clearMemoryCache: jest.fn(),
   }),
 }));
+
+jest.mock('expo-image-manipulator', () => {
+  const { disk } = require('expo-file-system');
+  const codec = {
+    decode: jest.fn(async () => undefined),
+    encode: jest.fn(() => Buffer.from('ffd8ffe000104a46494600ffd9', 'hex')),
+  };
+  const release = jest.fn();
+  async function saveAsync({ format }: { format: string }) {
+    const uri = `file:///cache/ImageManipulator/${disk.size}.${format}`;
+    disk.set(uri, codec.encode());
+    return { uri };
+  }
+  const renderAsync = () => codec.decode().then(() => ({ saveAsync, release }));
+  return {
+    codec,
+    release,
+    SaveFormat: { JPEG: 'jpeg' },
+    ImageManipulator: { manipulate: () => ({ renderAsync, release }) },
+  };
+});
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
