@@ -49,7 +49,11 @@ export const travels = (job: Leg) => job.flightId !== null || goesElsewhere(job)
 
 /** Where legs of one date would share a generated id, the first that goes somewhere keeps it. The rest get a count. */
 export function withOwnFlightIds<Day extends { jobs: Leg[] }>(days: Day[]): Day[] {
-  const legs = days.flatMap(({ jobs }) => jobs).filter((job) => job.flightId && !givenFlightId(job));
+  const flights = days.flatMap(({ jobs }) => jobs).filter((job) => job.flightId);
+  const ids = flights.map(({ flightId }) => String(flightId));
+  if (ids.every((id, index) => PLAIN_NUMBER.test(id) && ids.indexOf(id) === index)) return days;
+
+  const legs = flights.filter((job) => !givenFlightId(job));
   const uses = new Map<string, number>();
   const ownIds = new Map<Leg, string>();
   for (const leg of legs.sort((a, b) => Number(goesElsewhere(b)) - Number(goesElsewhere(a)))) {

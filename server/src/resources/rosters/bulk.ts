@@ -5,7 +5,7 @@ import PQueue from 'p-queue';
 import { onlyItem } from '../../platform/database/batches';
 import type { Database } from '../../platform/database/database';
 import { ApiError } from '../../platform/errors';
-import { previewRoster, publishRosters } from './publish';
+import { checkRosters, previewRoster, publishRosters } from './publish';
 
 /** Enough to share the cost of a commit, and few enough that an approval does not wait long for its turn. */
 const PEOPLE_PER_COMMIT = 16;
@@ -40,12 +40,13 @@ function refusalIn(error: unknown) {
 export function createPublisher(database: Database) {
   const commits = new PQueue({ concurrency: COMMITS_AT_ONCE });
 
-  /** A refusal undoes a group's transaction, and then each of its rosters gets one of its own. */
+  /** A refusal stores nothing of its group, and then each of the group's rosters is tried alone. */
   async function publish(groups: PersonRosterInput[][]): Promise<PersonRosterResult[]> {
     const results: PersonRosterResult[] = [];
     for (const group of groups) {
       try {
-        results.push(...(await commits.add(() => database.transact((trx) => publishRosters(trx, group)))));
+        const checked = await checkRosters(database.db, group);
+        results.push(...(await commits.add(() => database.transact((trx) => publishRosters(trx, checked)))));
       } catch (thrown) {
         const error = refusalIn(thrown);
         if (group.length === 1) results.push({ accountId: onlyItem(group).accountId, error });

@@ -1,9 +1,10 @@
 // One person's roster is a list of one. A list is read and written in a few statements, and names nobody twice.
 import type { RosterInput, RosterOutcome, RosterPreview } from '@crewsched/core';
 import type { PersonRosterInput } from '@crewsched/core/contract';
+import { setImmediate } from 'node:timers/promises';
 import { onlyItem } from '../../platform/database/batches';
 import type { Queries, Trx } from '../../platform/database/database';
-import { readPlaces } from '../../platform/places/directory';
+import { readPlaces, type FindPlace } from '../../platform/places/directory';
 import { getPeople, lockPeople, type WithPerson } from '../accounts/people';
 import { raiseAlert } from '../push/alerts';
 import { issueChange } from './changes/issue';
@@ -17,27 +18,38 @@ import { readStates } from './state';
 import { noteSent, replaceDaysOfEach } from './store';
 import { noteOffsetsWritten } from './zone-version';
 
+type CheckedRoster = WithPerson<PersonRosterInput> & { sent: PlainDay[]; findPlace: FindPlace };
+
 function newFlightKeys({ approved, pending }: RosterState, sent: PlainDay[]): string[] {
   const held = approved.concat(pending.flatMap(({ before, after }) => [...before, ...after]));
   const known = new Set(held.flatMap(flightKeysOf));
   return sent.flatMap(flightKeysOf).filter((key) => !known.has(key));
 }
 
+/** This needs no lock, so a list can be checked while another is being committed, with reads served in between. */
+export async function checkRosters(db: Queries, rosters: PersonRosterInput[]): Promise<CheckedRoster[]> {
+  const findPlace = await readPlaces(db);
+  const checked = [];
+  for (const roster of await getPeople(db, rosters)) {
+    if (checked.length > 0) await setImmediate();
+    checked.push({ ...roster, findPlace, sent: readRoster(roster, roster.person.id, findPlace) });
+  }
+  return checked;
+}
+
 async function makePlans(
   db: Queries,
-  rosters: WithPerson<PersonRosterInput>[],
+  rosters: CheckedRoster[],
   now: number,
   holdFlights?: (keys: string[]) => Promise<void>,
 ) {
-  const findPlace = await readPlaces(db);
-  const checked = rosters.map((roster) => ({ ...roster, sent: readRoster(roster, roster.person.id, findPlace) }));
-  const sends = await readStates(db, checked);
+  const sends = await readStates(db, rosters);
   await holdFlights?.(sends.flatMap(({ state, sent }) => newFlightKeys(state, sent)));
   const news = await readFlightNews(
     db,
     sends.flatMap(({ sent }) => sent),
   );
-  return sends.map(({ person, state, sent, ...roster }) => {
+  return sends.map(({ person, state, sent, findPlace, ...roster }) => {
     const days = deriveDays(person, sent, findPlace, news);
     return { person, roster, days, state, plan: planRoster(state, roster, days, now) };
   });
@@ -84,7 +96,7 @@ async function storeChanges(trx: Trx, accountId: string, plan: RosterPlan, roste
   return changeId;
 }
 
-export async function publishRosters(trx: Trx, rosters: PersonRosterInput[]) {
+export async function publishRosters(trx: Trx, rosters: CheckedRoster[]) {
   const plans = await makePlans(trx, await lockPeople(trx, rosters), trx.now, (keys) => lockNewFlights(trx, keys));
   await storeDirect(trx, plans);
   const outcomes: (RosterOutcome & { accountId: string })[] = [];
@@ -113,12 +125,13 @@ const previewOf = (state: RosterState, plan: RosterPlan): RosterPreview => ({
 });
 
 export async function publishRoster(trx: Trx, accountId: string, roster: RosterInput): Promise<RosterOutcome> {
-  const { accountId: _accountId, ...outcome } = onlyItem(await publishRosters(trx, [{ ...roster, accountId }]));
+  const checked = await checkRosters(trx, [{ ...roster, accountId }]);
+  const { accountId: _accountId, ...outcome } = onlyItem(await publishRosters(trx, checked));
   return outcome;
 }
 
 /** It takes no lock, so give it a snapshot. */
 export async function previewRoster(db: Queries, roster: PersonRosterInput, now: number): Promise<RosterPreview> {
-  const { state, plan } = onlyItem(await makePlans(db, await getPeople(db, [roster]), now));
+  const { state, plan } = onlyItem(await makePlans(db, await checkRosters(db, [roster]), now));
   return previewOf(state, plan);
 }
