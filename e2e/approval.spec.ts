@@ -71,6 +71,11 @@ const cutLineDuringApproval = (page: Page, { arrives }: { arrives: boolean }) =>
     { times: 1 },
   );
 
+function answerBusy(page: Page, times: number) {
+  const json = { code: 'BUSY', message: 'The server is busy. Try again shortly', retryAfterSec: 5 };
+  return page.route(/approve$/, (route) => route.fulfill({ status: 503, json }), { times });
+}
+
 test('the sheet restates the new report, a double tap sends once, and the password is kept nowhere', async ({
   page,
   launch,
@@ -156,8 +161,7 @@ test('a busy server costs no try, and reads "Not approved" only once the attempt
   changeId,
 }) => {
   await launch(`/changes/${changeId}`);
-  const json = { code: 'BUSY', message: 'The server is busy. Try again shortly', retryAfterSec: 5 };
-  await page.route(/approve$/, (route) => route.fulfill({ status: 503, json }), { times: 3 });
+  await answerBusy(page, 3);
   const closing = await holdReplies(page, /close-attempt$/);
   const sent = page.waitForRequest(/approve$/);
   await approveWith(page, PASSWORD);
