@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { followMirrors } from '@/services/mirrors/followMirrors';
+import { applySettledChange } from '@/services/queries/changes';
 import { DEVICE_KEY, registerDevice } from '@/services/queries/device';
 import { signOut } from '@/services/session/account';
 import { chooseLanguage, usePreferences } from '@/stores/preferences';
@@ -116,8 +117,8 @@ test("a push's count stays on the icon until the server has spoken, and clearing
     identifier: 'again',
     content: { data: { type: 'schedule_change', targetId: changeId } },
   });
-  await desk.approve(changeId);
-  await syncAndSave();
+  // The approval's reply is enough, since no sync may get through after it.
+  await applySettledChange(currentSession(), await ok(desk.approve(changeId)));
   await nativeCallsDone();
   stop();
   expect(notifications.shown.delete('chat')).toBe(true);
