@@ -329,6 +329,16 @@ describe('crew', () => {
     expect(await everybody()).toMatchObject([{ displayName: name }]);
   });
 
+  test('what is passed over is named, and an employee number loses an export\'s ".0"', async () => {
+    const content = `A1,1,Abe,HND,hunter22\r\n${list('C1001,104582.0,Sato,HND,', '合計,1名')}`;
+    expect(await run('crew', 'load', saved(content))).toMatchObject({
+      out: 'Loaded 1 person.',
+      remarks:
+        'Line 1 is passed over since it is above the header.\nLine 4 is passed over as a footnote or total: "合計 1名"',
+    });
+    expect(await everybody()).toMatchObject([{ employeeNo: '104582' }]);
+  });
+
   test('a dry run prints no password, and stores nothing', async () => {
     const { out } = await run('crew', 'load', saved(list('C1001,1,Sato,HND,hunter22')), '--dry-run');
     expect(out).toMatch(/^C1001 \| 1 \| Sato \| HND \| password\n/);
@@ -339,6 +349,8 @@ describe('crew', () => {
     [list('C1001,1,Sato,HND,', 'ｃ１００１,2,Ono,HND,'), /line 3: account "c1001" is also on line 2/],
     [list('C1001,1,Sato,HND,', 'C1002,2,Ono,Haneda,'), /line 3: base "Haneda" is not a known airport/],
     [list('C1001,1,Sato,HND,hunter22 '), /line 2: password starts or ends with a space(?!.*hunter)/],
+    [list('C1001,1.05E+05,Sato,HND,'), /line 2: employee_no .* is a spreadsheet number/],
+    [Buffer.from(list('C1001,1,René Roy,HND,'), 'latin1'), /line 2: name has lost characters/],
     [Buffer.from(list('C1001,1,Renée Roy,HND,'), 'latin1'), /line 2: name .* lost characters/],
   ])('a faulty list stores nobody (%#)', async (content, cause) => {
     expect((await run('crew', 'load', saved(content))).error).toMatch(cause);

@@ -22,6 +22,7 @@ describe('a file saved another way gives the same days', () => {
     ],
     ['bars', CLEAN.replaceAll(',', '|')],
     ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
+    ['doubled Windows line ends', CLEAN.replaceAll('\n', '\r\r\n')],
     ['every cell quoted', CLEAN.replace(/[^,\n]+/g, '"$&"')],
     ['full-width throughout', CLEAN.replace(/[!-~]/g, (char) => String.fromCharCode(char.charCodeAt(0) + 0xfee0))],
     ['a title that says when it was printed', `sep=,\nRoster,Printed 2030-01-25 10:00 JST\n\n${CLEAN}`],
@@ -152,6 +153,8 @@ describe('duties', () => {
     ['a long flight pasted twice', [NEW_YORK, NEW_YORK], /line 3: repeats the job on line 2/],
     ['a flight with no arrival', ['C1001,2030-02-04,DOM,09:00,CS053,HND,10:00'], /CS053 has no "to" or "end"/],
     ['two flights in one cell', [OUT.replace('CS053', 'CS053/054')], /is not one flight number/],
+    ['a word after a flight', [OUT.replace('CS053', 'CS053 DH')], /is not one flight number/],
+    ['a word before one', [OUT.replace('CS053', 'DH CS053')], /is not one flight number/],
     ['two duties on one date', [OUT, 'C1001,2030-02-04,OFF'], /line 3: this duty and the one on line 2/],
     [
       'overlapping duties',

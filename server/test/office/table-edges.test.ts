@@ -54,7 +54,7 @@ describe('under the table', () => {
     'Total: 1 row',
   ])('%s is passed over', async (text) => {
     const { rows, footer } = await parseTable(lines(HEADER, ROW, '', text), ROSTER_TABLE);
-    expect([rows.map(({ line }) => line), footer.map(({ line }) => line)]).toEqual([[2], [4]]);
+    expect([[...rows].map(({ line }) => line), footer.map(({ line }) => line)]).toEqual([[2], [4]]);
   });
 
   const TABLES: Record<string, [TableShape<string>, string]> = {
@@ -65,6 +65,8 @@ describe('under the table', () => {
   };
   test.each([
     ['roster', 'C9999'],
+    ['roster', 'Source'],
+    ['roster', '*CA1001 2030-02-05 OFF'],
     ['roster', 'C1001 2030-02-05 OFF'],
     ['roster', 'C1001;2030-02-05;OFF'],
     ['roster', '*C1001,2030-02-05,OFF'],

@@ -1,10 +1,16 @@
 // Many people's rosters, in as few calls as the server's limits on a body allow.
 import { groupBy, sum, type DutyDay } from '@crewsched/core';
-import type { PersonDays, PersonRange, PersonRosterInput, PersonRosterResult } from '@crewsched/core/contract';
+import {
+  MAX_ROSTERS_PER_CALL,
+  type PersonDays,
+  type PersonRange,
+  type PersonRosterInput,
+  type PersonRosterResult,
+} from '@crewsched/core/contract';
 import { inBatches } from './batches';
 import type { Client } from './client';
 
-const ENTRIES = { most: 200, sizeOf: () => 1 };
+export const ENTRIES = { most: MAX_ROSTERS_PER_CALL, sizeOf: () => 1 };
 const LIST_ITEMS = {
   most: 10_000,
   sizeOf: ({ days }: PersonRosterInput) => 1 + days.length + sum(days.map(({ jobs }) => jobs.length)),

@@ -1,7 +1,7 @@
 // A whole file's rosters, from when they are checked until they are sent.
-import { daysBetween, sum } from '@crewsched/core';
+import { daysBetween } from '@crewsched/core';
+import { setImmediate } from 'node:timers/promises';
 import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
-import { inBatches } from './batches';
 import { remark } from './output';
 import { datingWith, type RowDating } from './range-edges';
 import type { PersonRoster } from './readers/person-roster';
@@ -11,21 +11,22 @@ import { ROSTER_TABLE } from './readers/roster-columns';
 import type { ServerLists } from './readers/roster-rows';
 import { readTableFile } from './table-file';
 
-export interface RosterBatch {
-  people: number;
-  open(): PersonRoster[];
+export interface CheckedRoster {
+  /** How many dates its range holds. */
+  dates: number;
+  open(): PersonRoster;
 }
 
-/** A month for about 50 people, which keeps each call and its reply small. */
-const BATCH_LIMITS = [
-  { most: 200, sizeOf: () => 1 },
-  { most: 1600, sizeOf: ({ from, to }: PersonRoster) => daysBetween(from, to) + 1 },
-];
+/** Each result holds on to a whole chunk. */
+const PACKING = { level: constants.Z_BEST_SPEED, chunkSize: 2048 };
 
-/** As objects, a month for 10,000 people takes hundreds of megabytes. Compressed, it takes about ten. */
-function packed(rosters: PersonRoster[]): RosterBatch {
-  const bytes = deflateRawSync(JSON.stringify(rosters), { level: constants.Z_BEST_SPEED });
-  return { people: rosters.length, open: () => JSON.parse(inflateRawSync(bytes).toString()) as PersonRoster[] };
+/** As objects, a month for 10,000 people takes hundreds of megabytes. Compressed, it takes about twenty. */
+function packed(roster: PersonRoster): CheckedRoster {
+  const bytes = deflateRawSync(JSON.stringify(roster), PACKING);
+  return {
+    dates: daysBetween(roster.from, roster.to) + 1,
+    open: () => JSON.parse(inflateRawSync(bytes).toString()) as PersonRoster,
+  };
 }
 
 export async function checkRosterFile(
@@ -37,11 +38,13 @@ export async function checkRosterFile(
   for (const { heading, column } of table.lookalikes) {
     remark(`If ${quote(heading)} is the ${column} that crew should see, call it "${column}".`);
   }
-  const batches: RosterBatch[] = [];
+  const rosters: CheckedRoster[] = [];
   let dating: RowDating = { times: options.times, countsBack: false, leavesRowDates: false };
-  for (const rosters of inBatches(readRosters(table, options, airline), BATCH_LIMITS)) {
-    dating = rosters.reduce(datingWith, dating);
-    batches.push(packed(rosters));
+  for (const roster of readRosters(table, options, airline)) {
+    dating = datingWith(dating, roster);
+    rosters.push(packed(roster));
+    // Or a connection that the server closes meanwhile would go unnoticed, and be used for the first call.
+    await setImmediate();
   }
-  return { batches, dating, people: sum(batches.map(({ people }) => people)) };
+  return { rosters, dating };
 }

@@ -8,8 +8,9 @@ import {
 } from '@crewsched/core';
 import { RosterInput as RosterSchema, type PersonRosterResult } from '@crewsched/core/contract';
 import { placeFinder } from '../../platform/places/directory';
-import { readSentRosters, sendRosters } from './bulk-calls';
-import { checkRosterFile, type RosterBatch } from './checked-rosters';
+import { inBatches } from './batches';
+import { ENTRIES, readSentRosters, sendRosters } from './bulk-calls';
+import { checkRosterFile, type CheckedRoster } from './checked-rosters';
 import type { Client } from './client';
 import { counted, forEachWithProgress, print } from './output';
 import { ZONE_MODE, describePreview } from './preview';
@@ -26,6 +27,8 @@ export interface ImportOptions
   dryRun?: boolean;
 }
 
+/** A month for about 50 people, which keeps each call and its reply small. */
+const BATCH = { most: 1600, sizeOf: ({ dates }: CheckedRoster) => dates };
 /** The command makes one ready while the server stores the other. */
 const BATCHES_AT_ONCE = 2;
 
@@ -60,7 +63,7 @@ export async function importRoster(office: Client, file: string, options: Import
     office.get<CodeDefinition[]>('/codes'),
     office.get<PlaceInput[]>('/places').then(placeFinder),
   ]);
-  const { batches, dating, people } = await checkRosterFile(file, options, { crew, codes, findPlace });
+  const { rosters: checked, dating } = await checkRosterFile(file, options, { crew, codes, findPlace });
 
   const totals = { people: 0, published: 0, changes: 0, superseded: 0 };
   const refusals: string[] = [];
@@ -87,8 +90,8 @@ export async function importRoster(office: Client, file: string, options: Import
     return [`${id} ${displayName}, ${from} to ${to}`, ...(lines.length > 0 ? lines : ['  Nothing new.']), ''];
   }
 
-  async function send(batch: RosterBatch): Promise<string[]> {
-    const rosters = batch.open();
+  async function send(batch: CheckedRoster[]): Promise<string[]> {
+    const rosters = batch.map(({ open }) => open());
     const storedDaysOf = await readSentRosters(office, rosters.flatMap(rangesToRead));
     const requests = rosters.flatMap((roster) => {
       const stored = storedDaysOf(roster.person.id);
@@ -100,9 +103,10 @@ export async function importRoster(office: Client, file: string, options: Import
   }
 
   if (options.dryRun) print(`Dates are JST, and times are ${ZONE_MODE[options.times]}, as the app would show them.\n`);
-  const pace = { atOnce: BATCHES_AT_ONCE, sizeOf: (batch: RosterBatch) => batch.people };
+  const batches = [...inBatches(checked, [BATCH, ENTRIES])];
+  const pace = { atOnce: BATCHES_AT_ONCE, sizeOf: (batch: CheckedRoster[]) => batch.length };
   await forEachWithProgress(options.dryRun ? 'Previewed' : 'Sent', batches, send, pace).catch((error: Error) => {
-    const stopped = `Stopped after ${totals.people} of ${counted(people, 'person', 'people')}. It is safe to run the same command again.`;
+    const stopped = `Stopped after ${totals.people} of ${counted(checked.length, 'person', 'people')}. It is safe to run the same command again.`;
     throw new Refusal([...refusals, error.message, stopped].join('\n'), { cause: error });
   });
   const summary = `${counted(totals.people, 'person', 'people')}: ${counted(totals.published, 'day')} published, ${counted(totals.changes, 'change')} to approve, ${totals.superseded} superseded.`;

@@ -55,6 +55,14 @@ function readName(saved: string): string {
   return readWith(CrewSchema.shape.displayName, name);
 }
 
+/** An export that takes it for a number writes 104582.0, or 1.05E+05. */
+function readEmployeeNo(text: string): string {
+  if (/^\d[.,]\d+e\+\d+$/i.test(text)) {
+    throw new Refusal('is a spreadsheet number. Format the column as text, and type it again');
+  }
+  return readWith(CrewSchema.shape.employeeNo, text.replace(/^(\d+)\.0$/, '$1'));
+}
+
 function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace, hasRoles: boolean): CrewEntry {
   const need = requiredCellReader(row);
   const role = cellReader(row)('role', (text) => readWith(Role, text));
@@ -62,7 +70,7 @@ function readEntry(row: TableRow<CrewColumn>, findPlace: FindPlace, hasRoles: bo
     line: row.line,
     accountId: need('account', (text) => readWith(Id, text)),
     input: {
-      employeeNo: need('employee_no', (text) => readWith(CrewSchema.shape.employeeNo, text)),
+      employeeNo: need('employee_no', readEmployeeNo),
       displayName: need('name', () => readName(row.cell('name'))),
       baseAirport: need('base', (text) => readPlace(text, findPlace).code),
       baseFrom: cellReader(row)('base_from', readLoneDate),

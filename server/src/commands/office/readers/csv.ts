@@ -6,6 +6,8 @@ import { Refusal } from './problems';
 
 const SEPARATORS = [',', ';', '\t', '|', '，'];
 const LINES_SEARCHED_FOR_HEADER = 100;
+const LINE_FEED = 10;
+const CARRIAGE_RETURN = 13;
 
 // The encodings that offices save in. Given all that it knows, the library takes half-width katakana for EUC-JP.
 Encoding.orders.splice(0, Infinity, 'UTF8', 'SJIS', 'UTF16');
@@ -17,43 +19,54 @@ function separatorOf(lines: string[], isColumnName: (cell: string) => boolean) {
   return SEPARATORS.reduce((best, separator) => (score(separator) > score(best) ? separator : best));
 }
 
-/** The most cells that the text can hold. */
-function checkSize(text: string, separator: string): number {
-  let rows = 0;
-  let cells = 0;
-  let rowStart = 0;
-  for (let index = 0; index < text.length; index++) {
-    if (text[index] === separator) cells++;
-    else if (text[index] === '\n') {
-      rows++;
-      rowStart = index;
-    }
-    if (index - rowStart > MAX_ROW_LENGTH)
-      throw new Refusal(`line ${rows + 1}: is over ${MAX_ROW_LENGTH} characters long`);
-  }
-  if (rows > MAX_ROWS || cells > MAX_CELLS) {
-    throw new Refusal(`The file has over ${MAX_ROWS} rows or ${MAX_CELLS} cells. Split it by person.`);
-  }
-  return cells + rows + 1;
+/** Turns every kind of line end into a line feed, in place. */
+function withLineFeeds(utf8: Buffer): Buffer {
+  let length = 0;
+  let previous = 0;
+  utf8.forEach((byte) => {
+    const isLineEnd = byte === CARRIAGE_RETURN || byte === LINE_FEED;
+    if (!isLineEnd || previous !== CARRIAGE_RETURN) utf8[length++] = isLineEnd ? LINE_FEED : byte;
+    previous = byte;
+  });
+  return utf8.subarray(0, length);
 }
 
-/** Even in a column that is not used: one can be enough for UTF-8 to be read as Shift_JIS, which garbles the rest. */
-function refuseControlCharacters(text: string) {
-  const found = CONTROL_CHARACTER.exec(text);
-  if (!found) return;
-  const line = text.slice(0, found.index).split('\n').length;
-  throw new Refusal(`line ${line}: ${controlCharacterCause(found[0])}`);
+/** Gives the most rows and cells that the lines can hold. */
+function checkLines(lines: Iterable<string>, separator: string) {
+  let line = 0;
+  let cells = 0;
+  for (const text of lines) {
+    line++;
+    if (text.length > MAX_ROW_LENGTH) throw new Refusal(`line ${line}: is over ${MAX_ROW_LENGTH} characters long`);
+    // Even in a column that is not used: one can be enough for UTF-8 to be read as Shift_JIS, which garbles the rest.
+    const control = CONTROL_CHARACTER.exec(text);
+    if (control) throw new Refusal(`line ${line}: ${controlCharacterCause(control[0])}`);
+    cells += text.split(separator).length;
+    if (line > MAX_ROWS || cells > MAX_CELLS) {
+      throw new Refusal(`The file has over ${MAX_ROWS} rows or ${MAX_CELLS} cells. Split it by person.`);
+    }
+  }
+  return { rows: line, cells };
+}
+
+/** One at a time, since a large file as one string, and each copy of it, would take twice its size. */
+function* linesOf(utf8: Buffer, most = Infinity): Generator<string> {
+  for (let start = 0; start < utf8.length && most-- > 0;) {
+    const found = utf8.indexOf(LINE_FEED, start);
+    const end = found < 0 ? utf8.length : found;
+    yield utf8.toString('utf8', start, end);
+    start = end + 1;
+  }
 }
 
 export function readCsv(bytes: Uint8Array, isColumnName: (cell: string) => boolean): Grid {
-  const text = Encoding.convert(bytes, { to: 'UNICODE', type: 'string' }).replace(/\r+\n?/g, '\n');
-  const delimiter = separatorOf(text.split('\n', LINES_SEARCHED_FOR_HEADER), isColumnName);
-  const grid = new Grid(checkSize(text, delimiter));
-  refuseControlCharacters(text);
+  const utf8 = withLineFeeds(Buffer.from(Encoding.convert(bytes, { to: 'UTF8', type: 'arraybuffer' })));
+  const delimiter = separatorOf([...linesOf(utf8, LINES_SEARCHED_FOR_HEADER)], isColumnName);
+  const grid = new Grid(checkLines(linesOf(utf8), delimiter));
 
   let line = 1;
   try {
-    parse(text, {
+    parse(utf8, {
       delimiter,
       record_delimiter: '\n',
       bom: true,

@@ -12,6 +12,8 @@ export interface FlightOrTrain {
 
 const NUMBER = /^[A-Z-]*\d[A-Z0-9-]*$/;
 const TWO_NUMBERS = /\d\d\D+\d\d|\d\W*[A-Z]{2}\W*\d/i;
+/** The word in "CS671 DH" or "DH CS671" would otherwise become part of the number, and lose its meaning. */
+const STRAY_WORD = /\d [A-Z]{2}|^[A-Z]{2,} [A-Z]{2}/i;
 const WORDS_THEN_NUMBER = /^\p{L}[\p{L} ・'-]*(\d{1,4} ?号?)?$/u;
 /** More than a carrier's code, or "TBD". */
 const WORD = /[a-z]{4}|[^ -~便]{2}/i;
@@ -20,7 +22,8 @@ export function readFlightOrTrain(tidied: string): FlightOrTrain {
   const checked = (text: string) => readWith(JobInput.shape.flightNo.unwrap().unwrap(), text);
   const compact = normalizeIdentifier(tidied).replace(/ |便$/g, '');
   return {
-    number: NUMBER.test(compact) && !TWO_NUMBERS.test(tidied) ? checked(compact) : undefined,
+    number:
+      NUMBER.test(compact) && !TWO_NUMBERS.test(tidied) && !STRAY_WORD.test(tidied) ? checked(compact) : undefined,
     name: WORDS_THEN_NUMBER.test(tidied) && WORD.test(tidied) ? checked(tidied) : undefined,
   };
 }

@@ -6,9 +6,10 @@ const TOTAL = /^[[(【]?(?:(?:grand |sub-?)?totals?\b(?: [a-z]+){0,2}|総?合 ?�
 /** Not days or months, which an hour limit's row holds. */
 const FIGURE = /^(-|\(?\d[\d,.]*(:\d\d){0,2} ?(h|hrs?|hours?|rows?|records?|people|crew|[名人件行便]|時間)?\)?)?$/i;
 
-const MARKED = /^([※*#†■●◆★・]|\(?注).*\p{L}{2}/u;
+/** Words must follow, since "*SBY" may be a code. */
+const MARKED = /^([※*#†■●◆★・]|\(?注).*([a-z]{2}|[^ -~]{2})/;
 const OPENING_WORDS =
-  /^((notes?|n\.b|remarks?|source|printed|generated|exported|created|prepared|issued|(last )?updated|as of|(all )?times|end of|page \d+)\b|備考|出典|出力|作成|印刷|発行|更新|以上)/i;
+  /^((notes?|n\.b|remarks?|source|printed|generated|exported|created|prepared|issued|(last )?updated|as of|(all )?times|end of)[.: ]|page \d|(備考|出典|出力|作成|印刷|発行|更新)[日者: ]|以上$)/i;
 const SENTENCE = /^\p{L}[\p{L},']*( [\p{L},']+){3,}\.$|^[^ -~].*(。|です|ます|ください)$/u;
 const RULE = /^[`=_~*-]{3,}$/;
 

@@ -5,6 +5,7 @@ import { cellReader, isDitto, readWith, tidy, yesOrNo } from './cells';
 import type { TableRow } from './grid';
 import { Refusal } from './problems';
 import type { RosterColumn } from './roster-columns';
+import type { Table } from './table';
 
 /** Shift_JIS saves a character that it lacks as "?", and reads the ô of a Western file as a kanji. */
 const GARBLED_NAME = /\?|[A-Za-z][\p{Script=Han}\uFF61-\uFF9F][a-z]/u;
@@ -31,26 +32,24 @@ function readPhone(written: string): string {
   return readWith(LodgingInput.shape.phone.unwrap().unwrap(), written.replace(/^'/, ''));
 }
 
-type Row = TableRow<RosterColumn>;
-
-/** What each ditto mark in the column stands for. */
-function dittosIn(rows: Row[], column: RosterColumn) {
-  const repeated = new Map<Row, string | undefined>();
+/** What each ditto mark in the column stands for, by line. */
+function dittosIn({ headings, rows }: Table<RosterColumn>, column: RosterColumn) {
+  const repeated = new Map<number, string | undefined>();
   let above: string | undefined;
-  for (const row of rows) {
+  for (const row of column in headings ? rows : []) {
     const hasDitto = cellReader(row)(column, isDitto);
-    if (hasDitto) repeated.set(row, above);
+    if (hasDitto) repeated.set(row.line, above);
     else above = hasDitto === undefined ? undefined : row.cell(column);
   }
   return repeated;
 }
 
-export function createTextReaders(rows: Row[]) {
+export function createTextReaders(table: Table<RosterColumn>) {
   function textColumn(column: RosterColumn, read: (written: string) => string | undefined) {
-    const repeated = dittosIn(rows, column);
-    return (row: Row) =>
+    const repeated = dittosIn(table, column);
+    return (row: TableRow<RosterColumn>) =>
       cellReader(row)(column, (tidied) => {
-        const written = isDitto(tidied) ? repeated.get(row) : row.cell(column);
+        const written = isDitto(tidied) ? repeated.get(row.line) : row.cell(column);
         if (written === undefined) throw new Refusal('has nothing above it to repeat');
         return read(written.trim().replace(/^="(.*)"$/s, '$1'));
       });

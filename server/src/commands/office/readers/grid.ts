@@ -1,3 +1,5 @@
+import { CompactList } from './compact-list';
+
 export const MEGABYTE = 1024 * 1024;
 
 // A month for 10,000 crew is about 600,000 rows and 40 MB as CSV.
@@ -14,34 +16,35 @@ export interface GridRow {
 }
 
 export interface TableRow<Column extends string> {
-  readonly line: number;
+  line: number;
   /** The cell as it was saved. It is empty if the file lacks the column. */
   cell(column: Column): string;
 }
 
-/** The rows of a CSV file or a sheet. A roster repeats a few texts millions of times, so each is kept only once. */
+/** Each row is made when it is asked for, since a million of them would take more memory than their cells. */
+export interface TableRows<Column extends string> extends Iterable<TableRow<Column>> {
+  length: number;
+  at(index: number): TableRow<Column>;
+}
+
+/** The rows of a CSV file or a sheet. */
 export class Grid {
-  private readonly texts: string[] = [];
-  private readonly textNumbers = new Map<string, number>();
-  private readonly cells: Uint32Array;
-  private readonly lines: number[] = [];
+  length = 0;
+  private readonly cells: CompactList<string>;
+  private readonly lines: Uint32Array;
   /** Where each row begins among the cells, and then where the last one ends. */
-  private readonly bounds = [0];
+  private readonly bounds: Uint32Array;
 
-  constructor(private readonly maxCells: number) {
-    this.cells = new Uint32Array(maxCells);
-  }
-
-  get length() {
-    return this.lines.length;
+  constructor(capacity: { rows: number; cells: number }) {
+    this.cells = new CompactList(capacity.cells);
+    this.lines = new Uint32Array(capacity.rows);
+    this.bounds = new Uint32Array(capacity.rows + 1);
   }
 
   add({ line, cells }: GridRow) {
-    let end = this.bounds.at(-1) ?? 0;
-    if (end + cells.length > this.maxCells) throw new RangeError('The grid is full');
-    for (const text of cells) this.cells[end++] = this.textNumbers.get(text) ?? this.keep(text);
-    this.lines.push(line);
-    this.bounds.push(end);
+    for (const text of cells) this.cells.push(text);
+    this.lines[this.length++] = line;
+    this.bounds[this.length] = this.cells.length;
   }
 
   line(index: number): number {
@@ -52,9 +55,9 @@ export class Grid {
     return (this.bounds[index + 1] ?? 0) - (this.bounds[index] ?? 0);
   }
 
-  cell(index: number, position: number): string {
-    if (position >= this.width(index)) return '';
-    return this.texts[this.cells[(this.bounds[index] ?? 0) + position] ?? 0] ?? '';
+  cell(index: number, position: number | undefined): string {
+    if (position === undefined || position >= this.width(index)) return '';
+    return this.cells.at((this.bounds[index] ?? 0) + position) ?? '';
   }
 
   row(index: number): GridRow {
@@ -64,10 +67,5 @@ export class Grid {
 
   firstRows(count: number): GridRow[] {
     return Array.from({ length: Math.min(count, this.length) }, (_, index) => this.row(index));
-  }
-
-  private keep(text: string): number {
-    this.textNumbers.set(text, this.texts.length);
-    return this.texts.push(text) - 1;
   }
 }

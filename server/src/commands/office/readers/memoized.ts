@@ -1,5 +1,5 @@
 /** A month's file repeats the same few dates, times and codes many thousands of times. */
-export function memoized<Result>(read: (text: string) => Result) {
-  const results = new Map<string, Result>();
-  return (text: string) => results.get(text) ?? (results.set(text, read(text)).get(text) as Result);
+export function memoized<Result, Key = string>(read: (key: Key) => Result) {
+  const results = new Map<Key, Result>();
+  return (key: Key) => results.get(key) ?? (results.set(key, read(key)).get(key) as Result);
 }

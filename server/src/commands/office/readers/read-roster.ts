@@ -39,13 +39,10 @@ function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems
   }
   for (const { line, cells } of [...table.preamble, ...table.footer]) check(line, cells.join(' '));
   for (const column of TIME_COLUMNS) check(table.headerLine, table.headings[column] ?? '');
-  for (const row of table.headings.zone ? table.rows : []) {
-    const zone = tidy(row.cell('zone'));
+  for (const { line, cell } of table.headings.zone ? table.rows : []) {
+    const zone = tidy(cell('zone'));
     if (zone && !BASIS_WORDS[times].test(zone)) {
-      problems.add(
-        row.line,
-        `zone ${quote(zone)} is not ${times}. Set --times to local, utc or jst for the whole file`,
-      );
+      problems.add(line, `zone ${quote(zone)} is not ${times}. Set --times to local, utc or jst for the whole file`);
       break;
     }
   }

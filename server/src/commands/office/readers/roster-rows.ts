@@ -4,10 +4,11 @@ import { JobInput, DayInput } from '@crewsched/core/contract';
 import type { FindPlace } from '../../../platform/places/directory';
 import { accountFinder } from './accounts';
 import { cellReader, isDitto, readPlace, readWith, readYesNo, tidy } from './cells';
+import { CompactList } from './compact-list';
 import { readDate, settleDateOrder, type DateOrder } from './dates';
 import { flightNoOf, isTrain, readFlightOrTrain } from './flights';
 import { createTextReaders } from './free-text';
-import type { TableRow } from './grid';
+import type { TableRow, TableRows } from './grid';
 import { memoized } from './memoized';
 import { Refusal, inCell, type Problems } from './problems';
 import { TIME_COLUMNS, type RosterColumn, type TimeColumn } from './roster-columns';
@@ -39,10 +40,15 @@ function readUndefinedCode(text: string): string {
   return readWith(JobInput.shape.jobCode, text);
 }
 
-function createReaders(rows: Row[], airline: ServerLists, dateOrder: DateOrder | undefined, problems: Problems) {
+function createReaders(
+  table: Table<RosterColumn>,
+  airline: ServerLists,
+  dateOrder: DateOrder | undefined,
+  problems: Problems,
+) {
   const firstLines = new Map<string, number>();
   const writtenTimes = new Set<string>();
-  for (const row of rows) {
+  for (const row of table.rows) {
     for (const column of TIME_COLUMNS) writtenTimes.add(row.cell(column));
     const text = tidy(row.cell('date'));
     if (text && !isDitto(text) && !firstLines.has(text)) firstLines.set(text, row.line);
@@ -56,7 +62,7 @@ function createReaders(rows: Row[], airline: ServerLists, dateOrder: DateOrder |
   const exactCodes = new Set(airline.codes.map(({ code }) => code));
 
   return {
-    ...createTextReaders(rows),
+    ...createTextReaders(table),
     date,
     person: memoized((text) => {
       const person = findPerson(text);
@@ -132,15 +138,21 @@ function readRow(row: Row, readers: Readers, rowDate: string, dutyCode: string):
 }
 
 /** Reads a column in which a blank continues the row above. It gives undefined while the cell above stands refused. */
-function fillDownReader<Value>(column: RosterColumn, read: (text: string) => Value, problems: Problems) {
-  let above: { value?: Value } | undefined;
-  return (row: Row) => {
-    const { line } = row;
-    const text = tidy(row.cell(column));
-    if (text && !isDitto(text)) above = { value: problems.attempt(line, () => inCell(line, column, text, read)) };
-    else if (!above) problems.add(line, `${column} is blank, and there is no row above to continue`);
-    return (above ??= {}).value;
-  };
+function filledDown<Value>(
+  rows: TableRows<RosterColumn>,
+  column: RosterColumn,
+  read: (text: string) => Value,
+  problems: Problems,
+) {
+  const values = new CompactList<Value | undefined>(rows.length);
+  let above: Value | undefined;
+  for (const { line, cell } of rows) {
+    const text = tidy(cell(column));
+    if (text && !isDitto(text)) above = problems.attempt(line, () => inCell(line, column, text, read));
+    else if (values.length === 0) problems.add(line, `${column} is blank, and there is no row above to continue`);
+    values.push(above);
+  }
+  return values;
 }
 
 /** Each person's rows, in the file's order. They are read a person at a time, since they take far more memory than cells. */
@@ -150,20 +162,20 @@ export function* readRows(
   dateOrder: DateOrder | undefined,
   problems: Problems,
 ) {
-  const readers = createReaders(table.rows, airline, dateOrder, problems);
-  const people = table.rows.map(fillDownReader('account', readers.person, problems));
-  const dates = table.rows.map(fillDownReader('date', readers.date, problems));
-  const dutyCodes = table.rows.map(fillDownReader('duty', readers.code, problems));
+  const readers = createReaders(table, airline, dateOrder, problems);
+  const people = filledDown(table.rows, 'account', readers.person, problems);
+  const dates = filledDown(table.rows, 'date', readers.date, problems);
+  const dutyCodes = filledDown(table.rows, 'duty', readers.code, problems);
 
-  for (const [person, indexes] of groupBy(people.keys(), (index) => people[index])) {
+  for (const [person, indexes] of groupBy(Array(people.length).keys(), (index) => people.at(index))) {
     if (!person) continue;
     const rows: WrittenRow[] = [];
     const refusedDates = new Set<string>();
     for (const index of indexes) {
-      const row = table.rows[index];
-      const date = dates[index];
-      const dutyCode = dutyCodes[index];
-      if (!row || !date || !dutyCode) continue;
+      const row = table.rows.at(index);
+      const date = dates.at(index);
+      const dutyCode = dutyCodes.at(index);
+      if (!date || !dutyCode) continue;
       const written = problems.attempt(row.line, () => readRow(row, readers, date, dutyCode));
       if (written) rows.push(written);
       else refusedDates.add(date);

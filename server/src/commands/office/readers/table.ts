@@ -1,7 +1,7 @@
 // Finds the table in a CSV file or workbook, and names its cells by column.
 import { faultOfCell, tidy } from './cells';
 import { isFootnote, isTotal } from './footer';
-import { Grid, type GridRow, type TableRow } from './grid';
+import { Grid, type GridRow, type TableRow, type TableRows } from './grid';
 import { findHeader, type Header } from './header';
 import { headingReader, type ColumnNames } from './headings';
 import { memoized } from './memoized';
@@ -16,12 +16,14 @@ export interface TableShape<Column extends string> extends ColumnNames<Column> {
 export interface Table<Column extends string> {
   /** Any title and notes above the header. */
   preamble: GridRow[];
+  /** Those of them that fill the required columns, as rows do that were sorted together with the header. */
+  rowsAbove: GridRow[];
   headerLine: number;
   headings: Partial<Record<Column, string>>;
   ignoredHeadings: string[];
   /** Those of the ignored headings that may have been meant as a column. */
   lookalikes: { heading: string; column: Column }[];
-  rows: TableRow<Column>[];
+  rows: TableRows<Column>;
   /** Any footnotes and totals under the last row. */
   footer: GridRow[];
 }
@@ -31,22 +33,22 @@ type TableRules<Column extends string> = TableShape<Column> & ReturnType<typeof 
 /** From left to right. */
 type Positions<Column extends string> = Map<Column, number>;
 
-/** A class, since a closure for each of a million rows would take more memory than their cells. */
-class RowInGrid<Column extends string> implements TableRow<Column> {
-  constructor(
-    private readonly grid: Grid,
-    private readonly positions: Positions<Column>,
-    private readonly index: number,
-  ) {}
-
-  get line() {
-    return this.grid.line(this.index);
-  }
-
-  cell(column: Column) {
-    const position = this.positions.get(column);
-    return position === undefined ? '' : this.grid.cell(this.index, position);
-  }
+function rowsAt<Column extends string>(
+  grid: Grid,
+  indexes: Uint32Array,
+  positions: Positions<Column>,
+): TableRows<Column> {
+  const rowAt = (index: number): TableRow<Column> => ({
+    line: grid.line(index),
+    cell: (column) => grid.cell(index, positions.get(column)),
+  });
+  return {
+    length: indexes.length,
+    at: (index) => rowAt(indexes[index] ?? grid.length),
+    *[Symbol.iterator]() {
+      for (const index of indexes) yield rowAt(index);
+    },
+  };
 }
 
 function readHeader<Column extends string>(header: Header<Column>, rules: TableRules<Column>) {
@@ -120,26 +122,28 @@ function toTable<Column extends string>(grid: Grid, rules: TableRules<Column>): 
   const used = [...positions];
   const width = header.headings.length;
   const faultOf = memoized(faultOfCell);
-  const rows: TableRow<Column>[] = [];
+  const indexes: number[] = [];
   for (let index = firstIndex; index < endIndex; index++) {
     const holds = (texts: string[]) => used.every(([, at]) => tidy(grid.cell(index, at)) === (texts[at] ?? ''));
     if (holds([]) || header.rows.some(({ cells }) => holds(cells))) continue;
-    const row = new RowInGrid(grid, positions, index);
+    const line = grid.line(index);
     if (grid.width(index) > width && grid.row(index).cells.slice(width).some(tidy)) {
-      problems.add(
-        row.line,
-        'has more cells than the header. Put quotation marks around a value that holds the separator',
-      );
+      problems.add(line, 'has more cells than the header. Put quotation marks around a value that holds the separator');
     }
     for (const [column, position] of used) {
       const fault = faultOf(grid.cell(index, position));
-      if (fault) problems.add(row.line, `${column} ${fault}`);
+      if (fault) problems.add(line, `${column} ${fault}`);
     }
-    rows.push(row);
+    indexes.push(index);
   }
   problems.throwIfAny();
-  if (rows.length === 0) throw new Refusal(`line ${named.headerLine}: the header has no rows under it`);
-  return { ...named, preamble: grid.firstRows(header.index), rows, footer };
+  if (indexes.length === 0) throw new Refusal(`line ${named.headerLine}: the header has no rows under it`);
+  const rows = rowsAt(grid, Uint32Array.from(indexes), positions);
+  const preamble = grid.firstRows(header.index);
+  const rowsAbove = preamble.filter(({ cells }) =>
+    rules.required.every((column) => cells[positions.get(column) ?? -1]),
+  );
+  return { ...named, preamble, rowsAbove, rows, footer };
 }
 
 async function readGrid<Column extends string>(bytes: Buffer, rules: TableRules<Column>, sheetName?: string) {
@@ -163,7 +167,7 @@ async function readGrid<Column extends string>(bytes: Buffer, rules: TableRules<
   const complete = sheets.filter(({ grid }) => findHeader(grid, rules)?.missing.length === 0);
   if (complete.length > 1)
     throw new Refusal(`The sheets ${names(complete)} each hold a table. Choose one with --sheet.`);
-  return (complete[0] ?? sheets.find(({ grid }) => findHeader(grid, rules)))?.grid ?? new Grid(0);
+  return (complete[0] ?? sheets.find(({ grid }) => findHeader(grid, rules)))?.grid ?? new Grid({ rows: 0, cells: 0 });
 }
 
 export async function parseTable<Column extends string>(bytes: Buffer, shape: TableShape<Column>, sheet?: string) {

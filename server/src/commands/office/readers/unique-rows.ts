@@ -10,7 +10,7 @@ export function readUniqueRows<Column extends string, Item>(
 ): Item[] {
   const problems = new Problems();
   const lines = new Map<string, number>();
-  const items = table.rows.flatMap((row) => {
+  const items = [...table.rows].flatMap((row) => {
     const item = problems.attempt(row.line, () => read(row));
     if (!item) return [];
     const { name, key = name } = identify(item);

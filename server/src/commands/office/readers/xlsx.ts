@@ -11,7 +11,7 @@ type Rows = Map<number, string[]>;
 
 // SheetJS gives these two as an empty text and as a time in UTC, and leaves no sign that it did.
 const FORMULA_WITH_NO_RESULT =
-  /<(?:\w+:)?c\s[^<>]*?\br="(\w+)"[^<>]*><(?:\w+:)?f[^<>]*>(?:[^<>]*<\/(?:\w+:)?f>)?<\/(?:\w+:)?c>/g;
+  /<(?:\w+:)?c\s[^<>]*?\br="(\w+)"[^<>]*>\s*<(?:\w+:)?f[^<>]*>(?:[^<>]*<\/(?:\w+:)?f>)?\s*<\/(?:\w+:)?c>/g;
 const DATE_WITH_OFFSET = /\st="d"[^<>]*><(?:\w+:)?v>[^<>T]*T[^<>+-]*[+-](?!00:?00)/;
 
 /** A tick or a time holds for each column that it is merged across. Other text, such as a wide "OFF", only fills room. */
@@ -52,14 +52,15 @@ function toGrid(sheet: WorkSheet | undefined, system: DateSystem, lackingResults
   checkSpan(rows.size * width);
   fillMerges(rows, sheet['!merges'] ?? [], width);
 
-  const grid = new Grid(rows.size * width);
+  const grid = new Grid({ rows: rows.size, cells: rows.size * width });
   for (const [row, texts] of rows) {
     grid.add({ line: row + 1, cells: Array.from({ length: width }, (_, column) => texts[column] ?? '') });
   }
   return grid;
 }
 
-function readWorkbook(bytes: Uint8Array) {
+/** SheetJS is given only the parts that were checked, so that it unpacks nothing itself. */
+function checkWorkbook(bytes: Uint8Array) {
   const parts = unpack(bytes);
   const partsXml = Object.values(parts).map((part) => part.toString('latin1'));
   checkExtent(partsXml);
@@ -71,7 +72,12 @@ function readWorkbook(bytes: Uint8Array) {
   );
 
   const zip = zipSync(parts, { level: 0 });
-  const { SheetNames, Sheets, Workbook } = read(Buffer.from(zip.buffer, zip.byteOffset, zip.length), {
+  return { zip: Buffer.from(zip.buffer, zip.byteOffset, zip.length), lackingResults };
+}
+
+function readWorkbook(bytes: Uint8Array) {
+  const { zip, lackingResults } = checkWorkbook(bytes);
+  const { SheetNames, Sheets, Workbook } = read(zip, {
     dense: true,
     cellDates: true,
     cellNF: true,
