@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError } from '../errors';
 import type { Api } from '../resource';
+import { invalidItem } from './long-lists';
 import { strayFieldFinder } from './stray-fields';
 
 /** Both are above a year's roster with every day full. */
@@ -24,13 +25,10 @@ function hasTooManyItems(body: unknown): boolean {
   return false;
 }
 
-/** In the form of a failed validation, so that the reply spells out the path as it does for any other field. */
 function strayFieldError(path: string[]): Error {
   const names = path.map((name) => name.slice(0, MAX_NAME_LENGTH));
-  const instancePath = `/${names.join('/')}`;
   // In quotes, a space in the name shows.
-  const message = `no field is named ${JSON.stringify(names.at(-1))}`;
-  return Object.assign(new Error(message), { validation: [{ instancePath, message }], validationContext: 'body' });
+  return invalidItem(names, `no field is named ${JSON.stringify(names.at(-1))}`);
 }
 
 export function checkOfficeBodies(scope: Api): void {
