@@ -20,9 +20,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const strayRefusal = (path) => ({
+const strayRefusal = (path, whose = '') => ({
   status: 400,
-  body: { code: 'INVALID_REQUEST', message: `${path}: no field is named "${path.split('.').at(-1)}"` },
+  body: { code: 'INVALID_REQUEST', message: `${path}: no field is named "${path.split('.').at(-1)}"${whose}` },
 });
 
 test('`isActive` is refused by name, and nothing is stored', async () => {
@@ -75,7 +75,10 @@ test.each([
 ])('PUT %s names a stray field in any of its %i objects', async (path, objects, body) => {
   const cases = withStrayField(body);
   expect(cases).toHaveLength(objects);
-  for (const [spoilt, where] of cases) expect(await server.office.put(path, spoilt)).toMatchObject(strayRefusal(where));
+  const whose = path === '/rosters' ? ' (account C1)' : '';
+  for (const [spoilt, where] of cases) {
+    expect(await server.office.put(path, spoilt)).toMatchObject(strayRefusal(where, whose));
+  }
 });
 
 test('whatever the server returns can be sent back, and alters nothing', async () => {
