@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expect, flyingDay, ok, rosterDesk, test } from './support';
+import { PASSWORD, button, expect, flyingDay, ok, rosterDesk, test } from './support';
 import { activate, signOut } from './support/steps';
 
 const alerts = (page: Page) => page.getByRole('alert');
@@ -84,4 +84,34 @@ test('somebody who comes back finds their own zone', async ({ page, launch, serv
   await page.reload();
   await activate(page, crew.id, await server.issueCode(crew.id));
   await expectChosen(page, 'UTC');
+});
+
+test('when the reply to Activate is lost, the same phone gets in after a restart, and no other', async ({
+  page,
+  server,
+  crew,
+}) => {
+  const code = await server.issueCode(crew.id);
+  await page.route(/auth\/activate/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.goto('/');
+  await activate(page, crew.id, code);
+  await expect(alerts(page)).toHaveText('Connection required');
+  const other = await server.anonymous.post('/auth/activate', { accountId: crew.id, password: PASSWORD, code });
+  expect(other.status).toBe(401);
+
+  await page.reload();
+  await activate(page, crew.id, code);
+  await expect(page.getByTestId('next-report')).toBeVisible();
+  await signOut(page);
+  await activate(page, crew.id, code);
+  await expect(alerts(page)).toHaveText('Activation code invalid or expired');
+});
+
+test('the same crew list signs nobody out, and a new password does', async ({ page, launch, server, crew, desk }) => {
+  await launch();
+  await server.putCrew(crew.id);
+  await desk.send([flyingDay('2027-02-09')]);
+  await expect(page.getByTestId('next-report')).toContainText('09:00');
+  await server.putCrew(crew.id, { password: 'reset' });
+  await expect(page.getByText('Your session has ended')).toBeVisible();
 });

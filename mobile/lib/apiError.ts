@@ -38,6 +38,9 @@ export const failureKind = (error: unknown): FailureKind => (error instanceof Ap
 
 export const hasStatus = (error: unknown, status: number) => error instanceof ApiError && error.status === status;
 
+/** The server was restored, and tells this session nothing until it has given the account password. */
+export const asksForPassword = (error: unknown) => hasStatus(error, 428);
+
 /** Whether the same request may succeed later. */
 export const isPassing = (error: unknown) =>
   error instanceof ApiError && (error.status === undefined || error.status === 429 || error.status >= 500);
@@ -50,6 +53,7 @@ const minutesToWait = (error: unknown) =>
 
 /** Words with no blank to fill, so the key can be stored. */
 export function failureKey(error: unknown) {
+  if (asksForPassword(error)) return 'restored.failure';
   if (!hasStatus(error, 429)) return `failure.${failureKind(error)}` as const;
   return minutesToWait(error) === 1 ? 'failure.busy' : 'failure.busyUntilLater';
 }

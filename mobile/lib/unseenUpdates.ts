@@ -16,14 +16,17 @@ import {
 /** For each date that has altered unseen, its days as the person last knew them. */
 export type LastSeen = Record<string, DutyDay[] | undefined>;
 
-interface Copy {
+export interface Copy {
   months: Record<string, DutyDay[] | undefined>;
   changes: ScheduleChange[];
+  published: DateRange[];
 }
 
-const onDate = (days: DutyDay[], date: string) => days.filter((day) => day.date === date);
+export const isPublished = ({ published }: Copy, date: string) => published.some((range) => inRange(date, range));
 
-const isComing = (date: string, days: DutyDay[], now: number) =>
+export const onDate = (days: DutyDay[], date: string) => days.filter((day) => day.date === date);
+
+export const isComing = (date: string, days: DutyDay[], now: number) =>
   date >= jstDate(now) || days.some((day) => (boundsOf(day)?.endMs ?? 0) > now);
 
 /** What each date became by the approvals that the held copy does not know of. The server lists the newest first. */
@@ -38,8 +41,10 @@ function newlyApproved(held: ScheduleChange[], fresh: ScheduleChange[]): Map<str
 }
 
 /** Brings `lastSeen` up to date as fresh months take the place of the held ones. */
-export function trackUpdates(held: Copy & { lastSeen: LastSeen; published: DateRange[] }, fresh: Copy, now: number) {
-  const lastSeen = new Map(Object.entries(held.lastSeen).filter(([date, days = []]) => isComing(date, days, now)));
+export function trackUpdates(held: Copy & { lastSeen: LastSeen }, fresh: Copy, now: number) {
+  // Only a restore takes a date out of the published ones, and its duty must not read as cancelled.
+  const canTell = (date: string, days: DutyDay[] = []) => isComing(date, days, now) && isPublished(fresh, date);
+  const lastSeen = new Map(Object.entries(held.lastSeen).filter(([date, days]) => canTell(date, days)));
   const approved = newlyApproved(held.changes, fresh.changes);
 
   for (const [month, row] of Object.entries(fresh.months)) {
@@ -51,8 +56,8 @@ export function trackUpdates(held: Copy & { lastSeen: LastSeen; published: DateR
       const known = approved.get(date) ?? lastSeen.get(date) ?? heldDays.get(date) ?? [];
       const days = freshDays.get(date) ?? [];
       const isUpdate =
-        isComing(date, [...known, ...days], now) &&
-        held.published.some((range) => inRange(date, range)) &&
+        canTell(date, [...known, ...days]) &&
+        (isPublished(held, date) || lastSeen.has(date)) &&
         anythingDiffers(known, days);
       if (isUpdate) lastSeen.set(date, known);
       else lastSeen.delete(date);

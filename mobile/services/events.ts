@@ -5,6 +5,7 @@ import debounce from 'es-toolkit/compat/debounce';
 import { router } from 'expo-router';
 import { AppState } from 'react-native';
 import { routeOfAlert } from '@/constants/routes';
+import { asksForPassword } from '@/lib/apiError';
 import { i18n } from '@/lib/i18n';
 import { logError } from '@/lib/logError';
 import { onEachMinute, tickClock, trueNow } from '@/stores/clock';
@@ -19,6 +20,8 @@ import { reportLooks, restoreSeen } from './queries/looks';
 import { THREADS_KEY, noteStaffRead, receiveMessage } from './queries/messages';
 import { NOTICES_KEY } from './queries/notices';
 import { readAfresh } from './queries/pages';
+import { needsPassword, recoveryQuery } from './queries/recovery';
+import { reloadMessaging } from './queries/reloadMessaging';
 import { SYNC_KEY } from './queries/roster';
 import { heldCursor, syncNext, syncNow, syncQuery, syncSettled } from './queries/sync';
 import type { Session } from './session/session';
@@ -52,6 +55,7 @@ export function followEvents(session: Session): () => void {
   const register = () => void registerDevice(session).catch(logError);
 
   function catchUpMessaging() {
+    if (needsPassword(session)) return;
     readConversations();
     readThreads();
     readNotices();
@@ -77,6 +81,20 @@ export function followEvents(session: Session): () => void {
     if (hasFailed() || cursor !== heldCursor(session)) syncRoster();
   }
 
+  /** A sync is what notes it. */
+  function onPasswordAsked() {
+    if (!needsPassword(session)) syncRoster();
+  }
+
+  let wantsSocket = false;
+  /** Until it has had the password, the server would refuse every socket. */
+  function openOrCloseSocket() {
+    const wasWanted = wantsSocket;
+    wantsSocket = !needsPassword(session);
+    if (!wantsSocket) socket.close();
+    else if (!wasWanted) socket.open(session.token);
+  }
+
   function onSocketEvent(event: SocketEvent) {
     switch (event.type) {
       case 'ready':
@@ -87,6 +105,8 @@ export function followEvents(session: Session): () => void {
       // A sync finds out whether the phone is offline.
       case 'dropped':
         return syncRoster();
+      case 'error':
+        return event.code === 'PASSWORD_REQUIRED' && onPasswordAsked();
       case 'roster_updated':
         return event.shared ? syncShared() : syncRoster();
       case 'alert':
@@ -156,15 +176,22 @@ export function followEvents(session: Session): () => void {
     onNetworkEvent(onNetwork),
     onEachMinute(onMinute),
     followOpenAttempts(session),
-    // A sync that gets through shows that the line is there for what was read offline.
+    // A sync that gets through shows that the line is there for what was read offline, or is still to be reloaded.
     new QueryObserver(cache, { ...syncQuery(session), enabled: false }).subscribe(({ isSuccess, isFetching }) => {
-      if (isSuccess && !isFetching) reportLooks(session).catch(logError);
+      if (!isSuccess || isFetching) return;
+      reportLooks(session).catch(logError);
+      reloadMessaging(session).catch(logError);
+    }),
+    new QueryObserver(cache, recoveryQuery).subscribe(openOrCloseSocket),
+    cache.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'error' && asksForPassword(event.action.error))
+        onPasswordAsked();
     }),
     new QueryObserver(cache, deviceQuery).subscribe(({ data }) => data === null && register()),
     ...[syncRoster, syncShared, readConversations, readNotices, readThreads, reconnect].map(({ cancel }) => cancel),
   ];
   i18n.on('languageChanged', register);
-  socket.open(session.token);
+  openOrCloseSocket();
   register();
   restoreSeen(session).catch(logError);
 

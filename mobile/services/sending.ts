@@ -7,6 +7,7 @@ import { showToast } from '@/stores/toast';
 import type { ChatSocket } from './chatSocket';
 import { uploadAttachment } from './files/transfers';
 import { vibrateFor } from './haptics';
+import { needsPassword } from './queries/recovery';
 import type { Session } from './session/session';
 
 const ACK_TIMEOUT_MS = 15_000;
@@ -46,10 +47,8 @@ function explain(error: unknown): Unsent['failure'] {
   return code === 'RATE_LIMITED' ? 'failure.busy' : failureKey(error);
 }
 
-async function deliver(
-  { api, socket, outbox, alerts }: Session,
-  { clientId, conversationId, text, file, attachmentId }: Unsent,
-) {
+async function deliver(session: Session, { clientId, conversationId, text, file, attachmentId }: Unsent) {
+  const { api, socket, outbox, alerts } = session;
   // In steps, since each update is written to the disk.
   function showProgress(fraction: number) {
     const progress = Math.round(fraction * PROGRESS_STEPS) / PROGRESS_STEPS;
@@ -69,7 +68,8 @@ async function deliver(
     logError(error);
     // The server drops an upload that waits too long for its message, so after a refusal the file goes up again.
     const isRefusal = error instanceof ApiError && error.kind === 'refused';
-    outbox.update(clientId, { failure: explain(error), ...(isRefusal && { attachmentId: undefined }) });
+    const failure = needsPassword(session) ? 'restored.failure' : explain(error);
+    outbox.update(clientId, { failure, ...(isRefusal && { attachmentId: undefined }) });
     if (!outbox.find(clientId)) return;
     vibrateFor('failure');
     if (alerts.getState().conversationOnScreen !== conversationId) showToast(i18n.t('chat.failedElsewhere'));

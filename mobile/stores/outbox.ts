@@ -1,4 +1,5 @@
 // What the person has typed and the server does not have yet. It outlives the app being closed.
+import type { Attachment, Message } from '@crewsched/core';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { failureKey } from '@/lib/apiError';
@@ -11,11 +12,13 @@ export interface Unsent {
   conversationId: string;
   text?: string;
   file?: PickedFile;
+  /** A file that a restored server lost. The phone cannot send it again by itself. */
+  lostFile?: Attachment;
   /** Set once the file is on the server, so that a retry does not upload it again. */
   attachmentId?: string;
   progress?: number;
   /** The words for why it was not sent. Absent while it is on its way. */
-  failure?: ReturnType<typeof failureKey> | 'files.tooLarge' | 'files.wrongType' | 'chat.interrupted';
+  failure?: ReturnType<typeof failureKey> | 'files.tooLarge' | 'files.wrongType' | 'chat.interrupted' | 'chat.lost';
 }
 
 interface Typed {
@@ -32,7 +35,15 @@ const lasting = ({ drafts, unsent }: Typed): Typed => ({ drafts, unsent: unsent.
 
 const interrupted = ({ drafts, unsent }: Typed = NOTHING_TYPED): Typed => ({
   drafts,
-  unsent: unsent.map((entry) => ({ ...entry, failure: 'chat.interrupted' })),
+  unsent: unsent.map((entry) => (entry.failure === 'chat.lost' ? entry : { ...entry, failure: 'chat.interrupted' })),
+});
+
+const asLost = ({ id, clientId, conversationId, text, attachment }: Message): Unsent => ({
+  clientId: clientId ?? id,
+  conversationId,
+  text: text ?? undefined,
+  lostFile: attachment ?? undefined,
+  failure: 'chat.lost',
 });
 
 export function createOutbox(userId: string, ended: AbortSignal) {
@@ -54,6 +65,21 @@ export function createOutbox(userId: string, ended: AbortSignal) {
       void store.setState(({ drafts }) => ({ drafts: { ...drafts, [conversationId]: text || undefined } })),
     find: (clientId: string) => store.getState().unsent.find((entry) => entry.clientId === clientId),
     add: (entry: Unsent) => alterUnsent((unsent) => [...unsent, entry]),
+    /** For the person's own messages that the server no longer has. They are older than any that it never took. */
+    takeBack: (lost: Message[]) =>
+      alterUnsent((unsent) => [
+        ...lost.map(asLost).filter(({ clientId }) => !unsent.some((entry) => entry.clientId === clientId)),
+        ...unsent,
+      ]),
+    holdsAny(conversationId: string) {
+      const { drafts, unsent } = store.getState();
+      return Boolean(drafts[conversationId]) || unsent.some((entry) => entry.conversationId === conversationId);
+    },
+    move: (from: string, to: string) =>
+      void store.setState(({ drafts, unsent }) => ({
+        drafts: { ...drafts, [from]: undefined, [to]: drafts[to] ?? drafts[from] },
+        unsent: unsent.map((entry) => (entry.conversationId === from ? { ...entry, conversationId: to } : entry)),
+      })),
     update: (clientId: string, update: Partial<Unsent>) =>
       alterUnsent((unsent) => unsent.map((entry) => (entry.clientId === clientId ? { ...entry, ...update } : entry))),
     remove: (clientId: string) => alterUnsent((unsent) => unsent.filter((entry) => entry.clientId !== clientId)),

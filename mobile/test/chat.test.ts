@@ -6,6 +6,8 @@ import { unbrokenTail } from '@/lib/thread';
 import { followEvents } from '@/services/events';
 import { uploadAttachment } from '@/services/files/transfers';
 import { enterConversation, loadOlderMessages, threadQuery } from '@/services/queries/messages';
+import { alterRecovery, heldRecovery } from '@/services/queries/recovery';
+import { reloadMessaging } from '@/services/queries/reloadMessaging';
 import { retrySending, sendToDesk } from '@/services/sending';
 import { createSession, type Session } from '@/services/session/session';
 import { useToast } from '@/stores/toast';
@@ -35,10 +37,11 @@ function store(fields = {}) {
 }
 
 async function request(path: string): Promise<any> {
+  if (path.startsWith('/notices')) return [];
   if (!path.includes('/messages')) return { cursor: '' };
   const before = new URLSearchParams(path.split('?')[1]).get('before');
   return history
-    .slice(0, before ? Number(before.slice(1)) - 1 : undefined)
+    .slice(0, before ? history.findIndex(({ id }) => id === before) : undefined)
     .slice(-PAGE_SIZE)
     .reverse();
 }
@@ -169,3 +172,22 @@ test('messages that a restored server has lost do not live on from the disk', as
   await launchAs(`person ${launches}`);
   expect(held().map(({ id }) => id)).toEqual(['m1', 'after the restore']);
 });
+
+test.each([0, 1, 2 * PAGE_SIZE])(
+  'after a restore and %i new messages, only the lost one is unsent, and a lost tick is gone',
+  async (count) => {
+    for (const text of ['Kept', 'Lost']) {
+      socket.emit({ type: 'message', message: store({ fromCrew: true, clientId: text, text }) });
+    }
+    socket.emit({ type: 'read_receipt', conversationId: 'c', upTo: 'm2', upToSeq: 2 });
+    history.length = 1;
+    alterRecovery(session, { step: 'messaging' });
+    for (let added = 0; added < count; added++) socket.emit({ type: 'message', message: store({ id: `new${added}` }) });
+    await Promise.all([reloadMessaging(session), repliesIn()]);
+
+    expect(unsent()).toMatchObject([{ text: 'Lost', failure: 'The server lost it' }]);
+    expect(held().map(({ id }) => id)).toEqual(history.map(({ id }) => id));
+    expect(session.cache.getQueryData(threadQuery(session, 'c').queryKey)!.staffReadSeq).toBe(0);
+    expect(heldRecovery(session).step).toBeNull();
+  },
+);

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, toInstant } from '@crewsched/core';
 import { readdirSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { suspendAccess } from '../src/resources/accounts/restored-sessions';
 import { PASSWORD, createStorage, dayOff, flyingDay, ok, openSocket, rosterDesk, startTestServer } from './support';
 import { takeBackup } from './support/backups';
 import { buildCommand } from './support/command';
@@ -144,4 +145,10 @@ test('after-restore works on a database that other tools put back, and makes non
 
   expect(run(empty)).toMatchObject({ status: 1, stderr: expect.stringMatching(/no (database|installation)/) });
   expect(readdirSync(empty.dataDir)).toEqual([]);
+});
+
+test('a server that kept running, as through a failover, closes its sockets', async () => {
+  const socket = await (await server.addCrew()).connect();
+  await server.services.database.transact(suspendAccess);
+  expect(await socket.closed).toBe(4401);
 });

@@ -47,7 +47,7 @@ export function useActivationForm() {
   const { isSubmitting } = formState;
 
   function submit() {
-    // A second request would find the single-use code spent, and report a failure.
+    // A second request would begin a second session.
     if (isSubmitting) return;
     setError(undefined);
     void validateAndSend();

@@ -79,7 +79,8 @@ export function MessageBubble({ message, time }: { message: Message; time: strin
   );
 }
 
-export function UnsentBubble({ entry: { clientId, text, file, progress = 0, failure } }: { entry: Unsent }) {
+export function UnsentBubble({ entry }: { entry: Unsent }) {
+  const { clientId, text, file, lostFile, progress = 0, failure } = entry;
   const { t } = useTranslation();
   const styles = useStyles();
   const session = useSession();
@@ -103,11 +104,11 @@ export function UnsentBubble({ entry: { clientId, text, file, progress = 0, fail
     </>
   );
   return (
-    <Bubble kind={failure ? 'failed' : 'own'} file={upload} text={text}>
+    <Bubble kind={failure ? 'failed' : 'own'} file={lostFile ? <FileLabel {...lostFile} /> : upload} text={text}>
       {failure ? (
         <>
           <Text kind="smallStrong" tone="danger" role="alert" aria-live="assertive">
-            {joinFacts([t('chat.notSent'), t(failure)])}
+            {joinFacts([t('chat.notSent'), t(failure), lostFile && t('chat.attachAgain')])}
           </Text>
           <View style={[layout.wrap, styles.choices]}>
             <Button
@@ -116,12 +117,14 @@ export function UnsentBubble({ entry: { clientId, text, file, progress = 0, fail
               label={t('chat.discard')}
               onPress={() => session.outbox.remove(clientId)}
             />
-            <Button
-              compact
-              icon="refresh"
-              label={t('common.retry')}
-              onPress={() => void retrySending(session, clientId)}
-            />
+            {!lostFile && (
+              <Button
+                compact
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => void retrySending(session, clientId)}
+              />
+            )}
           </View>
         </>
       ) : (

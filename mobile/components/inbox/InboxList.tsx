@@ -34,7 +34,7 @@ export function InboxList<Item extends { id: string }>(props: Props<Item>) {
     <>
       <View style={[layout.gutter, layout.tightStack, styles.banners]}>
         {banner}
-        {items && <StaleBanner error={error} onRetry={reload} />}
+        <StaleBanner error={items && error} onRetry={reload} />
       </View>
       {items ? (
         <FlashList

@@ -1,8 +1,11 @@
 import { MINUTE_MS } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { DoubtsBanner } from '@/components/recovery/DoubtsBanner';
+import { PasswordBanner } from '@/components/recovery/PasswordBanner';
 import { Banner } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useNeedsPassword } from '@/hooks/useRecovery';
 import { useSession } from '@/hooks/useSession';
 import { useSyncError, useSyncFailure } from '@/hooks/useSync';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
@@ -29,11 +32,13 @@ export function SyncBanners() {
   const failure = useSyncFailure();
   const error = useSyncError();
   const saveFailed = useStore(useSession().disk.status, (disk) => disk.saveFailed);
+  const needsPassword = useNeedsPassword();
   const updated = useUpdatedLabel();
   const { refreshing, onRefresh } = usePullToRefresh();
   return (
     <>
-      {failure && (
+      {needsPassword && <PasswordBanner />}
+      {failure && !needsPassword && (
         <Banner
           pinned
           urgent
@@ -50,6 +55,7 @@ export function SyncBanners() {
           onPress={onRefresh}
         />
       )}
+      <DoubtsBanner />
       {saveFailed && <Banner pinned tone="danger" icon="warning" text={t('sync.saveFailed')} />}
       <ClockBanner />
     </>

@@ -1,6 +1,7 @@
 // Puts a sync reply into the cache. Days and pending changes alter in one step, so no screen sees one without the other.
 import {
   SETTLED_CHANGES_KEPT,
+  addMonths,
   compareText,
   flightKey,
   groupBy,
@@ -16,13 +17,17 @@ import {
   type SyncReply,
 } from '@crewsched/core';
 import { notifyManager } from '@tanstack/react-query';
+import { findDoubts, settleDoubts } from '@/lib/rollback';
 import { isKnownEmpty, withMonthsFilled, type Documents, type Months } from '@/lib/roster';
-import { trackUpdates } from '@/lib/unseenUpdates';
+import { trackUpdates, type Copy, type LastSeen } from '@/lib/unseenUpdates';
 import { trueNow } from '@/stores/clock';
 import { restoreQueries, rowNameOf } from '../session/cache';
 import type { Session } from '../session/session';
 import { DEVICE_KEY } from './device';
+import { awaitsRoster, heldRecovery, type Recovery } from './recovery';
 import { MONTHS_KEY, documentKey, heldMonth, monthKey } from './roster';
+
+type Kept = Documents & { recovery: Recovery };
 
 /** Newest first. One that has just been settled stays, however old, since its screen may be open. */
 function mergeChanges(held: ScheduleChange[], fresh: ScheduleChange[]): ScheduleChange[] {
@@ -46,13 +51,22 @@ export const replaceDays = (held: DutyDay[], ranges: DateRange[], fresh: DutyDay
     compareText(a.date, b.date),
   );
 
-function freshDocuments(
-  { cache }: Session,
-  reply: SyncReply,
-  months: Record<'held' | 'fresh', Months>,
-): Partial<Documents> {
-  const held = <Name extends keyof Documents>(name: Name) => cache.getQueryData<Documents[Name]>(documentKey(name));
-  const { whole, me, codes, places, holidays, contacts } = reply;
+/** Doubts arise in the first sync after a restore, if the server does not know the phone's cursor. Any sync may end them. */
+function reviewDoubts(recovery: Recovery, isWhole: boolean, held: Copy & { lastSeen: LastSeen }, fresh: Copy) {
+  const areNew = awaitsRoster(recovery) && isWhole;
+  const found = areNew ? findDoubts(recovery.doubts, held, fresh) : recovery.doubts;
+  const { left: doubts, updates } = settleDoubts(found, fresh, trueNow());
+  if (awaitsRoster(recovery)) {
+    return { updates, recovery: { ...recovery, step: 'messaging', doubts, areDoubtsChecked: false } as const };
+  }
+  const hasAltered = Object.keys(doubts).length !== Object.keys(found).length;
+  return { updates, recovery: hasAltered ? { ...recovery, doubts } : undefined };
+}
+
+function freshDocuments(session: Session, reply: SyncReply, months: Record<'held' | 'fresh', Months>): Partial<Kept> {
+  const held = <Name extends keyof Documents>(name: Name) =>
+    session.cache.getQueryData<Documents[Name]>(documentKey(name));
+  const { whole = false, me, codes, places, holidays, contacts } = reply;
   const changes = reply.changes && mergeChanges((!whole && held('changes')) || [], reply.changes);
   const flights = reply.flights && mergeFlights((!whole && held('flights')) || [], reply.flights);
   const known = {
@@ -61,9 +75,24 @@ function freshDocuments(
     lastSeen: held('lastSeen') ?? {},
     published: held('me')?.publishedRanges ?? [],
   };
-  const lastSeen = trackUpdates(known, { months: months.fresh, changes: changes ?? known.changes }, trueNow());
-  const hasUpdates = Object.keys({ ...known.lastSeen, ...lastSeen }).length > 0;
-  return { me, codes, places, holidays, contacts, changes, flights, lastSeen: hasUpdates ? lastSeen : undefined };
+  const fresh = {
+    months: months.fresh,
+    changes: changes ?? known.changes,
+    published: me?.publishedRanges ?? known.published,
+  };
+  const { recovery, updates } = reviewDoubts(heldRecovery(session), whole, known, fresh);
+  const unseen = { ...trackUpdates(known, fresh, trueNow()), ...updates };
+  const lastSeen = Object.keys({ ...known.lastSeen, ...unseen }).length > 0 ? unseen : undefined;
+  return { me, codes, places, holidays, contacts, changes, flights, lastSeen, recovery };
+}
+
+/** Coming months that a restore may have taken from the server, and of which a reply would then say nothing. */
+function monthsAtStake(session: Session): string[] {
+  const recovery = heldRecovery(session);
+  const published = (awaitsRoster(recovery) && session.cache.getQueryData(documentKey('me'))?.publishedRanges) || [];
+  const lastMonth = addMonths(monthOf(jstDate(trueNow())), -1);
+  const coming = published.flatMap(monthsIn).filter((month) => month >= lastMonth);
+  return [...coming, ...Object.keys(recovery.doubts).map(monthOf)];
 }
 
 export async function applySync(session: Session, reply: SyncReply, cancelled: AbortSignal): Promise<void> {
@@ -71,21 +100,25 @@ export async function applySync(session: Session, reply: SyncReply, cancelled: A
   const { whole, ranges = [] } = reply;
   const extent = () => cache.getQueryData(documentKey('extent'));
   const touched = [...new Set(ranges.flatMap(monthsIn))].sort();
+  const atStake = monthsAtStake(session);
+  const compared = [...new Set([...touched, ...atStake])];
   const sent = groupBy(reply.days ?? [], ({ date }) => monthOf(date));
   const rowsOf = (months: Iterable<string>) => [...months].map((month) => rowNameOf(monthKey(month)));
 
-  await restoreQueries(session, touched.filter((month) => !isKnownEmpty(extent(), month)).map(monthKey));
+  await restoreQueries(session, compared.filter((month) => !isKnownEmpty(extent(), month)).map(monthKey));
   // A month that this reply cannot bring up to date must not be read from the disk later, as if it were current.
   const unreadRows = rowsOf(touched.filter((month) => !heldMonth(session, month)));
-  const sentRows = rowsOf(sent.keys());
+  // One at stake is emptied instead, which the disk does only after it has saved what the month held.
+  const rewritten = [...new Set([...sent.keys(), ...atStake.filter((month) => heldMonth(session, month)?.length)])];
+  const rewrittenRows = rowsOf(rewritten);
   const isDoubtful = (row: string) =>
-    whole ? row.startsWith(`${rowNameOf(MONTHS_KEY)}/`) && !sentRows.includes(row) : unreadRows.includes(row);
+    whole ? row.startsWith(`${rowNameOf(MONTHS_KEY)}/`) && !rewrittenRows.includes(row) : unreadRows.includes(row);
   if (whole || unreadRows.length) await disk.remove(isDoubtful);
   if (cancelled.aborted) return;
 
   const held: Months = {};
   const fresh: Months = {};
-  for (const month of touched) {
+  for (const month of compared) {
     held[month] = heldMonth(session, month);
     const base = whole ? [] : held[month];
     fresh[month] = base && replaceDays(base, ranges, sent.get(month) ?? []);
@@ -94,14 +127,15 @@ export async function applySync(session: Session, reply: SyncReply, cancelled: A
   const documents = {
     ...freshDocuments(session, reply, { held, fresh }),
     extent: whole && touched[0] ? { keptFrom: touched[0], filledMonths } : withMonthsFilled(extent(), filledMonths),
-  } satisfies Partial<Documents>;
+  } satisfies Partial<Kept>;
   // A restored server may have lost the push token too.
   const registeredToken = cache.getQueryData(DEVICE_KEY)?.token;
-  const hasLostToken = whole && registeredToken && registeredToken !== reply.me?.pushToken;
+  const hasLostToken =
+    (whole || awaitsRoster(heldRecovery(session))) && registeredToken && registeredToken !== reply.me?.pushToken;
 
   notifyManager.batch(() => {
     for (const [name, data] of Object.entries(documents)) cache.setQueryData([name], data);
-    for (const month of whole ? filledMonths : touched) {
+    for (const month of whole ? rewritten : touched) {
       // A read of the month that is under way may be older than this.
       if (fresh[month]) void cache.cancelQueries({ queryKey: monthKey(month) });
       cache.setQueryData(monthKey(month), fresh[month]);

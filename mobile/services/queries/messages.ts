@@ -7,14 +7,15 @@ import { NOT_KEPT } from '../session/cache';
 import type { Session } from '../session/session';
 import { conversationPath } from './conversations';
 import { pagesQuery, readAfresh } from './pages';
+import { heldRecovery } from './recovery';
 
 export const THREADS_KEY = ['threads'];
 
-const threadKey = (id: string) => [...THREADS_KEY, id];
+export const threadKey = (id: string) => [...THREADS_KEY, id];
 
 const messagesPath = (id: string) => `${conversationPath(id)}/messages`;
 
-const heldThread = ({ cache }: Session, id: string) => cache.getQueryData<Thread>(threadKey(id)) ?? EMPTY_THREAD;
+export const heldThread = ({ cache }: Session, id: string) => cache.getQueryData<Thread>(threadKey(id)) ?? EMPTY_THREAD;
 
 /** Staff get a read tick only for what was really in front of the person. */
 function markedRead({ alerts, socket }: Session, conversationId: string, thread: Thread): Thread {
@@ -38,11 +39,30 @@ function keepMessages(session: Session, id: string, incoming: Message[]): Thread
 const readPage = ({ api }: Session, id: string, before?: string) =>
   api.request<Message[]>(pagePath(messagesPath(id), { before }));
 
-async function readNewest(session: Session, id: string): Promise<Thread> {
+/**
+ * A restored server has a conversation up to some message, and gives the numbers after it out again. So this reads back
+ * to the last message that both have, and keeps nothing else that was held, ticks included.
+ */
+async function replaceThread(session: Session, id: string, held: Message[], newestPage: Message[]): Promise<Thread> {
+  const heldIds = new Set(held.map((message) => message.id));
+  const isHeld = (message: Message) => heldIds.has(message.id);
+  const stored = [...newestPage];
+  for (let page = newestPage; !page.some(isHeld) && (page.at(-1)?.seq ?? 0) > (held[0]?.seq ?? Infinity);) {
+    page = await readPage(session, id, page.at(-1)?.id);
+    stored.push(...page);
+  }
+  const lastSharedSeq = stored.find(isHeld)?.seq ?? 0;
+  session.outbox.takeBack(held.filter(({ fromCrew, seq }) => fromCrew && seq > lastSharedSeq));
+  const arrivedMeanwhile = heldThread(session, id).messages.filter((message) => !isHeld(message));
+  session.cache.setQueryData(threadKey(id), EMPTY_THREAD);
+  return keepMessages(session, id, [...arrivedMeanwhile, ...stored]);
+}
+
+export async function readNewest(session: Session, id: string): Promise<Thread> {
   const held = heldThread(session, id);
   const page = await readPage(session, id);
-  if (hasLost(held, page)) session.cache.setQueryData(threadKey(id), EMPTY_THREAD);
-  return keepMessages(session, id, page);
+  const isInDoubt = heldRecovery(session).step !== null || hasLost(held, page);
+  return isInDoubt ? replaceThread(session, id, held.messages, page) : keepMessages(session, id, page);
 }
 
 /** Each read adds the newest page to the messages that are held. */
@@ -63,6 +83,8 @@ export async function loadOlderMessages(session: Session, id: string): Promise<v
 export function receiveMessage(session: Session, message: Message): void {
   const id = message.conversationId;
   if (!session.cache.getQueryState(threadKey(id))) return;
+  // It could take the place of a lost message that had its number.
+  if (heldRecovery(session).step) return void readAfresh(session, threadKey(id));
   const skipsSome = message.seq > (heldThread(session, id).messages.at(-1)?.seq ?? 0) + 1;
   keepMessages(session, id, [message]);
   if (skipsSome) void readAfresh(session, threadKey(id));

@@ -5,6 +5,7 @@ import { restoreQueries } from '../session/cache';
 import type { Session } from '../session/session';
 import { CONVERSATIONS_KEY } from './conversations';
 import { DEVICE_KEY } from './device';
+import { recoveryQuery } from './recovery';
 import { SYNC_KEY, documentKey, monthKey } from './roster';
 
 /** What the first screen needs. Only the months around today, so that launch costs the same however long the roster is. */
@@ -15,4 +16,5 @@ export const restoreFirstScreen = (session: Session) =>
     ...withNeighbours(monthOf(jstDate(trueNow()))).map(monthKey),
     CONVERSATIONS_KEY,
     DEVICE_KEY,
+    recoveryQuery.queryKey,
   ]);

@@ -1,7 +1,7 @@
 // One request brings all that is kept up to date. It is one query, so only one runs at a time.
 import type { SyncReply } from '@crewsched/core';
 import { queryOptions } from '@tanstack/react-query';
-import { ApiError, isPassing } from '@/lib/apiError';
+import { ApiError, asksForPassword, isPassing } from '@/lib/apiError';
 import { SYNCED_DOCUMENTS, type SyncState } from '@/lib/roster';
 import { trueNow } from '@/stores/clock';
 import { OUTBOX_ROW } from '@/stores/outbox';
@@ -9,6 +9,7 @@ import { rowNameOf } from '../session/cache';
 import type { Session } from '../session/session';
 import { applySync } from './applySync';
 import { readAfresh } from './pages';
+import { alterRecovery, beginRecovery, needsPassword } from './recovery';
 import { LOOKUPS_KEY, SYNC_KEY, documentKey } from './roster';
 
 /** With a document lost, the phone does not hold what its cursor says. */
@@ -17,10 +18,12 @@ export const heldCursor = ({ cache }: Session) =>
     ? cache.getQueryData(SYNC_KEY)?.cursor
     : undefined;
 
-async function requestSync({ api }: Session, since: string | undefined, cancelled: AbortSignal) {
+async function requestSync(session: Session, since: string | undefined, cancelled: AbortSignal) {
   const sentAt = Date.now();
-  const reply = await api.request<SyncReply | null>(since ? `/sync?since=${encodeURIComponent(since)}` : '/sync', {
-    cancelled,
+  const path = since ? `/sync?since=${encodeURIComponent(since)}` : '/sync';
+  const reply = await session.api.request<SyncReply | null>(path, { cancelled }).catch((error: unknown) => {
+    if (asksForPassword(error)) beginRecovery(session);
+    throw error;
   });
   if (typeof reply?.cursor !== 'string') throw new ApiError('unreachable', { cause: 'Not a sync reply' });
   // A reply that waited while the app was suspended is as old as its request.
@@ -46,7 +49,7 @@ async function joinSync(session: Session): Promise<void> {
   if (status === 'rejected') return;
   // The line is back, so whatever else failed need not wait for its next try.
   void session.cache.refetchQueries(
-    { type: 'active', predicate: ({ state }) => isPassing(state.error) },
+    { type: 'active', predicate: ({ state }) => isPassing(state.error) || asksForPassword(state.error) },
     { cancelRefetch: false },
   );
 }
@@ -74,6 +77,13 @@ export function syncNow(session: Session): Promise<void> {
 export async function syncNext(session: Session): Promise<void> {
   if (session.cache.isFetching({ queryKey: SYNC_KEY })) await joinSync(session);
   await joinSync(session);
+}
+
+/** Rejects if the server does not take it. The password goes into the request and nowhere else. */
+export async function syncWithPassword(session: Session, password: string): Promise<void> {
+  await session.api.request('/auth/confirm-password', { method: 'POST', body: { password } });
+  if (needsPassword(session)) alterRecovery(session, { step: 'roster' });
+  await syncNow(session);
 }
 
 /** For a copy that the app cannot draw. It stays until the new one has come, and a failure rejects. */

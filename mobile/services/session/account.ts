@@ -1,5 +1,6 @@
 // Who is signed in. A session begins and ends nowhere else.
 import type { ActivationReply, ActivationRequest } from '@crewsched/core';
+import { uuid } from 'expo-modules-core';
 import { create } from 'zustand';
 import { hasStatus } from '@/lib/apiError';
 import { logError } from '@/lib/logError';
@@ -18,6 +19,8 @@ interface Secrets {
   session: Credentials | null;
   /** Tokens signed out of while offline. The server is told when it can be reached, and then stops pushing. */
   toRevoke: string[];
+  /** Lets this phone, and no other, use a code again after a lost reply. It is kept until an activation succeeds. */
+  retryKey?: string;
 }
 
 interface Account extends Secrets {
@@ -33,8 +36,8 @@ interface Account extends Secrets {
 export const useAccount = create<Account>(() => ({ restored: false, session: null, expired: false, toRevoke: [] }));
 
 function saveSecrets(): Promise<void> {
-  const { session, toRevoke } = useAccount.getState();
-  const secrets: Secrets = { session: session && { token: session.token, userId: session.userId }, toRevoke };
+  const { session, toRevoke, retryKey } = useAccount.getState();
+  const secrets: Secrets = { session: session && { token: session.token, userId: session.userId }, toRevoke, retryKey };
   return writeVault(JSON.stringify(secrets)).catch(logError);
 }
 
@@ -74,19 +77,24 @@ async function endSession(session: Session, outcome: Partial<Account>): Promise<
 /** Rejects if the keychain cannot be read yet. */
 export async function openSavedSession(): Promise<void> {
   const [stored] = await Promise.all([readVault(), restorePreferences()]);
-  const { session, toRevoke = [] } = parseSecrets(stored);
-  useAccount.setState({ toRevoke });
+  const { session, toRevoke = [], retryKey } = parseSecrets(stored);
+  useAccount.setState({ toRevoke, retryKey });
   if (session) await beginSession(session);
   // The app may have been closed in the middle of a sign-out.
   else useAccount.setState({ restored: true, session: null, wiped: wipeDevice() });
 }
 
-export async function activate(body: ActivationRequest): Promise<void> {
+export async function activate(details: ActivationRequest): Promise<void> {
+  const { retryKey = uuid.v4() } = useAccount.getState();
+  useAccount.setState({ retryKey });
+  await saveSecrets();
+  const body = { ...details, retryKey };
   const { token, user } = await createApi().request<ActivationReply>('/auth/activate', { method: 'POST', body });
   await useAccount.getState().wiped;
   handPreferencesTo(user.id);
   const session = await beginSession({ token, userId: user.id });
   session.cache.setQueryData(documentKey('me'), user);
+  useAccount.setState({ retryKey: undefined });
   await saveSecrets();
 }
 

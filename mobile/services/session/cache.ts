@@ -39,6 +39,12 @@ export function createCache({ persister }: DiskCopy): QueryClient {
   });
 }
 
+/** The keys of the saved queries that lie under `key`. */
+export async function keysOnDisk({ disk }: { disk: DiskCopy }, key: QueryKey): Promise<QueryKey[]> {
+  const names = (await disk.names()).filter((name) => name.startsWith(`${rowNameOf(key)}/`));
+  return names.map((name) => name.split('/').map(decodeURIComponent));
+}
+
 /** Reads these queries from the disk now, where they would otherwise wait to be asked for. */
 export async function restoreQueries({ cache, disk }: { cache: QueryClient; disk: DiskCopy }, keys: QueryKey[]) {
   const isMissing = (key: QueryKey) => cache.getQueryData(key) === undefined;

@@ -19,7 +19,15 @@ const MESSAGING_KEPT_MS = 90 * DAY_MS;
  * Rows are written in this order, and then any others. So a save that is cut short hides no update or pending change,
  * and leaves a cursor from which the next sync brings what is missing.
  */
-const ROSTER_ROWS: string[] = ['lastSeen', 'months', 'extent', ...SYNCED_DOCUMENTS, 'sync', FORMAT_1_SYNC_ROW];
+const ROSTER_ROWS: string[] = [
+  'lastSeen',
+  'recovery',
+  'months',
+  'extent',
+  ...SYNCED_DOCUMENTS,
+  'sync',
+  FORMAT_1_SYNC_ROW,
+];
 
 function turnOf(name: string): number {
   const turn = ROSTER_ROWS.indexOf(name.split('/')[0] ?? '');
@@ -82,12 +90,13 @@ export function createDiskCopy(userId: string, ended: AbortSignal) {
     }
   }
 
+  const names = () => rowNames(folder);
   const read = async (name: string) => unsaved.get(name) ?? readQueryRow(folder, name);
   const remove = (matches: (name: string) => boolean) => inTurn(() => discard(matches));
 
   async function prune() {
     const unused = new Set<string>();
-    for (const name of (await rowNames(folder)).filter(isMessaging)) {
+    for (const name of (await names()).filter(isMessaging)) {
       const loadedAt = (await read(name))?.state.dataUpdatedAt;
       if (loadedAt && Date.now() - loadedAt > MESSAGING_KEPT_MS) unused.add(name);
     }
@@ -109,7 +118,7 @@ export function createDiskCopy(userId: string, ended: AbortSignal) {
     },
   });
 
-  return { persister, status, read, remove, prune, saved: () => working };
+  return { persister, status, names, read, remove, prune, saved: () => working };
 }
 
 export type DiskCopy = ReturnType<typeof createDiskCopy>;
