@@ -22,8 +22,8 @@ const MESSAGING_KEPT_MS = 90 * DAY_MS;
 const ROSTER_ROWS: string[] = [
   'lastSeen',
   'recovery',
-  'months',
   'extent',
+  'months',
   ...SYNCED_DOCUMENTS,
   'sync',
   FORMAT_1_SYNC_ROW,
