@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { addDemoCommands } from '../../src/commands/demo/commands';
 import { addOfficeCommands } from '../../src/commands/office/commands';
-import { readRosters, type RosterFileOptions } from '../../src/commands/office/readers/read-roster';
+import { checkRosters, type RosterFileOptions } from '../../src/commands/office/readers/read-roster';
 import { ROSTER_TABLE } from '../../src/commands/office/readers/roster-columns';
 import { parseTable } from '../../src/commands/office/readers/table';
 import { placeFinder } from '../../src/platform/places/directory';
@@ -58,8 +58,10 @@ export async function rostersIn(
 ) {
   const table = await parseTable(Buffer.from(content), ROSTER_TABLE, sheet);
   const airline = { crew: CREW, codes: [], findPlace: placeFinder([]) };
-  const rosters = [...readRosters(table, { times: 'local', ...options }, airline)];
-  return rosters.map(({ from, to, duties }) => ({ from, to, days: duties.map(({ day }) => day) }));
+  const { rosters } = await checkRosters(table, { times: 'local', ...options }, airline);
+  return rosters
+    .flatMap(({ read }) => read() ?? [])
+    .map(({ from, to, duties }) => ({ from, to, days: duties.map(({ day }) => day) }));
 }
 
 export const daysIn = async (...args: Parameters<typeof rostersIn>) =>

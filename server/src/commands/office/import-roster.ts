@@ -1,5 +1,6 @@
 import {
   addDays,
+  daysBetween,
   inRange,
   type CodeDefinition,
   type CrewRecord,
@@ -10,16 +11,17 @@ import { RosterInput as RosterSchema, type PersonRosterResult } from '@crewsched
 import { placeFinder } from '../../platform/places/directory';
 import { inBatches } from './batches';
 import { ENTRIES, readSentRosters, sendRosters } from './bulk-calls';
-import { checkRosterFile, type CheckedRoster } from './checked-rosters';
 import type { Client } from './client';
-import { counted, forEachWithProgress, print } from './output';
+import { counted, forEachWithProgress, print, remark } from './output';
 import { ZONE_MODE, describePreview } from './preview';
 import { settleEdges, type SettledRoster } from './range-edges';
 import type { PersonRoster } from './readers/person-roster';
-import { Refusal } from './readers/problems';
+import { Refusal, quote } from './readers/problems';
 import { splitRange } from './readers/ranges';
-import type { RosterFileOptions } from './readers/read-roster';
+import { checkRosters, type CheckedRoster, type RosterFileOptions } from './readers/read-roster';
+import { ROSTER_TABLE } from './readers/roster-columns';
 import { withStoredFreeDays } from './readers/stored-free-days';
+import { readTableFile } from './table-file';
 
 export interface ImportOptions
   extends RosterFileOptions, Pick<RosterInput, 'issuedBy' | 'desk' | 'reason' | 'respondBy'> {
@@ -28,7 +30,7 @@ export interface ImportOptions
 }
 
 /** A month for about 50 people, which keeps each call and its reply small. */
-const BATCH = { most: 1600, sizeOf: ({ dates }: CheckedRoster) => dates };
+const BATCH = { most: 1600, sizeOf: ({ from, to }: CheckedRoster) => daysBetween(from, to) + 1 };
 /** The command makes one ready while the server stores the other. */
 const BATCHES_AT_ONCE = 2;
 
@@ -63,7 +65,11 @@ export async function importRoster(office: Client, file: string, options: Import
     office.get<CodeDefinition[]>('/codes'),
     office.get<PlaceInput[]>('/places').then(placeFinder),
   ]);
-  const { rosters: checked, dating } = await checkRosterFile(file, options, { crew, codes, findPlace });
+  const table = await readTableFile(file, ROSTER_TABLE, options.sheet);
+  for (const { heading, column } of table.lookalikes) {
+    remark(`If ${quote(heading)} is the ${column} that crew should see, call it "${column}".`);
+  }
+  const { rosters: checked, dating } = await checkRosters(table, options, { crew, codes, findPlace });
 
   const totals = { people: 0, published: 0, changes: 0, superseded: 0 };
   const refusals: string[] = [];
@@ -91,7 +97,7 @@ export async function importRoster(office: Client, file: string, options: Import
   }
 
   async function send(batch: CheckedRoster[]): Promise<string[]> {
-    const rosters = batch.map(({ open }) => open());
+    const rosters = batch.flatMap(({ read }) => read() ?? []);
     const storedDaysOf = await readSentRosters(office, rosters.flatMap(rangesToRead));
     const requests = rosters.flatMap((roster) => {
       const stored = storedDaysOf(roster.person.id);

@@ -18,31 +18,15 @@ import { spanOf } from '../../resources/rosters/ranges';
 import { remark } from './output';
 import type { DatedDuty } from './readers/dated-duty';
 import { isTimed, leavesRowDate, type PersonRoster } from './readers/person-roster';
-import { FIXED_OFFSETS, type TimeBasis } from './readers/read-roster';
+import { FIXED_OFFSETS, type RowDating, type TimeBasis } from './readers/read-roster';
 import { onlyFillsDay } from './readers/stored-free-days';
 import { freeCodeTest } from './readers/whole-day';
-
-/** How a file dates its rows. */
-export interface RowDating {
-  times: TimeBasis;
-  /** Some duty reports on the day before its row's date, so a stored duty's row date cannot be told for sure. */
-  countsBack: boolean;
-  /** Some duty's JST date is not its row's. */
-  leavesRowDates: boolean;
-}
 
 export interface SettledRoster extends DateRange {
   days: DayInput[];
 }
 
 type StoredDuty = Duty & { rowDate: string };
-
-/** What is known of a file's dating once one more of its rosters has been seen. */
-export const datingWith = (dating: RowDating, { duties }: PersonRoster): RowDating => ({
-  times: dating.times,
-  countsBack: dating.countsBack || duties.some((duty) => duty.countsBack && isTimed(duty)),
-  leavesRowDates: dating.leavesRowDates || duties.some(leavesRowDate),
-});
 
 function withRowDates(days: DutyDay[], times: TimeBasis, codes: CodeDefinition[]): StoredDuty[] {
   const isFreeCode = freeCodeTest(codes);

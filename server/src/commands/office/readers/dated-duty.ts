@@ -1,5 +1,5 @@
 // Turns the rows of one date into the days that the API takes.
-import { boundsOf, jstDate, toInstant, type DayInput, type JobInput } from '@crewsched/core';
+import { boundsOf, groupBy, jstDate, toInstant, type DayInput, type JobInput } from '@crewsched/core';
 import { groupIntoDuties } from './duty-rows';
 import { refuseTime, type FileClock, type ResolvedTime } from './instants';
 import { resolvePickup } from './pickup';
@@ -23,6 +23,8 @@ export interface DatedDuty {
   /** A free day that was written with times. */
   isWholeDay: boolean;
 }
+
+export const byJstDate = (duties: DatedDuty[]) => groupBy(duties, ({ day }) => day.date);
 
 const NO_TIMES: Timetable = { jobs: [], jobsBeforeReport: 0, times: [] };
 

@@ -2,6 +2,7 @@
 import { DAY_MS, JST_OFFSET_MIN, MINUTE_MS, dateAt, hoursAndMinutes, toInstant } from '@crewsched/core';
 import type { FindPlace } from '../../../platform/places/directory';
 import { offsetAt } from '../../../platform/zones/offsets';
+import { memoized } from './memoized';
 import { LineRefusal, quote } from './problems';
 import type { TimeCell } from './written-duty';
 
@@ -31,8 +32,16 @@ export const refuseTime = ({ line, column, text }: TimeCell, cause: string) =>
 
 export const durationText = (ms: number) => `${hoursAndMinutes(ms / MINUTE_MS).replace(':', ' h ')} min`;
 
-export const localOffset = (airport: string, epochMs: number, { findPlace }: FileClock) =>
-  offsetAt(findPlace(airport)?.zone ?? '', epochMs);
+const offsetsByDay = memoized((zone) => memoized((day: number) => offsetAt(zone, day * DAY_MS)));
+
+/** The zone's rules are searched afresh only on a day when its clocks change. */
+export function localOffset(airport: string, epochMs: number, { findPlace }: FileClock): number {
+  const zone = findPlace(airport)?.zone ?? '';
+  const atStartOf = offsetsByDay(zone);
+  const day = Math.floor(epochMs / DAY_MS);
+  const offsetMin = atStartOf(day);
+  return offsetMin === atStartOf(day + 1) ? offsetMin : offsetAt(zone, epochMs);
+}
 
 const offsetText = (offsetMin: number) =>
   `${offsetMin < 0 ? '-' : '+'}${hoursAndMinutes(Math.abs(offsetMin)).padStart(5, '0')}`;

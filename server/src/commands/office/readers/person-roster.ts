@@ -1,8 +1,7 @@
 // Puts one person's duties on JST dates, and works out the range of dates that the file speaks for.
 import { baseOn, compareText, daysBetween, groupBy, inRange, type CrewRecord, type DateRange } from '@crewsched/core';
 import { spanOf } from '../../../resources/rosters/ranges';
-import { checkAsApi } from './api-rules';
-import { dutiesOfRowDate, type DatedDuty } from './dated-duty';
+import { byJstDate, dutiesOfRowDate, type DatedDuty } from './dated-duty';
 import type { FileClock } from './instants';
 import type { Problems } from './problems';
 import type { FreeCodeTest } from './whole-day';
@@ -90,8 +89,6 @@ function checkOverlapsAcrossDates(duties: DatedDuty[], problems: Problems) {
   }
 }
 
-const byJstDate = (duties: DatedDuty[]) => groupBy(duties, ({ day }) => day.date);
-
 /** Gives undefined for a person with nothing in the wanted range, unless both of its ends were given. */
 export function toPersonRoster(
   person: CrewRecord,
@@ -110,7 +107,6 @@ export function toPersonRoster(
   const duties = [...byJstDate(all).values()].flatMap((ofDate) => shareDate(ofDate, problems)).filter(isWanted);
   if (!wanted.from || !wanted.to) checkGaps(duties, problems);
   checkOverlapsAcrossDates(duties, problems);
-  for (const [date, ofDate] of byJstDate(duties)) checkAsApi(date, ofDate, findPlace, problems);
 
   const givenEnds = [wanted.from, wanted.to].filter((date) => date !== undefined);
   const range = spanOf([...givenEnds, ...duties.map(({ day }) => day.date)]);

@@ -1,11 +1,13 @@
 import { JST_OFFSET_MIN, type DateRange } from '@crewsched/core';
+import { setImmediate } from 'node:timers/promises';
+import { apiChecker } from './api-rules';
 import { tidy } from './cells';
 import type { DateOrder } from './dates';
 import { memoized } from './memoized';
-import { toPersonRoster, type PersonRoster } from './person-roster';
+import { isTimed, leavesRowDate, toPersonRoster, type PersonRoster } from './person-roster';
 import { Problems, Refusal, quote } from './problems';
 import { TIME_COLUMNS, type RosterColumn } from './roster-columns';
-import { readRows, type ServerLists } from './roster-rows';
+import { rowsByPerson, type ServerLists } from './roster-rows';
 import type { Table } from './table';
 import { freeCodeTest } from './whole-day';
 
@@ -14,6 +16,20 @@ export type TimeBasis = 'local' | 'utc' | 'jst';
 export interface RosterFileOptions extends Partial<DateRange> {
   times: TimeBasis;
   dateOrder?: DateOrder;
+}
+
+/** How a file dates its rows. */
+export interface RowDating {
+  times: TimeBasis;
+  /** Some duty reports on the day before its row's date, so a stored duty's row date cannot be told for sure. */
+  countsBack: boolean;
+  /** Some duty's JST date is not its row's. */
+  leavesRowDates: boolean;
+}
+
+/** It is read again when it is sent, since everybody's at once would take hundreds of megabytes. */
+export interface CheckedRoster extends DateRange {
+  read(): PersonRoster | undefined;
 }
 
 export const FIXED_OFFSETS = { local: undefined, utc: 0, jst: JST_OFFSET_MIN };
@@ -49,12 +65,8 @@ function checkStatedBasis(table: Table<RosterColumn>, times: TimeBasis, problems
   problems.throwIfAny();
 }
 
-/** Each person's roster in turn. None may be used before the last, after which a faulty file's problems are thrown. */
-export function* readRosters(
-  table: Table<RosterColumn>,
-  options: RosterFileOptions,
-  airline: ServerLists,
-): Generator<PersonRoster> {
+/** Checks the whole file, and lists every problem in it. */
+export async function checkRosters(table: Table<RosterColumn>, options: RosterFileOptions, airline: ServerLists) {
   const problems = new Problems();
   checkStatedBasis(table, options.times, problems);
   const rules = {
@@ -63,13 +75,24 @@ export function* readRosters(
     fixedOffsetMin: FIXED_OFFSETS[options.times],
     isFreeCode: memoized(freeCodeTest(airline.codes)),
   };
+  const checkAsApi = apiChecker(rules.findPlace, problems);
+  const rosters: CheckedRoster[] = [];
+  const dating: RowDating = { times: options.times, countsBack: false, leavesRowDates: false };
   let hasDuties = false;
-  for (const { person, rows } of readRows(table, airline, options.dateOrder, problems)) {
-    const roster = toPersonRoster(person, rows, rules, problems);
+  for (const rows of rowsByPerson(table, airline, options.dateOrder, problems)) {
+    const read = () => toPersonRoster(rows.person, rows.read(), rules, problems);
+    const roster = read();
+    // Or a connection that the server closes meanwhile would go unnoticed, and be used for the next call.
+    await setImmediate();
     if (!roster) continue;
-    hasDuties ||= roster.duties.length > 0;
-    yield roster;
+    const { duties, from, to } = roster;
+    checkAsApi(duties);
+    hasDuties ||= duties.length > 0;
+    dating.countsBack ||= duties.some((duty) => duty.countsBack && isTimed(duty));
+    dating.leavesRowDates ||= duties.some(leavesRowDate);
+    rosters.push({ from, to, read });
   }
   problems.throwIfAny();
   if (!hasDuties) throw new Refusal('The file has no duties between --from and --to.');
+  return { rosters, dating };
 }

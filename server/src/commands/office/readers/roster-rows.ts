@@ -155,8 +155,8 @@ function filledDown<Value>(
   return values;
 }
 
-/** Each person's rows, in the file's order. They are read a person at a time, since they take far more memory than cells. */
-export function* readRows(
+/** Each person's rows, in the file's order. They are read when asked for, since they take far more memory than cells. */
+export function rowsByPerson(
   table: Table<RosterColumn>,
   airline: ServerLists,
   dateOrder: DateOrder | undefined,
@@ -167,8 +167,7 @@ export function* readRows(
   const dates = filledDown(table.rows, 'date', readers.date, problems);
   const dutyCodes = filledDown(table.rows, 'duty', readers.code, problems);
 
-  for (const [person, indexes] of groupBy(Array(people.length).keys(), (index) => people.at(index))) {
-    if (!person) continue;
+  function readAt(indexes: number[]): WrittenRow[] {
     const rows: WrittenRow[] = [];
     const refusedDates = new Set<string>();
     for (const index of indexes) {
@@ -181,6 +180,8 @@ export function* readRows(
       else refusedDates.add(date);
     }
     // A duty that lacks a refused row would only give misleading problems of its own.
-    yield { person, rows: rows.filter(({ rowDate }) => !refusedDates.has(rowDate)) };
+    return rows.filter(({ rowDate }) => !refusedDates.has(rowDate));
   }
+  const byPerson = groupBy(Array(people.length).keys(), (index) => people.at(index));
+  return [...byPerson].flatMap(([person, indexes]) => (person ? { person, read: () => readAt(indexes) } : []));
 }
