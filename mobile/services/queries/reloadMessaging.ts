@@ -1,4 +1,4 @@
-// After a restore, the phone's chats and notices give way to the server's. What the person wrote is never dropped.
+// After a restore, the phone's chats and notices give way to the server's. The person's lost messages become unsent.
 import { hasStatus } from '@/lib/apiError';
 import { i18n } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
