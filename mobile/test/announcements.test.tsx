@@ -89,7 +89,13 @@ test('each refusal of an approval, and not the countdown of its lock', async () 
   }
   await confirmWith('wrong');
   await expectHeard('Not approved', 'Wrong password. 2 tries left.');
+
+  let letThrough;
+  const slowLine = new Promise((resolve) => (letThrough = resolve));
+  globalThis.fetch = (...request) => slowLine.then(() => realFetch(...request));
   await confirmWith('wrong');
+  await expectSilence();
+  letThrough();
   await expectHeard('Not approved', 'Wrong password. 1 try left.');
   for (let tries = 0; tries < 2; tries++) {
     await confirmWith('wrong');

@@ -43,14 +43,16 @@ export function PasswordForm({ change, summary, onClose }: Props) {
     onClose();
   }
 
+  const busy = state?.kind === 'sending';
+
   function fieldError() {
-    if (tries.lockedForSec) return undefined;
+    // Said while a try is on its way, the tries left would sound like its answer.
+    if (busy || tries.lockedForSec) return undefined;
     if (leftEmpty) return t('approval.passwordRequired');
     if (tries.triesLeft === APPROVAL_TRIES) return undefined;
     return t(outcome?.kind === 'wrongPassword' ? 'approval.wrong' : 'approval.triesLeft', { count: tries.triesLeft });
   }
 
-  const busy = state?.kind === 'sending';
   const lineTrouble = state?.kind === 'failed' || state?.kind === 'unconfirmed' ? verdict : undefined;
   const setback = tries.lockedForSec ? lockedVerdict(t, tries) : lineTrouble;
   const news = setback ?? (state?.kind === 'wrongPassword' && notApprovedVerdict(t));
