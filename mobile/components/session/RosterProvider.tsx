@@ -47,7 +47,7 @@ export function RosterProvider({ children }: { children: ReactNode }) {
   const ahead = (extent?.filledMonths ?? [])
     .filter((month) => month >= firstRecentMonth(today))
     .slice(0, MONTHS_READ_UNASKED);
-  const unasked = [...withNeighbours(monthOf(today)), ...ahead];
+  const unasked = [...new Set([...withNeighbours(monthOf(today)), ...ahead])];
   // Months are only added at the end, so each keeps its place among the results.
   const [watched, setWatched] = useState(unasked);
   const askFor = useCallback((months: string[]) => {
