@@ -25,6 +25,7 @@ const SIGNED_IN_SCREENS = [
   'notices/[id]',
   'chat/[id]',
   'contacts',
+  'hours',
   'settings',
 ];
 

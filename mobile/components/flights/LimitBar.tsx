@@ -1,10 +1,9 @@
 import { limitLevel } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Tag, Text, layout } from '@/components/ui';
+import { Text, layout } from '@/components/ui';
 import { corner, space, themedStyles, usePalette } from '@/theme';
-
-const TONES = { none: 'muted', normal: 'accent', warning: 'warning', over: 'danger' } as const;
+import { LIMIT_TONES, LimitTag } from './LimitTag';
 
 const useStyles = themedStyles((palette) => ({
   track: { height: space.sm, borderRadius: corner.pill, backgroundColor: palette.muted.tint },
@@ -24,9 +23,7 @@ export function LimitBar({ name, planned, maximum, show }: Props) {
   const palette = usePalette();
   // The API gives 0 for a figure that the office left out.
   const level = planned ? limitLevel(planned, maximum) : 'none';
-  const tone = TONES[level];
-  const isHigh = level === 'warning' || level === 'over';
-  const verdict = level === 'over' ? 'over' : planned === maximum ? 'at' : 'near';
+  const fill = level === 'over' ? palette.danger.ink : level === 'warning' ? palette.amber : palette.fill.tint;
 
   function figures() {
     if (planned && maximum) return `${show(planned)} / ${show(maximum)}`;
@@ -38,7 +35,7 @@ export function LimitBar({ name, planned, maximum, show }: Props) {
     <View accessible testID={`limit-${name}`} style={layout.tightStack}>
       <View style={[layout.wrap, layout.spread]}>
         <Text>{t(`flight.${name}`)}</Text>
-        <Text kind={level === 'none' ? 'body' : 'subheading'} tone={level === 'normal' ? undefined : tone}>
+        <Text kind={level === 'none' ? 'body' : 'subheading'} tone={LIMIT_TONES[level]}>
           {figures()}
         </Text>
       </View>
@@ -49,17 +46,13 @@ export function LimitBar({ name, planned, maximum, show }: Props) {
               styles.bar,
               {
                 width: `${Math.min(planned / maximum, 1) * 100}%`,
-                backgroundColor: isHigh ? palette[tone].ink : palette.fill.tint,
+                backgroundColor: fill,
               },
             ]}
           />
         </View>
       )}
-      {isHigh && (
-        <View style={layout.row}>
-          <Tag tone={tone} icon="warning" label={t(`flight.${verdict}Limit`)} />
-        </View>
-      )}
+      <LimitTag planned={planned} maximum={maximum} />
     </View>
   );
 }

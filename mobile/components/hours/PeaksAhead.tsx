@@ -1,11 +1,11 @@
 import { hoursAndMinutes, limitKey, limitLevel, monthOf, windowKey } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
+import { LIMIT_TONES } from '@/components/flights/LimitTag';
 import { Banner } from '@/components/ui';
 import { useMonthsIn, useRoster } from '@/hooks/useRoster';
 import { windowEnd, windowLabel } from '@/lib/hourText';
 import { selectPeaksAhead, selectReachAhead } from '@/lib/hourViews';
 import { useToday } from '@/stores/clock';
-import { LIMIT_TONES } from './LimitTag';
 import type { Plot } from './plots';
 
 export interface HoursPlace {

@@ -2,11 +2,11 @@ import { hoursAndMinutes, isNearLimit, limitLevel, windowEndingOn } from '@crews
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LIMIT_TONES, LimitTag } from '@/components/flights/LimitTag';
 import { Card, CardFooter, Text, layout } from '@/components/ui';
 import { windowEnd, windowLabel, windowSpan } from '@/lib/hourText';
 import { useToday } from '@/stores/clock';
 import { Bars } from './Bars';
-import { LIMIT_TONES, LimitTag } from './LimitTag';
 import type { Bar, Plot } from './plots';
 
 const styles = StyleSheet.create({ figure: { alignItems: 'baseline' } });
