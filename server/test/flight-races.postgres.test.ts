@@ -3,7 +3,7 @@ import { datesIn, toInstant } from '@crewsched/core';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { startServer } from '../src/commands/serve/server';
-import { lockPerson } from '../src/resources/accounts/crew';
+import { lockPeople } from '../src/resources/accounts/people';
 import { flightLock, transactOnFlight } from '../src/resources/rosters/flights/locks';
 import { publishRoster } from '../src/resources/rosters/publish';
 import {
@@ -62,7 +62,8 @@ async function race(hold, calls) {
 
 /** Every write that a phone hears of waits for this, once it has done all its reading. */
 const holdCommits = (trx) => sql`lock table alterations, flights, flight_statuses in share mode`.execute(trx);
-const holdPerson = (trx) => lockPerson(trx, crew.id);
+/** PostgreSQL keeps waiters in order only while the row itself stays unwritten. */
+const holdPerson = (trx) => lockPeople(trx, [{ accountId: crew.id }]);
 
 async function newsAlerts() {
   const rows = await a.services.database.db

@@ -30,10 +30,21 @@ export function checkedItemByItem(list: z.ZodArray<z.ZodType>) {
   return { validatorCompiler: checkOutline, preHandler: checkItems };
 }
 
-/**
- * For a handler to return. Each answer is made as the caller takes the one before, and a fault cuts the connection.
- * The handler ends at once, so a slow caller keeps no place among the office's writes.
- */
+/** Each piece is made as the caller takes the one before. By then the status may have gone, so a fault cuts the line. */
+export function streamOf(reply: FastifyReply, pieces: AsyncIterable<string>): Readable {
+  async function* untilFault() {
+    try {
+      yield* pieces;
+    } catch (err) {
+      // A caller who hangs up ends the stream with an error too.
+      if (!reply.raw.destroyed) reply.log.error({ err }, 'a request failed');
+      reply.raw.destroy();
+    }
+  }
+  return Readable.from(untilFault(), { objectMode: false });
+}
+
+/** For a handler to return. It then ends at once, so a slow caller keeps no place among the office's writes. */
 export function answerItemByItem<Item, Answer>(
   reply: FastifyReply,
   items: Item[],
@@ -49,5 +60,5 @@ export function answerItemByItem<Item, Answer>(
   }
   reply.type('application/json; charset=utf-8');
   // Typed as what the caller gets, so that the compiler still holds it to the contract.
-  return Readable.from(pieces(), { objectMode: false }) as unknown as Answer[];
+  return streamOf(reply, pieces()) as unknown as Answer[];
 }

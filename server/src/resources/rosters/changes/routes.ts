@@ -7,8 +7,8 @@ import {
   ScheduleChange,
   SeenRequest,
 } from '@crewsched/core/contract';
-import { Readable } from 'node:stream';
 import { z } from 'zod';
+import { streamOf } from '../../../platform/http/long-lists';
 import { sendJson, sendVersioned } from '../../../platform/http/replies';
 import type { Resource } from '../../../platform/resource';
 import { toUtcOrNull } from '../intake';
@@ -68,8 +68,7 @@ export const changes: Resource = {
           response: { 200: z.array(OfficeChange) },
         },
       },
-      async ({ query }, reply) =>
-        sendJson(reply, Readable.from(await listAllChanges(database.db, presence, query), { objectMode: false })),
+      async ({ query }, reply) => sendJson(reply, streamOf(reply, await listAllChanges(database.db, presence, query))),
     );
 
     api.post(
