@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { FEBRUARY, button, dayOff, expect, flyingDay, jst, rosterDesk, test } from './support';
+import { FEBRUARY, button, dayOff, expect, flyingDay, jst, leg, rosterDesk, test } from './support';
 import { activate, exportMonth, signOut } from './support/steps';
 
 test('a month exports as a calendar whose event ids survive a change', async ({ page, launch, desk }) => {
@@ -74,6 +74,34 @@ test('whatever a correction takes from the past is cancelled, in every later fil
   await expect(cell(page, '04')).not.toContainText('OFF');
   await page.reload();
   expect(await exportedEvents(page)).toEqual(['02 cancelled', '03 cancelled', '03.2 cancelled', '04 cancelled']);
+});
+
+test('a stay is an event until it is taken away, and a day off is free', async ({ page, launch, desk }) => {
+  const flight = (date: string, depAirport: string, arrAirport: string) => ({
+    date,
+    dutyCode: 'DOM',
+    jobs: [leg(date, '10:00', { depAirport, arrAirport })],
+  });
+  const eventOf = async (key: string) =>
+    (await exportMonth(page))
+      .join(' ')
+      .split('BEGIN:VEVENT')
+      .find((event) => event.includes(`UID:${key}-C1001@crewsched`));
+  await desk.send(
+    [{ ...flight('2027-02-27', 'HND', 'FUK'), stay: { hotel: 'Hakata Inn' } }, dayOff('2027-02-28')],
+    FEBRUARY,
+  );
+  await launch();
+  await button(page, 'Calendar').click();
+  expect(await eventOf('2027-02-28')).toContain('TRANSP:TRANSPARENT');
+  expect(await eventOf('2027-02-27')).toContain('TRANSP:OPAQUE');
+  expect(await eventOf('2027-02-27.stay')).toMatch(
+    /DTSTART:20270227T023500Z DTEND:20270228T150000Z.*Stay in Fukuoka.*LOCATION:Hakata Inn/,
+  );
+
+  await desk.approve((await desk.send([dayOff('2027-02-27')])).changeId);
+  await expect(cell(page, '27')).toContainText('OFF');
+  expect(await eventOf('2027-02-27.stay')).toMatch(/SUMMARY:Stay removed.*STATUS:CANCELLED/);
 });
 
 test("what was exported is remembered over a sign-out, and is no part of a colleague's file", async ({
