@@ -130,6 +130,8 @@ test('a file in the longer rows of earlier releases comes back whole, to several
     await trx.deleteFrom('attachment_chunks').where('attachment_id', '=', id).execute();
     await trx.insertInto('attachment_chunks').values(rows).execute();
   });
+  const other = await ok(upload(crew, pdfFile('Another')));
+  expect(await ok(crew.get(`/attachments/${other.id}`))).toEqual(pdfFile('Another'));
   const copies = await Promise.all([1, 2, 3, 4].map(() => ok(crew.get(`/attachments/${id}`))));
   expect(copies.map((copy) => content.equals(copy))).toEqual([true, true, true, true]);
 });

@@ -88,8 +88,6 @@ function createApp({ log = false, tls, behindTlsProxy }: ServerOptions): Fastify
     return503OnClosing: false,
   }) as FastifyInstance;
   app.setErrorHandler(sendError);
-  paceWrites(app);
-  queueOfficeWrites(app);
   app.addHook('onResponse', (req, reply, done) => {
     if (req.method !== 'GET' || reply.statusCode >= 400) {
       req.log.info({ req, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, 'request');
@@ -104,6 +102,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { now = Date.now, webRoot } = options;
   const app = createApp(options);
   const database = await openDatabase(options, now, app.log);
+  paceWrites(app, database);
+  queueOfficeWrites(app);
   const hub = new SocketHub();
   database.subscribe(hub);
   const presence = trackPresence(database, now);

@@ -26,6 +26,8 @@ export interface Database {
   snapshot<Result>(read: (db: Queries) => Promise<Result>): Promise<Result>;
   /** For a one-row read that most requests make. Arguments take the place of the query's values, in order. */
   prepare<Row>(query: Compilable<Row>): (...values: (string | number)[]) => Promise<Row | undefined>;
+  /** The smallest read. */
+  ping(): Promise<unknown>;
   /** For what is noted in memory so that no reader waits for it. `save` runs at intervals, and before closing. */
   keepSaving(save: () => Promise<void>, everyMs: number): void;
   /** Hears what any server on this database broadcasts. */

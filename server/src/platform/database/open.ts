@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { CompiledQuery } from 'kysely';
 import type { ServerOptions } from '../options';
 import { repeat } from '../repeat';
 import type { Broadcast, BroadcastListener } from './broadcasts';
@@ -19,6 +20,7 @@ export async function openDatabase(
   };
   const engine = databaseUrl ? await openPostgres(databaseUrl, everyListener, log) : openSqlite(dataDir, everyListener);
 
+  const selectOne = engine.prepare(CompiledQuery.raw('select 1'));
   const lastSaves: (() => Promise<void>)[] = [];
   const database: Database = {
     db: engine.db,
@@ -37,6 +39,7 @@ export async function openDatabase(
       const read = engine.prepare(query.compile());
       return (...values) => read(values);
     },
+    ping: () => selectOne([]),
     keepSaving(save, everyMs) {
       const stop = repeat(save, everyMs, log);
       lastSaves.push(() => stop().then(save));

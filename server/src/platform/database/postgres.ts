@@ -12,7 +12,7 @@ import type { Tables } from './tables';
 const ABANDONED_AFTER_MS = 60_000;
 const CONNECTIONS = 10;
 /** The rest are left for readers. Other writers wait outside the pool, whose time limit is meant for an outage. */
-const WRITERS = 5;
+const WRITERS = 4;
 
 export async function openPostgres(url: string, listener: BroadcastListener, log: FastifyBaseLogger): Promise<Engine> {
   // Counts and millisecond columns are 64-bit, which the driver would hand over as strings.

@@ -2,19 +2,22 @@
 import type { FastifyInstance } from 'fastify';
 import { setImmediate } from 'node:timers/promises';
 import PQueue from 'p-queue';
+import type { Database } from '../database/database';
 
 export const OFFICE_WRITES_AT_ONCE = 8;
 
 const isOffice = (url: string) => url.startsWith('/api/office/');
 const isRead = (method: string | string[]) => method === 'GET' || method === 'HEAD';
 
-/** One write is begun in each turn of the event loop, so a burst of them is parsed and checked between reads. */
-export function paceWrites(app: FastifyInstance): void {
+/** Writes begin one at a time, each behind the reads that wait for the thread or for a database connection. */
+export function paceWrites(app: FastifyInstance, { ping }: Database): void {
   const office = new PQueue({ concurrency: 1 });
   const others = new PQueue({ concurrency: 1 });
+  // If the database is away, the request finds that out for itself.
+  const giveWay = () => setImmediate().then(() => Promise.allSettled([ping()]));
   app.addHook('onRequest', ({ method, url }, _reply, done) => {
     if (isRead(method)) return done();
-    void (isOffice(url) ? office : others).add(() => setImmediate()).then(() => done());
+    void (isOffice(url) ? office : others).add(giveWay).then(() => done());
   });
 }
 

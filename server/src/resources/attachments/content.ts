@@ -1,14 +1,18 @@
 // A file's bytes, kept as rows by their position in it.
 import type { Attachment } from '@crewsched/core';
 import { sql } from 'kysely';
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import PQueue from 'p-queue';
 import type { Database, Trx } from '../../platform/database/database';
 import { notFound } from '../../platform/errors';
+import { getAttachment } from './store';
 
 /** A download holds two of these in memory, however slow its reader. */
 const CHUNK_BYTES = 64 * 1024;
-const CHUNKS_READ_AT_ONCE = 2;
+/** Room for the largest file, so that a notice which everybody opens is read once. Content never alters. */
+const CHUNKS_KEPT = 400;
+const READS_AT_ONCE = 2;
 
 export async function writeContent(trx: Trx, id: string, position: number, bytes: Buffer): Promise<void> {
   const rows = [];
@@ -19,8 +23,9 @@ export async function writeContent(trx: Trx, id: string, position: number, bytes
 }
 
 /** Downloads take turns a chunk at a time, with other requests served in between. */
-export function createContentReader({ db, prepare }: Database) {
-  const turns = new PQueue({ concurrency: CHUNKS_READ_AT_ONCE });
+export function createDownloads({ db, prepare }: Database) {
+  const turns = new PQueue({ concurrency: READS_AT_ONCE });
+  const inTurn = <Result>(read: () => Promise<Result>) => turns.add(() => setImmediate().then(read));
   // Releases up to 0.3.0 stored longer rows, so a chunk may be a part of one.
   const chunkAt = prepare(
     db
@@ -32,12 +37,26 @@ export function createContentReader({ db, prepare }: Database) {
       .limit(sql.lit(1)),
   );
 
-  return async function* ({ id, sizeBytes }: Attachment): AsyncGenerator<Buffer> {
+  const latest = new Map<string, Buffer>();
+  async function readChunk(id: string, position: number): Promise<Buffer> {
+    const key = `${id} ${position}`;
+    const bytes = latest.get(key) ?? (await chunkAt(position, id, position))?.bytes;
+    if (!bytes?.length) throw notFound('Attachment');
+    const [oldest = key] = latest.set(key, bytes).keys();
+    if (latest.size > CHUNKS_KEPT) latest.delete(oldest);
+    return bytes;
+  }
+
+  async function* readChunks({ id, sizeBytes }: Attachment): AsyncGenerator<Buffer> {
     for (let position = 0; position < sizeBytes;) {
-      const chunk = await turns.add(() => setImmediate().then(() => chunkAt(position, id, position)));
-      if (!chunk?.bytes.length) throw notFound('Attachment');
-      position += chunk.bytes.length;
-      yield chunk.bytes;
+      const bytes = await inTurn(() => readChunk(id, position));
+      position += bytes.length;
+      yield bytes;
     }
+  }
+
+  return async (id: string, readerId: string | null) => {
+    const attachment = await inTurn(() => getAttachment(db, id, readerId));
+    return { attachment, content: Readable.from(readChunks(attachment), { objectMode: false }) };
   };
 }

@@ -2,12 +2,11 @@ import { ATTACHMENT_TYPES, HOUR_MS } from '@crewsched/core';
 import { Attachment, IdParams } from '@crewsched/core/contract';
 import multipart from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
-import { Readable } from 'node:stream';
 import { repeat } from '../../platform/repeat';
 import type { Api, Resource, Services } from '../../platform/resource';
 import { UPLOAD_ALLOWANCE_MB } from './allowance';
-import { createContentReader } from './content';
-import { discardUnusedUploads, getAttachment } from './store';
+import { createDownloads } from './content';
+import { discardUnusedUploads } from './store';
 import { UPLOAD_LIMITS, receiveUpload } from './upload';
 
 /** As RFC 8187 has it, which also keeps the name from ending the header or its parameter. */
@@ -15,8 +14,7 @@ const encodeName = (name: string) =>
   encodeURIComponent(name).replace(/['()*]/g, (char) => `%${char.charCodeAt(0).toString(16).toUpperCase()}`);
 
 const routesFor = (callerOf: (request: FastifyRequest) => string | null) => async (api: Api, services: Services) => {
-  const { db } = services.database;
-  const readContent = createContentReader(services.database);
+  const download = createDownloads(services.database);
   await api.register(multipart, { limits: UPLOAD_LIMITS });
 
   api.post(
@@ -39,12 +37,12 @@ const routesFor = (callerOf: (request: FastifyRequest) => string | null) => asyn
     '/attachments/:id',
     { schema: { summary: "A file's content", params: IdParams, produces: ATTACHMENT_TYPES }, compress: false },
     async (request, reply) => {
-      const attachment = await getAttachment(db, request.params.id, callerOf(request));
+      const { attachment, content } = await download(request.params.id, callerOf(request));
       reply.type(attachment.mimeType).headers({
         'content-length': attachment.sizeBytes,
         'content-disposition': `attachment; filename*=UTF-8''${encodeName(attachment.name)}`,
       });
-      return Readable.from(readContent(attachment), { objectMode: false });
+      return content;
     },
   );
 };

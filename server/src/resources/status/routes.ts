@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { ApiError } from '../../platform/errors';
 import type { Resource } from '../../platform/resource';
@@ -14,14 +13,10 @@ export const status: Resource = {
       '/health',
       { schema: { summary: 'Whether the server can reach its database', response: { 200: Health } } },
       async () => {
-        // On SQLite, raw SQL would wait for the writer.
-        await database.db
-          .selectNoFrom(sql.lit(1).as('one'))
-          .execute()
-          .catch((err: unknown) => {
-            log.error({ err }, 'the health check could not reach the database');
-            throw unreachable();
-          });
+        await database.ping().catch((err: unknown) => {
+          log.error({ err }, 'the health check could not reach the database');
+          throw unreachable();
+        });
         if (!database.isListening()) throw unreachable();
         return { status: 'ok' as const, tzVersion: TZ_VERSION };
       },
