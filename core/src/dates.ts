@@ -8,8 +8,14 @@ export const JST_OFFSET_MIN = 540;
 
 export const toInstant = (epochMs: number) => `${new Date(epochMs).toISOString().slice(0, 19)}Z`;
 
-export const dateAt = (epochMs: number, offsetMin: number) =>
-  new Date(epochMs + offsetMin * MINUTE_MS).toISOString().slice(0, 10);
+/** Spelling a date is slow, and a duty asks for the same one several times running. */
+let lastSpelt = { day: 0, date: '1970-01-01' };
+
+export function dateAt(epochMs: number, offsetMin: number): string {
+  const day = Math.floor((epochMs + offsetMin * MINUTE_MS) / DAY_MS);
+  if (day !== lastSpelt.day) lastSpelt = { day, date: new Date(day * DAY_MS).toISOString().slice(0, 10) };
+  return lastSpelt.date;
+}
 
 export const jstDate = (instant: string | number) =>
   dateAt(typeof instant === 'string' ? Date.parse(instant) : instant, JST_OFFSET_MIN);

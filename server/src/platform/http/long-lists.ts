@@ -44,17 +44,20 @@ export function streamOf(reply: FastifyReply, pieces: AsyncIterable<string>): Re
   return Readable.from(untilFault(), { objectMode: false });
 }
 
-/** For a handler to return. It then ends at once, so a slow caller keeps no place among the office's writes. */
+/**
+ * Each item has one answer or more. A handler that returns this ends at once, so a slow caller keeps no place among the
+ * office's writes.
+ */
 export function answerItemByItem<Item, Answer>(
   reply: FastifyReply,
   items: Item[],
-  answer: (item: Item) => Promise<Answer>,
+  answer: (item: Item) => Promise<Answer[]>,
 ) {
   async function* pieces() {
     yield '[';
     for (const [index, item] of items.entries()) {
       await setImmediate();
-      yield (index > 0 ? ',' : '') + JSON.stringify(await answer(item));
+      yield (index > 0 ? ',' : '') + JSON.stringify(await answer(item)).slice(1, -1);
     }
     yield ']';
   }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { answerItemByItem, checkedItemByItem, invalidItem } from '../../platform/http/long-lists';
 import type { Resource } from '../../platform/resource';
 import { getPeople } from '../accounts/people';
-import { createPublisher, previewOne } from './bulk';
+import { createPublisher, inGroups, previewOne } from './bulk';
 import { overlaps, rangeFault } from './ranges';
 import { readLastSent } from './state';
 
@@ -57,7 +57,7 @@ export const bulkRosters: Resource = {
       async ({ query, body }, reply) => {
         refuseOverlaps(body);
         if (query.dryRun !== 'true') return publishEach(body);
-        return answerItemByItem(reply, body, (roster) => previewOne(database, roster, now()));
+        return answerItemByItem(reply, body, async (roster) => [await previewOne(database, roster, now())]);
       },
     );
 
@@ -75,10 +75,8 @@ export const bulkRosters: Resource = {
           const fault = rangeFault(range);
           if (fault) throw invalidItem([index, 'to'], fault);
         }
-        return answerItemByItem(reply, await getPeople(database.db, body), async (range) => ({
-          accountId: range.accountId,
-          days: await database.snapshot((db) => readLastSent(db, range)),
-        }));
+        const groups = inGroups(await getPeople(database.db, body));
+        return answerItemByItem(reply, groups, (group) => database.snapshot((db) => readLastSent(db, group)));
       },
     );
   },

@@ -7,9 +7,9 @@ import type { Database } from '../../platform/database/database';
 import { ApiError } from '../../platform/errors';
 import { checkRosters, previewRoster, publishRosters } from './publish';
 
-/** Enough to share the cost of a commit, and few enough that an approval does not wait long for its turn. */
-const PEOPLE_PER_COMMIT = 16;
-const DATES_PER_COMMIT = MAX_RANGE_DAYS;
+/** Enough to share the cost of a transaction, and few enough that an approval does not wait long for its turn. */
+const PEOPLE_PER_GROUP = 16;
+const DATES_PER_GROUP = MAX_RANGE_DAYS;
 /** However many calls are under way, other writers wait for no more than these. */
 const COMMITS_AT_ONCE = 2;
 
@@ -17,12 +17,12 @@ const isSamePerson = (a: PersonRange, b: PersonRange) =>
   normalizeIdentifier(a.accountId) === normalizeIdentifier(b.accountId);
 
 const canJoin = (group: PersonRange[], roster: PersonRange) =>
-  group.length < PEOPLE_PER_COMMIT &&
-  sum([...group, roster].map(({ from, to }) => daysBetween(from, to) + 1)) <= DATES_PER_COMMIT &&
+  group.length < PEOPLE_PER_GROUP &&
+  sum([...group, roster].map(({ from, to }) => daysBetween(from, to) + 1)) <= DATES_PER_GROUP &&
   !group.some((other) => isSamePerson(other, roster));
 
-function inCommits(rosters: PersonRosterInput[]): PersonRosterInput[][] {
-  const groups: PersonRosterInput[][] = [];
+export function inGroups<Roster extends PersonRange>(rosters: Roster[]): Roster[][] {
+  const groups: Roster[][] = [];
   for (const roster of rosters) {
     const last = groups.at(-1);
     if (last && canJoin(last, roster)) last.push(roster);
@@ -55,7 +55,7 @@ export function createPublisher(database: Database) {
     }
     return results;
   }
-  return (rosters: PersonRosterInput[]) => publish(inCommits(rosters));
+  return (rosters: PersonRosterInput[]) => publish(inGroups(rosters));
 }
 
 export async function previewOne(

@@ -1,8 +1,9 @@
 import { DateRange, DutyDay, RosterInput, RosterOutcome, RosterPreview } from '@crewsched/core/contract';
 import { z } from 'zod';
+import { onlyItem } from '../../platform/database/batches';
 import { sendVersioned } from '../../platform/http/replies';
 import type { Resource } from '../../platform/resource';
-import { getPerson } from '../accounts/crew';
+import { getPeople } from '../accounts/people';
 import { AccountParams } from '../accounts/routes';
 import { DryRunQuery } from './bulk-routes';
 import { previewRoster, publishRoster } from './publish';
@@ -58,8 +59,8 @@ export const rosters: Resource = {
       },
       async ({ params, query }) => {
         checkRange(query);
-        const person = await getPerson(database.db, params.accountId);
-        return database.snapshot((db) => readLastSent(db, { ...query, person }));
+        const ranges = await getPeople(database.db, [{ ...params, ...query }]);
+        return onlyItem(await database.snapshot((db) => readLastSent(db, ranges))).days;
       },
     );
   },

@@ -1,5 +1,5 @@
-import { groupBy, inRange, type DateRange, type DutyDay } from '@crewsched/core';
-import { onlyItem } from '../../platform/database/batches';
+import { groupBy, inRange, type DateRange } from '@crewsched/core';
+import type { PersonDays, PersonRange } from '@crewsched/core/contract';
 import type { Queries } from '../../platform/database/database';
 import { publishedRanges } from '../accounts/crew';
 import type { WithPerson } from '../accounts/people';
@@ -28,7 +28,9 @@ export async function readStates<Range extends WithPerson<DateRange>>(db: Querie
 }
 
 /** It takes no lock, so give it a snapshot. */
-export async function readLastSent(db: Queries, range: WithPerson<DateRange>): Promise<DutyDay[]> {
-  const { state } = onlyItem(await readStates(db, [range]));
-  return lastSentDays(state).filter(({ date }) => inRange(date, range));
+export async function readLastSent(db: Queries, ranges: WithPerson<PersonRange>[]): Promise<PersonDays[]> {
+  return (await readStates(db, ranges)).map(({ accountId, state, ...range }) => ({
+    accountId,
+    days: lastSentDays(state).filter(({ date }) => inRange(date, range)),
+  }));
 }
