@@ -6,8 +6,6 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const JST_OFFSET_MIN = 540;
 
-export const toInstant = (epochMs: number) => `${new Date(epochMs).toISOString().slice(0, 19)}Z`;
-
 /** Spelling a date is slow, and a duty asks for the same one several times running. */
 let lastSpelt = { day: 0, date: '1970-01-01' };
 
@@ -15,6 +13,13 @@ export function dateAt(epochMs: number, offsetMin: number): string {
   const day = Math.floor((epochMs + offsetMin * MINUTE_MS) / DAY_MS);
   if (day !== lastSpelt.day) lastSpelt = { day, date: new Date(day * DAY_MS).toISOString().slice(0, 10) };
   return lastSpelt.date;
+}
+
+const twoDigits = (count: number) => String(Math.floor(count) % 60).padStart(2, '0');
+
+export function toInstant(epochMs: number): string {
+  const ms = epochMs - Math.floor(epochMs / DAY_MS) * DAY_MS;
+  return `${dateAt(epochMs, 0)}T${twoDigits(ms / HOUR_MS)}:${twoDigits(ms / MINUTE_MS)}:${twoDigits(ms / 1000)}Z`;
 }
 
 export const jstDate = (instant: string | number) =>
