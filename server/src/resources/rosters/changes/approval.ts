@@ -19,7 +19,7 @@ import { supersededRefusal } from './refusals';
 import { getChangeRow, parseChange, updateChange } from './store';
 
 /** As many as a small server gets through well within the 15 s that the app waits. */
-export const APPROVALS_AT_ONCE = 500;
+export const APPROVALS_AT_ONCE = 300;
 const BUSY_FOR_SEC = 5;
 
 interface Attempt {
