@@ -12,7 +12,7 @@ import {
   test,
 } from './support';
 import { attach, bubble, publishNotice, say, socketReady, startChat } from './support/messaging';
-import { blockSockets, showDate, signOut, storedText } from './support/steps';
+import { approveWith, blockSockets, showDate, signOut, storedText } from './support/steps';
 
 const MARCH_10 = '2027-03-10';
 
@@ -85,6 +85,27 @@ test('with no socket, a phone learns of it from any call, is limited in its gues
   await button(page, 'Close').click();
   await signOut(page);
   await expect.poll(async () => (await crew.get('/me')).status).toBe(401);
+});
+
+test('an approval before the password is plainly refused, and goes through after it', async ({
+  page,
+  launch,
+  server,
+  desk,
+}) => {
+  await desk.send([flyingDay(feb(9))]);
+  const { changeId } = await desk.send([flyingDay(feb(9), '06:00')]);
+  await Promise.all([socketReady(page), launch(`/changes/${changeId}`)]);
+  await button(page, 'Approve').waitFor();
+  const restore = await takeBackup(server);
+  await restore();
+  await passwordBanner(page).waitFor();
+  await approveWith(page, PASSWORD);
+  await expect(page.getByRole('dialog')).toContainText('Account password required');
+  await button(page, 'Cancel').click();
+  await givePassword(page);
+  await approveWith(page, PASSWORD);
+  await expect(button(page, 'View schedule')).toBeVisible();
 });
 
 for (const moment of ['before', 'after']) {

@@ -1,7 +1,7 @@
 // An attempt is noted on the disk before it is sent, and stays open until the server has said how it ended.
 import type { ClosedAttempt, ScheduleChange } from '@crewsched/core';
 import { uuid } from 'expo-modules-core';
-import { ApiError, failureKey, hasStatus } from '@/lib/apiError';
+import { ApiError, asksForPassword, failureKey, hasStatus } from '@/lib/apiError';
 import { logError } from '@/lib/logError';
 import {
   attemptsOn,
@@ -103,6 +103,11 @@ export async function approveChange(session: Session, changeId: string, password
     const body = error instanceof ApiError ? error.body : undefined;
     if (hasStatus(error, 403)) return refuseWrongPassword(session, attempt, body);
     if (hasStatus(error, 423)) return refuse(session, attempt, { kind: 'locked' }, lockedFrom(trueNow(), body));
+    // The attempt could not be closed either, until the account password has been given.
+    if (asksForPassword(error)) {
+      void syncNext(session);
+      return refuse(session, attempt, { kind: 'failed', failure: failureKey(error) });
+    }
     logError(error);
     // Even "busy" leaves the attempt open, since the line may have delivered it twice.
     const failure = body?.code === 'BUSY' ? 'approval.busy' : failureKey(error);

@@ -3,6 +3,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { raiseAlert } from '../../src/resources/push/alerts';
 import { LEASE_MS, fanOut, takeDuePushes } from '../../src/resources/push/outbox';
 import { flightDetails, flyingDay, ok, rosterDesk, startTestServer } from '../support';
+import { takeBackup } from '../support/backups';
 import { startApns, startFcm } from './vendors';
 
 const eventually = (check) => vi.waitFor(check, { timeout: 30_000, interval: 20 });
@@ -186,4 +187,29 @@ test("a phone that changes hands no longer gets its last owner's pushes", async 
   await rosterDesk(server.office, iphone).send([flyingDay('2027-02-10')]);
   await settled();
   expect([apple.requests.length, google.requests.length]).toEqual([0, 1]);
+});
+
+test('after a restore a phone is told only to open the app, at once and at each event, until it gives the password', async () => {
+  const { server, apple, google, iphone, settled, publish } = await setUp();
+  const desk = rosterDesk(server.office, iphone);
+  await desk.send([flyingDay('2027-02-10')]);
+  await settled();
+  for (const vendor of [apple, google]) vendor.requests.length = 0;
+  const restore = await takeBackup(server);
+  await restore();
+  await settled();
+  await desk.send([flyingDay('2027-02-10', '06:00')]);
+  await settled();
+  await ok(iphone.confirm());
+  await publish();
+  await settled();
+
+  expect(apple.requests.map(({ payload: { body, aps } }) => [body, aps.badge, aps['interruption-level']])).toEqual([
+    [{ type: 'password_needed', targetId: null }, undefined, undefined],
+    [{ type: 'password_needed', targetId: null }, undefined, 'time-sensitive'],
+    [{ type: 'notice', targetId: 'N1' }, 1, undefined],
+  ]);
+  expect(google.requests.map(({ data, notification }) => [data, notification.title])).toEqual(
+    Array(3).fill([{ type: 'password_needed', targetId: '' }, 'Your schedule is not updating']),
+  );
 });

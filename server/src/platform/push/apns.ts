@@ -26,13 +26,13 @@ export function createApnsSender({ key, keyId, teamId, bundleId, sandbox, endpoi
   let current = connect();
 
   return {
-    async send({ token, language, alert, pendingCount, expiresAt, collapseId }) {
+    async send({ token, language, alert, standsForChange, pendingCount, expiresAt, collapseId }) {
       const aps = {
         alert: lockScreenText(alert, language),
         sound: 'default',
         badge: pendingCount,
         // Only a change may wake somebody whose phone is in Sleep Focus.
-        ...(concernsChange(alert) && { 'interruption-level': 'time-sensitive' }),
+        ...((concernsChange(alert) || standsForChange) && { 'interruption-level': 'time-sensitive' }),
       };
       const notification = new apn.Notification({
         topic: bundleId,

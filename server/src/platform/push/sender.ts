@@ -1,4 +1,4 @@
-import type { Alert } from '@crewsched/core';
+import type { PushAlert } from '@crewsched/core';
 
 export type PushPlatform = 'ios' | 'android';
 export type PushLanguage = 'en' | 'ja';
@@ -6,9 +6,11 @@ export type PushLanguage = 'en' | 'ja';
 export interface Push {
   token: string;
   language: PushLanguage;
-  alert: Alert;
+  alert: PushAlert;
+  /** The alert goes in place of a change's, and is as urgent. */
+  standsForChange?: boolean;
   /** The person's pending changes as the push leaves, for the app's icon. */
-  pendingCount: number;
+  pendingCount?: number;
   /** Epoch milliseconds after which the vendor should stop trying to reach the phone. */
   expiresAt: number;
   /** The same on every try of one push, so that a repeat replaces the first on the lock screen. */

@@ -1,8 +1,10 @@
 // A backup holds sessions and codes that have been ended since, and nothing in it tells which they are.
+import { PASSWORD_ALERT } from '@crewsched/core';
 import type { Trx } from '../../platform/database/database';
 import { ApiError } from '../../platform/errors';
 import type { Services } from '../../platform/resource';
 import type { Session } from '../../platform/session';
+import { queueAlert } from '../push/outbox';
 import { getPerson } from './crew';
 import { isRightPassword } from './passwords';
 import { closeSockets } from './sessions';
@@ -16,6 +18,7 @@ export async function suspendAccess(trx: Trx): Promise<number> {
     .returning(['id', 'account_id'])
     .execute();
   closeSockets(trx, sessions);
+  await queueAlert(trx, 'everyone', PASSWORD_ALERT);
   return sessions.length;
 }
 

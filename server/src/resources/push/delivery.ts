@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Alert } from '@crewsched/core';
+import { MINUTE_MS, PASSWORD_ALERT, concernsChange, type PushAlert } from '@crewsched/core';
 import { setImmediate } from 'node:timers/promises';
 import type { PushPlatform, PushSender } from '../../platform/push/sender';
 import { repeat } from '../../platform/repeat';
@@ -22,7 +22,7 @@ async function sendBatch({ database, now, log }: Services, platform: PushPlatfor
   const sessionIds = pushes.map(({ session_id }) => session_id);
   const sessions = await database.db
     .selectFrom('sessions')
-    .select(['id', 'push_token', 'push_language'])
+    .select(['id', 'push_token', 'push_language', 'needs_password'])
     .select((eb) =>
       eb
         .selectFrom('changes')
@@ -38,16 +38,15 @@ async function sendBatch({ database, now, log }: Services, platform: PushPlatfor
   const failures = new Map<string, number>();
 
   async function send({ id, alert_id, session_id, alert, expires_ms, tries }: PushRow) {
-    const { push_token: token, push_language: language, pending } = phones.get(session_id) ?? {};
+    const { push_token: token, push_language: language, needs_password, pending } = phones.get(session_id) ?? {};
     if (!token || expires_ms <= now()) return { id };
-    const outcome = await sender.send({
-      token,
-      language: language ?? 'en',
-      alert: JSON.parse(alert) as Alert,
-      pendingCount: Number(pending),
-      expiresAt: expires_ms,
-      collapseId: alert_id,
-    });
+    const raised = JSON.parse(alert) as PushAlert;
+    if (raised.type === PASSWORD_ALERT.type && !needs_password) return { id };
+    // After a restore the phone may be a lost one, so it hears only that the app must be opened.
+    const content = needs_password
+      ? { alert: PASSWORD_ALERT, standsForChange: concernsChange(raised), collapseId: PASSWORD_ALERT.type }
+      : { alert: raised, pendingCount: Number(pending), collapseId: alert_id };
+    const outcome = await sender.send({ token, language: language ?? 'en', expiresAt: expires_ms, ...content });
     if (outcome.kind === 'unregistered') {
       // The app may have been installed again, with the same token, since the vendor found it gone.
       await database.db

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, type Alert } from '@crewsched/core';
+import { HOUR_MS, MINUTE_MS, type PushAlert } from '@crewsched/core';
 import { sql, type Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Audience } from '../../platform/database/broadcasts';
@@ -15,7 +15,7 @@ const BATCH_SIZE = 100;
 export type PushRow = Selectable<Tables['pushes']>;
 
 /** One row whatever the audience, so that a notice to thousands of phones commits as quickly as any other event. */
-export async function queueAlert(trx: Trx, to: Audience, alert: Alert): Promise<void> {
+export async function queueAlert(trx: Trx, to: Audience, alert: PushAlert): Promise<void> {
   await trx
     .insertInto('alerts')
     .values({
