@@ -1,18 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { rmSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { startTestServer, temporaryDir } from '../support';
 import { buildCommand } from '../support/command';
-import { crewsched, saved } from './support';
-
-function blocksOf(page: string, language: string): string[] {
-  const markdown = readFileSync(new URL(`../../../docs/${page}`, import.meta.url), 'utf8');
-  return [...markdown.matchAll(new RegExp(`^\`\`\`${language}\n([^]*?)^\`\`\``, 'gm'))].map(([, body = '']) => body);
-}
+import { blocksOf, crewsched, saved } from './support';
 
 test("the guide's commands lead from an empty server to an approved change, and print what it shows", async () => {
   const command = await buildCommand();

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { ok, startTestServer, syncSince, type TestServer } from '../support';
-import { crewsched, saved, sheetXml, workbook } from './support';
+import { blocksOf, crewsched, saved, sheetXml, workbook } from './support';
 
 const FLIGHT = { measure: 'FLIGHT', days: 28, maxMin: 6000 };
 const DUTY = { measure: 'DUTY', months: 12, maxMin: 120_030 };
@@ -65,6 +65,12 @@ test.each([
 ])('a file in %s gives the same limits', async (_title, file) => {
   expect((await run('hour-limits', file)).error).toBeUndefined();
   expect(await stored()).toEqual([PILOT_FLIGHT, DUTY]);
+});
+
+test("the manual's file prints what the manual shows", async () => {
+  await Promise.all([setRole('C1', null), setRole('P1', 'Pilot')]);
+  const [[file], [shown]] = ['csv', 'text'].map((language) => blocksOf('hours.md', language));
+  expect(await run('hour-limits', file)).toEqual({ out: shown.trim(), remarks: '', error: undefined });
 });
 
 test('every doubtful line is named, and nothing is sent', async () => {

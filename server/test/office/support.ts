@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { strToU8, zipSync } from 'fflate';
-import { rmSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { onTestFinished, vi } from 'vitest';
 import { addDemoCommands } from '../../src/commands/demo/commands';
@@ -124,4 +124,9 @@ export function workbook(sheets: Record<string, string>, { date1904 = false } = 
     ),
   };
   return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])));
+}
+
+export function blocksOf(page: string, language: string): string[] {
+  const markdown = readFileSync(new URL(`../../../docs/${page}`, import.meta.url), 'utf8');
+  return [...markdown.matchAll(new RegExp(`^\`\`\`${language}\n([^]*?)^\`\`\``, 'gm'))].map(([, body = '']) => body);
 }

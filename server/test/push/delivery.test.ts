@@ -113,7 +113,7 @@ test('a 410 drops no token that was registered after the time that it gives', as
 test('an event that is rolled back pushes nothing', async () => {
   const { server, apple, settled } = await setUp();
   const failing = server.services.database.transact(async (trx) => {
-    await raiseAlert(trx, 'everyone', { type: 'notice', targetId: 'N1' });
+    raiseAlert(trx, 'everyone', { type: 'notice', targetId: 'N1' });
     throw new Error('rolled back');
   });
   await expect(failing).rejects.toThrow('rolled back');

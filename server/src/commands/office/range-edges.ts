@@ -7,6 +7,7 @@ import {
   flightNumberKey,
   inRange,
   rosterContext,
+  spanOf,
   stepOf,
   type CodeDefinition,
   type DateRange,
@@ -14,7 +15,6 @@ import {
   type Duty,
   type DutyDay,
 } from '@crewsched/core';
-import { spanOf } from '../../resources/rosters/ranges';
 import { remark } from './output';
 import type { DatedDuty } from './readers/dated-duty';
 import { isTimed, leavesRowDate, type PersonRoster } from './readers/person-roster';

@@ -18,7 +18,7 @@ export async function suspendAccess(trx: Trx): Promise<number> {
     .returning(['id', 'account_id'])
     .execute();
   closeSockets(trx, sessions);
-  await queueAlert(trx, 'everyone', PASSWORD_ALERT);
+  queueAlert(trx, 'everyone', PASSWORD_ALERT);
   return sessions.length;
 }
 

@@ -46,7 +46,7 @@ async function announce(trx: Trx, { id, account_id: accountId, ...row }: Convers
     return appendEvent(trx, { type: 'crew_message', accountId, conversation, message });
   }
   sendFrame(trx, { accountId }, { type: 'unread_count', conversationId: id, unreadCount: row.unread_count });
-  await raiseAlert(trx, { accountId }, { type: 'chat', targetId: id });
+  raiseAlert(trx, { accountId }, { type: 'chat', targetId: id });
 }
 
 export async function postMessage(trx: Trx, conversationId: string, sender: CrewIdOrStaff, input: StaffMessageInput) {

@@ -111,6 +111,6 @@ export async function saveNotice(trx: Trx, id: string, input: z.output<typeof No
   for (const attachment of attachments) {
     await trx.insertInto('notice_files').values({ notice_id: id, attachment_id: attachment.id }).execute();
   }
-  if (!earlierKey) await raiseAlert(trx, 'everyone', { type: 'notice', targetId: id });
+  if (!earlierKey) raiseAlert(trx, 'everyone', { type: 'notice', targetId: id });
   return notice;
 }

@@ -5,7 +5,7 @@ import { sendFrame } from '../../platform/sockets/send-frame';
 import { queueAlert } from './outbox';
 
 /** Every alert goes through here, inside the transaction of the event that it announces. */
-export async function raiseAlert(trx: Trx, to: Audience, alert: Alert): Promise<void> {
+export function raiseAlert(trx: Trx, to: Audience, alert: Alert): void {
   sendFrame(trx, to, { type: 'alert', alert });
-  await queueAlert(trx, to, alert);
+  queueAlert(trx, to, alert);
 }

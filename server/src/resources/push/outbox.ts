@@ -1,6 +1,8 @@
 import { HOUR_MS, MINUTE_MS, type PushAlert } from '@crewsched/core';
 import { sql, type Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { savedAtCommit } from '../../platform/database/at-commit';
+import { inBatches } from '../../platform/database/batches';
 import type { Audience } from '../../platform/database/broadcasts';
 import type { Database, Trx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
@@ -14,18 +16,18 @@ const BATCH_SIZE = 100;
 
 export type PushRow = Selectable<Tables['pushes']>;
 
+const addAlertRow = savedAtCommit<Tables['alerts']>(async (trx, rows) => {
+  for (const batch of inBatches(rows)) await trx.insertInto('alerts').values(batch).execute();
+});
+
 /** One row whatever the audience, so that a notice to thousands of phones commits as quickly as any other event. */
-export async function queueAlert(trx: Trx, to: Audience, alert: PushAlert): Promise<void> {
-  await trx
-    .insertInto('alerts')
-    .values({
-      id: randomUUID(),
-      account_id: to === 'everyone' ? null : to.accountId,
-      alert: JSON.stringify(alert),
-      expires_ms: trx.now + PUSH_LIFE_MS,
-    })
-    .execute();
-}
+export const queueAlert = (trx: Trx, to: Audience, alert: PushAlert) =>
+  addAlertRow(trx, {
+    id: randomUUID(),
+    account_id: to === 'everyone' ? null : to.accountId,
+    alert: JSON.stringify(alert),
+    expires_ms: trx.now + PUSH_LIFE_MS,
+  });
 
 /** Servers take turns at the outbox, and never while they wait for a vendor. */
 const withOutboxLock = <Result>(database: Database, work: (trx: Trx) => Promise<Result>) =>

@@ -1,4 +1,4 @@
-import { normalizeIdentifier } from '@crewsched/core';
+import { normalizeIdentifier, overlaps } from '@crewsched/core';
 import { PersonDays, PersonRange, PersonRanges, PersonRosterResult, PersonRosters } from '@crewsched/core/contract';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -6,7 +6,7 @@ import { answerItemByItem, checkedItemByItem, invalidItem } from '../../platform
 import type { Resource } from '../../platform/resource';
 import { getPeople } from '../accounts/people';
 import { createPublisher, inGroups, previewOne } from './bulk';
-import { overlaps, rangeFault } from './ranges';
+import { rangeFault } from './ranges';
 import { readLastSent } from './state';
 
 export const DryRunQuery = z.strictObject({ dryRun: z.enum(['true', 'false']).optional() });

@@ -9,7 +9,9 @@ import {
   inRange,
   isSameFlight,
   jstDate,
+  overlaps,
   rangeOf,
+  spanOf,
   stepsOf,
   withChanges,
   type ChangeContent,
@@ -17,7 +19,6 @@ import {
   type DutyDay,
   type ScheduleChange,
 } from '@crewsched/core';
-import { overlaps, spanOf } from './ranges';
 
 /** A blank date has no days. */
 type DaysByDate = Map<string, DutyDay[]>;

@@ -64,11 +64,11 @@ const altersAnything = ({ firstPublished, corrected, superseded, change }: Roste
   firstPublished.size > 0 || corrected.size > 0 || superseded.length > 0 || change !== null;
 
 /** The live change goes last, since a phone that was in flight may get only its last push. */
-async function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId: string | null): Promise<void> {
+function announce(trx: Trx, accountId: string, plan: RosterPlan, changeId: string | null): void {
   const withdrawn = plan.superseded.filter((old) => !plan.replaced.includes(old));
   const targets: (string | null)[] = withdrawn.map(({ id }) => id).concat(changeId ?? []);
   if (plan.firstPublished.size > 0) targets.unshift(null);
-  for (const targetId of targets) await raiseAlert(trx, { accountId }, { type: 'schedule_change', targetId });
+  for (const targetId of targets) raiseAlert(trx, { accountId }, { type: 'schedule_change', targetId });
 }
 
 /** Stores what needs no approval. */
@@ -102,7 +102,7 @@ export async function publishRosters(trx: Trx, rosters: CheckedRoster[]) {
   const outcomes: (RosterOutcome & { accountId: string })[] = [];
   for (const { person, roster, plan } of plans) {
     const changeId = await storeChanges(trx, person.id, plan, roster);
-    await announce(trx, person.id, plan, changeId);
+    announce(trx, person.id, plan, changeId);
     outcomes.push({ accountId: roster.accountId, ...summarize(plan), changeId });
   }
   return outcomes;

@@ -1,4 +1,4 @@
-import { MAX_RANGE_DAYS, addDays, daysBetween, type DateRange } from '@crewsched/core';
+import { MAX_RANGE_DAYS, addDays, daysBetween, overlaps, spanOf, type DateRange } from '@crewsched/core';
 import { invalidField } from '../../platform/errors';
 
 /** What is wrong with its `to`, if anything. */
@@ -10,16 +10,6 @@ export function rangeFault({ from, to }: DateRange): string | undefined {
 export function checkRange(range: DateRange): void {
   const fault = rangeFault(range);
   if (fault) throw invalidField('to', fault);
-}
-
-export const overlaps = (a: DateRange, b: DateRange) => a.from <= b.to && b.from <= a.to;
-
-/** From the first of the dates to the last. */
-export function spanOf(dates: Iterable<string>): DateRange | undefined {
-  const sorted = [...dates].sort();
-  const from = sorted.at(0);
-  const to = sorted.at(-1);
-  return from && to ? { from, to } : undefined;
 }
 
 /** Adds to an ordered list of ranges, joining those that touch. */

@@ -1,11 +1,10 @@
-import { groupBy, inRange, type DateRange } from '@crewsched/core';
+import { groupBy, inRange, spanOf, type DateRange } from '@crewsched/core';
 import type { PersonDays, PersonRange } from '@crewsched/core/contract';
 import type { Queries } from '../../platform/database/database';
 import { publishedRanges } from '../accounts/crew';
 import type { WithPerson } from '../accounts/people';
 import { readPending } from './changes/store';
 import { lastSentDays, type RosterState } from './plan';
-import { spanOf } from './ranges';
 import { readDays } from './store';
 
 const byPerson = <Item extends { userId: string }>(items: Item[]) => groupBy(items, ({ userId }) => userId);

@@ -1,5 +1,7 @@
 // Each person's log of what their latest revisions altered.
+import { groupBy } from '@crewsched/core';
 import { sql } from 'kysely';
+import { savedAtCommit } from '../../platform/database/at-commit';
 import { inBatches } from '../../platform/database/batches';
 import type { Queries, Trx } from '../../platform/database/database';
 import { sendFrame } from '../../platform/sockets/send-frame';
@@ -51,7 +53,8 @@ async function logRevisions(trx: Trx, altered: WithPerson<{ summary: string }>[]
     .execute();
 }
 
-async function addRevisions(trx: Trx, noted: Map<string, Partial<Alteration>[]>): Promise<void> {
+async function addRevisions(trx: Trx, notes: (Partial<Alteration> & { accountId: string })[]): Promise<void> {
+  const noted = groupBy(notes, ({ accountId }) => accountId);
   const altered = [...noted].map(([accountId, parts]) => ({ accountId, summary: JSON.stringify(merge(parts)) }));
   for (const batch of inBatches(await lockPeople(trx, altered))) await logRevisions(trx, batch);
 
@@ -62,20 +65,14 @@ async function addRevisions(trx: Trx, noted: Map<string, Partial<Alteration>[]>)
   }
 }
 
-const notedByTransaction = new WeakMap<Trx, Map<string, Partial<Alteration>[]>>();
+const note = savedAtCommit(addRevisions);
 
 /**
  * Every function that writes what a phone keeps calls this. As the transaction ends, the person gets one new revision,
  * and one frame unless they have been alerted.
  */
 export function noteAlteration(trx: Trx, accountId: string, alteration: Partial<Alteration>): void {
-  if (Object.values(alteration).every((list) => list.length === 0)) return;
-  const noted = notedByTransaction.get(trx) ?? new Map<string, Partial<Alteration>[]>();
-  if (noted.size === 0) {
-    notedByTransaction.set(trx, noted);
-    trx.beforeCommit.push(() => addRevisions(trx, noted));
-  }
-  noted.set(accountId, [...(noted.get(accountId) ?? []), alteration]);
+  if (Object.values(alteration).some((list) => list.length > 0)) note(trx, { ...alteration, accountId });
 }
 
 /** All that altered between two revisions, if the log leads from one to the other with no step missing. */

@@ -1,6 +1,14 @@
 // Puts one person's duties on JST dates, and works out the range of dates that the file speaks for.
-import { baseOn, compareText, daysBetween, groupBy, inRange, type CrewRecord, type DateRange } from '@crewsched/core';
-import { spanOf } from '../../../resources/rosters/ranges';
+import {
+  baseOn,
+  compareText,
+  daysBetween,
+  groupBy,
+  inRange,
+  spanOf,
+  type CrewRecord,
+  type DateRange,
+} from '@crewsched/core';
 import { byJstDate, dutiesOfRowDate, type DatedDuty } from './dated-duty';
 import type { FileClock } from './instants';
 import type { Problems } from './problems';

@@ -35,7 +35,7 @@ function checkPending(change: ScheduleChange): void {
 export async function remindOfChange(trx: Trx, id: string, respondBy: string | null): Promise<ScheduleChange> {
   const change = await lockChange(trx, id);
   checkPending(change);
-  await raiseAlert(trx, { accountId: change.userId }, { type: 'schedule_change', targetId: id });
+  raiseAlert(trx, { accountId: change.userId }, { type: 'schedule_change', targetId: id });
   if (!respondBy) return change;
   const moved = { ...change, respondBy };
   const deadlines = deadlinesFor(change, () => respondBy);

@@ -1,10 +1,9 @@
 // Which flights belong to whom: this decides who may read one, and who hears of its memo and status.
-import { groupBy, type DateRange, type DutyDay } from '@crewsched/core';
+import { groupBy, spanOf, type DateRange, type DutyDay } from '@crewsched/core';
 import { inBatches } from '../../../platform/database/batches';
 import type { Queries, Trx } from '../../../platform/database/database';
 import { noteAlteration } from '../../sync/alterations';
 import { flightKeysOf } from '../derived';
-import { spanOf } from '../ranges';
 import { within } from '../within';
 
 /** Stands in for a change's id. */

@@ -57,7 +57,7 @@ export async function saveStatus(
   await writeStatus(trx, key, { ...status, alerted: alerts ? report : stored?.alerted });
   if (!alerts) return report;
   for (const [accountId, [job]] of jobsByPerson) {
-    await raiseAlert(trx, { accountId }, { type: 'flight_status', targetId: job?.flightId ?? flightId });
+    raiseAlert(trx, { accountId }, { type: 'flight_status', targetId: job?.flightId ?? flightId });
   }
   return report;
 }

@@ -1,4 +1,4 @@
-import { flightKey, type Flight } from '@crewsched/core';
+import { flightKey, spanOf, type Flight } from '@crewsched/core';
 import type { FlightInput } from '@crewsched/core/contract';
 import type { z } from 'zod';
 import type { Queries, Trx } from '../../../platform/database/database';
@@ -8,7 +8,6 @@ import { offsetAt } from '../../../platform/zones/offsets';
 import { raiseAlert } from '../../push/alerts';
 import { noteAlteration } from '../../sync/alterations';
 import { toUtc } from '../intake';
-import { spanOf } from '../ranges';
 import { refreshDerived } from '../refresh';
 import { noteOffsetsWritten } from '../zone-version';
 import type { OnFlight } from './locks';
@@ -83,7 +82,7 @@ export async function saveFlight(
     const dates = spanOf(links.map(({ date }) => date));
     noteAlteration(trx, accountId, { flightKeys: [key] });
     if (dates && Boolean(memo) !== Boolean(oldMemo)) await refreshDerived(trx, person, dates);
-    if (memo && memo !== oldMemo) await raiseAlert(trx, { accountId }, { type: 'flight_memo', targetId: id });
+    if (memo && memo !== oldMemo) raiseAlert(trx, { accountId }, { type: 'flight_memo', targetId: id });
   }
   return flight;
 }
