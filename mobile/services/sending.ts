@@ -43,6 +43,7 @@ function explain(error: unknown): Unsent['failure'] {
   const code = error instanceof ApiError ? error.body?.code : undefined;
   if (code === 'TOO_LARGE') return 'files.tooLarge';
   if (code === 'UNSUPPORTED_TYPE') return 'files.wrongType';
+  if (code === 'ALLOWANCE_USED') return 'files.allowanceUsed';
   // A socket's refusal gives no wait, but its limit is counted by the minute.
   return code === 'RATE_LIMITED' ? 'failure.busy' : failureKey(error);
 }

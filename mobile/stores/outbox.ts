@@ -18,7 +18,13 @@ export interface Unsent {
   attachmentId?: string;
   progress?: number;
   /** The words for why it was not sent. Absent while it is on its way. */
-  failure?: ReturnType<typeof failureKey> | 'files.tooLarge' | 'files.wrongType' | 'chat.interrupted' | 'chat.lost';
+  failure?:
+    | ReturnType<typeof failureKey>
+    | 'files.tooLarge'
+    | 'files.wrongType'
+    | 'files.allowanceUsed'
+    | 'chat.interrupted'
+    | 'chat.lost';
 }
 
 interface Typed {

@@ -155,7 +155,7 @@ describe("a person's allowance of 500 MB in 24 hours", () => {
       server.clock.advance(HOUR_MS);
     }
     await server.restart();
-    const refused = { status: 429, body: { code: 'RATE_LIMITED', retryAfterSec: 22 * 3600 } };
+    const refused = { status: 429, body: { code: 'ALLOWANCE_USED', retryAfterSec: 22 * 3600 } };
     expect(await upload(crew, file)).toMatchObject(refused);
     expect(await stored()).toHaveLength(3);
     server.clock.advance(22 * HOUR_MS);

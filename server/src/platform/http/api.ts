@@ -52,7 +52,8 @@ export async function addApi(api: Api, services: Services, resources: Resource[]
   const limits = await createLimits(api, options.rateLimit);
   await collectOpenApi(api);
   await api.register((scope: Api) => addSocket(scope, services, limits));
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // A month's roster is zipped in one go. As a stream it would take several turns of a busy event loop.
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 64 * 1024 });
 
   async function refuse(request: FastifyRequest, message: string): Promise<never> {
     await limits.stranger(request);

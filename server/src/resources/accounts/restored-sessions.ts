@@ -25,8 +25,15 @@ export async function suspendAccess(trx: Trx): Promise<number> {
 /** A session that needs none is not checked, so a retry is safe and a stolen phone cannot test passwords here. */
 export async function confirmPassword(services: Services, session: Session, password: string): Promise<void> {
   if (!session.needsPassword) return;
-  const { db } = services.database;
-  const isRight = await isRightPassword(services, await getPerson(db, session.accountId), 'activation', password);
+  const { database } = services;
+  const isRight = await isRightPassword(
+    services,
+    await getPerson(database.db, session.accountId),
+    'activation',
+    password,
+  );
   if (!isRight) throw new ApiError('WRONG_PASSWORD', 'Wrong password');
-  await db.updateTable('sessions').set({ needs_password: 0 }).where('id', '=', session.id).execute();
+  await database.transact((trx) =>
+    trx.updateTable('sessions').set({ needs_password: 0 }).where('id', '=', session.id).execute(),
+  );
 }

@@ -23,7 +23,7 @@ export async function checkAllowance(trx: Trx, uploaderId: string, sizeBytes: nu
   for (const upload of uploads) {
     usedMb += countedMb(upload.size_bytes);
     if (usedMb <= UPLOAD_ALLOWANCE_MB) continue;
-    throw new ApiError('RATE_LIMITED', `Too many files (max ${UPLOAD_ALLOWANCE_MB} MB in 24 hours)`, {
+    throw new ApiError('ALLOWANCE_USED', `Too many files (max ${UPLOAD_ALLOWANCE_MB} MB in 24 hours)`, {
       retryAfterSec: Math.ceil((upload.uploaded_ms + DAY_MS - trx.now) / 1000),
     });
   }

@@ -4,7 +4,8 @@ import type { Resource } from '../../platform/resource';
 import { getNotice, markNoticeRead, saveNotice, searchNotices } from './store';
 
 export const notices: Resource = {
-  crew(api, { database: { db } }) {
+  crew(api, { database }) {
+    const { db } = database;
     api.get(
       '/notices',
       {
@@ -26,7 +27,7 @@ export const notices: Resource = {
     api.post(
       '/notices/:id/read',
       { schema: { summary: 'Mark a notice read', params: IdParams, response: { 200: Notice } } },
-      ({ session, params }) => markNoticeRead(db, params.id, session.accountId),
+      ({ session, params }) => database.transact((trx) => markNoticeRead(trx, params.id, session.accountId)),
     );
   },
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS, PASSWORD_ALERT, concernsChange, type PushAlert } from '@crewsched/core';
 import { setImmediate } from 'node:timers/promises';
+import type { Trx } from '../../platform/database/database';
 import type { PushPlatform, PushSender } from '../../platform/push/sender';
 import { repeat } from '../../platform/repeat';
 import type { Services } from '../../platform/resource';
@@ -12,6 +13,15 @@ const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 /** Jitter spreads out the phones of a notice that all failed together. */
 const backoffMs = (tries: number) =>
   Math.round(Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS) * (1 + Math.random() / 4));
+
+/** The app may have been installed again, with the same token, since the vendor found it gone. */
+const dropToken = (trx: Trx, token: string, goneAtMs: number) =>
+  trx
+    .updateTable('sessions')
+    .set({ push_token: null })
+    .where('push_token', '=', token)
+    .where('push_registered_ms', '<=', goneAtMs)
+    .execute();
 
 /** Sends one batch, and tells whether there was one. */
 async function sendBatch({ database, now, log }: Services, platform: PushPlatform, sender: PushSender) {
@@ -48,13 +58,7 @@ async function sendBatch({ database, now, log }: Services, platform: PushPlatfor
       : { alert: raised, pendingCount: Number(pending), collapseId: alert_id };
     const outcome = await sender.send({ token, language: language ?? 'en', expiresAt: expires_ms, ...content });
     if (outcome.kind === 'unregistered') {
-      // The app may have been installed again, with the same token, since the vendor found it gone.
-      await database.db
-        .updateTable('sessions')
-        .set({ push_token: null })
-        .where('push_token', '=', token)
-        .where('push_registered_ms', '<=', outcome.atMs ?? now())
-        .execute();
+      await database.transact((trx) => dropToken(trx, token, outcome.atMs ?? trx.now));
     }
     if ('reason' in outcome) failures.set(outcome.reason, (failures.get(outcome.reason) ?? 0) + 1);
     return outcome.kind === 'retry' ? { id, retryInMs: Math.max(backoffMs(tries), outcome.afterMs ?? 0) } : { id };

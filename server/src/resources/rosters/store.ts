@@ -12,8 +12,6 @@ import { APPROVED_ROSTER, linkFlights, noteNewFlights } from './flights/links';
 import { addRange } from './ranges';
 import { within } from './within';
 
-export { lockPerson as lockRoster } from '../accounts/crew';
-
 /** Gives the list to store. If it has grown, the person's phones will fetch their places again. */
 function addPlaces(trx: Trx, person: Person, codes: string[]): string {
   const known = placeCodes(person);

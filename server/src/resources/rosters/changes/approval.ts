@@ -13,7 +13,7 @@ import type { Services } from '../../../platform/resource';
 import { getPerson, lockPerson, type Person } from '../../accounts/crew';
 import { isRightPassword } from '../../accounts/passwords';
 import { appendEvent } from '../../events/feed';
-import { lockRoster, replaceDays } from '../store';
+import { replaceDays } from '../store';
 import { findClosedAttempt, saveClosedAttempt } from './closed-attempts';
 import { supersededRefusal } from './refusals';
 import { getChangeRow, parseChange, updateChange } from './store';
@@ -95,7 +95,7 @@ async function approve(services: Services, attempt: Attempt, caller: Caller): Pr
   // The check is slow, so no lock is held during it. Its verdict counts, and is told, only if nothing has changed since.
   const right = await isRightPassword(services, person, 'approval', caller.password, dropIfGone);
   const outcome = await database.transact(async (trx) => {
-    const locked = await lockRoster(trx, attempt.accountId);
+    const locked = await lockPerson(trx, attempt.accountId);
     const change = await readApprovable(trx, locked, attempt, trx.now);
     if (change.status === 'APPROVED') return change;
     // Hanging up takes back an approval, but not a guess that has been checked.
