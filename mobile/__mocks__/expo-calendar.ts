@@ -75,8 +75,8 @@ function eventObject(calendar: any, event: any) {
     allDay: Boolean(event.dates),
     startDate,
     endDate,
-    update: guarded('updateEvent', (details) => void Object.assign(event, stored(details))),
-    delete: guarded('deleteEvent', () => void (calendar.events = calendar.events.filter((one: any) => one !== event))),
+    update: guarded('event.update', (details) => void Object.assign(event, stored(details))),
+    delete: guarded('event.delete', () => void (calendar.events = calendar.events.filter((one: any) => one !== event))),
   };
 }
 
@@ -112,15 +112,15 @@ function iosCalendar({ title, sourceId, entityType }: any) {
 }
 
 const RETIRED = [
-  'getCalendars',
-  'createCalendar',
-  'deleteCalendar',
-  'getEvents',
-  'createEvent',
-  'updateEvent',
-  'deleteEvent',
-  'getCalendarPermissions',
-  'requestCalendarPermissions',
+  'getCalendarsAsync',
+  'createCalendarAsync',
+  'deleteCalendarAsync',
+  'getEventsAsync',
+  'createEventAsync',
+  'updateEventAsync',
+  'deleteEventAsync',
+  'getCalendarPermissionsAsync',
+  'requestCalendarPermissionsAsync',
 ];
 
 module.exports = {
@@ -142,7 +142,5 @@ module.exports = {
     system.calendars.push(calendar);
     return calendarObject(calendar);
   }),
-  ...Object.fromEntries(
-    RETIRED.map((name) => [`${name}Async`, () => Promise.reject(new Error(`${name}Async is deprecated`))]),
-  ),
+  ...Object.fromEntries(RETIRED.map((name) => [name, () => Promise.reject(new Error(`${name} is deprecated`))])),
 };

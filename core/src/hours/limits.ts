@@ -9,7 +9,7 @@ export type Window = Pick<HourLimit, 'days' | 'months'>;
 export const windowKey = ({ days, months }: Window) => (days ? `${days}d` : `${months}m`);
 
 /** Letter case, character width and spacing do not matter. */
-export const roleKey = (role: HourLimit['role']) => normalizeIdentifier(role ?? '').replace(/\s/g, '');
+const roleKey = (role: HourLimit['role']) => normalizeIdentifier(role ?? '').replace(/\s/g, '');
 
 /** Two limits with one key would give a person two maximums for the same thing. */
 export const limitKey = (limit: HourLimit) => `${limit.measure} ${windowKey(limit)} ${roleKey(limit.role)}`;
