@@ -31,13 +31,13 @@ const saved = (page: Page) => expect.poll(() => storedText(page)).toContain('/sy
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('three months back, all the future, codes and near flights are kept unasked', async ({
+  test('a year back, all the future, codes and near flights are kept unasked', async ({
     page,
     launch,
     desk,
     server,
   }) => {
-    await desk.send(mixedDays('2026-11-01', '2027-01-31'));
+    await desk.send(mixedDays('2026-02-01', '2027-01-31'));
     await desk.send([flyingDay('2027-02-22'), flyingDay('2028-01-15')]);
     await ok(server.office.put('/flights/CS053-20270222-HND', fullFlight('2027-02-22')));
     await launch();
@@ -47,7 +47,7 @@ test.describe(() => {
     await page.reload();
 
     await expect(page.getByText(/^Offline – last updated 8 Feb 13:0\d JST/)).toBeVisible();
-    for (const date of ['2026-11-01', '2028-01-15', '2027-02-22']) {
+    for (const date of ['2026-02-01', '2028-01-15', '2027-02-22']) {
       await showDate(page, date);
       await expect(page.getByTestId(`day-${date}`)).toBeInViewport();
     }

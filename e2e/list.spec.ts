@@ -117,19 +117,19 @@ test('a month that is late waits at the top, and arrives without moving the days
   launch,
   desk,
 }) => {
-  await desk.send(notedDays('2026-06-01', '2027-02-28'));
+  await desk.send(notedDays('2025-09-01', '2026-05-31'));
   const older = await holdReplies(page, /schedule\?from=2025/);
-  await launch('/?date=2026-11-01');
-  await expectOpenAt(page, '2026-11-01');
+  await launch('/?date=2026-02-01');
+  await expectOpenAt(page, '2026-02-01');
   await expect(page.getByTestId('skeleton')).toHaveCount(1);
   await scrollBy(page, -STEP_PX);
   await expect(page.getByTestId('skeleton')).toBeInViewport();
-  const before = await topOf(page, '2026-11-01');
+  const before = await topOf(page, '2026-02-01');
   older.release();
-  await expect(page.getByTestId('day-2026-10-31')).toBeInViewport();
+  await expect(page.getByTestId('day-2026-01-31')).toBeInViewport();
   await filledView(page);
-  expect(await topOf(page, '2026-11-01')).toBe(before);
-  await scrollTo(page, '2026-10-01');
+  expect(await topOf(page, '2026-02-01')).toBe(before);
+  await scrollTo(page, '2026-01-01');
 });
 
 test('a gap above that is published does not move the day in view', async ({ page, launch, desk }) => {

@@ -122,15 +122,15 @@ test('an explanation stays open while the list is redrawn under it', async ({ pa
 });
 
 test('older months arriving above do not move the day in view', async ({ page, launch, desk }) => {
-  await desk.send(mixedDays('2026-06-01', '2027-02-28'));
+  await desk.send(mixedDays('2025-09-01', '2026-05-31'));
   const older = await holdReplies(page, /schedule\?from=2025/);
-  await launch('/?date=2026-11-01');
-  const top = () => page.getByTestId('day-2026-11-01').evaluate((card) => card.getBoundingClientRect().top);
-  await expect(page.getByTestId('day-2026-11-01')).toBeInViewport();
+  await launch('/?date=2026-02-01');
+  const top = () => page.getByTestId('day-2026-02-01').evaluate((card) => card.getBoundingClientRect().top);
+  await expect(page.getByTestId('day-2026-02-01')).toBeInViewport();
   await page.clock.runFor(500);
   const before = await top();
   older.release();
-  await expect(page.getByTestId('day-2026-10-31')).toBeAttached();
+  await expect(page.getByTestId('day-2026-01-31')).toBeAttached();
   await page.clock.runFor(500);
   await expect.poll(async () => Math.abs((await top()) - before)).toBeLessThan(2);
 });
@@ -252,7 +252,8 @@ test('the calendar shows codes, times, trips, holidays and totals, and swipes', 
 });
 
 test('no duties, not published and not downloaded are three messages', async ({ page, launch, desk }) => {
-  await desk.send([dayOff('2026-06-01'), dayOff('2027-02-08')], { to: '2027-03-31' });
+  await desk.send([dayOff('2025-06-01')]);
+  await desk.send([dayOff('2027-02-08')], { to: '2027-03-31' });
   await page.route(/schedule\?from=2025/, (route) => route.abort());
   const messages = page.getByText(/^(No duties in this period|Not published yet|Not downloaded)$/);
   await launch('/?date=2027-03-01');
@@ -263,11 +264,11 @@ test('no duties, not published and not downloaded are three messages', async ({ 
   await expect(messages).toHaveText(['No duties in this period']);
   await button(page, 'Next month').click();
   await expect(messages).toHaveText(['Not published yet']);
-  await page.goto('/?date=2026-06-01');
+  await page.goto('/?date=2025-06-01');
   await expect(messages).toHaveText(['Not downloaded']);
   await page.unrouteAll();
   await button(page, 'Refresh').click();
-  await expect(page.getByTestId('cell-2026-06-01')).toContainText('OFF');
+  await expect(page.getByTestId('cell-2025-06-01')).toContainText('OFF');
 });
 
 test('a first roster appears on an open, empty schedule', async ({ page, launch, desk }) => {

@@ -76,18 +76,19 @@ test('a correction to an old month on the disk, and a new explanation, arrive by
   desk,
   server,
 }) => {
-  await desk.send([flyingDay('2026-03-10'), ...mixedDays('2027-01-01', feb(28))]);
-  await launch('/?date=2026-03-10');
-  await expect.poll(() => storedText(page)).toContain('months/2026-03');
+  await desk.send([flyingDay('2025-03-10')]);
+  await desk.send(mixedDays('2027-01-01', feb(28)));
+  await launch('/?date=2025-03-10');
+  await expect.poll(() => storedText(page)).toContain('months/2025-03');
   await Promise.all([socketReady(page), page.goto('/')]);
 
-  await desk.send([flyingDay('2026-03-10', '11:00')]);
+  await desk.send([flyingDay('2025-03-10', '11:00')]);
   await ok(server.office.put('/codes', [{ ...CODES[0], description: 'Flying at home.' }]));
   await expect.poll(() => page.clock.runFor(5000).then(() => storedText(page))).toContain('Flying at home.');
   await cutApi(page);
-  await showDate(page, '2026-03-10');
-  await expect(page.getByTestId('day-2026-03-10')).toContainText('Report 10:00');
-  await button(page.getByTestId('day-2026-03-10'), 'DOM').click();
+  await showDate(page, '2025-03-10');
+  await expect(page.getByTestId('day-2025-03-10')).toContainText('Report 10:00');
+  await button(page.getByTestId('day-2025-03-10'), 'DOM').click();
   await expect(page.getByRole('dialog')).toContainText('Flying at home.');
 });
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icons/Icon';
 import type { IconName } from '@/components/icons/meanings';
+import { joinFacts } from '@/lib/format';
 import { PINNED_TEXT_SCALE, corner, size, space, useTints, type ToneName } from '@/theme';
 import { layout } from './layout';
 import { Text, URGENT } from './Text';
@@ -66,7 +67,8 @@ export function Banner({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={style}>
+    // A button takes no name from an alert inside it.
+    <Touchable aria-label={joinFacts([text, hint, actionLabel], ' ')} onPress={onPress} style={style}>
       {content}
     </Touchable>
   ) : (

@@ -8,6 +8,11 @@ export const IDLE_LIMIT_MS = 90 * DAY_MS;
 const RENEW_AFTER_MS = DAY_MS;
 const SAVE_EVERY_MS = 1000;
 
+interface StoredSession {
+  id: string;
+  expires_ms: number;
+}
+
 /** Renewals are noted in memory and saved together, so that a phone's first read of the day waits for no writer. */
 export function createRenewal(database: Database, now: () => number, log: FastifyBaseLogger) {
   const unsaved = new Map<string, number>();
@@ -31,11 +36,15 @@ export function createRenewal(database: Database, now: () => number, log: Fastif
   }
   database.keepSaving(save, SAVE_EVERY_MS);
 
-  return async ({ id, expires_ms }: { id: string; expires_ms: number }) => {
-    const leftMs = expires_ms - now();
-    if (IDLE_LIMIT_MS - leftMs < RENEW_AFTER_MS) return;
-    unsaved.set(id, now() + IDLE_LIMIT_MS);
-    // On a session's last day, a renewal that a crash lost would sign the person out.
-    if (leftMs <= DAY_MS) await save();
+  const leftMsOf = ({ id, expires_ms }: StoredSession) => (unsaved.get(id) ?? expires_ms) - now();
+
+  return {
+    hasExpired: (session: StoredSession) => leftMsOf(session) <= 0,
+    async renew(session: StoredSession) {
+      if (IDLE_LIMIT_MS - leftMsOf(session) < RENEW_AFTER_MS) return;
+      unsaved.set(session.id, now() + IDLE_LIMIT_MS);
+      // On a session's last day, a renewal that a crash lost would sign the person out.
+      if (session.expires_ms - now() <= DAY_MS) await save();
+    },
   };
 }

@@ -49,11 +49,11 @@ export function createSessions(
       .where('token_hash', '=', ''),
   );
 
-  const renew = createRenewal(database, now, log);
+  const { hasExpired, renew } = createRenewal(database, now, log);
 
   async function identify(token: string): Promise<Session | undefined> {
     const session = await findByHash(digest(token));
-    if (!session || session.expires_ms <= now()) return undefined;
+    if (!session || hasExpired(session)) return undefined;
     const { id, accountId, revision } = session;
     const needsPassword = session.needs_password === 1;
     // Staff take a phone that is online to have had their change, and one that waits for its password has not.
