@@ -58,7 +58,7 @@ export function Bars({ plot: { bars, peak, maxMin, window }, present, picked, on
 
   function colourOf({ minutes, to }: Bar) {
     const level = limitLevel(minutes, maxMin);
-    return styles[level === 'warning' || level === 'over' ? level : to <= today ? 'flown' : 'planned'];
+    return styles[level === 'warning' || level === 'over' ? level : to < today ? 'flown' : 'planned'];
   }
   function pickAt({ nativeEvent }: GestureResponderEvent) {
     const bar = bars[Math.floor((nativeEvent.locationX / width) * bars.length)];
