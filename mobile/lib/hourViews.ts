@@ -7,6 +7,7 @@ import {
   monthOf,
   monthRange,
   monthsIn,
+  nearestIn,
   peakOf,
   rangeOf,
   reachOf,
@@ -56,8 +57,7 @@ const reachOfLimits = (roster: Roster, endsOf: (limit: HourLimit) => DateRange) 
 
 function endsAhead({ me }: Roster, today: string): DateRange {
   const horizon = monthRange(addMonths(monthOf(today), MONTHS_WATCHED_AHEAD)).to;
-  const [, to = today] = [today, me?.publishedThrough ?? today, horizon].sort();
-  return { from: today, to };
+  return { from: today, to: nearestIn({ from: today, to: horizon }, me?.publishedThrough ?? today) };
 }
 
 export const selectReachAhead = (roster: Roster, today: string) =>

@@ -1,4 +1,4 @@
-import { isDate, monthOf, windowKey } from '@crewsched/core';
+import { isDate, monthOf, nearestIn, windowKey } from '@crewsched/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function HoursScreen() {
   const [place, setPlace] = useState<HoursPlace>({ month: isDate(`${asked}-01`) ? asked : monthOf(today) });
 
   const span = selectSpan(roster, today);
-  const [, month = place.month] = [monthOf(span.from), place.month, monthOf(span.to)].sort();
+  const month = monthOf(nearestIn(span, `${place.month}-01`));
   const windows = new Map(selectWindows(roster, today).map((option) => [windowKey(option), option]));
   const [shortest] = windows.values();
   const usual = selectLimits(roster).find(({ measure }) => measure === 'FLIGHT') ?? shortest;

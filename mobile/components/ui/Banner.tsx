@@ -33,23 +33,15 @@ const styles = StyleSheet.create({
   action: { textDecorationLine: 'underline' },
 });
 
-export function Banner({
-  text,
-  hint,
-  tone,
-  icon,
-  onPress,
-  actionLabel,
-  urgent = tone === 'danger',
-  pinned = false,
-}: Props) {
+export function Banner({ text, hint, tone, icon, onPress, actionLabel, urgent, pinned = false }: Props) {
   const style = [layout.row, styles.banner, useTints()[tone]];
+  const isUrgent = urgent ?? tone === 'danger';
   const maxScale = pinned ? PINNED_TEXT_SCALE : undefined;
   const content = (
     <>
       <Icon name={icon} tone={tone} size={size.iconSmall} />
       <View style={[layout.fill, layout.wrap, layout.spread]}>
-        <Text kind="smallStrong" maxScale={maxScale} tone={tone} spokenDetail={hint} {...(urgent && URGENT)}>
+        <Text kind="smallStrong" maxScale={maxScale} tone={tone} spokenDetail={hint} {...(isUrgent && URGENT)}>
           {text}
         </Text>
         {hint ? (
