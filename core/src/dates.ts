@@ -38,8 +38,10 @@ export const daysBetween = (from: string, to: string) => (Date.parse(to) - Date.
 
 export const minutesBetween = (from: string, to: string) => Math.round((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
 
-export const datesIn = ({ from, to }: DateRange) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+export const countDates = ({ from, to }: DateRange) => daysBetween(from, to) + 1;
+
+export const datesIn = (range: DateRange) =>
+  Array.from({ length: countDates(range) }, (_, index) => addDays(range.from, index));
 
 export const inRange = (date: string, { from, to }: DateRange) => from <= date && date <= to;
 

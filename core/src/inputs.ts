@@ -3,6 +3,8 @@
 export const MAX_RANGE_DAYS = 366;
 export const MAX_DUTIES_PER_DATE = 8;
 export const MAX_JOBS_PER_DAY = 24;
+/** In all the lists of one body from the office. It is above a year's roster with every day full. */
+export const MAX_LIST_ITEMS = 10_000;
 export const MAX_WINDOW_DAYS = 366;
 export const MAX_WINDOW_MONTHS = 12;
 export const MAX_MESSAGE_LENGTH = 4000;

@@ -1,6 +1,6 @@
 import type { ZoneMode } from './clock';
 import type { DateRange } from './contract';
-import { DAY_MS, addDays, dateAt, datesIn, daysBetween, inRange, jstDate, jstMidnight } from './dates';
+import { DAY_MS, addDays, countDates, dateAt, datesIn, daysBetween, inRange, jstDate, jstMidnight } from './dates';
 import { restBetween, type Duty, type Step } from './duty';
 import { goesElsewhere } from './jobs';
 import type { Stay, Whereabouts } from './whereabouts';
@@ -78,7 +78,7 @@ function numberTrip(trip: Duty[], { beginsAway, after }: Whereabouts) {
   const endKnown = !openStay;
   const dayOn = (date: string): TripDay => ({
     day: startKnown ? daysBetween(from, date) + 1 : null,
-    length: startKnown && endKnown ? daysBetween(from, to) + 1 : null,
+    length: startKnown && endKnown ? countDates({ from, to }) : null,
     isFirst: date === from,
     isLast: date === to && endKnown,
   });

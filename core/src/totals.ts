@@ -3,7 +3,7 @@ import type { DateRange, DutyDay } from './contract';
 import { datesIn, inRange } from './dates';
 import { daysByDate } from './days';
 import { freeDayAmong } from './duty';
-import { minutesIn, statementOf } from './hours/statement';
+import { entriesOf, minutesIn } from './hours/statement';
 import { goesElsewhere } from './jobs';
 import { isNightAway, whereaboutsOf } from './whereabouts';
 
@@ -23,7 +23,8 @@ export function totalsFor(
   whereabouts = whereaboutsOf(days, context),
 ): Totals {
   const inside = days.filter((day) => inRange(day.date, range));
-  const entries = statementOf(inside, context);
+  const duties = whereabouts.duties.filter(({ day }) => inRange(day.date, range));
+  const entries = duties.flatMap((duty) => entriesOf(duty, context));
   const legs = entries.filter(({ category, basis }) => category === 'FLIGHT' && basis !== 'cancelled');
   const freeDays = [...daysByDate(inside).values()].flatMap((daysOfDate) => freeDayAmong(daysOfDate, context) ?? []);
   return {

@@ -50,7 +50,8 @@ function jobEntry(category: TimeCategory, day: DutyDay, job: Job): TimeEntry {
   return toEntry(category, day, { startUtc, endUtc, basis: cancelled ? 'cancelled' : 'planned' }, job);
 }
 
-function entriesOf(duty: Duty, context: RosterContext): TimeEntry[] {
+/** The duty, followed by its legs, deadheads and standby. */
+export function entriesOf(duty: Duty, context: RosterContext): TimeEntry[] {
   const { day, start, end } = duty;
   const ofJobs = day.jobs.flatMap((job) => {
     const category = categoryOf(job, day, context);
@@ -65,7 +66,6 @@ function entriesOf(duty: Duty, context: RosterContext): TimeEntry[] {
   ];
 }
 
-/** Each duty in order, followed by its legs, deadheads and standby. */
 export const statementOf = (days: DutyDay[], context: RosterContext) =>
   dutiesIn(days, context).flatMap((duty) => entriesOf(duty, context));
 

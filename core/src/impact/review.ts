@@ -11,6 +11,7 @@ import type { DutyDay } from '../contract';
 import { addDays, datesIn, minutesBetween } from '../dates';
 import { rangeOf, withChanges, type ChangeContent } from '../days';
 import { sum } from '../lists';
+import { overlaps } from '../ranges';
 import { isNightAway } from '../whereabouts';
 import { freeDayImpacts, shortenedDayOffImpacts, passportImpacts, wordingImpacts } from './days';
 import { dutyImpacts } from './duties';
@@ -65,8 +66,8 @@ function stayAndRestImpacts(
     ...restImpacts(whereabouts, duties.pairs),
   ];
   const alone = impactsIn(comparison.whereabouts);
-  const { from, to } = rangeAround(change);
-  const neighbours = others.filter(({ fromDate, toDate }) => fromDate <= to && from <= toDate);
+  const around = rangeAround(change);
+  const neighbours = others.filter((other) => overlaps(rangeOf(other), around));
   if (neighbours.length === 0) return alone;
 
   const keyOf = ({ kind, fromMs, untilMs }: Impact) => [kind, fromMs, untilMs].join();

@@ -1,5 +1,5 @@
 // Many people's rosters, in as few calls as the server's limits on a body allow.
-import { groupBy, sum, type DutyDay } from '@crewsched/core';
+import { MAX_LIST_ITEMS, groupBy, sum, type DutyDay } from '@crewsched/core';
 import {
   MAX_ROSTERS_PER_CALL,
   type PersonDays,
@@ -12,7 +12,7 @@ import type { Client } from './client';
 
 export const ENTRIES = { most: MAX_ROSTERS_PER_CALL, sizeOf: () => 1 };
 const LIST_ITEMS = {
-  most: 10_000,
+  most: MAX_LIST_ITEMS,
   sizeOf: ({ days }: PersonRosterInput) => 1 + days.length + sum(days.map(({ jobs }) => jobs.length)),
 };
 const BYTES = { most: 4_000_000, sizeOf: (roster: PersonRosterInput) => Buffer.byteLength(JSON.stringify(roster)) };

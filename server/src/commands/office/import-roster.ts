@@ -1,6 +1,6 @@
 import {
   addDays,
-  daysBetween,
+  countDates,
   inRange,
   type CodeDefinition,
   type CrewRecord,
@@ -30,7 +30,7 @@ export interface ImportOptions
 }
 
 /** A month for about 50 people, which keeps each call and its reply small. */
-const BATCH = { most: 1600, sizeOf: ({ from, to }: CheckedRoster) => daysBetween(from, to) + 1 };
+const BATCH = { most: 1600, sizeOf: countDates };
 /** The command makes one ready while the server stores the other. */
 const BATCHES_AT_ONCE = 2;
 

@@ -1,3 +1,4 @@
+import { MAX_LIST_ITEMS } from '@crewsched/core';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError } from '../errors';
@@ -5,9 +6,8 @@ import type { Api } from '../resource';
 import { invalidItem } from './long-lists';
 import { strayFieldFinder } from './stray-fields';
 
-/** Both are above a year's roster with every day full. */
+/** Above a year's roster with every day full. */
 const MAX_BODY_BYTES = 4 * 1024 * 1024;
-const MAX_LIST_ITEMS = 10_000;
 /** As much of a stray field's name as a refusal quotes. */
 const MAX_NAME_LENGTH = 100;
 

@@ -1,5 +1,5 @@
 // Many people's rosters, with the result of sending them one after another.
-import { MAX_RANGE_DAYS, daysBetween, normalizeIdentifier, sum } from '@crewsched/core';
+import { MAX_RANGE_DAYS, countDates, normalizeIdentifier, sum } from '@crewsched/core';
 import type { PersonRange, PersonRosterInput, PersonRosterResult } from '@crewsched/core/contract';
 import PQueue from 'p-queue';
 import { onlyItem } from '../../platform/database/batches';
@@ -18,7 +18,7 @@ const isSamePerson = (a: PersonRange, b: PersonRange) =>
 
 const canJoin = (group: PersonRange[], roster: PersonRange) =>
   group.length < PEOPLE_PER_GROUP &&
-  sum([...group, roster].map(({ from, to }) => daysBetween(from, to) + 1)) <= DATES_PER_GROUP &&
+  sum([...group, roster].map(countDates)) <= DATES_PER_GROUP &&
   !group.some((other) => isSamePerson(other, roster));
 
 export function inGroups<Roster extends PersonRange>(rosters: Roster[]): Roster[][] {
