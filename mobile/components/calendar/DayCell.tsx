@@ -7,6 +7,7 @@ import { useDate } from '@/hooks/useDate';
 import { dateSentence } from '@/lib/dateText';
 import { isBlank, type DateView } from '@/lib/rosterViews';
 import { asSentences } from '@/lib/speech';
+import { emsOf } from '@/lib/textWidth';
 import { CELL_TEXT_SCALE, corner, size, space, themedStyles, useTints } from '@/theme';
 import { describeCell } from './cellLines';
 
@@ -43,10 +44,6 @@ const useStyles = themedStyles((palette) => ({
   lit: { color: palette.fill.tint },
   dash: { width: space.sm, height: 1, backgroundColor: palette.muted.ink },
 }));
-
-/** Near enough to tell which lines need the smaller type. */
-const emsOf = (text: string) =>
-  [...text].reduce((ems, letter) => ems + (/[ -@a-z−]/.test(letter) ? 0.53 : /[A-Z]/.test(letter) ? 0.72 : 1), 0);
 
 function Mark({ view: { pendingChange, updates, days } }: { view: DateView }) {
   if (pendingChange) return <Icon name="change" tone="warning" size={size.iconSmall} />;

@@ -3,6 +3,7 @@
 import type { ChangeReason, Summary, SummaryLine } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import { plainSentence, type Reader } from '@/lib/impactText';
+import { emsOf } from '@/lib/textWidth';
 import { size, space, typeScale, type TextKind } from '@/theme';
 import type { SinceRead } from './useSinceRead';
 
@@ -29,15 +30,9 @@ const HEIGHTS = {
   row: 72,
 };
 
-/** In ems, with an allowance for the ragged ends of lines. */
-const LETTER_WIDTHS = { latin: 0.54, wide: 1.02 };
-
-const FIRST_WIDE_LETTER = '\u2190';
-
 function textHeight(text: string, kind: TextKind, width: number): number {
   const { fontSize, lineHeight } = typeScale[kind];
-  const ems = [...text].reduce((sum, letter) => sum + LETTER_WIDTHS[letter < FIRST_WIDE_LETTER ? 'latin' : 'wide'], 0);
-  return Math.ceil((ems * fontSize) / width) * lineHeight + space.xs;
+  return Math.ceil((emsOf(text) * fontSize) / width) * lineHeight + space.xs;
 }
 
 export interface Contents {
