@@ -115,6 +115,14 @@ test('backup refuses to overwrite a file, or to copy the wrong database', () => 
   expect(refusalOf(['backup', other], { DATABASE_URL: 'postgres://unused' })).toContain('pg_dump');
 });
 
+test('a mistyped path is named, and is not taken for a fault of the disk', () => {
+  const nowhere = join(scratch, 'nowhere', 'nightly.db');
+  const data = ['--data', source.options.dataDir];
+  expect(refusalOf(['backup', nowhere, ...data])).toContain(`${nowhere}: no such file or directory`);
+  expect(refusalOf(['restore', nowhere, ...data])).toContain('cannot be restored: no such file or directory');
+  expect(refusalOf(['restore', scratch, ...data])).toContain('cannot be restored: it is not a file');
+});
+
 const fromNewerRelease = (file) => new Sqlite(file).exec("insert into migrations values ('later')").close();
 
 test.each([

@@ -157,6 +157,8 @@ describe('a call of the wrong form stores nothing, and names the person', () => 
     ],
     [`[2].days[${DATE}].reportUTC: no field is named "reportUTC"`, withFields({ reportUTC: null })],
     ['[2].issuedBy: is required', { issuedBy: ' ' }],
+    ['[2].issuedBy: is required', { issuedBy: undefined }],
+    ['[2].days: is required', { days: undefined }],
     ['[2]: overlaps the roster for 2027-02-01 to 2027-02-28', { from: '2027-02-28', to: '2027-03-31', days: [] }],
   ])('%s', async (message, fault) => {
     const ids = await addPeople(2);

@@ -1,7 +1,10 @@
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { checkOptions, listenHost } from '../src/platform/options';
+import { reasonOf } from '../src/platform/reasons';
 import { OFFICE_KEY, createStorage, ok, startTestServer } from './support';
 import { buildCommand } from './support/command';
+
+const SOME_FILE = import.meta.filename;
 
 let command;
 let storage;
@@ -16,10 +19,31 @@ afterAll(async () => {
 test.each([
   ['Set CREWSCHED_OFFICE_KEY', [], { CREWSCHED_OFFICE_KEY: '' }],
   ['go together', ['--tls-cert', 'cert.pem'], {}],
+  ['Cannot read none.pem: no such file', ['--tls-cert', SOME_FILE, '--tls-key', 'none.pem'], {}],
+  ['--tls-cert must be a certificate', ['--tls-cert', SOME_FILE, '--tls-key', SOME_FILE], {}],
+  ['--data must be a directory', ['--data', SOME_FILE], {}],
+  ['whole number from 0 to 65535', ['--port', '65536'], {}],
+  ['whole number from 1 up', [], { CREWSCHED_RATE_LIMIT: '0' }],
   ['whole number', [], { CREWSCHED_RATE_LIMIT: 'lots' }],
 ])('serve refuses to start: %s', (message, args, env) => {
   const { status, stderr } = command.run(['serve', '--port', '0', '--data', storage.dataDir, ...args], env);
   expect([status, stderr]).toEqual([1, expect.stringContaining(message)]);
+});
+
+test('a port that is taken, and a database that is not there, are each named', async () => {
+  const other = await startTestServer();
+  onTestFinished(other.close);
+  const { port } = new URL(other.url);
+  const serve = (env) => command.run(['serve', '--port', port, '--data', storage.dataDir], env).stderr;
+  expect(serve()).toContain(`port ${port}: address already in use. Check --port`);
+
+  const env = { DATABASE_URL: `postgres:///crewsched?host=${storage.dataDir}` };
+  const refusal = 'error: Cannot connect to PostgreSQL at DATABASE_URL: no such file or directory\n';
+  expect([serve(env), command.run(['after-restore'], env).stderr]).toEqual([refusal, refusal]);
+});
+
+test('a connection that failed at both of the addresses of localhost still has a reason', () => {
+  expect(reasonOf(Object.assign(new AggregateError([]), { code: 'ECONNREFUSED' }))).toBe('ECONNREFUSED');
 });
 
 test.each([

@@ -1,13 +1,5 @@
-import { InvalidArgumentError } from 'commander';
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-
-export const DEFAULT_PORT = 8080;
-
-export function parsePort(text: string): number {
-  if (!/^\d+$/.test(text) || Number(text) > 65_535) throw new InvalidArgumentError('It must be a number up to 65535.');
-  return Number(text);
-}
 
 /** The web app lies beside the built command. Run from source, there is none. */
 export function bundledWebRoot(): string | undefined {

@@ -33,6 +33,7 @@ export interface ServerOptions {
   push?: PushSettings;
 }
 
+export const DEFAULT_RATE_LIMIT = 1200;
 const MIN_EXPOSED_KEY_LENGTH = 24;
 
 export const isSecured = ({ tls, behindTlsProxy }: ServerOptions) => Boolean(tls ?? behindTlsProxy);
@@ -55,7 +56,7 @@ export function checkOptions(options: ServerOptions): void {
   if (options.crewSystem) {
     const url = URL.parse(options.crewSystem.url);
     if (!url || !isPrivateUrl(url)) {
-      throw new Error("The crew system's address must be an https URL");
+      throw new Error('CREWSCHED_CREW_SYSTEM_URL must be an https URL, or an http one on this machine');
     }
   }
 }

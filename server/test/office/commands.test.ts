@@ -254,6 +254,7 @@ describe('import', () => {
       for (const duty of ['OFF', 'SBY']) await run('import', file(`C1001,${date},${duty}`));
     }
     const [march, february] = (await desk.pending()).map(({ id }: { id: string }) => id);
+    expect((await run('remind', march, february, '--respond-by', 'noon')).error).toMatch(/^--respond-by: .*offset$/);
     expect(await run('remind', 'CHG/none', march, '--respond-by', '2027-03-01T09:00Z')).toMatchObject({
       out: `Reminded C1001 of ${march}, due 2027-03-01 18:00 JST.`,
       error: 'CHG/none: Change not found',
@@ -379,6 +380,10 @@ describe('reaching the server', () => {
     expect((await run('import', sample('none.csv'))).error).toMatch(/no such file/);
     await server.stop();
     expect((await crewsched(args)).error).toMatch(/No answer from http:\/\/127.0.0.1/);
+  });
+
+  test.each(['/', '/api', '/api/office/'])('the address may end in %s', async (path) => {
+    expect((await crewsched(['unapproved', '--url', server.url + path])).remarks).toBe('0 changes not approved.');
   });
 
   test('the key follows no redirect, and needs https away from this machine', async () => {

@@ -234,7 +234,7 @@ describe('a running demo', () => {
   test('demo-send typhoon prints each step, and refuses a pause that is no number', async () => {
     const run = (pause: string) =>
       crewsched(['demo-send', 'typhoon', '--pause', pause, '--url', demo.url, '--key', demo.officeKey]);
-    expect((await run('soon')).error).toMatch(/whole number of seconds/);
+    expect((await run('soon')).error).toMatch(/--pause <seconds>.* whole number from 0 to 9999/);
     expect((await run('0')).out).toMatch(/^Sent Yui Sato a 30-minute delay.*(\nSent Yui Sato change CHG-.*){5}$/);
   });
 });

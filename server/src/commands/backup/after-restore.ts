@@ -1,8 +1,8 @@
 import Fastify from 'fastify';
-import { existsSync } from 'node:fs';
 import pg from 'pg';
 import { openDatabase } from '../../platform/database/open';
-import { databaseFile } from '../../platform/database/sqlite';
+import { cannotConnect } from '../../platform/database/postgres';
+import { requireDatabaseFile } from '../../platform/database/sqlite';
 import type { ServerOptions } from '../../platform/options';
 import { suspendAccess } from '../../resources/accounts/restored-sessions';
 import { skipUsedEventNumbers } from '../../resources/events/feed';
@@ -13,10 +13,10 @@ type Storage = Pick<ServerOptions, 'dataDir' | 'databaseUrl'>;
 async function refuseEmpty({ dataDir, databaseUrl }: Storage): Promise<void> {
   if (databaseUrl) {
     const client = new pg.Client(databaseUrl);
-    await client.connect();
+    await client.connect().catch(cannotConnect);
     const found = await client.query("select 1 where to_regclass('sessions') is not null").finally(() => client.end());
     if (!found.rowCount) throw new Error('The database at DATABASE_URL holds no installation. Run pg_restore first');
-  } else if (!existsSync(databaseFile(dataDir))) throw new Error(`There is no database in ${dataDir}`);
+  } else requireDatabaseFile(dataDir);
 }
 
 /** Makes a database that has gone back in time safe to serve. Returns how many sessions now need the password. */

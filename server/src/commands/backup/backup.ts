@@ -1,8 +1,15 @@
 import Sqlite from 'better-sqlite3';
-import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
+import { closeSync, existsSync, fsyncSync, mkdirSync, openSync, renameSync, rmSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { refuseNewerRelease } from '../../platform/database/migrate';
-import { appliedMigrations, claimDataDir, databaseFile, withConnection } from '../../platform/database/sqlite';
+import {
+  appliedMigrations,
+  claimDataDir,
+  databaseFile,
+  requireDatabaseFile,
+  withConnection,
+} from '../../platform/database/sqlite';
+import { reasonOf } from '../../platform/reasons';
 import { afterRestore } from './after-restore';
 
 function flush(path: string): void {
@@ -26,12 +33,14 @@ function putInPlace(copy: string, target: string): void {
 }
 
 export function backUp(dataDir: string, file: string): void {
-  if (!existsSync(databaseFile(dataDir))) throw new Error(`There is no database in ${dataDir}`);
+  const source = requireDatabaseFile(dataDir);
   if (existsSync(file)) throw new Error(`${file} already exists. A backup never overwrites a file`);
   const copy = `${file}.partial`;
   try {
-    copyDatabase(databaseFile(dataDir), copy);
+    copyDatabase(source, copy);
     putInPlace(copy, file);
+  } catch (cause) {
+    throw new Error(`Cannot copy ${source} to ${file}: ${reasonOf(cause)}`, { cause });
   } finally {
     rmSync(copy, { force: true });
   }
@@ -40,12 +49,13 @@ export function backUp(dataDir: string, file: string): void {
 function checkBackup(file: string): void {
   let applied: string[];
   try {
+    if (!statSync(file).isFile()) throw new Error('it is not a file');
     applied = withConnection(new Sqlite(file, { readonly: true }), (db) => {
       if (db.pragma('integrity_check(1)', { simple: true }) !== 'ok') throw new Error('it is damaged');
       return appliedMigrations(db);
     });
   } catch (cause) {
-    throw new Error(`${file} cannot be restored: ${(cause as Error).message}`, { cause });
+    throw new Error(`${file} cannot be restored: ${reasonOf(cause)}`, { cause });
   }
   if (applied.length === 0) throw new Error(`${file} is not a crewsched backup`);
   refuseNewerRelease(applied);

@@ -32,8 +32,8 @@ export function addBackupCommands(program: Command): void {
     .description('put a backup into a data directory that no server is using')
     .argument('<file>', 'a file made by backup')
     .addOption(dataOption())
-    .option('--replace', 'set aside the database that is there', false)
-    .action(async (file: string, { data, replace }: { data: string; replace: boolean }) => {
+    .option('--replace', 'set aside the database that is there')
+    .action(async (file: string, { data, replace = false }: { data: string; replace?: boolean }) => {
       const { setAside, sessions } = await (await loadBackupTools()).restore(file, data, replace);
       console.log(`Restored ${file} to ${data}${setAside ? `. The database that was there is now ${setAside}` : ''}`);
       printNextSteps(sessions);

@@ -1,5 +1,6 @@
 import { isPrivateUrl, type ApiErrorBody, type DateRange, type DutyDay } from '@crewsched/core';
 import { setTimeout } from 'node:timers/promises';
+import { reasonOf } from '../../platform/reasons';
 import { Refusal } from './readers/problems';
 
 const TIMEOUT_MS = 60_000;
@@ -24,8 +25,8 @@ async function overNetwork(request: Request): Promise<Response> {
     const response = await fetch(request, { redirect: 'manual', signal: AbortSignal.timeout(TIMEOUT_MS) });
     return new Response(response.body && (await response.arrayBuffer()), response);
   } catch (error) {
-    const { message, code } = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
-    throw new Refusal(`No answer from ${new URL(request.url).origin}: ${message || code}`, { cause: error });
+    const failure = `No answer from ${new URL(request.url).origin}: ${reasonOf((error as Error).cause ?? error)}`;
+    throw new Refusal(`${failure}. Check --url, and that the server is running.`, { cause: error });
   }
 }
 
@@ -58,7 +59,8 @@ export function createClient(base: string, token: string | undefined, transport:
 
       const { code, message, retryAfterSec = 1 } = (reply ?? {}) as Partial<ApiErrorBody>;
       if (!code || !message) throw notOurServer(base, response);
-      if (code === 'UNAUTHORIZED') throw new Refusal('The server did not accept the key. Check CREWSCHED_OFFICE_KEY.');
+      if (code === 'UNAUTHORIZED')
+        throw new Refusal('The server did not accept the key. Check CREWSCHED_OFFICE_KEY, or for demo-send, --key.');
       if (!['RATE_LIMITED', 'BUSY'].includes(code) || waits === MAX_RATE_WAITS) throw new ServerRefusal(code, message);
       await setTimeout(Math.min(retryAfterSec, MAX_RATE_WAIT_SEC) * 1000);
     }
@@ -78,9 +80,11 @@ export function connectOffice(origin: string, officeKey = process.env.CREWSCHED_
   }
   const url = URL.parse(origin);
   if (!url || !isPrivateUrl(url)) {
-    throw new Refusal('--url must start with https://. The office key goes over plain http:// only to this machine.');
+    throw new Refusal(
+      '--url or CREWSCHED_URL must start with https://, or with http:// if the server is on this machine.',
+    );
   }
-  return createClient(`${url.origin}${url.pathname.replace(/(\/api)?\/?$/, '')}/api/office`, officeKey);
+  return createClient(`${url.origin}${url.pathname.replace(/(\/api(\/office)?)?\/?$/, '')}/api/office`, officeKey);
 }
 
 export const crewPath = (accountId: string) => `/crew/${encodeURIComponent(accountId)}`;

@@ -1,6 +1,6 @@
 // Each action imports its code when it runs, so that --help starts at once.
 import { Option, type Command } from 'commander';
-import { DEFAULT_PORT } from '../process';
+import { DEFAULT_PORT } from '../flags';
 import { connectOffice, type Client } from './client';
 
 const sheetOption = () => new Option('--sheet <name>', 'the sheet to read, where a workbook has more than one table');
@@ -40,7 +40,7 @@ export function addOfficeCommands(program: Command): void {
     .addOption(sheetOption())
     .option('--issued-by <name>', 'who issues any changes', 'Crew Scheduling')
     .option('--desk <name>', 'the desk that takes questions about them')
-    .option('--reason <text>', 'shown with them')
+    .option('--reason <text>', 'why they are made, for crew to read')
     .option('--respond-by <instant>', 'their deadline, such as 2030-02-01T18:00+09:00')
     .action(connected(async () => (await import('./import-roster')).importRoster));
 

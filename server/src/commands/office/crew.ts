@@ -1,7 +1,7 @@
 import { csvRow, type CrewRecord, type IssuedActivationCode, type PlaceInput } from '@crewsched/core';
 import { placeFinder } from '../../platform/places/directory';
 import { ServerRefusal, crewPath, type Client } from './client';
-import { counted, forEachWithProgress, print, remark } from './output';
+import { counted, countedPeople, forEachWithProgress, print, remark } from './output';
 import { accountFinder } from './readers/accounts';
 import { CREW_TABLE, readCrewList } from './readers/crew-list';
 import { Refusal, quote } from './readers/problems';
@@ -28,7 +28,7 @@ export async function loadCrew(office: Client, file: string, { sheet, dryRun }: 
     });
     return [];
   });
-  const people = counted(entries.length, 'person', 'people');
+  const people = countedPeople(entries.length);
   print(dryRun ? `Dry run, so nothing was stored. It would load ${people}.` : `Loaded ${people}.`);
 }
 

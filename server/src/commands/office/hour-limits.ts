@@ -1,10 +1,8 @@
 import { groupBy, hoursAndMinutes, limitsOfRole, sum, type CrewRecord, type HourLimit } from '@crewsched/core';
 import type { Client } from './client';
-import { counted, print, remark } from './output';
+import { counted, countedPeople, print, remark } from './output';
 import { HOUR_LIMIT_TABLE, readHourLimitList } from './readers/hour-limit-list';
 import { readTableFile } from './table-file';
-
-const people = (count: number) => counted(count, 'person', 'people');
 
 const describeLimit = ({ role, measure, days, months, maxMin }: HourLimit) =>
   `${role ?? 'Any role'}: ${maxMin ? hoursAndMinutes(maxMin) : 'no maximum'} of ${measure.toLowerCase()} time in ${days ? counted(days, 'day') : counted(Number(months), 'month')}`;
@@ -21,8 +19,9 @@ export async function loadHourLimits(office: Client, file: string, { sheet }: { 
   }));
   const countWhere = (matches: (own: HourLimit[]) => boolean) =>
     sum(roles.map(({ size, own }) => (matches(own) ? size : 0)));
-  for (const limit of limits) print(`${describeLimit(limit)}, for ${people(countWhere((own) => own.includes(limit)))}`);
+  for (const limit of limits)
+    print(`${describeLimit(limit)}, for ${countedPeople(countWhere((own) => own.includes(limit)))}`);
   print(`Loaded ${counted(limits.length, 'hour limit')}, in place of any before.`);
   const without = countWhere((own) => own.length === 0);
-  if (without > 0) remark(`No limit holds for ${people(without)}. Check the roles in the crew list.`);
+  if (without > 0) remark(`No limit holds for ${countedPeople(without)}. Check the roles in the crew list.`);
 }

@@ -7,12 +7,12 @@ import {
   type PlaceInput,
   type RosterInput,
 } from '@crewsched/core';
-import { RosterInput as RosterSchema, type PersonRosterResult } from '@crewsched/core/contract';
+import type { PersonRosterResult } from '@crewsched/core/contract';
 import { placeFinder } from '../../platform/places/directory';
 import { inBatches } from './batches';
 import { ENTRIES, readSentRosters, sendRosters } from './bulk-calls';
 import type { Client } from './client';
-import { counted, forEachWithProgress, print, remark } from './output';
+import { counted, countedPeople, forEachWithProgress, print, remark } from './output';
 import { ZONE_MODE, describePreview } from './preview';
 import { settleEdges, type SettledRoster } from './range-edges';
 import type { PersonRoster } from './readers/person-roster';
@@ -21,6 +21,7 @@ import { splitRange } from './readers/ranges';
 import { checkRosters, type CheckedRoster, type RosterFileOptions } from './readers/read-roster';
 import { ROSTER_TABLE } from './readers/roster-columns';
 import { withStoredFreeDays } from './readers/stored-free-days';
+import { checkRosterFlags } from './roster-flags';
 import { readTableFile } from './table-file';
 
 export interface ImportOptions
@@ -49,17 +50,8 @@ const requestsFor = (accountId: string, roster: SettledRoster, { issuedBy, desk,
 const rangesToRead = ({ person, from, to }: PersonRoster) =>
   splitRange({ from: addDays(from, -1), to: addDays(to, 1) }).map((range) => ({ accountId: person.id, ...range }));
 
-function checkOptions(options: ImportOptions) {
-  const { shape } = RosterSchema;
-  for (const name of ['from', 'to', 'issuedBy', 'desk', 'reason', 'respondBy'] as const) {
-    const [issue] = shape[name].optional().safeParse(options[name]).error?.issues ?? [];
-    if (issue) throw new Refusal(`--${name.replace('By', '-by')}: ${issue.message}`);
-  }
-  if (options.from && options.to && options.to < options.from) throw new Refusal('--to is before --from');
-}
-
 export async function importRoster(office: Client, file: string, options: ImportOptions): Promise<void> {
-  checkOptions(options);
+  checkRosterFlags(options);
   const [crew, codes, findPlace] = await Promise.all([
     office.get<CrewRecord[]>('/crew'),
     office.get<CodeDefinition[]>('/codes'),
@@ -112,10 +104,10 @@ export async function importRoster(office: Client, file: string, options: Import
   const batches = [...inBatches(checked, [BATCH, ENTRIES])];
   const pace = { atOnce: BATCHES_AT_ONCE, sizeOf: (batch: CheckedRoster[]) => batch.length };
   await forEachWithProgress(options.dryRun ? 'Previewed' : 'Sent', batches, send, pace).catch((error: Error) => {
-    const stopped = `Stopped after ${totals.people} of ${counted(checked.length, 'person', 'people')}. It is safe to run the same command again.`;
+    const stopped = `Stopped after ${totals.people} of ${countedPeople(checked.length)}. It is safe to run the same command again.`;
     throw new Refusal([...refusals, error.message, stopped].join('\n'), { cause: error });
   });
-  const summary = `${counted(totals.people, 'person', 'people')}: ${counted(totals.published, 'day')} published, ${counted(totals.changes, 'change')} to approve, ${totals.superseded} superseded.`;
+  const summary = `${countedPeople(totals.people)}: ${counted(totals.published, 'day')} published, ${counted(totals.changes, 'change')} to approve, ${totals.superseded} superseded.`;
   print(options.dryRun ? `Dry run, so nothing was stored. It would give, for ${summary}` : summary);
   if (refusals.length > 0) throw new Refusal(refusals.sort().join('\n'));
 }

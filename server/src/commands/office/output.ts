@@ -13,6 +13,8 @@ export const remark = (text: string) => console.error(printable(text));
 
 export const counted = (count: number, one: string, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
+export const countedPeople = (count: number) => counted(count, 'person', 'people');
+
 /** Empty for none. */
 export function inJst(instant: string | null): string {
   if (!instant) return '';

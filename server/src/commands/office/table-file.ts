@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { reasonOf } from '../../platform/reasons';
 import { remark } from './output';
 import { MAX_FILE_BYTES, MEGABYTE, type GridRow } from './readers/grid';
 import { Refusal, quote } from './readers/problems';
@@ -16,10 +17,8 @@ function remarkPassedOver(rows: GridRow[], reasonFor: (row: GridRow) => string) 
 
 export async function readTableFile<Column extends string>(path: string, shape: TableShape<Column>, sheet?: string) {
   const reading = createReadStream(path, { end: MAX_FILE_BYTES, highWaterMark: MEGABYTE }).toArray();
-  const bytes = await reading.then(Buffer.concat).catch((error: NodeJS.ErrnoException) => {
-    throw new Refusal(`Cannot read ${path}: ${error.code === 'ENOENT' ? 'there is no such file' : error.message}`, {
-      cause: error,
-    });
+  const bytes = await reading.then(Buffer.concat).catch((cause: unknown) => {
+    throw new Refusal(`Cannot read ${path}: ${reasonOf(cause)}`, { cause });
   });
   if (bytes.length > MAX_FILE_BYTES)
     throw new Refusal(`The file is over ${MAX_FILE_BYTES / MEGABYTE} MB. Split it by person.`);

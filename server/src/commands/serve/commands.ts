@@ -1,15 +1,11 @@
-import { InvalidArgumentError, Option, type Command } from 'commander';
-import { addListenFlags, dataOption, listenOptions, type ListenFlags } from '../flags';
+import { Option, type Command } from 'commander';
+import { DEFAULT_RATE_LIMIT } from '../../platform/options';
+import { addListenFlags, dataOption, listenOptions, wholeNumber, type ListenFlags } from '../flags';
 import { bundledWebRoot, closeOnSignal } from '../process';
 
 interface ServeFlags extends ListenFlags {
   data: string;
-  rateLimit?: number;
-}
-
-function parseRateLimit(text: string): number {
-  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('It must be a whole number above 0.');
-  return Number(text);
+  rateLimit: number;
 }
 
 async function serve({ data, rateLimit, ...flags }: ServeFlags): Promise<void> {
@@ -43,7 +39,8 @@ export function addServeCommand(program: Command): void {
     .addOption(
       new Option('--rate-limit <number>', 'requests a minute for one caller')
         .env('CREWSCHED_RATE_LIMIT')
-        .argParser(parseRateLimit),
+        .default(DEFAULT_RATE_LIMIT)
+        .argParser(wholeNumber(1)),
     )
     .action(serve);
 }

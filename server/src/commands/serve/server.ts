@@ -7,6 +7,7 @@ import { sendError } from '../../platform/http/error-replies';
 import { addWebApp } from '../../platform/http/web-app';
 import { checkOptions, isSecured, listenHost, type ServerOptions } from '../../platform/options';
 import { trackPresence } from '../../platform/presence';
+import { reasonOf } from '../../platform/reasons';
 import type { Api, Resource, Services } from '../../platform/resource';
 import { SocketHub } from '../../platform/sockets/hub';
 import { accounts } from '../../resources/accounts/routes';
@@ -97,6 +98,11 @@ function createApp({ log = false, tls, behindTlsProxy }: ServerOptions): Fastify
   return app;
 }
 
+const listen = (app: FastifyInstance, host: string, port: number) =>
+  app.listen({ host, port, backlog: BACKLOG }).catch((cause: unknown) => {
+    throw new Error(`Cannot listen on ${host}, port ${port}: ${reasonOf(cause)}. Check --port and --host`, { cause });
+  });
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   checkOptions(options);
   const { now = Date.now, webRoot } = options;
@@ -131,7 +137,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     }
     await app.register((api: Api) => addApi(api, services, RESOURCES), { prefix: '/api' });
     if (webRoot) await app.register((scope) => addWebApp(scope, webRoot, isSecured(options)));
-    await app.listen({ port: options.port, host: listenHost(options), backlog: BACKLOG });
+    await listen(app, listenHost(options), options.port);
   } catch (error) {
     await close();
     throw error;

@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import PQueue from 'p-queue';
 import pg from 'pg';
+import { reasonOf } from '../reasons';
 import { digest } from '../secrets';
 import type { BroadcastListener } from './broadcasts';
 import type { Engine } from './engine';
@@ -13,6 +14,10 @@ const ABANDONED_AFTER_MS = 60_000;
 const CONNECTIONS = 10;
 /** The rest are left for readers. Other writers wait outside the pool, whose time limit is meant for an outage. */
 const WRITERS = 4;
+
+export function cannotConnect(cause: unknown): never {
+  throw new Error(`Cannot connect to PostgreSQL at DATABASE_URL: ${reasonOf(cause)}`, { cause });
+}
 
 export async function openPostgres(url: string, listener: BroadcastListener, log: FastifyBaseLogger): Promise<Engine> {
   // Counts and millisecond columns are 64-bit, which the driver would hand over as strings.
@@ -34,7 +39,7 @@ export async function openPostgres(url: string, listener: BroadcastListener, log
     for (const client of clients) client.connection.stream.destroy();
     listener.interrupted?.();
   }
-  const subscription = await listenForBroadcasts(config, { ...listener, interrupted }, log);
+  const subscription = await listenForBroadcasts(config, { ...listener, interrupted }, log).catch(cannotConnect);
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   const writers = new PQueue({ concurrency: WRITERS });
 

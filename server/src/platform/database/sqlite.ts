@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type CompiledQuery } from 'kysely';
 import { closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+import { reasonOf } from '../reasons';
 import type { BroadcastListener } from './broadcasts';
 import type { Engine } from './engine';
 import { refuseNewerRelease } from './migrate';
@@ -14,21 +15,36 @@ const PAGE_BYTES = 16 * 1024;
 
 export const databaseFile = (dataDir: string) => join(dataDir, 'crewsched.db');
 
+export function requireDatabaseFile(dataDir: string): string {
+  const file = databaseFile(dataDir);
+  if (!existsSync(file)) throw new Error(`There is no database in ${resolve(dataDir)}. Check --data`);
+  return file;
+}
+
 /** SQLite gives its side files the mode of the main one. Closing a file lifts its locks, so only a new one is touched. */
 function openPrivately(file: string): Sqlite.Database {
   if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
   return new Sqlite(file);
 }
 
+function openLock(dataDir: string): Sqlite.Database {
+  try {
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    return openPrivately(join(dataDir, 'crewsched.lock'));
+  } catch (cause) {
+    const wanted = '--data must be a directory whose files this user owns';
+    throw new Error(`Cannot use ${resolve(dataDir)}: ${reasonOf(cause)}. ${wanted}`, { cause });
+  }
+}
+
 /** Keeps a second server, or a restore, out of the directory. The system lifts the lock when the process ends. */
 export function claimDataDir(dataDir: string): () => void {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const lock = openPrivately(join(dataDir, 'crewsched.lock'));
+  const lock = openLock(dataDir);
   try {
     lock.exec('pragma busy_timeout = 0; pragma journal_mode = memory; begin exclusive');
   } catch (cause) {
     lock.close();
-    throw new Error(`A running server is using ${dataDir}`, { cause });
+    throw new Error(`A running server is using ${resolve(dataDir)}. Stop it first`, { cause });
   }
   return () => lock.close();
 }
@@ -55,9 +71,9 @@ export function openSqlite(dataDir: string, listener: BroadcastListener): Engine
       refuseNewerRelease(appliedMigrations(connection));
       connection.exec(`pragma page_size = ${PAGE_BYTES}; pragma journal_mode = wal`);
     });
-  } catch (error) {
+  } catch (cause) {
     release();
-    throw error;
+    throw new Error(`Cannot open ${resolve(file)}: ${reasonOf(cause)}`, { cause });
   }
   const reader = new Sqlite(file, { readonly: true });
   const db = new Kysely<Tables>({ dialect: sqliteDialect(reader, startWriter(file)) });

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import type { FastifyRequest } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { ApiError, notFound, passwordRequired } from '../errors';
 import { isSecured } from '../options';
 import type { Api, Resource, Services } from '../resource';
@@ -27,6 +28,7 @@ const bearerToken = (request: FastifyRequest) =>
 
 export async function addApi(api: Api, services: Services, resources: Resource[]): Promise<void> {
   const { options, sessions, now } = services;
+  z.config({ customError: ({ input }) => (input === undefined ? 'is required' : undefined) });
   api.setValidatorCompiler(validatorCompiler);
   // The compiler holds replies to the contract's types. Checking each again as it leaves would only cost time.
   api.setSerializerCompiler(() => JSON.stringify);

@@ -1,6 +1,7 @@
 import { isDate } from '@crewsched/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError, dayKey, internalError, invalidField, notFound } from '../errors';
+import { sendJson } from './replies';
 
 const valueAt = (holder: unknown, key: string) => (Object(holder) as Record<string, unknown>)[key];
 
@@ -31,7 +32,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const { statusCode = 500 } = error;
   if (statusCode === 404) return notFound('Path');
   if (statusCode === 413) return new ApiError('TOO_LARGE', error.message);
-  if (statusCode === 415) return new ApiError('UNSUPPORTED_TYPE', error.message);
+  if (statusCode === 415) {
+    return new ApiError('UNSUPPORTED_TYPE', 'Content-Type must be application/json, or multipart/form-data for a file');
+  }
   if (statusCode < 500) return new ApiError('INVALID_REQUEST', error.message);
   request.log.error({ err: error }, 'a request failed');
   return internalError();
@@ -40,6 +43,5 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, body } = toApiError(error, request);
   if (body.retryAfterSec !== undefined) reply.header('retry-after', body.retryAfterSec);
-  reply.code(status).header('cache-control', 'no-store').type('application/json; charset=utf-8');
-  reply.send(JSON.stringify(body));
+  sendJson(reply.code(status).header('cache-control', 'no-store'), JSON.stringify(body));
 }

@@ -1,9 +1,9 @@
 import rateLimit, { type CreateRateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../errors';
+import { DEFAULT_RATE_LIMIT } from '../options';
 import type { Api } from '../resource';
 
-const DEFAULT_RATE_LIMIT = 1200;
 /** The office speaks for every member of crew at once. */
 const OFFICE_ALLOWANCE = 100;
 const CALLERS_REMEMBERED = 50_000;

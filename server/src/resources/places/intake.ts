@@ -1,7 +1,7 @@
 // Checks a list of the company's places before it replaces the stored one.
 import type { PlaceInput } from '@crewsched/core/contract';
 import type { Queries } from '../../platform/database/database';
-import { invalidField } from '../../platform/errors';
+import { ApiError, invalidField } from '../../platform/errors';
 import { cityAmbiguity } from '../../platform/places/cities';
 import { canonicalCode } from '../../platform/places/company';
 import { placeFinder, readPlaces } from '../../platform/places/directory';
@@ -31,8 +31,8 @@ export async function checkBasesKept(db: Queries, places: PlaceInput[]): Promise
   const crew = await db.selectFrom('crew').select(['id', 'base_airport as base']).orderBy('id').execute();
   const stranded = crew.find(({ base }) => findBefore(base) && !findAfter(base));
   if (stranded) {
-    throw invalidField(
-      'body',
+    throw new ApiError(
+      'INVALID_REQUEST',
       `${stranded.base} is the base of ${stranded.id}. Keep it, or give them another base first`,
     );
   }

@@ -113,7 +113,7 @@ function findFooter<Column extends string>(
 
 function toTable<Column extends string>(grid: Grid, rules: TableRules<Column>): Table<Column> {
   const header = findHeader(grid, rules);
-  if (!header) throw new Refusal(`The file has no header row. It needs one that names ${rules.required.join(', ')}.`);
+  if (!header) throw new Refusal(`The file has no header row that names the columns ${rules.required.join(', ')}.`);
   const { positions, ...named } = readHeader(header, rules);
   const firstIndex = header.index + header.rows.length;
   const { footer, endIndex } = findFooter(grid, firstIndex, positions, rules);
