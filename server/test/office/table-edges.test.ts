@@ -1,7 +1,9 @@
 // What stands above and below a table's rows.
+import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CODE_TABLE } from '../../src/commands/office/readers/code-list';
 import { CREW_TABLE } from '../../src/commands/office/readers/crew-list';
+import { readCsv } from '../../src/commands/office/readers/csv';
 import { HOUR_LIMIT_TABLE } from '../../src/commands/office/readers/hour-limit-list';
 import { ROSTER_TABLE } from '../../src/commands/office/readers/roster-columns';
 import { parseTable, type TableShape } from '../../src/commands/office/readers/table';
@@ -10,6 +12,23 @@ import { daysIn } from './support';
 const HEADER = 'account,date,duty,from,start,to,end,note';
 const ROW = 'C1001,2030-02-04,TAXI,HND,09:00,NRT,10:30';
 const lines = (...rows: string[]) => Buffer.from(rows.join('\n'));
+
+test('each row of a CSV file is read once, with its line, whatever the widths of those above it', () => {
+  const cell = fc.constantFrom('', 'a', '勤務', 'a,b', 'a\nb', 'a,\nb,c\n,', 'a"b');
+  const table = fc.array(fc.array(cell, { minLength: 1, maxLength: 4 }), { minLength: 1 });
+  const quoted = (text) => (/[",\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text);
+  fc.assert(
+    fc.property(table, fc.constantFrom('', '\uFEFF'), fc.boolean(), (rows, mark, endsLastLine) => {
+      const texts = rows.map((cells) => cells.map(quoted).join());
+      const file = mark + texts.join('\n') + (endsLastLine || !texts.at(-1) ? '\n' : '');
+      const lineOf = (index) => [...texts.slice(0, index), ''].join('\n').split('\n').length;
+      expect(readCsv(Buffer.from(file), () => false).firstRows(Infinity)).toEqual(
+        rows.map((cells, index) => ({ line: lineOf(index), cells })),
+      );
+    }),
+    { seed: 1, numRuns: 1000 },
+  );
+});
 
 describe('a heading of two rows', () => {
   test.each([
