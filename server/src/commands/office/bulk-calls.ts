@@ -7,10 +7,10 @@ import {
   type PersonRosterInput,
   type PersonRosterResult,
 } from '@crewsched/core/contract';
-import { inBatches } from './batches';
+import { batchesWithin } from '../../platform/batching';
 import type { Client } from './client';
 
-export const ENTRIES = { most: MAX_ROSTERS_PER_CALL, sizeOf: () => 1 };
+export const ENTRIES = { most: MAX_ROSTERS_PER_CALL };
 const LIST_ITEMS = {
   most: MAX_LIST_ITEMS,
   sizeOf: ({ days }: PersonRosterInput) => 1 + days.length + sum(days.map(({ jobs }) => jobs.length)),
@@ -29,7 +29,7 @@ function byAccount<Reply extends { accountId: string }>(replies: Reply[]) {
 /** Each person's approved roster, with the pending changes applied. */
 export async function readSentRosters(office: Client, ranges: PersonRange[]) {
   const replies: PersonDays[] = [];
-  for (const body of inBatches(ranges, [ENTRIES])) {
+  for (const body of batchesWithin(ranges, [ENTRIES])) {
     replies.push(...(await office.post<PersonDays[]>('/rosters/read', body)));
   }
   const repliesFor = byAccount(replies);
@@ -38,7 +38,7 @@ export async function readSentRosters(office: Client, ranges: PersonRange[]) {
 
 export async function sendRosters(office: Client, rosters: PersonRosterInput[], dryRun = false) {
   const results: PersonRosterResult[] = [];
-  for (const body of inBatches(rosters, [ENTRIES, LIST_ITEMS, BYTES])) {
+  for (const body of batchesWithin(rosters, [ENTRIES, LIST_ITEMS, BYTES])) {
     results.push(...(await office.put<PersonRosterResult[]>(`/rosters?dryRun=${dryRun}`, body)));
   }
   return byAccount(results);

@@ -8,8 +8,8 @@ import {
   type RosterInput,
 } from '@crewsched/core';
 import type { PersonRosterResult } from '@crewsched/core/contract';
+import { batchesWithin } from '../../platform/batching';
 import { placeFinder } from '../../platform/places/directory';
-import { inBatches } from './batches';
 import { ENTRIES, readSentRosters, sendRosters } from './bulk-calls';
 import type { Client } from './client';
 import { counted, countedPeople, forEachWithProgress, print, remark } from './output';
@@ -101,7 +101,7 @@ export async function importRoster(office: Client, file: string, options: Import
   }
 
   if (options.dryRun) print(`Dates are JST, and times are ${ZONE_MODE[options.times]}, as the app would show them.\n`);
-  const batches = [...inBatches(checked, [BATCH, ENTRIES])];
+  const batches = batchesWithin(checked, [BATCH, ENTRIES]);
   const pace = { atOnce: BATCHES_AT_ONCE, sizeOf: (batch: CheckedRoster[]) => batch.length };
   await forEachWithProgress(options.dryRun ? 'Previewed' : 'Sent', batches, send, pace).catch((error: Error) => {
     const stopped = `Stopped after ${totals.people} of ${countedPeople(checked.length)}. It is safe to run the same command again.`;

@@ -33,26 +33,21 @@ export const placeCodes = (person: Person) => [
 ];
 
 /** Letter case and character width do not matter. */
-export const findPerson = (db: Queries, accountId: string) =>
-  db.selectFrom('crew').selectAll().where('folded_id', '=', normalizeIdentifier(accountId)).executeTakeFirst();
+const selectPerson = (db: Queries, accountId: string) =>
+  db.selectFrom('crew').selectAll().where('folded_id', '=', normalizeIdentifier(accountId));
 
-export async function getPerson(db: Queries, accountId: string): Promise<Person> {
-  const person = await findPerson(db, accountId);
-  if (!person) throw notFound(`Account ${accountId}`);
-  return person;
-}
+export const unknownAccount = (accountId: string) => notFound(`Account ${accountId}`);
+
+export const findPerson = (db: Queries, accountId: string) => selectPerson(db, accountId).executeTakeFirst();
+
+export const getPerson = (db: Queries, accountId: string): Promise<Person> =>
+  selectPerson(db, accountId).executeTakeFirstOrThrow(() => unknownAccount(accountId));
 
 /** Makes every other transaction on this person wait, on both databases, and reads them afresh. */
-export async function lockPerson(trx: Trx, accountId: string): Promise<Person> {
-  const person = await trx
-    .updateTable('crew')
-    .set((eb) => ({ revision: eb.ref('revision') }))
-    .where('folded_id', '=', normalizeIdentifier(accountId))
-    .returningAll()
-    .executeTakeFirst();
-  if (!person) throw notFound(`Account ${accountId}`);
-  return person;
-}
+export const lockPerson = (trx: Trx, accountId: string): Promise<Person> =>
+  selectPerson(trx, accountId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => unknownAccount(accountId));
 
 export const toCrewRecord = (person: Person): CrewRecord => ({
   id: person.id,
@@ -75,13 +70,9 @@ export async function readCrewUser(db: Queries, sessionId: string): Promise<Crew
     .executeTakeFirst();
   if (!person?.activated_at) throw new ApiError('UNAUTHORIZED', 'Not signed in');
   const ranges = publishedRanges(person);
+  const { active: _active, ...record } = toCrewRecord(person);
   return {
-    id: person.id,
-    employeeNo: person.employee_no,
-    displayName: person.display_name,
-    baseAirport: person.base_airport,
-    formerBases: formerBases(person),
-    role: person.role,
+    ...record,
     hourLimits: limitsOfRole(JSON.parse(await readDocumentJson(db, 'hour_limits')) as HourLimit[], person.role),
     activatedAt: person.activated_at,
     pushToken: person.push_token,

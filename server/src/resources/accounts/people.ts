@@ -4,8 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { inBatches } from '../../platform/database/batches';
 import type { Queries, Trx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
-import { notFound } from '../../platform/errors';
-import type { Person } from './crew';
+import { unknownAccount, type Person } from './crew';
 
 export type WithPerson<Item> = Item & { person: Person };
 
@@ -19,7 +18,7 @@ async function addPeople<Item extends { accountId: string }>(
   const people = new Map(found.map((person) => [person.folded_id, person]));
   return items.map((item) => {
     const person = people.get(foldedId(item));
-    if (!person) throw notFound(`Account ${item.accountId}`);
+    if (!person) throw unknownAccount(item.accountId);
     return { ...item, person };
   });
 }

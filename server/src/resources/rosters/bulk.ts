@@ -1,35 +1,23 @@
 // Many people's rosters, with the result of sending them one after another.
-import { MAX_RANGE_DAYS, countDates, normalizeIdentifier, sum } from '@crewsched/core';
+import { MAX_RANGE_DAYS, countDates, normalizeIdentifier } from '@crewsched/core';
 import type { PersonRange, PersonRosterInput, PersonRosterResult } from '@crewsched/core/contract';
 import PQueue from 'p-queue';
+import { batchesWithin } from '../../platform/batching';
 import { onlyItem } from '../../platform/database/batches';
 import type { Database } from '../../platform/database/database';
 import { ApiError } from '../../platform/errors';
 import { checkRosters, previewRoster, publishRosters } from './publish';
 
 /** Enough to share the cost of a transaction, and few enough that an approval does not wait long for its turn. */
-const PEOPLE_PER_GROUP = 16;
-const DATES_PER_GROUP = MAX_RANGE_DAYS;
+const GROUP_LIMITS = [{ most: 16 }, { most: MAX_RANGE_DAYS, sizeOf: countDates }];
 /** However many calls are under way, other writers wait for no more than these. */
 const COMMITS_AT_ONCE = 2;
 
 const isSamePerson = (a: PersonRange, b: PersonRange) =>
   normalizeIdentifier(a.accountId) === normalizeIdentifier(b.accountId);
 
-const canJoin = (group: PersonRange[], roster: PersonRange) =>
-  group.length < PEOPLE_PER_GROUP &&
-  sum([...group, roster].map(countDates)) <= DATES_PER_GROUP &&
-  !group.some((other) => isSamePerson(other, roster));
-
-export function inGroups<Roster extends PersonRange>(rosters: Roster[]): Roster[][] {
-  const groups: Roster[][] = [];
-  for (const roster of rosters) {
-    const last = groups.at(-1);
-    if (last && canJoin(last, roster)) last.push(roster);
-    else groups.push([roster]);
-  }
-  return groups;
-}
+export const inGroups = <Roster extends PersonRange>(rosters: Roster[]) =>
+  batchesWithin<Roster>(rosters, GROUP_LIMITS, isSamePerson);
 
 /** What is wrong with a roster. Anything else, such as a full disk, is thrown on and ends the call. */
 function refusalIn(error: unknown) {

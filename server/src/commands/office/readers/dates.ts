@@ -3,7 +3,7 @@ import { isDate, weekdayOf } from '@crewsched/core';
 import { IsoDate } from '@crewsched/core/contract';
 import { Refusal, inCell, quote, type Problems } from './problems';
 
-export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
+const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 type Parts = [year: string, month: string, day: string];
