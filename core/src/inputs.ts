@@ -7,10 +7,15 @@ export const MAX_JOBS_PER_DAY = 24;
 export const MAX_LIST_ITEMS = 10_000;
 export const MAX_WINDOW_DAYS = 366;
 export const MAX_WINDOW_MONTHS = 12;
+export const MAX_PAGE_SIZE = 200;
 export const MAX_MESSAGE_LENGTH = 4000;
 export const MAX_SEARCH_LENGTH = 200;
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 export const ATTACHMENT_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
+
+/** Older notices raise no badge, so that a newcomer does not meet years of them. */
+export const NOTICE_NEWS_DAYS = 90;
+export const MAX_UNREAD_NOTICES = 200;
 
 export const APPROVAL_TRIES = 3;
 export const APPROVAL_LOCK_MS = 15 * 60_000;

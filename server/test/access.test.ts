@@ -43,6 +43,8 @@ const CREW_ROUTES = {
   'POST /conversations': { gets: 200, body: { desk: 'Scheduling' } },
   'GET /conversations/{id}': { gets: 404 },
   'GET /conversations/{id}/messages': { gets: 404 },
+  'POST /conversations/{id}/read': { gets: 404, body: { upTo: 'any' } },
+  'GET /unread': { gets: 200 },
   'POST /attachments': { gets: 400 },
   'GET /attachments/{id}': { gets: 404 },
 };

@@ -1,11 +1,15 @@
 import { MAX_MESSAGE_LENGTH } from '@crewsched/core';
-import { Conversation, Message } from '@crewsched/core/contract';
+import { Conversation, Message, OfficeConversation } from '@crewsched/core/contract';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { SLICE_ROWS } from '../src/platform/database/search';
 import { postMessage } from '../src/resources/chat/messages';
-import { flyingDay, ok, rosterDesk, startTestServer } from './support';
+import { flyingDay, ok, pdfFile, rosterDesk, startTestServer, upload } from './support';
 
-const GUIDE = [{ id: 'pay', label: '手当', desk: 'Payroll', hours: '09:00–17:00' }];
+const GUIDE = [
+  { id: 'pay', label: '手当', desk: 'Payroll', hours: '09:00–17:00' },
+  { id: 'visa', label: 'Visas', desk: 'Documents', hours: '' },
+  { id: 'licence', label: 'Licences', desk: 'Documents', hours: '' },
+];
 
 let server;
 let crew;
@@ -73,7 +77,7 @@ test('unread counts and read ticks follow what each side has read, and never go 
   for (const { id: upTo } of [third, second]) socket.send({ type: 'read', conversationId: id, upTo });
   expect(await socket.drain()).toEqual([
     { type: 'read_receipt', conversationId: id, upTo: first.id, upToSeq: 1 },
-    { type: 'unread_count', conversationId: id, unreadCount: 1 },
+    { type: 'unread_count', conversationId: id, unreadCount: 1, readSeq: 3, lastSeq: 4 },
   ]);
   expect((await history()).map(({ readByPeer }) => readByPeer)).toEqual([false, true, false, true]);
 });
@@ -110,6 +114,8 @@ test('history pages and searches to its very first message', async () => {
   const [, second] = await history({ q: 'ポ', limit: 2 });
   expect(await seqs({ q: 'ポ', before: second.id })).toEqual([1]);
   expect(await seqs({ before: second.id, limit: 2 })).toEqual([SLICE_ROWS, SLICE_ROWS - 1]);
+  expect(await seqs({ beforeSeq: 3 })).toEqual([2, 1]);
+  expect(await seqs({ beforeSeq: Number.MAX_SAFE_INTEGER, limit: 1 })).toEqual([count]);
 });
 
 test('conversations are listed by their latest message, a page at a time', async () => {
@@ -135,4 +141,66 @@ test("another person's socket can neither write, read nor overhear", async () =>
   stranger.send({ type: 'read', conversationId: id, upTo: message.id });
   expect(await stranger.drain()).toMatchObject([{ code: 'NOT_FOUND' }, { code: 'NOT_FOUND' }]);
   expect(await history()).toEqual([message]);
+});
+
+test('a search finds words in any order, and a file by its name', async () => {
+  const { id: attachmentId } = await ok(upload(server.office, pdfFile(), 'パスポート申請書.pdf'));
+  await reply(undefined, { attachmentId });
+  await reply('Haneda is closed by the typhoon');
+  expect(await history({ q: '申請　ぱすぽーと' })).toMatchObject([{ seq: 1 }]);
+  expect(await history({ q: 'typhoon haneda' })).toMatchObject([{ seq: 2 }]);
+  expect(await history({ q: 'typhoon narita' })).toEqual([]);
+});
+
+test('two subjects of one desk are two conversations, and the office learns which a message is about', async () => {
+  for (const { id: categoryId, label } of GUIDE.slice(1)) {
+    ({ id } = await ok(crew.post('/conversations', { categoryId })));
+    expect(await say('When does mine expire?')).toMatchObject({ seq: 1 });
+    const about = { id, contactDesk: 'Documents', topicRef: null, category: { id: categoryId, label } };
+    expect((await ok(server.office.get('/events?limit=1000'))).at(-1).conversation).toEqual(about);
+    expect(await ok(server.office.get('/conversations?limit=1'))).toMatchObject([about]);
+  }
+});
+
+test('a draft is in no list until it has a message, or staff start it too', async () => {
+  const draft = (desk) => ok(crew.post('/conversations', { desk, draft: true }));
+  async function expectListed(...desks) {
+    for (const list of [crew.get('/conversations'), server.office.get(`/conversations?accountId=${crew.id}`)]) {
+      expect((await ok(list)).map(({ contactDesk }) => contactDesk)).toEqual(desks);
+    }
+  }
+  await draft('Payroll');
+  await draft('Training');
+  ({ id } = await draft('Safety'));
+  await expectListed('Payroll');
+  await say('Hello');
+  await ok(server.office.post('/conversations', { accountId: crew.id, desk: 'Training' }));
+  await expectListed('Training', 'Safety', 'Payroll');
+});
+
+test('staff start a conversation, list it, and see when their message was read', async () => {
+  const started = await ok(server.office.post('/conversations', { accountId: crew.id.toLowerCase(), desk: 'Ops' }));
+  expect(OfficeConversation.parse(started)).toMatchObject({ accountId: crew.id, contactDesk: 'Ops' });
+  expect(await ok(server.office.post('/conversations', { ...started, desk: 'Ops' }))).toEqual(started);
+  const earlierId = id;
+  ({ id } = started);
+  const message = await reply('Report moved to 05:00');
+  expect((await socket.next('alert')).alert).toEqual({ type: 'chat', targetId: id });
+  const list = (query) => ok(server.office.get(`/conversations?${query}`));
+  expect(await list('desk=Ops')).toMatchObject([{ id, accountId: crew.id, unreadCount: 1, lastMessage: message }]);
+  expect(await list(`before=${id}&limit=1`)).toMatchObject([{ id: earlierId }]);
+
+  const place = { conversationId: id, unreadCount: 0, readSeq: 1, lastSeq: 1 };
+  for (const time of [1, 2]) {
+    expect(await ok(crew.post(`/conversations/${id}/read`, { upTo: message.id })), `time ${time}`).toEqual(place);
+  }
+  expect(await ok(server.office.get(`/conversations/${id}/messages`))).toEqual([{ ...message, readByPeer: true }]);
+
+  const refused = await Promise.all([
+    server.office.post('/conversations', { accountId: 'nobody', desk: 'Ops' }),
+    server.office.get('/conversations?accountId=nobody'),
+    server.office.post('/conversations', { accountId: crew.id }),
+    server.office.post('/conversations', { accountId: crew.id, desk: 'Ops', text: 'Never sent' }),
+  ]);
+  expect(refused.map(({ status }) => status)).toEqual([404, 404, 400, 400]);
 });

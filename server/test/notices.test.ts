@@ -1,9 +1,9 @@
-import { foldForSearch, jstDate, toInstant } from '@crewsched/core';
+import { DAY_MS, NOTICE_NEWS_DAYS, jstDate, toInstant } from '@crewsched/core';
 import { Notice } from '@crewsched/core/contract';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { SLICE_ROWS } from '../src/platform/database/search';
-import { saveNotice } from '../src/resources/notices/store';
+import { saveNotice, showDueNotices } from '../src/resources/notices/publishing';
 import { ok, pdfFile, startTestServer, upload } from './support';
 
 let server;
@@ -19,6 +19,9 @@ const publish = (id, fields = {}) =>
 const found = async (search = {}) =>
   (await ok(crew.get(`/notices?${new URLSearchParams(search)}`))).map(({ id }) => id);
 
+const unread = async (person = crew) => (await ok(person.get('/unread'))).notices;
+const alertOf = (targetId) => ({ type: 'alert', alert: { type: 'notice', targetId } });
+
 test('a notice reaches everybody once, with its files, and each person reads it for themselves', async () => {
   const other = await server.addCrew();
   const socket = await other.connect();
@@ -28,15 +31,133 @@ test('a notice reaches everybody once, with its files, and each person reads it 
   expect((await other.get(`/attachments/${file.id}`)).body).toEqual(pdfFile());
 
   await ok(crew.post('/notices/N1/read'));
-  await ok(crew.post('/notices/N1/read'));
+  const read = await ok(crew.post('/notices/N1/read'));
   server.clock.advance(60_000);
+  await publish('N1', { attachments: [file] });
+  await publish('N1', read);
+  expect(await ok(crew.get('/notices'))).toEqual([{ ...read, read: true }]);
+  expect([await unread(), await unread(other)]).toEqual([[], [{ id: 'N1', revision: 0 }]]);
+  expect(await socket.drain()).toEqual([alertOf('N1')]);
+});
+
+test('a correction is marked and unread again, and a late receipt for the old text leaves it so', async () => {
+  const file = await ok(upload(server.office, pdfFile()));
+  await publish('N1', { attachments: [file] });
+  await ok(crew.post('/notices/N1/read'));
+  const socket = await crew.connect();
+  server.clock.advance(60_000);
+  await publish('N1', { title: 'Corrected' });
+  expect(await socket.drain()).toEqual([{ type: 'notice_revised', id: 'N1', revision: 1 }]);
+  expect((await crew.get(`/attachments/${file.id}`)).status).toBe(404);
+
+  expect(await ok(crew.post('/notices/N1/read', { revision: 0 }))).toMatchObject({
+    title: 'Corrected',
+    publishedAt: '2027-01-20T03:00:00Z',
+    editedAt: '2027-01-20T03:01:00Z',
+    read: false,
+  });
+  expect(await unread()).toEqual([{ id: 'N1', revision: 1 }]);
+  await ok(crew.post('/notices/N1/read', { revision: 1 }));
+  expect(await unread()).toEqual([]);
+});
+
+async function expectHidden(id, file) {
+  expect([await found(), await found({ q: id }), await unread()]).toEqual([[], [], []]);
+  const calls = [crew.get(`/notices/${id}`), crew.post(`/notices/${id}/read`), crew.get(`/attachments/${file.id}`)];
+  expect((await Promise.all(calls)).map(({ status }) => status)).toEqual([404, 404, 404]);
+  expect((await ok(crew.post('/conversations', { desk: 'Any', topicRef: id }))).topic).toBeNull();
+}
+
+test('a notice dated ahead gives nothing away until its date, and then alerts once, even after a restart', async () => {
+  let socket = await crew.connect();
+  const file = await ok(upload(server.office, pdfFile()));
+  await publish('N1', { publishedAt: '2027-04-01T09:00+09:00' });
+  await publish('N1', { body: 'Redrafted', attachments: [file] });
+  server.clock.set('2027-03-31T23:59:59Z');
+  const check = () => showDueNotices(server.services.database, server.clock.now());
+  await check();
+  await expectHidden('N1', file);
+  expect(await socket.drain()).toEqual([]);
+
+  await server.restart();
+  socket = await crew.connect();
+  server.clock.advance(1000);
+  expect(await socket.next('alert')).toEqual(alertOf('N1'));
+  await Promise.all([check(), check()]);
+  expect(await socket.drain()).toEqual([]);
+  const [notice] = await ok(crew.get('/notices'));
+  expect([notice.body, notice.editedAt, await unread()]).toEqual(['Redrafted', undefined, [{ id: 'N1', revision: 0 }]]);
+});
+
+test('a withdrawn notice goes with its files, and is news again if it comes back', async () => {
+  const file = await ok(upload(server.office, pdfFile()));
+  await publish('N1', { attachments: [file] });
+  await publish('waiting', { publishedAt: '2027-01-21T00:00Z' });
+  await ok(crew.post('/notices/N1/read'));
+  const socket = await crew.connect();
+  for (const id of ['N1', 'N1', 'waiting']) await ok(server.office.delete(`/notices/${id}`));
+  expect((await server.office.delete('/notices/never')).status).toBe(404);
+  server.clock.advance(DAY_MS);
+  await showDueNotices(server.services.database, server.clock.now());
+  await expectHidden('N1', file);
+  expect(await found({ before: 'N1' })).toEqual([]);
+  expect(await socket.drain()).toEqual([{ type: 'notice_withdrawn', id: 'N1' }]);
+
+  await publish('N1');
+  expect(await ok(crew.get('/notices'))).toMatchObject([{ read: false, publishedAt: '2027-01-21T03:00:00Z' }]);
+  expect(await socket.next('alert')).toEqual(alertOf('N1'));
+});
+
+test('a shown notice that is dated ahead goes until then', async () => {
+  const file = await ok(upload(server.office, pdfFile()));
+  await publish('N1', { attachments: [file] });
+  const socket = await crew.connect();
+  await publish('N1', { attachments: [file], publishedAt: '2027-02-01T00:00Z' });
+  await expectHidden('N1', file);
+  expect(await socket.drain()).toEqual([{ type: 'notice_withdrawn', id: 'N1' }]);
+});
+
+test('an old notice raises no badge for a newcomer, until it is corrected', async () => {
+  await publish('N1');
+  server.clock.advance(NOTICE_NEWS_DAYS * DAY_MS);
+  const newcomer = await server.addCrew();
+  expect(await unread(newcomer)).toEqual([]);
   await publish('N1', { body: 'Corrected' });
-  expect(await ok(crew.get('/notices'))).toMatchObject([
-    { read: true, body: 'Corrected', publishedAt: '2027-01-20T03:00:00Z' },
-  ]);
-  expect(await ok(other.get('/notices'))).toMatchObject([{ read: false }]);
-  expect(await socket.drain()).toEqual([{ type: 'alert', alert: { type: 'notice', targetId: 'N1' } }]);
-  expect((await other.get(`/attachments/${file.id}`)).status).toBe(404);
+  expect(await unread(newcomer)).toHaveLength(1);
+});
+
+test('every word must match, in any order and however it was typed', async () => {
+  const attachments = [await ok(upload(server.office, pdfFile(), '日当一覧_Rates.pdf'))];
+  await publish('storm', {
+    senderName: '田中 美香',
+    title: '羽田空港',
+    body: '台風10号が接近。Haneda expects a typhoon.',
+  });
+  await publish('book', {
+    senderName: '佐藤健',
+    body: 'The Captain’s “log”, 10:00〜12:00, São Paulo–Tōkyō',
+    attachments,
+  });
+  await publish('papers', { body: 'パスポートとクルー・バス。Davis and Lee' });
+  for (const [search, ids] of [
+    [{ q: '台風　羽田' }, ['storm']],
+    [{ q: 'typhoon haneda' }, ['storm']],
+    [{ q: '台風 成田' }, []],
+    [{ q: '空港台風' }, []],
+    [{ sender: '田中美香' }, ['storm']],
+    [{ sender: '美香　田中' }, ['storm']],
+    [{ sender: '佐藤 健' }, ['book']],
+    [{ q: "captain's" }, ['book']],
+    [{ q: '"log" 10:00～12:00' }, ['book']],
+    [{ q: 'sao paulo-tokyo' }, ['book']],
+    [{ q: 'rates.pdf 日当' }, ['book']],
+    [{ q: 'ぱすぽーと' }, ['papers']],
+    [{ q: 'はすほーと' }, []],
+    [{ q: 'くるーばす' }, ['papers']],
+    [{ q: 'visa' }, []],
+  ]) {
+    expect(await found(search), JSON.stringify(search)).toEqual(ids);
+  }
 });
 
 test('search is partial, and ignores case and character width', async () => {
@@ -91,7 +212,7 @@ test('paging through any search gives what a plain filter gives', async () => {
     from: fc.constantFrom('2027-01-01', '2027-01-03'),
     limit: fc.constantFrom(60, 200),
   });
-  const holds = (text, part) => foldForSearch(text).includes(foldForSearch(part));
+  const holds = (text, part) => text.normalize('NFKC').includes(part.normalize('NFKC'));
   await fc.assert(
     fc.asyncProperty(searches, async (search) => {
       const ids = await found(search);

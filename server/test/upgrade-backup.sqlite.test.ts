@@ -6,7 +6,7 @@ import { EXPECTED_REPLIES, readReplies } from './released/expected';
 import { ok, rosterDesk, syncSince } from './support';
 import { buildCommand } from './support/command';
 
-const BACKUPS = ['backup.db.gz', 'backup-0.2.0.db.gz', 'backup-0.3.0.db.gz'];
+const BACKUPS = ['backup.db.gz', 'backup-0.2.0.db.gz', 'backup-0.3.0.db.gz', 'backup-0.4.0.db.gz'];
 
 test.each(BACKUPS)('the released %s is restored whole, with its pending change approvable', async (name) => {
   const command = await buildCommand();

@@ -126,6 +126,14 @@ test('a released date takes a second duty, and the first keeps its ids', async (
   expect(await dutiesOn(date)).toMatchObject([{ id: first?.id, jobs: first?.jobs }, { reportUtc: jst(date, '18:00') }]);
 });
 
+test("released notices and messages are found by their files' names, and count as unread as they did", async () => {
+  const { notices, chats } = await ok(server.C1001.get('/unread'));
+  expect([notices, chats]).toMatchObject([[{ id: 'winter' }], [{ unreadCount: 1 }]]);
+  expect(await ok(server.P2001.get('/unread'))).toEqual({ notices: [], chats: [] });
+  expect(await ok(server.C1001.get('/notices?q=乗務割 ニツイテ'))).toMatchObject([{ id: 'winter' }]);
+  expect(await ok(server.C1001.get(`/conversations/${chats[0].conversationId}/messages?q=receipt`))).toHaveLength(1);
+});
+
 test('restarting twice alters nothing', async () => {
   const etag = await deskOf('C1001').etag();
   await server.restart();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CrewUser } from './accounts';
 import { ChangeStatus, ScheduleChange } from './changes';
 import { Conversation, Message } from './messaging';
-import { Id, Instant, InstantInput, IsoDate } from './primitives';
+import { Id, Instant, InstantInput, IsoDate, Paging, name } from './primitives';
 import { DutyDay, RosterOutcome } from './roster';
 
 export const CrewRecord = z.object({
@@ -46,6 +46,18 @@ export const ReminderRequest = z.strictObject({
   respondBy: InstantInput.nullish().describe('A new deadline, earlier or later. If left out, the old one stands'),
 });
 
+export const OfficeConversation = Conversation.extend({ accountId: z.string() });
+export type OfficeConversation = z.infer<typeof OfficeConversation>;
+
+export const OfficeConversationRequest = z.object({
+  accountId: Id,
+  desk: name(120),
+  topicRef: Id.nullish().describe("The id of a notice, or of one of the person's changes, for it to quote"),
+});
+
+export const OfficeConversationQuery = Paging.extend({ accountId: Id.optional(), desk: name(120).optional() });
+export type OfficeConversationQuery = z.infer<typeof OfficeConversationQuery>;
+
 const EventHeader = z.object({
   seq: z.int().describe('Rises with each event'),
   at: Instant,
@@ -56,7 +68,7 @@ export const OfficeEvent = z.discriminatedUnion('type', [
   EventHeader.extend({ type: z.literal('change_approved'), changeId: z.string(), fromDate: IsoDate, toDate: IsoDate }),
   EventHeader.extend({
     type: z.literal('crew_message'),
-    conversation: Conversation.pick({ id: true, contactDesk: true, topicRef: true }),
+    conversation: Conversation.pick({ id: true, contactDesk: true, topicRef: true, category: true }),
     message: Message,
   }),
 ]);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_PAGE_SIZE } from '../inputs';
 
 const MIN_YEAR = '1970';
 const MAX_YEAR = '2100';
@@ -42,7 +43,7 @@ export const OffsetMin = z.int().describe('Minutes east of UTC at that place and
 export const IdParams = z.object({ id: Id });
 
 export const Paging = z.object({
-  limit: z.coerce.number().int().min(1).max(200).default(50),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
   before: Id.optional().describe('The id of the last item of the page before'),
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MessageContent, type Message } from './messaging';
+import { MessageContent, MessageReceipt, type Message, type ReadingPlace } from './messaging';
 import { Id } from './primitives';
 
 export interface Alert {
@@ -12,7 +12,7 @@ export const ClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('hello'), token: z.string().max(200) }),
   z.object({ type: z.literal('ping') }),
   MessageContent.extend({ type: z.literal('send'), conversationId: Id }),
-  z.object({ type: z.literal('read'), conversationId: Id, upTo: Id.describe('A message id') }),
+  MessageReceipt.extend({ type: z.literal('read'), conversationId: Id }),
 ]);
 export type ClientFrame = z.infer<typeof ClientFrame>;
 
@@ -26,5 +26,7 @@ export type ServerFrame =
   | { type: 'ack'; clientId: string | null; message: Message }
   | { type: 'message'; message: Message }
   | { type: 'read_receipt'; conversationId: string; upTo: string; upToSeq: number }
-  | { type: 'unread_count'; conversationId: string; unreadCount: number }
+  | ({ type: 'unread_count' } & ReadingPlace)
+  | { type: 'notice_revised'; id: string; revision: number }
+  | { type: 'notice_withdrawn'; id: string }
   | { type: 'error'; code: string; message: string; clientId?: string };

@@ -34,6 +34,8 @@ function upgraded(_key: string, value: unknown) {
     ...('dutyCode' in value && { pickupUtc: null, pickupOffsetMin: null, stay: null, note: null }),
     ...('issuedAt' in value && { seenAt: null, recordedAt: null, lastRead: null }),
     ...('jobCode' in value && { place: null }),
+    ...('senderName' in value && { revision: 0 }),
+    ...('unreadCount' in value && { readSeq: 0 }),
     ...CORRECTED[String(value.id)],
   };
 }

@@ -33,6 +33,7 @@ export function createClient(base: string, token?: string) {
     get: (path: string, headers?: HeaderValues) => call('GET', path, undefined, headers),
     post: (path: string, body?: unknown) => call('POST', path, body),
     put: (path: string, body?: unknown) => call('PUT', path, body),
+    delete: (path: string) => call('DELETE', path),
   };
 }
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { crc32, deflateSync } from 'node:zlib';
 import type { Client } from './clients';
 
@@ -27,6 +28,30 @@ export function pdfFile(text = '乗務割 Roster', size = 0): Buffer {
     `${table}trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${tenDigits(offset)}\n%%EOF\n`;
   body = body.padEnd(size - tail(0).length, '\n');
   return Buffer.from(body + tail(body.length));
+}
+
+/** Node's OpenSSL leaves this cipher out. */
+function rc4(key: Buffer, data: Buffer): Buffer {
+  const state = Array.from({ length: 256 }, (_, index) => index);
+  const swap = (a: number, b: number) => ([state[a], state[b]] = [state[b]!, state[a]!]);
+  for (let i = 0, j = 0; i < 256; i += 1) swap(i, (j = (j + state[i]! + key[i % key.length]!) % 256));
+  let j = 0;
+  return Buffer.from(
+    data.map((byte, index) => {
+      const [a, b] = swap(index + 1, (j = (j + state[index + 1]!) % 256));
+      return byte ^ state[(a! + b!) % 256]!;
+    }),
+  );
+}
+
+/** One blank page behind a password, by revision 2 of the PDF standard's security handler. */
+export function lockedPdfFile(password: string): Buffer {
+  const padding = Buffer.from('28bf4e5e4e758a4164004e56fffa01082e2e00b6d0683e802f0ca9fe6453697a', 'hex');
+  const owner = Buffer.alloc(32, 1);
+  const seed = [Buffer.concat([Buffer.from(password), padding], 32), owner, Buffer.alloc(4, 0xff), Buffer.from('id')];
+  const key = createHash('md5').update(Buffer.concat(seed)).digest().subarray(0, 5);
+  const lock = `/Filter /Standard /V 1 /R 2 /P -1 /O <${owner.toString('hex')}> /U <${rc4(key, padding).toString('hex')}>`;
+  return Buffer.from(pdfFile('').toString().replace('/Root', `/Encrypt << ${lock} >> /ID [(id) (id)] /Root`));
 }
 
 /** A grey gradient. */

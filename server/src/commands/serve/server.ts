@@ -29,6 +29,7 @@ import { rosters } from '../../resources/rosters/routes';
 import { zoneUpdates } from '../../resources/rosters/zone-updates';
 import { status } from '../../resources/status/routes';
 import { sync } from '../../resources/sync/routes';
+import { unread } from '../../resources/unread/routes';
 
 export type { ServerOptions };
 
@@ -57,6 +58,7 @@ const RESOURCES: Resource[] = [
   zoneUpdates,
   events,
   notices,
+  unread,
   chat,
   attachments,
   push,

@@ -18,19 +18,24 @@ export interface MessagingTables {
     id: string;
     /** The time of publication, then a number that orders notices of the same second. */
     sort_key: string;
+    revision: number;
+    /** When crew were first shown it, or it was last edited. Null while it waits, and once it is withdrawn. */
+    shown_ms: number | null;
+    /** Set while it waits for its date. */
+    due_ms: number | null;
     folded_sender: string;
     folded_text: string;
     json: string;
   };
   notice_files: { notice_id: string; attachment_id: string };
-  notice_reads: { account_id: string; notice_id: string };
+  notice_reads: { account_id: string; notice_id: string; revision: number };
   conversations: {
     id: string;
     account_id: string;
     desk: string;
     /** Empty when there is none, since nulls would slip past the unique key. */
     topic_ref: string;
-    /** JSON. */
+    /** JSON: the topic, or the subject from the Contact Guide. */
     topic: string;
     started_at: string;
     /** Higher for the conversation that was written in more recently. */

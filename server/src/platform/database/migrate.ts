@@ -6,6 +6,7 @@ import { prepareForDisruption } from './migrations/disruption';
 import { allowSeveralDuties } from './migrations/duties';
 import { addHourLimits } from './migrations/hour-limits';
 import { createMessagingTables } from './migrations/messaging';
+import { addNoticeStates } from './migrations/notice-states';
 import { timePushRegistrations } from './migrations/push-registration';
 import { createRosterTables } from './migrations/rosters';
 import { createSyncTables } from './migrations/sync';
@@ -23,6 +24,7 @@ const MIGRATIONS: Record<string, (db: Queries, engine: EngineName) => Promise<vo
   'push-registration': timePushRegistrations,
   'upload-allowance': timeUploads,
   access: prepareAccessChecks,
+  'notice-states': addNoticeStates,
 };
 
 export function refuseNewerRelease(applied: string[]): void {

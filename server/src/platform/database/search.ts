@@ -1,15 +1,16 @@
-import { foldForSearch } from '@crewsched/core';
 import { sql, type SqlBool } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
+import { searchWords } from './searchable';
 
 /** More than the largest page, so that a plain listing takes one slice. */
 export const SLICE_ROWS = 250;
 
-/** Whether a column of folded text holds what was typed. `%` and `_` mean themselves. */
+/** Whether a column of searchable text holds every word that was typed. `%` and `_` mean themselves. */
 export function contains(column: string, typed = '') {
-  const needle = foldForSearch(typed).trim();
-  if (!needle) return sql<SqlBool>`1 = 1`;
-  return sql<SqlBool>`${sql.ref(column)} like ${`%${needle.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+  const matches = searchWords(typed).map(
+    (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+  );
+  return sql<SqlBool>`${sql.join([sql`1 = 1`, ...matches], sql` and `)}`;
 }
 
 /**

@@ -10,6 +10,8 @@ import {
   Message,
   Notice,
   NoticeInput,
+  OfficeConversation,
+  OfficeConversationRequest,
   Place,
   PlaceInput,
   StaffMessageInput,
@@ -22,6 +24,7 @@ const RETURNED_AS = new Map<z.core.$ZodType, z.ZodObject[]>([
   [DayInput, [DutyDay]],
   [FlightInput, [Flight]],
   [NoticeInput, [Notice]],
+  [OfficeConversationRequest, [OfficeConversation]],
   [PlaceInput, [Place]],
   [StaffMessageInput, [Message]],
 ]);

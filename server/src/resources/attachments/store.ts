@@ -32,14 +32,20 @@ export async function claimUpload(trx: Trx, id: string, uploaderId: string | nul
   return toAttachment(row);
 }
 
-/** Crew may have their own uploads, the files in their conversations and those of notices. Null is the office. */
+/** Crew may have their own uploads, the files in their conversations and those of shown notices. Null is the office. */
 export async function getAttachment(db: Queries, id: string, readerId: string | null): Promise<Attachment> {
   let query = db.selectFrom('attachments').selectAll().where('id', '=', id);
   if (readerId !== null) {
     query = query.where(({ eb, or, exists, selectFrom }) =>
       or([
         eb('uploader_id', '=', readerId),
-        exists(selectFrom('notice_files').select('notice_id').where('attachment_id', '=', id)),
+        exists(
+          selectFrom('notice_files')
+            .innerJoin('notices', 'notices.id', 'notice_id')
+            .select('notice_id')
+            .where('attachment_id', '=', id)
+            .where('shown_ms', 'is not', null),
+        ),
         exists(
           selectFrom('messages')
             .innerJoin('conversations', 'conversations.id', 'conversation_id')

@@ -1,21 +1,20 @@
-import {
-  toInstant,
-  type Conversation,
-  type ConversationRequest,
-  type Message,
-  type Notice,
-  type ScheduleChange,
-  type Topic,
-} from '@crewsched/core';
+import type { Conversation, Message, ReadingPlace, Topic } from '@crewsched/core';
 import type { Selectable } from 'kysely';
-import { randomUUID } from 'node:crypto';
 import { nextNumber } from '../../platform/database/counters';
 import type { Queries, Trx } from '../../platform/database/database';
 import type { Tables } from '../../platform/database/tables';
-import { invalidField, notFound } from '../../platform/errors';
-import { readContactCategories } from './contacts';
+import { notFound } from '../../platform/errors';
 
 export type ConversationRow = Selectable<Tables['conversations']>;
+
+/** A crew member's account ID, or null for staff, who may read and write in any conversation. */
+export type CrewIdOrStaff = string | null;
+
+/** The `activity` of a draft. */
+export const UNLISTED = 0;
+
+/** Begins the `topic_ref` of a subject from the Contact Guide. Ids are trimmed, so no change's or notice's begins so. */
+export const SUBJECT_PREFIX = ' ';
 
 /** Take it before locking a conversation: every writer takes the two in that order. */
 export const nextActivity = (trx: Trx) => nextNumber(trx, 'chat');
@@ -27,40 +26,53 @@ export function toMessage(json: string, conversation: ConversationRow): Message 
   return { ...message, readByPeer: message.seq <= readSeq };
 }
 
-const conversationsOf = (db: Queries, accountId: string) =>
-  db
+export function conversationsOf(db: Queries, owner: CrewIdOrStaff) {
+  const all = db
     .selectFrom('conversations')
     .leftJoin('messages', (join) =>
       join.onRef('conversation_id', '=', 'conversations.id').onRef('seq', '=', 'last_seq'),
     )
     .selectAll('conversations')
-    .select('messages.json as last_message')
-    .where('account_id', '=', accountId);
+    .select('messages.json as last_message');
+  return owner === null ? all : all.where('account_id', '=', owner);
+}
+
+export const topicOf = ({
+  topic_ref,
+  topic,
+}: ConversationRow): Pick<Conversation, 'topicRef' | 'topic' | 'category'> =>
+  topic_ref.startsWith(SUBJECT_PREFIX)
+    ? { topicRef: null, topic: null, category: JSON.parse(topic) as Conversation['category'] }
+    : { topicRef: topic_ref || null, topic: JSON.parse(topic) as Topic | null };
+
+export const toReadingPlace = (row: ConversationRow): ReadingPlace => ({
+  conversationId: row.id,
+  unreadCount: row.unread_count,
+  readSeq: row.crew_read_seq,
+  lastSeq: row.last_seq,
+});
 
 export function toConversation(row: ConversationRow & { last_message: string | null }): Conversation {
   const lastMessage = row.last_message === null ? null : toMessage(row.last_message, row);
   return {
     id: row.id,
     contactDesk: row.desk,
-    topicRef: row.topic_ref || null,
-    topic: JSON.parse(row.topic) as Topic | null,
+    ...topicOf(row),
     unreadCount: row.unread_count,
+    readSeq: row.crew_read_seq,
     lastMessageAt: lastMessage?.sentAt ?? row.started_at,
     lastMessage,
   };
 }
 
-const findConversation = (db: Queries, id: string, accountId: string) =>
-  conversationsOf(db, accountId).where('conversations.id', '=', id).executeTakeFirst();
-
-export async function getConversation(db: Queries, id: string, accountId: string) {
-  const row = await findConversation(db, id, accountId);
+export async function getConversation(db: Queries, id: string, reader: CrewIdOrStaff) {
+  const row = await conversationsOf(db, reader).where('conversations.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('Conversation');
   return row;
 }
 
-/** Holds the row until the transaction ends. Null is the office, which may write in any conversation. */
-export async function lockConversation(trx: Trx, id: string, accountId: string | null): Promise<ConversationRow> {
+/** Holds the row until the transaction ends. */
+export async function lockConversation(trx: Trx, id: string, accountId: CrewIdOrStaff): Promise<ConversationRow> {
   const touch = trx
     .updateTable('conversations')
     .set((eb) => ({ last_seq: eb.ref('last_seq') }))
@@ -70,55 +82,4 @@ export async function lockConversation(trx: Trx, id: string, accountId: string |
     .executeTakeFirst();
   if (!row) throw notFound('Conversation');
   return row;
-}
-
-/** Latest first. */
-export async function listConversations(
-  db: Queries,
-  accountId: string,
-  { limit, before }: { limit: number; before?: string },
-): Promise<Conversation[]> {
-  let page = conversationsOf(db, accountId).orderBy('activity', 'desc').limit(limit);
-  if (before) {
-    const last = await findConversation(db, before, accountId);
-    if (!last) throw invalidField('before', 'is not one of your conversations');
-    page = page.where('activity', '<', last.activity);
-  }
-  return (await page.execute()).map(toConversation);
-}
-
-async function topicNamed(db: Queries, id: string, accountId: string): Promise<Topic | null> {
-  const ownChanges = db.selectFrom('changes').select('json').where('account_id', '=', accountId);
-  const change = await ownChanges.where('id', '=', id).executeTakeFirst();
-  if (change) {
-    const { fromDate, toDate } = JSON.parse(change.json) as ScheduleChange;
-    return { kind: 'change', fromDate, toDate };
-  }
-  const notice = await db.selectFrom('notices').select('json').where('id', '=', id).executeTakeFirst();
-  return notice ? { kind: 'notice', title: (JSON.parse(notice.json) as Notice).title } : null;
-}
-
-/** A person has one conversation with a desk on a topic, so asking twice leads to the same place. */
-export async function openConversation(trx: Trx, accountId: string, about: ConversationRequest): Promise<Conversation> {
-  const desk = about.categoryId
-    ? (await readContactCategories(trx)).find(({ id }) => id === about.categoryId)?.desk
-    : about.desk;
-  if (!desk) throw invalidField('categoryId', 'is not a contact category');
-  const topicRef = about.topicRef ?? '';
-
-  await trx
-    .insertInto('conversations')
-    .values({
-      id: randomUUID(),
-      account_id: accountId,
-      desk,
-      topic_ref: topicRef,
-      topic: JSON.stringify(await topicNamed(trx, topicRef, accountId)),
-      started_at: toInstant(trx.now),
-      activity: await nextActivity(trx),
-    })
-    .onConflict((conflict) => conflict.columns(['account_id', 'desk', 'topic_ref']).doNothing())
-    .execute();
-  const opened = conversationsOf(trx, accountId).where('desk', '=', desk).where('topic_ref', '=', topicRef);
-  return toConversation(await opened.executeTakeFirstOrThrow());
 }

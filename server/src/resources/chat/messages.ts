@@ -1,16 +1,28 @@
-import { foldForSearch, toInstant, type Message, type MessageSearch, type StaffMessageInput } from '@crewsched/core';
+import {
+  toInstant,
+  type Message,
+  type MessageSearch,
+  type ReadingPlace,
+  type StaffMessageInput,
+} from '@crewsched/core';
 import { randomUUID } from 'node:crypto';
 import type { Queries, Trx } from '../../platform/database/database';
 import { SLICE_ROWS, contains, searchInSlices } from '../../platform/database/search';
+import { searchableMessage } from '../../platform/database/searchable';
 import { invalidField } from '../../platform/errors';
 import { sendFrame } from '../../platform/sockets/send-frame';
 import { claimUpload } from '../attachments/store';
 import { appendEvent } from '../events/feed';
 import { raiseAlert } from '../push/alerts';
-import { lockConversation, nextActivity, toMessage, type ConversationRow } from './conversations';
-
-/** A crew member's account ID, or null for staff. */
-type CrewIdOrStaff = string | null;
+import {
+  lockConversation,
+  nextActivity,
+  toMessage,
+  toReadingPlace,
+  topicOf,
+  type ConversationRow,
+  type CrewIdOrStaff,
+} from './conversations';
 
 const messagesIn = (db: Queries, { id }: ConversationRow) =>
   db.selectFrom('messages').where('conversation_id', '=', id);
@@ -22,9 +34,10 @@ async function getMessagePosition(db: Queries, conversation: ConversationRow, me
 }
 
 /** Newest first. */
-export async function searchMessages(db: Queries, conversation: ConversationRow, { q, before, limit }: MessageSearch) {
+export async function searchMessages(db: Queries, conversation: ConversationRow, search: MessageSearch) {
+  const { q, before, beforeSeq = Infinity, limit } = search;
   const top = before ? (await getMessagePosition(db, conversation, before, 'before')).seq : conversation.last_seq + 1;
-  const rows = await searchInSlices(top, limit, async (below, wanted) => {
+  const rows = await searchInSlices(Math.min(top, beforeSeq), limit, async (below, wanted) => {
     const lowest = below - SLICE_ROWS;
     const matches = messagesIn(db, conversation)
       .select('json')
@@ -39,13 +52,15 @@ export async function searchMessages(db: Queries, conversation: ConversationRow,
   return rows.map(({ json }) => toMessage(json, conversation));
 }
 
-async function announce(trx: Trx, { id, account_id: accountId, ...row }: ConversationRow, message: Message) {
+async function announce(trx: Trx, row: ConversationRow, message: Message) {
+  const { id, account_id: accountId } = row;
   sendFrame(trx, { accountId }, { type: 'message', message });
   if (message.fromCrew) {
-    const conversation = { id, contactDesk: row.desk, topicRef: row.topic_ref || null };
+    const { topicRef, category } = topicOf(row);
+    const conversation = { id, contactDesk: row.desk, topicRef, category };
     return appendEvent(trx, { type: 'crew_message', accountId, conversation, message });
   }
-  sendFrame(trx, { accountId }, { type: 'unread_count', conversationId: id, unreadCount: row.unread_count });
+  sendFrame(trx, { accountId }, { type: 'unread_count', ...toReadingPlace(row) });
   raiseAlert(trx, { accountId }, { type: 'chat', targetId: id });
 }
 
@@ -83,7 +98,7 @@ export async function postMessage(trx: Trx, conversationId: string, sender: Crew
       from_crew: Number(fromCrew),
       client_id: clientId,
       attachment_id: attachmentId,
-      folded_text: foldForSearch(text ?? ''),
+      ...searchableMessage(message),
       json: JSON.stringify(message),
     })
     .execute();
@@ -93,25 +108,30 @@ export async function postMessage(trx: Trx, conversationId: string, sender: Crew
   return message;
 }
 
-/** Reading never goes backwards, so a late or repeated receipt does nothing. Without `upTo`, all is read. */
+/**
+ * Reading never goes backwards, so a late or repeated receipt does nothing. Without `upTo`, all is read. It resolves to
+ * the crew member's place.
+ */
 export async function markMessagesRead(
   trx: Trx,
   conversationId: string,
   reader: CrewIdOrStaff,
   upTo?: string,
-): Promise<void> {
+): Promise<ReadingPlace> {
   const conversation = await lockConversation(trx, conversationId, reader);
   const messages = messagesIn(trx, conversation);
   const place = upTo
     ? await getMessagePosition(trx, conversation, upTo, 'upTo')
     : await messages.select(['id', 'seq']).where('seq', '=', conversation.last_seq).executeTakeFirst();
-  if (!place || place.seq <= (reader === null ? conversation.staff_read_seq : conversation.crew_read_seq)) return;
+  const readSeq = reader === null ? conversation.staff_read_seq : conversation.crew_read_seq;
+  if (!place || place.seq <= readSeq) return toReadingPlace(conversation);
 
   const to = { accountId: conversation.account_id };
   const update = trx.updateTable('conversations').where('id', '=', conversationId);
   if (reader === null) {
     await update.set({ staff_read_seq: place.seq }).execute();
-    return sendFrame(trx, to, { type: 'read_receipt', conversationId, upTo: place.id, upToSeq: place.seq });
+    sendFrame(trx, to, { type: 'read_receipt', conversationId, upTo: place.id, upToSeq: place.seq });
+    return toReadingPlace(conversation);
   }
   const { unreadCount } = await messages
     .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
@@ -119,5 +139,7 @@ export async function markMessagesRead(
     .where('from_crew', '=', 0)
     .executeTakeFirstOrThrow();
   await update.set({ crew_read_seq: place.seq, unread_count: unreadCount }).execute();
-  sendFrame(trx, to, { type: 'unread_count', conversationId, unreadCount });
+  const reached = { ...toReadingPlace(conversation), readSeq: place.seq, unreadCount };
+  sendFrame(trx, to, { type: 'unread_count', ...reached });
+  return reached;
 }

@@ -4,18 +4,33 @@ import {
   ConversationRequest,
   IdParams,
   Message,
+  MessageReceipt,
   MessageSearch,
+  OfficeConversation,
+  OfficeConversationQuery,
+  OfficeConversationRequest,
   Paging,
+  ReadingPlace,
   StaffMessageInput,
   StaffReadInput,
 } from '@crewsched/core/contract';
 import { z } from 'zod';
 import type { Resource } from '../../platform/resource';
+import { getPerson } from '../accounts/crew';
 import { readContactCategories, saveContactCategories } from './contacts';
-import { getConversation, listConversations, openConversation, toConversation } from './conversations';
+import { getConversation, toConversation } from './conversations';
+import { listConversations, listForOffice } from './lists';
 import { markMessagesRead, postMessage, searchMessages } from './messages';
+import { openConversation } from './opening';
 
 const ContactCategories = z.array(ContactCategory).max(200);
+
+const HISTORY = {
+  summary: 'History, newest first. With q, only messages that hold every word of it, in any order',
+  params: IdParams,
+  querystring: MessageSearch,
+  response: { 200: z.array(Message) },
+};
 
 export const chat: Resource = {
   crew(api, { database }) {
@@ -57,28 +72,66 @@ export const chat: Resource = {
       async ({ session, params }) => toConversation(await getConversation(db, params.id, session.accountId)),
     );
 
-    api.get(
-      '/conversations/:id/messages',
+    api.get('/conversations/:id/messages', { schema: { ...HISTORY } }, async ({ session, params, query }) =>
+      searchMessages(db, await getConversation(db, params.id, session.accountId), query),
+    );
+
+    api.post(
+      '/conversations/:id/read',
       {
         schema: {
-          summary: 'History, newest first. With q, only messages that hold it, whatever its case or width',
+          summary: "As the socket's `read`, for a phone that has no socket or must know that it was heard",
           params: IdParams,
-          querystring: MessageSearch,
-          response: { 200: z.array(Message) },
+          body: MessageReceipt,
+          response: { 200: ReadingPlace },
         },
       },
-      async ({ session, params, query }) =>
-        searchMessages(db, await getConversation(db, params.id, session.accountId), query),
+      ({ session, params, body }) =>
+        database.transact((trx) => markMessagesRead(trx, params.id, session.accountId, body.upTo)),
     );
   },
 
   office(api, { database }) {
+    const { db } = database;
+
     api.put(
       '/contact-categories',
       {
         schema: { summary: 'Replace the Contact Guide', body: ContactCategories, response: { 200: ContactCategories } },
       },
       ({ body }) => database.transact((trx) => saveContactCategories(trx, body)),
+    );
+
+    api.get(
+      '/conversations',
+      {
+        schema: {
+          summary: 'Conversations with crew, latest first',
+          querystring: OfficeConversationQuery,
+          response: { 200: z.array(OfficeConversation) },
+        },
+      },
+      ({ query }) => listForOffice(db, query),
+    );
+
+    api.post(
+      '/conversations',
+      {
+        schema: {
+          summary: "Start a conversation, or find the person's one with that desk on that topic",
+          body: OfficeConversationRequest,
+          response: { 200: OfficeConversation },
+        },
+      },
+      ({ body }) =>
+        database.transact(async (trx) => {
+          const { id: accountId } = await getPerson(trx, body.accountId);
+          return { ...(await openConversation(trx, accountId, body)), accountId };
+        }),
+    );
+
+    api.get('/conversations/:id/messages', { schema: { ...HISTORY } }, async ({ params, query }) =>
+      searchMessages(db, await getConversation(db, params.id, null), query),
     );
 
     api.post(
@@ -117,8 +170,8 @@ export const chat: Resource = {
       clientId: frame.clientId ?? null,
       message: await database.transact((trx) => postMessage(trx, frame.conversationId, accountId, frame)),
     }));
-    hub.onFrame('read', ({ conversationId, upTo }, { accountId }) =>
-      database.transact((trx) => markMessagesRead(trx, conversationId, accountId, upTo)),
-    );
+    hub.onFrame('read', async ({ conversationId, upTo }, { accountId }) => {
+      await database.transact((trx) => markMessagesRead(trx, conversationId, accountId, upTo));
+    });
   },
 };
