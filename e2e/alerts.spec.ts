@@ -1,6 +1,6 @@
-import { NOW, button, dayOff, expect, flightDetails, flyingDay, ok, test } from './support';
+import { NOW, button, dayOff, expect, flightDetails, flyingDay, ok, pngFile, test, upload } from './support';
 import { composer, publishNotice, push, scriptPush, socketReady, startChat } from './support/messaging';
-import { blockSockets, holdReplies, signOut, storedText } from './support/steps';
+import { blockSockets, holdReplies, setVisibility, signOut, storedText } from './support/steps';
 
 test('each of the five events shows a banner that opens its target', async ({ page, server, crew, desk, launch }) => {
   await desk.send([flyingDay('2027-02-10')]);
@@ -123,4 +123,44 @@ test('an alert of an unknown kind brings a sync, and no banner', async ({ page, 
   await desk.send([flyingDay('2027-02-10', '08:30')]);
   await expect(page.getByTestId('badge-changes')).toHaveText('1');
   await expect(page.getByTestId('alert-banner')).toHaveCount(0);
+});
+
+test('a schedule change is seen behind a viewer, behind a sheet, after a spell away and under later alerts', async ({
+  page,
+  server,
+  crew,
+  desk,
+  launch,
+}) => {
+  await desk.send([flyingDay('2027-02-10')]);
+  await publishNotice(server, 'N1', { attachments: [await ok(upload(server.office, pngFile(), 'map.png'))] });
+  const chat = await startChat(server, crew);
+  const banners = page.getByTestId('alert-banner');
+  const change = banners.getByText('Schedule change');
+
+  for (const [path, opener, departure] of [
+    ['/notices/N1', page.getByText('map.png'), '08:30'],
+    ['/notices', button(page, 'Search notices'), '07:30'],
+  ] as const) {
+    await Promise.all([socketReady(page), launch(path)]);
+    await opener.click();
+    const { changeId } = await desk.send([flyingDay('2027-02-10', departure)]);
+    await expect(change).toBeVisible();
+    await page.clock.fastForward(10_000);
+    await change.click();
+    await expect(page).toHaveURL(`/changes/${changeId}`);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+
+  await setVisibility(page, 'hidden');
+  await desk.send([flyingDay('2027-02-10', '06:30')]);
+  await desk.send([flyingDay('2027-03-01')]);
+  await publishNotice(server, 'N2');
+  await chat.reply('Call us');
+  await expect(banners).toHaveText([/Schedule change/, /New message/]);
+  await page.clock.fastForward(10_000);
+  await expect(banners).toHaveText([/Schedule change/, /New message/]);
+  await setVisibility(page, 'visible');
+  await page.clock.fastForward(6000);
+  await expect(banners).toHaveText([/Schedule published/, /New notice/]);
 });

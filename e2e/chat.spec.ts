@@ -81,7 +81,7 @@ test("an image shows, and the server's refusal shows on its bubble", async ({ pa
   await button(page, 'Send').click();
   const refused = bubble(page, 'renamed.pdf');
   await expect(refused).toContainText('Only JPEG, PNG, HEIC and PDF files can be sent');
-  await expect(button(refused, 'Retry')).toBeVisible();
+  await expect(refused.getByRole('button')).toHaveText(['Delete']);
   await button(refused, 'Delete').click();
   await expect(refused).toBeHidden();
 });
@@ -92,8 +92,9 @@ test('a file stays open while new messages push its bubble out of view', async (
   await attach(page, 'visa.png', pngFile());
   await button(page, 'Send').click();
   await bubble(page, 'visa.png').locator('img').click();
+  const otherPhone = await crew.connect();
   for (let number = 1; number <= 30; number += 1) {
-    await chat.reply(`Line ${number}`);
+    otherPhone.send({ type: 'send', conversationId: chat.id, text: `Line ${number}` });
     await expect(bubble(page, `Line ${number}`)).toBeAttached();
   }
   await expect(bubble(page, 'visa.png')).toHaveCount(0);
@@ -104,6 +105,7 @@ test('history opens at its end and pages back, and search covers all of it', asy
   const chat = await startChat(server, crew);
   await chat.reply('ﾊﾟｽﾎﾟｰﾄ');
   for (let number = 2; number <= 120; number += 1) await chat.reply(`Line ${number}${number % 3 ? '' : '\nand more'}`);
+  await chat.readOnAnotherPhone();
   await launch(chat.route);
   await expect(page.getByText('Line 120')).toBeInViewport();
   await chat.reply('Newest');
@@ -111,7 +113,7 @@ test('history opens at its end and pages back, and search covers all of it', asy
 
   await button(page, 'Search messages').click();
   await page.getByRole('textbox').fill('パス');
-  await expect(page.getByTestId('message')).toHaveText([/ﾊﾟｽﾎﾟｰﾄ/]);
+  await expect(page.getByTestId('found-message')).toHaveText([/ﾊﾟｽﾎﾟｰﾄ/]);
   await page.getByRole('textbox').fill('visa');
   await expect(page.getByText('No messages', { exact: true })).toBeVisible();
   await button(page, 'Close search').click();

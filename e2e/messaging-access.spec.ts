@@ -62,10 +62,15 @@ for (const { words, largeText, options } of LOOKS) {
       await inspect(desk);
       await button(page, words.chat.new).click();
       await inspect('05:00–23:00 JST');
+      let isSocketOpen = false;
+      page.on('websocket', (socket) =>
+        socket.on('framereceived', () => (isSocketOpen = true)).on('close', () => (isSocketOpen = false)),
+      );
       await launch(chat.route);
       await page.getByRole('textbox').fill('Thanks');
       await expect(page.getByText(pdf.name)).toBeVisible();
       await server.stop();
+      await expect.poll(() => isSocketOpen).toBe(false);
       await button(page, words.chat.send).click();
       await inspect(words.chat.notSent);
 

@@ -232,7 +232,7 @@ test('a lost notice goes, and a message in a lost conversation can be sent again
   await expect.poll(() => storedText(page)).toContain('Kept notice');
   expect(await storedText(page)).not.toContain('Lost notice');
   await Promise.all([socketReady(page), page.goto('/chat')]);
-  await page.getByText('Not sent', { exact: true }).click();
+  await page.getByText('Not sent · I am ill').click();
   await expect(bubble(page, 'I am ill')).toContainText('The server lost it');
   await button(bubble(page, 'I am ill'), 'Retry').click();
   await expect(bubble(page, 'I am ill')).toContainText(/Sent$/);

@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Page, WebSocketRoute } from '@playwright/test';
 import { writeFileSync } from 'node:fs';
-import { button, ok, test, type CrewClient, type TestServer } from '.';
+import { button, expect, ok, test, type CrewClient, type TestServer } from '.';
 
 export const publishNotice = (server: TestServer, id: string, fields: object = {}) =>
   ok(server.office.put(`/notices/${id}`, { senderName: 'Operations', title: id, body: '', ...fields }));
@@ -14,6 +14,12 @@ export async function startChat(server: TestServer, crew: CrewClient, about: obj
     route: `/chat/${id}`,
     reply: (text?: string, fields: object = {}) => ok(server.office.post(`${path}/messages`, { text, ...fields })),
     read: () => ok(server.office.post(`${path}/read`)),
+    async fill(first: number, last: number) {
+      for (let number = first; number <= last; number += 1)
+        await this.reply(`Line ${number}${'\nand more'.repeat(number % 3)}`);
+    },
+    readOnAnotherPhone: async () => ok(crew.post(`${path}/read`, { upTo: (await ok(crew.get(path))).lastMessage.id })),
+    unread: async (): Promise<number> => (await ok(crew.get(path))).unreadCount,
     /** Oldest first. */
     stored: async () => (await ok(crew.get(`${path}/messages`))).reverse(),
   };
@@ -56,3 +62,40 @@ export const socketReady = (page: Page) =>
       socket.on('framereceived', ({ payload }) => String(payload).includes('"ready"') && resolve()),
     ),
   );
+
+/** Stands between the app and the server, and leaves the app's own files in reach. Call it before launching. */
+export async function tapLine(page: Page) {
+  const sockets = new Set<WebSocketRoute>();
+  const line = {
+    passes: 'all' as 'all' | 'requests' | 'nothing',
+    /** Cuts the line at the next message, before or after the server has it. */
+    cutAtSend: undefined as 'before' | 'after' | undefined,
+    isReady: false,
+    cut() {
+      Object.assign(line, { passes: 'nothing', cutAtSend: undefined, isReady: false });
+      for (const socket of sockets) void socket.close();
+      sockets.clear();
+    },
+    async mend(passes: 'all' | 'requests' = 'all') {
+      line.passes = passes;
+      await page.evaluate(() => dispatchEvent(new Event('online')));
+    },
+    ready: () => expect.poll(() => line.isReady).toBe(true),
+  };
+  await page.route('**/api/**', (route) => (line.passes === 'nothing' ? route.abort() : route.fallback()));
+  await page.routeWebSocket(/socket/, (socket) => {
+    if (line.passes !== 'all') return void socket.close();
+    sockets.add(socket);
+    const toServer = socket.connectToServer();
+    socket.onMessage((frame) =>
+      line.cutAtSend === 'before' && String(frame).includes('"send"') ? line.cut() : toServer.send(frame),
+    );
+    toServer.onMessage((frame) => {
+      if (line.cutAtSend === 'after' && String(frame).includes('"message"')) line.cut();
+      if (!sockets.has(socket)) return;
+      socket.send(frame);
+      line.isReady = true;
+    });
+  });
+  return line;
+}

@@ -64,8 +64,13 @@ export default function RootLayout() {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <KeyboardHost>
         <SessionProvider key={session?.userId} session={session}>
-          <Screens signedIn={session !== null} />
-          {session && <AlertHost />}
+          {session ? (
+            <AlertHost>
+              <Screens signedIn />
+            </AlertHost>
+          ) : (
+            <Screens signedIn={false} />
+          )}
         </SessionProvider>
         <ToastHost />
       </KeyboardHost>

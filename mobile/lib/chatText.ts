@@ -15,8 +15,8 @@ export function briefStamp(t: TFunction, utc: string, mode: ZoneMode, now: strin
   return date === today ? `${time} ${zone}` : rangeLabel(t, date, date, today);
 }
 
-export function topicLabel(t: TFunction, { topic, topicRef }: Conversation, today: string): string | null {
+export function topicLabel(t: TFunction, { topic, topicRef, category }: Conversation, today: string): string | null {
   if (topic?.kind === 'change')
     return t('chat.aboutChange', { range: rangeLabel(t, topic.fromDate, topic.toDate, today) });
-  return topic ? t('chat.aboutNotice', { title: topic.title }) : topicRef;
+  return topic ? t('chat.aboutNotice', { title: topic.title }) : (category?.label ?? topicRef);
 }

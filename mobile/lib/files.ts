@@ -1,4 +1,4 @@
-import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES } from '@crewsched/core';
+import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, type Attachment } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 
 /** A file on this device. A browser cannot read one back by its URI, so there it also carries its content. */
@@ -7,11 +7,9 @@ export interface LocalFile {
   blob?: Blob;
 }
 
-export interface PickedFile extends LocalFile {
-  name: string;
-  mimeType: string;
-  sizeBytes: number;
-}
+export type FileFacts = Pick<Attachment, 'name' | 'mimeType' | 'sizeBytes'>;
+
+export type PickedFile = LocalFile & FileFacts;
 
 export const isImage = ({ mimeType }: { mimeType: string }) => mimeType.startsWith('image/');
 

@@ -1,9 +1,9 @@
 export const PAGE_SIZE = 50;
 
 /** The path of one page of a list. Empty parameters are left out. */
-export function pagePath(path: string, parameters: Record<string, string | undefined>): string {
-  const given = Object.entries(parameters).flatMap(([name, value]) => (value ? [[name, value]] : []));
-  return `${path}?${new URLSearchParams([['limit', String(PAGE_SIZE)], ...given])}`;
+export function pagePath(path: string, parameters: Record<string, string | number | undefined>): string {
+  const given = Object.entries({ limit: PAGE_SIZE, ...parameters }).filter(([, value]) => value);
+  return `${path}?${new URLSearchParams(given.map(([name, value]) => [name, String(value)]))}`;
 }
 
 /** What to send as `before` for the page after this one, or undefined if it was the last. */

@@ -1,6 +1,6 @@
 // The script of the PDF page, which Android shows in a WebView and the web app in a frame. It reaches no network:
 // the host posts the document to it, and the character maps and decoders are built in.
-import { getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { PasswordException, getDocument, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import type { PdfPageCommand, PdfPageStatus } from './protocol';
 
@@ -42,8 +42,8 @@ async function paint(page: PDFPageProxy, frame: HTMLElement, canvas: HTMLCanvasE
   page.cleanup();
 }
 
-async function show(data: ArrayBuffer) {
-  const pdf = await getDocument({ data, BinaryDataFactory: BuiltInResources, useWorkerFetch: false }).promise;
+async function show(data: ArrayBuffer, password?: string) {
+  const pdf = await getDocument({ data, password, BinaryDataFactory: BuiltInResources, useWorkerFetch: false }).promise;
   const firstPage = (await pdf.getPage(1)).getViewport({ scale: 1 });
 
   // Only pages near the screen hold a canvas, so a long manual costs no more memory than a short one.
@@ -74,6 +74,7 @@ async function show(data: ArrayBuffer) {
 }
 
 function reportFailure(error: unknown) {
+  if (error instanceof PasswordException) return report('locked');
   console.error(error);
   report('failed');
 }
@@ -82,7 +83,11 @@ const parts: BlobPart[] = [];
 
 function runCommand(command: PdfPageCommand) {
   if (command.type === 'part') parts.push(typeof command.data === 'string' ? fromBase64(command.data) : command.data);
-  else new Blob(parts.splice(0)).arrayBuffer().then(show).catch(reportFailure);
+  else
+    new Blob(parts.splice(0))
+      .arrayBuffer()
+      .then((data) => show(data, command.password))
+      .catch(reportFailure);
 }
 
 // Android's WebView delivers the app's messages to the document, and as text.

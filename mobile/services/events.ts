@@ -14,16 +14,19 @@ import { onNetworkEvent } from './network';
 import { followOpenAttempts } from './openAttempts';
 import { pushGateway } from './push/gateway';
 import { alertFromPayload } from './push/payload';
-import { CONVERSATIONS_KEY } from './queries/conversations';
+import { CONVERSATIONS_KEY, loadConversations } from './queries/conversations';
 import { deviceQuery, registerDevice } from './queries/device';
 import { reportLooks, restoreSeen } from './queries/looks';
 import { THREADS_KEY, noteStaffRead, receiveMessage } from './queries/messages';
-import { NOTICES_KEY } from './queries/notices';
+import { NOTICES_KEY, forgetNotice } from './queries/notices';
 import { readAfresh } from './queries/pages';
+import { keepReadingPlace, reportReceipts } from './queries/receipts';
 import { needsPassword, recoveryQuery } from './queries/recovery';
 import { reloadMessaging } from './queries/reloadMessaging';
 import { SYNC_KEY } from './queries/roster';
 import { heldCursor, syncNext, syncNow, syncQuery, syncSettled } from './queries/sync';
+import { UNREAD_KEY, countNotice } from './queries/unread';
+import { settleUnconfirmed } from './sending';
 import type { Session } from './session/session';
 
 const STALE_AFTER_MS = 5 * MINUTE_MS;
@@ -33,6 +36,9 @@ const ECHO_MS = 30_000;
 
 /** News for everybody, such as a code's explanation, must not bring every phone at once. */
 const SHARED_NEWS_SPREAD_MS = 10_000;
+
+/** A message that was on the line as it dropped may still be reaching the server. */
+const STRAGGLER_MS = 2000;
 
 /** Acts on the first of a run of events at once, and on the rest together. */
 const inBursts = (act: () => unknown) => debounce(act, 1000, { leading: true, maxWait: 5000 });
@@ -48,33 +54,29 @@ export function followEvents(session: Session): () => void {
 
   const syncRoster = inBursts(() => syncNext(session));
   const syncShared = debounce(syncRoster, Math.random() * SHARED_NEWS_SPREAD_MS);
-  const readConversations = inBursts(() => readAfresh(session, CONVERSATIONS_KEY));
+  const readConversations = inBursts(() => loadConversations(session));
   const readNotices = inBursts(() => readAfresh(session, NOTICES_KEY));
-  const readThreads = inBursts(() => readAfresh(session, THREADS_KEY));
+  const readMessaging = inBursts(() =>
+    [UNREAD_KEY, CONVERSATIONS_KEY, THREADS_KEY, NOTICES_KEY].map((key) => readAfresh(session, key)),
+  );
+  const settleSends = debounce(() => settleUnconfirmed(session).catch(logError), STRAGGLER_MS);
   // With no network there is neither a token nor a server. The next catch-up tries again.
   const register = () => void registerDevice(session).catch(logError);
 
   function catchUpMessaging() {
     if (needsPassword(session)) return;
-    readConversations();
-    readThreads();
-    readNotices();
+    readMessaging();
+    reportReceipts(session).catch(logError);
+    settleSends();
     register();
   }
 
   function catchUpOn({ type }: Alert) {
-    if (type === 'schedule_change' || type === 'flight_memo' || type === 'flight_status') return syncRoster();
-    if (type === 'notice') return readNotices();
-    readThreads();
-    return readConversations();
+    if (type === 'notice' || type === 'chat') readMessaging();
+    else syncRoster();
   }
 
   const nameOf = ({ type, targetId }: Alert) => `${type} ${targetId}`;
-
-  function showBanner(alert: Alert) {
-    const isInFront = alert.type === 'chat' && alert.targetId === alerts.getState().conversationOnScreen;
-    if (!isInFront) alerts.setState({ banner: alert });
-  }
 
   async function syncUnlessAt(cursor: string) {
     await syncSettled(session);
@@ -95,35 +97,57 @@ export function followEvents(session: Session): () => void {
     else if (!wasWanted) socket.open(session.token);
   }
 
+  function onNotice(amending: Promise<void>) {
+    amending.catch(logError);
+    readNotices();
+  }
+
+  function onAlert(alert: Alert) {
+    heardAt.set(nameOf(alert), Date.now());
+    alerts.show(alert);
+    if (alert.type === 'notice' && alert.targetId) onNotice(countNotice(session, { id: alert.targetId, revision: 0 }));
+    // A chat message comes in frames of its own.
+    else if (alert.type !== 'chat') catchUpOn(alert);
+  }
+
+  /** As against one that has yet to connect for the first time. */
+  let isSocketDown = false;
+
   function onSocketEvent(event: SocketEvent) {
     switch (event.type) {
       case 'ready':
+        isSocketDown = false;
         void syncUnlessAt(event.cursor);
         return catchUpMessaging();
       case 'blocked':
+        isSocketDown = true;
         return catchUpMessaging();
       // A sync finds out whether the phone is offline.
       case 'dropped':
+        isSocketDown = true;
         return syncRoster();
+      // The server answers frames in order, so any earlier message has had its answer.
+      case 'pong':
+        return settleSends();
       case 'error':
         return event.code === 'PASSWORD_REQUIRED' && onPasswordAsked();
       case 'roster_updated':
         return event.shared ? syncShared() : syncRoster();
       case 'alert':
         // A later server may send a kind that this app has no words for.
-        if (!alertFromPayload(event.alert)) return syncRoster();
-        heardAt.set(nameOf(event.alert), Date.now());
-        // A chat message comes in frames of its own.
-        if (event.alert.type !== 'chat') catchUpOn(event.alert);
-        return showBanner(event.alert);
+        return alertFromPayload(event.alert) ? onAlert(event.alert) : syncRoster();
+      case 'notice_revised':
+        return onNotice(countNotice(session, event));
+      case 'notice_withdrawn':
+        return onNotice(forgetNotice(session, event.id));
       case 'message':
       case 'ack':
         receiveMessage(session, event.message);
         return readConversations();
       case 'unread_count':
-        return readConversations();
+        return keepReadingPlace(session, event).catch(logError);
       case 'read_receipt':
-        return noteStaffRead(session, event.conversationId, event.upToSeq);
+        return noteStaffRead(session, event.conversationId, event.upToSeq).catch(logError);
     }
   }
 
@@ -131,11 +155,11 @@ export function followEvents(session: Session): () => void {
     if (Date.now() - (heardAt.get(nameOf(alert)) ?? 0) < ECHO_MS) return;
     socket.nudge();
     catchUpOn(alert);
-    showBanner(alert);
+    alerts.show(alert);
   }
 
   function onPushTapped(alert: Alert) {
-    alerts.setState({ banner: null });
+    alerts.dismiss(alert);
     catchUpOn(alert);
     router.navigate(routeOfAlert(alert));
   }
@@ -159,9 +183,17 @@ export function followEvents(session: Session): () => void {
 
   /** Some networks block sockets, and an app left open there must still learn what is new. */
   function onMinute() {
-    if (AppState.currentState !== 'active' || !isStale() || cache.isFetching({ queryKey: SYNC_KEY })) return;
-    syncRoster();
-    if (!socket.isReady()) catchUpMessaging();
+    if (AppState.currentState !== 'active' || cache.isFetching({ queryKey: SYNC_KEY })) return;
+    if (isStale()) syncRoster();
+    else if (isSocketDown) catchUpMessaging();
+  }
+
+  /** It shows that the line is there for what was read offline, or is still to be reloaded. */
+  function onSynced() {
+    reportLooks(session).catch(logError);
+    reloadMessaging(session).catch(logError);
+    if (isSocketDown) catchUpMessaging();
+    else reportReceipts(session).catch(logError);
   }
 
   const appState = AppState.addEventListener('change', (state) => {
@@ -176,11 +208,8 @@ export function followEvents(session: Session): () => void {
     onNetworkEvent(onNetwork),
     onEachMinute(onMinute),
     followOpenAttempts(session),
-    // A sync that gets through shows that the line is there for what was read offline, or is still to be reloaded.
     new QueryObserver(cache, { ...syncQuery(session), enabled: false }).subscribe(({ isSuccess, isFetching }) => {
-      if (!isSuccess || isFetching) return;
-      reportLooks(session).catch(logError);
-      reloadMessaging(session).catch(logError);
+      if (isSuccess && !isFetching) onSynced();
     }),
     new QueryObserver(cache, recoveryQuery).subscribe(openOrCloseSocket),
     cache.getQueryCache().subscribe((event) => {
@@ -188,7 +217,9 @@ export function followEvents(session: Session): () => void {
         onPasswordAsked();
     }),
     new QueryObserver(cache, deviceQuery).subscribe(({ data }) => data === null && register()),
-    ...[syncRoster, syncShared, readConversations, readNotices, readThreads, reconnect].map(({ cancel }) => cancel),
+    ...[syncRoster, syncShared, readConversations, readNotices, readMessaging, settleSends, reconnect].map(
+      ({ cancel }) => cancel,
+    ),
   ];
   i18n.on('languageChanged', register);
   openOrCloseSocket();

@@ -169,7 +169,7 @@ test('the same toast twice, and the same alert twice', async () => {
   await closeSocket();
   for (let times = 0; times < 2; times++) {
     act(() => showToast('Connection required'));
-    act(() => currentSession().alerts.setState({ banner: { type: 'chat', targetId: 'a' } }));
+    act(() => currentSession().alerts.show({ type: 'chat', targetId: 'a' }));
     await expectHeard('Connection required', /^New message\n.+/);
   }
 });

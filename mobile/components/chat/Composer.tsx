@@ -26,11 +26,11 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-export function Composer({ conversationId }: { conversationId: string }) {
+export function Composer({ conversationId, onSend }: { conversationId: string; onSend(): void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { draft, type, file, attach, detach, problem, canSend, send } = useComposer(conversationId);
+  const { draft, type, file, attach, detach, problem, canSend, send } = useComposer(conversationId, onSend);
   return (
     <View style={[styles.bar, { paddingBottom: bottom + space.sm }]}>
       {problem ? <Banner pinned urgent tone="danger" icon="warning" text={problem} /> : null}

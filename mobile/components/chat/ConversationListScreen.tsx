@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { InboxList } from '@/components/inbox/InboxList';
 import { Button, Empty, Page, TabHeader } from '@/components/ui';
 import { routes } from '@/constants/routes';
-import { usePagedList } from '@/hooks/usePagedList';
-import { useSession } from '@/hooks/useSession';
-import { conversationsQuery } from '@/services/queries/conversations';
 import { ConversationCard } from './ConversationCard';
+import { useConversationList } from './useConversationList';
 
 export function ConversationListScreen() {
   const { t } = useTranslation();
-  const list = usePagedList(conversationsQuery(useSession()));
+  const list = useConversationList();
   const openGuide = () => router.push(routes.contacts);
   return (
     <Page>

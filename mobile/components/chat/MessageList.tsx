@@ -1,79 +1,98 @@
 import type { Message } from '@crewsched/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text, layout } from '@/components/ui';
-import { dateWithYear, officeClock } from '@/lib/format';
-import { type Unsent } from '@/stores/outbox';
-import { useZoneMode } from '@/stores/preferences';
-import { space, themedStyles } from '@/theme';
-import { MessageBubble, UnsentBubble } from './Bubbles';
+import { StyleSheet, View } from 'react-native';
+import { Button, layout } from '@/components/ui';
+import type { Unsent } from '@/lib/unsent';
+import { size, space } from '@/theme';
+import { MessageRow } from './MessageRow';
+import { UnreadBanner } from './UnreadBanner';
+import { UnsentRow } from './UnsentRow';
+import { useFollowing } from './useFollowing';
+import type { History } from './useHistory';
+import { useReading, type ChatList } from './useReading';
 
-interface Props {
-  /** Oldest first. */
-  messages: Message[];
-  unsent?: Unsent[];
-  onReachOldest(): void;
+export interface MessageListRef {
+  showEnd(): void;
 }
 
-/** The view follows new messages unless the person has scrolled back by this share of its height. */
-const FROM_BOTTOM = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.3,
-  animateAutoScrollToBottom: false,
-};
+interface Props {
+  history: History;
+  desk: string | undefined;
+  ref: Ref<MessageListRef>;
+}
 
-const useStyles = themedStyles((palette) => ({
-  content: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  date: { paddingTop: space.md, paddingBottom: space.xs },
-  rule: { flex: 1, height: 1, backgroundColor: palette.line },
-}));
+const FROM_BOTTOM = { startRenderingFromBottom: true };
 
-export function MessageList({ messages, unsent, onReachOldest }: Props) {
+/** Leaves the message before a found one in view. */
+const BELOW_THE_TOP = { viewOffset: -3 * size.target };
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: space.lg, paddingBottom: space.sm } });
+
+const keyOf = (row: Message | Unsent) => ('seq' in row ? row.id : row.clientId);
+
+/** Where it opens is read once. To jump, give it a new key: that is exact however far it goes. */
+export function MessageList({ history, desk, ref }: Props) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const mode = useZoneMode();
-  const list = useRef<FlashListRef<Message | Unsent>>(null);
-  const rows = useMemo(() => [...messages, ...(unsent ?? [])], [messages, unsent]);
+  const { messages, unsent, unread, place, isLatest, jumpTo } = history;
+  const list = useRef<ChatList>(null);
+  const foundSeq = typeof place === 'number' ? place : undefined;
+  const [openAt] = useState(place === 'unread' ? unread[0]?.seq : foundSeq);
+  const openIndex = messages.findIndex(({ seq }) => seq === openAt);
+  const reading = useReading(list, messages, unread, openAt ?? (messages.at(-1)?.seq ?? 0) + 1);
+  const following = useFollowing(list, foundSeq === undefined, reading.nextToShow);
+  const { markerSeq, unseenCount } = reading;
 
-  const justSent = unsent?.at(-1)?.clientId;
-  useEffect(() => void (justSent && list.current?.scrollToEnd({ animated: false })), [justSent]);
+  useImperativeHandle(ref, () => ({
+    showEnd() {
+      if (!isLatest) return jumpTo('end');
+      reading.noteJumpToEnd();
+      following.goToEnd();
+    },
+  }));
 
   function renderItem({ item, index }: { item: Message | Unsent; index: number }) {
-    if (!('seq' in item)) return <UnsentBubble entry={item} />;
-    const { date, time, zone } = officeClock(item.sentAt, mode);
-    const previous = messages[index - 1];
-    return (
-      <>
-        {(!previous || officeClock(previous.sentAt, mode).date !== date) && (
-          <View style={[layout.row, styles.date]}>
-            <View style={styles.rule} />
-            <Text kind="label" tone="muted">
-              {dateWithYear(t, date)}
-            </Text>
-            <View style={styles.rule} />
-          </View>
-        )}
-        <MessageBubble message={item} time={`${time} ${zone}`} />
-      </>
-    );
+    if (!('seq' in item)) return <UnsentRow entry={item} />;
+    const marker = item.seq === foundSeq ? t('chat.found') : item.seq === markerSeq ? t('chat.newFromHere') : undefined;
+    return <MessageRow message={item} previous={messages[index - 1]} desk={desk} marker={marker} />;
   }
 
   return (
-    <FlashList
-      ref={list}
-      testID="messages"
-      tabIndex={0}
-      data={rows}
-      renderItem={renderItem}
-      keyExtractor={(row) => ('seq' in row ? row.id : row.clientId)}
-      maintainVisibleContentPosition={FROM_BOTTOM}
-      onStartReached={onReachOldest}
-      onStartReachedThreshold={1}
-      keyboardDismissMode="interactive"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlashList
+        ref={list}
+        testID="messages"
+        tabIndex={0}
+        data={isLatest ? [...messages, ...unsent] : messages}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        initialScrollIndex={openIndex < 0 ? undefined : openIndex}
+        initialScrollIndexParams={foundSeq === undefined ? undefined : BELOW_THE_TOP}
+        maintainVisibleContentPosition={FROM_BOTTOM}
+        onStartReached={history.loadOlder}
+        onStartReachedThreshold={1}
+        onEndReached={history.loadNewer}
+        onLoad={reading.noteLayout}
+        onContentSizeChange={following.onContentSizeChange}
+        onLayout={(event) => {
+          following.onLayout(event);
+          reading.lookAtRest();
+        }}
+        onScroll={({ nativeEvent }) => {
+          if (isLatest) following.noteScroll(nativeEvent);
+          reading.lookAtRest();
+        }}
+        keyboardDismissMode="interactive"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      <UnreadBanner count={unseenCount} onPress={() => jumpTo('unread')} />
+      {!isLatest && unseenCount === 0 && (
+        <View style={layout.gutter}>
+          <Button compact kind="secondary" icon="down" label={t('chat.toLatest')} onPress={() => jumpTo('end')} />
+        </View>
+      )}
+    </>
   );
 }

@@ -10,12 +10,18 @@ import { PINNED_TEXT_SCALE, space } from '@/theme';
 
 const styles = StyleSheet.create({ quote: { padding: space.sm, gap: space.md } });
 
-/** The change or notice that a conversation is about. */
+/** The change, notice or subject that a conversation is about. */
 export function TopicQuote({ conversation }: { conversation: Conversation }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { topic, topicRef } = conversation;
-  if (!topic || !topicRef) return null;
+  const { topic, topicRef, category } = conversation;
+  if (!topic || !topicRef) {
+    return category ? (
+      <Text testID="topic" kind="smallStrong" tone="accent" numberOfLines={2} maxScale={PINNED_TEXT_SCALE}>
+        {category.label}
+      </Text>
+    ) : null;
+  }
   const isChange = topic.kind === 'change';
   return (
     <Card testID="topic" onPress={() => router.push(routes[topic.kind](topicRef))} style={[layout.row, styles.quote]}>

@@ -9,12 +9,12 @@ import { vibrateFor } from '@/services/haptics';
 import { sendToDesk } from '@/services/sending';
 
 /** A picked file waits for Send, so that one slip in the picker does not send the wrong document. */
-export function useComposer(conversationId: string) {
+export function useComposer(conversationId: string, onSend: () => void) {
   const { t } = useTranslation();
   const session = useSession();
-  const { store, setDraft } = session.outbox;
+  const { store, setDraft, setFile } = session.outbox;
   const draft = useStore(store, ({ drafts }) => drafts[conversationId] ?? '');
-  const [file, setFile] = useState<PickedFile>();
+  const file = useStore(store, ({ files }) => files?.[conversationId]);
   const [refused, setRefused] = useState<PickedFile | 'unreadable'>();
   const fileProblem = refused === 'unreadable' ? t('files.pickFailed') : refused && objectionTo(t, refused);
   const text = draft.trim();
@@ -29,7 +29,7 @@ export function useComposer(conversationId: string) {
   function keepPicked(picked: PickedFile | undefined) {
     if (!picked) return;
     if (objectionTo(t, picked)) refuse(picked);
-    else setFile(picked);
+    else setFile(conversationId, picked);
   }
 
   function attach(pick: () => Promise<PickedFile | undefined>) {
@@ -44,8 +44,9 @@ export function useComposer(conversationId: string) {
     if (!canSend) return;
     void sendToDesk(session, conversationId, { text: text || undefined, file });
     setDraft(conversationId, '');
-    setFile(undefined);
+    setFile(conversationId, undefined);
     setRefused(undefined);
+    onSend();
   }
 
   return {
@@ -53,7 +54,7 @@ export function useComposer(conversationId: string) {
     type: (typed: string) => setDraft(conversationId, typed),
     file,
     attach,
-    detach: () => setFile(undefined),
+    detach: () => setFile(conversationId, undefined),
     problem: excess > 0 ? t('chat.tooLong', { value: excess }) : fileProblem,
     canSend,
     send,

@@ -1,9 +1,9 @@
 import { Icon, Text, Touchable, layout } from '@/components/ui';
-import { useLinkBrowser } from './useLinkBrowser';
+import { useLinkProps } from '@/components/viewer/useLinkProps';
 
 export function RelatedLink({ label, url }: { label: string; url: string }) {
   return (
-    <Touchable role="link" onPress={useLinkBrowser(url)} style={[layout.row, layout.spread, layout.tall]}>
+    <Touchable {...useLinkProps(url)} style={[layout.row, layout.spread, layout.tall]}>
       <Text kind="strong" tone="accent">
         {label}
       </Text>

@@ -2,7 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Failed, Loading, layout } from '@/components/ui';
+import { useSession } from '@/hooks/useSession';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
+import { readAfresh } from '@/services/queries/pages';
+import { UNREAD_KEY } from '@/services/queries/unread';
 import { space } from '@/theme';
 import { StaleBanner } from './StaleBanner';
 
@@ -22,11 +25,13 @@ const styles = StyleSheet.create({ banners: { paddingVertical: space.sm }, row: 
 /** The paged list of a tab, with its loading, empty and failed states. */
 export function InboxList<Item extends { id: string }>(props: Props<Item>) {
   const { items, error, loadMore, reload, Row, banner, empty } = props;
+  const session = useSession();
   const underTabBar = useUnderTabBar();
   const [refreshing, setRefreshing] = useState(false);
 
   function onRefresh() {
     setRefreshing(true);
+    void readAfresh(session, UNREAD_KEY);
     void reload().finally(() => setRefreshing(false));
   }
 

@@ -4,15 +4,17 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { CountBadge, Icon, Text, Touchable, layout } from '@/components/ui';
 import { useMotion } from '@/hooks/useMotion';
-import { usePagedList } from '@/hooks/usePagedList';
 import { useRoster } from '@/hooks/useRoster';
 import { useScheme } from '@/hooks/useScheme';
 import { useSession } from '@/hooks/useSession';
+import { useUnreadCounts } from '@/hooks/useUnread';
+import { joinFacts } from '@/lib/format';
 import { selectPending } from '@/lib/rosterViews';
+import { standingOf, worstOf } from '@/lib/unsent';
 import { vibrateFor } from '@/services/haptics';
-import { conversationsQuery } from '@/services/queries/conversations';
 import { useTabBar } from '@/stores/tabBar';
 import { corner, depth, size, space, themedStyles } from '@/theme';
 
@@ -62,13 +64,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { bottom } = useSafeAreaInsets();
   const scheme = useScheme();
   const shrunk = useTabBar((bar) => bar.shrunk);
-  const { items: conversations } = usePagedList(conversationsQuery(useSession()));
-  const counts = {
-    schedule: 0,
-    changes: selectPending(useRoster()).length,
-    notices: 0,
-    chat: (conversations ?? []).reduce((total, { unreadCount }) => total + unreadCount, 0),
-  };
+  const counts = { schedule: 0, changes: selectPending(useRoster()).length, ...useUnreadCounts() };
+  const sendFailure = useStore(useSession().outbox.store, ({ unsent }) => {
+    const worst = worstOf(unsent);
+    return worst?.failure && standingOf(worst);
+  });
   const [scale, scaleTo] = useMotion(1);
   useEffect(() => scaleTo(shrunk ? SHRUNK_SCALE : 1), [shrunk, scaleTo]);
   useEffect(() => useTabBar.setState({ shrunk: false }), [state.index]);
@@ -82,24 +82,28 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           const tone = current ? 'fill' : 'muted';
           const label = t(`tabs.${name}`);
           const count = counts[name];
+          const failure = name === 'chat' && sendFailure && t(`chat.${sendFailure}`);
           return (
             <Touchable
               key={route}
               role="tab"
               aria-selected={current}
-              aria-label={count ? t('tabs.withCount', { label, value: count }) : label}
+              aria-label={joinFacts(
+                [count ? t('tabs.withCount', { label, value: count }) : label, failure],
+                t('common.comma'),
+              )}
               onPress={() => {
                 vibrateFor('choice');
                 navigation.navigate(route);
               }}
               style={[styles.tab, current && styles.current]}
             >
-              <Icon name={icon} tone={tone} />
+              <Icon name={failure ? 'warning' : icon} tone={tone} />
               <Text kind="tiny" tone={tone} maxScale={1.2}>
                 {label}
               </Text>
               <View style={styles.badge}>
-                <CountBadge count={count} testID={`badge-${name}`} />
+                <CountBadge count={count || (failure ? '!' : 0)} testID={`badge-${name}`} />
               </View>
             </Touchable>
           );

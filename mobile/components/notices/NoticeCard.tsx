@@ -2,9 +2,11 @@ import { jstDate, type Notice } from '@crewsched/core';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, CardFooter, Icon, Text, layout } from '@/components/ui';
+import { Card, CardFooter, Icon, Tag, Text, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
+import { useReceipts } from '@/hooks/useUnread';
 import { dateWithYear } from '@/lib/format';
+import { hasReceipt } from '@/lib/receipts';
 import { PINNED_TEXT_SCALE, corner, size, space, themedStyles } from '@/theme';
 
 const useStyles = themedStyles((palette) => ({
@@ -18,7 +20,9 @@ const useStyles = themedStyles((palette) => ({
   dot: { width: space.sm, height: space.sm, borderRadius: corner.pill, backgroundColor: palette.fill.ink },
 }));
 
-export function NoticeCard({ item: { id, title, senderName, publishedAt, attachments, read } }: { item: Notice }) {
+export function NoticeCard({ item: notice }: { item: Notice }) {
+  const { id, title, senderName, publishedAt, editedAt, attachments } = notice;
+  const read = hasReceipt(useReceipts(), notice) || notice.read;
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -35,7 +39,8 @@ export function NoticeCard({ item: { id, title, senderName, publishedAt, attachm
             </Text>
           </View>
         )}
-        <Text kind="small" tone="muted" style={layout.grow}>
+        {editedAt && <Tag tone="warning" label={t('notices.edited')} maxScale={PINNED_TEXT_SCALE} />}
+        <Text kind="small" tone="muted" numberOfLines={2} style={layout.grow}>
           {senderName}
         </Text>
         <View style={layout.row}>

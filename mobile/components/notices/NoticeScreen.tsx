@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AskButton } from '@/components/chat/AskButton';
 import {
   BackHeader,
+  Banner,
   Card,
   Failed,
   Loading,
@@ -15,13 +16,14 @@ import {
   Text,
 } from '@/components/ui';
 import { AttachmentButton } from '@/components/viewer/AttachmentButton';
+import { LinkedText } from '@/components/viewer/LinkedText';
 import { routes } from '@/constants/routes';
-import { hasStatus } from '@/lib/apiError';
 import { stampLabel } from '@/lib/chatText';
 import { useZoneMode } from '@/stores/preferences';
 import { useNotice } from './useNotice';
 
-function Article({ notice: { id, title, senderName, publishedAt, body, attachments } }: { notice: Notice }) {
+function Article({ notice }: { notice: Notice }) {
+  const { id, title, senderName, publishedAt, editedAt, body, attachments } = notice;
   const { t } = useTranslation();
   const mode = useZoneMode();
   return (
@@ -36,9 +38,12 @@ function Article({ notice: { id, title, senderName, publishedAt, body, attachmen
           </Text>
           <Text kind="small">{senderName}</Text>
         </Spotlight>
+        {editedAt && (
+          <Banner tone="warning" icon="info" text={t('notices.editedAt', { when: stampLabel(t, editedAt, mode) })} />
+        )}
         {body ? (
           <Card>
-            <Text selectable>{body}</Text>
+            <LinkedText>{body}</LinkedText>
           </Card>
         ) : null}
         {attachments.length > 0 && (
@@ -60,12 +65,18 @@ function Article({ notice: { id, title, senderName, publishedAt, body, attachmen
 export function NoticeScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { notice, error, retry } = useNotice(id);
-  if (hasStatus(error, 404)) return <Redirect href={routes.notices} />;
+  const { notice, isGone, error, retry } = useNotice(id);
+  if (isGone) return <Redirect href={routes.notices} />;
   return (
     <Page>
       <BackHeader title={t('notices.one')} parent={routes.notices} />
-      {notice ? <Article notice={notice} /> : error ? <Failed error={error} onRetry={retry} /> : <Loading />}
+      {notice ? (
+        <Article key={notice.revision} notice={notice} />
+      ) : error ? (
+        <Failed error={error} onRetry={retry} />
+      ) : (
+        <Loading />
+      )}
     </Page>
   );
 }

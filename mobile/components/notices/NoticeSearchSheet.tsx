@@ -38,6 +38,8 @@ export function NoticeSearchSheet({ criteria, onSearch, onClose }: Props) {
           key={name}
           control={control}
           name={name}
+          // The range's error stands under its end, and either date can put it right.
+          rules={{ deps: 'to' }}
           render={({ field: { value, onChange }, fieldState: { error }, formState }) => (
             <DateField
               label={t(`notices.field.${name}`)}

@@ -1,17 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsInSight } from '@/hooks/useIsInSight';
 import { useSession } from '@/hooks/useSession';
-import { logError } from '@/lib/logError';
-import { markNoticeRead, noticeQuery } from '@/services/queries/notices';
+import { hasStatus } from '@/lib/apiError';
+import { listedNotice, noticeQuery } from '@/services/queries/notices';
+import { noteNoticeRead } from '@/services/queries/receipts';
+import { showToast } from '@/stores/toast';
 
-/** Reads a notice and marks it read. */
+/** Reads a notice, and marks it read once it is in sight. */
 export function useNotice(id: string) {
+  const { t } = useTranslation();
   const session = useSession();
-  const { data, dataUpdatedAt, error, refetch } = useQuery(noticeQuery(session, id));
-  const isUnread = data?.read === false;
-  // If the mark does not reach the server, the dot stays and the next copy that arrives tries again.
+  const { data, error, refetch } = useQuery(noticeQuery(session, id));
+  // Offline, the list may hold a correction that came after this was last opened.
+  const listed = listedNotice(session, id);
+  const notice = listed && data && listed.revision > data.revision ? listed : data;
+
+  const isInSight = useIsInSight();
+  const revision = isInSight && notice?.read === false ? notice.revision : undefined;
   useEffect(() => {
-    if (isUnread) markNoticeRead(session, id).catch(logError);
-  }, [session, id, isUnread, dataUpdatedAt]);
-  return { notice: data, error, retry: () => void refetch() };
+    if (revision !== undefined) noteNoticeRead(session, { id, revision });
+  }, [session, id, revision]);
+
+  const isGone = hasStatus(error, 404);
+  const wasWithdrawn = isGone && notice !== undefined;
+  useEffect(() => {
+    if (wasWithdrawn) showToast(t('notices.withdrawn'));
+  }, [wasWithdrawn, t]);
+  return { notice, isGone, error, retry: () => void refetch() };
 }

@@ -1,6 +1,18 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { createContext, use, useEffect, useId, type ReactNode } from 'react';
 import { Modal } from 'react-native';
+import { noteOverlay, useOverlays } from '@/stores/overlays';
+
+/** Draws what must not stay hidden beneath a modal. */
+export const OverlayNewsContext = createContext<((closeOverlay: () => void) => ReactNode) | undefined>(undefined);
+
+const IsInFront = createContext(false);
+
+/** Each kind of overlay gives the news a place where it covers none of its controls. */
+export function OverlayNews({ onClose }: { onClose(): void }) {
+  const draw = use(OverlayNewsContext);
+  return use(IsInFront) ? draw?.(onClose) : null;
+}
 
 interface Props {
   label: string;
@@ -11,10 +23,14 @@ interface Props {
 
 /** The app's one modal, under every sheet and viewer. It is open for as long as it is rendered. */
 export function Overlay({ label, transparent, onClose, children }: Props) {
+  const id = useId();
+  // A tapped notification can put another screen in front, and a modal would cover it.
+  const isVisible = useIsFocused();
+  const isInFront = useOverlays(({ open }) => open.at(-1) === id);
+  useEffect(() => (isVisible ? noteOverlay(id) : undefined), [isVisible, id]);
   return (
     <Modal
-      // A tapped notification can put another screen in front, and a modal would cover it.
-      visible={useIsFocused()}
+      visible={isVisible}
       transparent={transparent}
       statusBarTranslucent
       navigationBarTranslucent
@@ -23,7 +39,7 @@ export function Overlay({ label, transparent, onClose, children }: Props) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      <IsInFront value={isInFront}>{children}</IsInFront>
     </Modal>
   );
 }

@@ -69,18 +69,20 @@ interface BackHeaderProps {
   title: string;
   /** Where Back leads when the screen was opened by a link or a notification. */
   parent: Href;
+  /** For a title that the office chose, which may be of any length. The tools then stay beside it. */
+  titleLines?: number;
   children?: ReactNode;
 }
 
-export function BackHeader({ title, parent, children }: BackHeaderProps) {
+export function BackHeader({ title, parent, titleLines, children }: BackHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = () => (router.canGoBack() ? router.back() : router.replace(parent));
   return (
     <View style={[layout.wrap, styles.header]}>
-      <View style={[layout.row, layout.grow]}>
+      <View style={[layout.row, titleLines ? layout.fill : layout.grow]}>
         <IconButton icon="back" label={t('common.back')} onPress={goBack} />
-        <Text kind="heading" role="heading" maxScale={PINNED_TEXT_SCALE}>
+        <Text kind="heading" role="heading" numberOfLines={titleLines} maxScale={PINNED_TEXT_SCALE}>
           {title}
         </Text>
       </View>

@@ -7,7 +7,7 @@ import { PINNED_TEXT_SCALE, corner, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { AboveKeyboard, ShrinkingFormScroll } from './keyboard';
 import { layout } from './layout';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayNews } from './Overlay';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
@@ -53,6 +53,7 @@ export function Sheet({ title, onClose, children }: { title: string; onClose(): 
             </Text>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
+          <OverlayNews onClose={onClose} />
           <ShrinkingFormScroll
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[layout.gutter, layout.stack, { paddingBottom: insets.bottom + space.xl }]}

@@ -45,8 +45,15 @@ export function Tag({ label, tone = 'muted', icon, textStyle, maxScale }: TagPro
   );
 }
 
+interface CountBadgeProps {
+  /** Or a mark that calls for attention. */
+  count: number | '!';
+  tone?: ToneName;
+  testID?: string;
+}
+
 /** A number in a disc, or nothing at 0. */
-export function CountBadge({ count, tone = 'alarm', testID }: { count: number; tone?: ToneName; testID?: string }) {
+export function CountBadge({ count, tone = 'alarm', testID }: CountBadgeProps) {
   const tints = useTints();
   if (count === 0) return null;
   return (

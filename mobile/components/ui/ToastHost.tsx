@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useChangeCount } from '@/hooks/useChangeCount';
+import { useExpiry } from '@/hooks/useIsInSight';
 import { hideToast, useToast } from '@/stores/toast';
 import { corner, depth, size, space, themedStyles } from '@/theme';
 import { Text } from './Text';
@@ -23,6 +23,7 @@ const useStyles = themedStyles((palette) => ({
 
 function Toast({ text }: { text: string }) {
   useAnnouncement(text);
+  useExpiry(VISIBLE_MS, hideToast);
   return (
     <View style={useStyles().toast}>
       <Text kind="strong" tone="solid">
@@ -37,11 +38,6 @@ export function ToastHost() {
   const count = useChangeCount(toast);
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, VISIBLE_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
   return (
     <View role="status" style={[styles.anchor, { bottom: bottom + size.tabBar + space.xl }]}>
       {toast && <Toast key={count} text={toast.text} />}

@@ -1,9 +1,8 @@
-import type { Attachment } from '@crewsched/core';
 import { View } from 'react-native';
 import { IconTile, Text, layout } from '@/components/ui';
-import { isImage, sizeLabel } from '@/lib/files';
+import { isImage, sizeLabel, type FileFacts } from '@/lib/files';
 
-export function FileLabel({ name, mimeType, sizeBytes }: Pick<Attachment, 'name' | 'mimeType' | 'sizeBytes'>) {
+export function FileLabel({ name, mimeType, sizeBytes }: FileFacts) {
   return (
     <View style={[layout.row, layout.shrink]}>
       <IconTile icon={isImage({ mimeType }) ? 'photo' : 'document'} tone="fill" />

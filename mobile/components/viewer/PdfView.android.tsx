@@ -5,7 +5,7 @@ import { pdfPageUri, postDocument } from '@/services/files/pdfPage';
 import type { PdfViewProps } from './types';
 
 /** Android's WebView cannot draw a PDF, and would save it to the public Downloads folder. It runs pdf.js instead. */
-export function PdfView({ file, label, onFailure }: PdfViewProps) {
+export function PdfView({ file, label, password, onLocked, onFailure }: PdfViewProps) {
   const view = useRef<WebView>(null);
   const [pageUri, setPageUri] = useState<string>();
 
@@ -14,8 +14,9 @@ export function PdfView({ file, label, onFailure }: PdfViewProps) {
   function onMessage({ nativeEvent }: WebViewMessageEvent) {
     const status = nativeEvent.data as PdfPageStatus;
     if (status === 'failed') onFailure();
+    if (status === 'locked') onLocked();
     if (status === 'ready') {
-      postDocument(file, (command) => view.current?.postMessage(JSON.stringify(command))).catch(onFailure);
+      postDocument(file, password, (command) => view.current?.postMessage(JSON.stringify(command))).catch(onFailure);
     }
   }
 

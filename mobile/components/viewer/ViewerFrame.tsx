@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton, Overlay, Page, Text, layout } from '@/components/ui';
+import { IconButton, Overlay, OverlayNews, Page, Text, layout } from '@/components/ui';
 import { PINNED_TEXT_SCALE, space } from '@/theme';
 
 interface Props {
@@ -32,6 +32,7 @@ export function ViewerFrame({ title, onBack, onClose, children }: Props) {
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
+        <OverlayNews onClose={onClose} />
         <View style={[layout.fill, { marginBottom: bottom }]}>{children}</View>
       </Page>
     </Overlay>

@@ -1,8 +1,8 @@
 import { useShowOverlay } from '@/components/ui';
-import { LinkBrowser } from '@/components/viewer/LinkBrowser';
+import { LinkBrowser } from './LinkBrowser';
 
-/** Gives the way to open a link inside the app. */
-export function useLinkBrowser(url: string) {
+/** Makes a Text or a Touchable open an address inside the app. */
+export function useLinkProps(url: string) {
   const showOverlay = useShowOverlay();
-  return () => showOverlay((close) => <LinkBrowser url={url} onClose={close} />);
+  return { role: 'link', onPress: () => showOverlay((close) => <LinkBrowser url={url} onClose={close} />) } as const;
 }

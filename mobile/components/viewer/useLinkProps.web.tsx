@@ -1,2 +1,3 @@
 /** Most sites refuse to be framed, so on the web a link opens in a tab of its own. */
-export const useLinkBrowser = (url: string) => () => void window.open(url, '_blank', 'noopener,noreferrer');
+export const useLinkProps = (href: string) =>
+  ({ role: 'link', href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } }) as const;

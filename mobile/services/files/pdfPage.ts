@@ -13,10 +13,14 @@ export async function pdfPageUri(): Promise<string> {
 }
 
 /** The page gets the document by message, and so needs no right to read the app's files. */
-export async function postDocument({ uri }: LocalFile, post: (command: PdfPageCommand) => void): Promise<void> {
+export async function postDocument(
+  { uri }: LocalFile,
+  password: string | undefined,
+  post: (command: PdfPageCommand) => void,
+): Promise<void> {
   const base64 = await new File(uri).base64();
   for (let start = 0; start < base64.length; start += PART_LENGTH) {
     post({ type: 'part', data: base64.slice(start, start + PART_LENGTH) });
   }
-  post({ type: 'show' });
+  post({ type: 'show', password });
 }

@@ -8,19 +8,28 @@ import { deviceFiles } from './deviceFiles';
 /** 20 MB can take minutes on a hotel's line, so a transfer fails only once nothing has moved for this long. */
 export const STALL_MS = 30_000;
 
-export const uploadAttachment = (api: Api, file: PickedFile, onProgress: (fraction: number) => void) =>
-  api.exchange(STALL_MS, async ({ headers, signal, moved, refusal }) => {
-    const { status, body } = await deviceFiles.upload(apiUrl('/attachments'), file, {
-      headers,
-      signal,
-      onProgress(fraction) {
-        moved();
-        onProgress(fraction);
-      },
-    });
-    if (status >= 400) throw refusal(status, body.startsWith('{') && JSON.parse(body));
-    return JSON.parse(body) as Attachment;
-  });
+export const uploadAttachment = (
+  api: Api,
+  file: PickedFile,
+  onProgress: (fraction: number) => void,
+  cancelled?: AbortSignal,
+) =>
+  api.exchange(
+    STALL_MS,
+    async ({ headers, signal, moved, refusal }) => {
+      const { status, body } = await deviceFiles.upload(apiUrl('/attachments'), file, {
+        headers,
+        signal,
+        onProgress(fraction) {
+          moved();
+          onProgress(fraction);
+        },
+      });
+      if (status >= 400) throw refusal(status, body.startsWith('{') && JSON.parse(body));
+      return JSON.parse(body) as Attachment;
+    },
+    cancelled,
+  );
 
 const download = (api: Api, { id, mimeType, sizeBytes }: Attachment) =>
   api.exchange(STALL_MS, async ({ headers, signal, moved, refusal }) => {

@@ -1,6 +1,6 @@
 import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { nextCursor, pagePath } from '@/lib/paging';
-import { NOT_KEPT } from '../session/cache';
+import { NOT_KEPT, restoreQueries } from '../session/cache';
 import type { Session } from '../session/session';
 
 /** A list that the server gives newest first, a page at a time. A search of it is not kept. */
@@ -32,3 +32,22 @@ export async function readAfresh({ cache }: Session, queryKey: QueryKey): Promis
   await cache.cancelQueries({ queryKey });
   await cache.invalidateQueries({ queryKey });
 }
+
+/** Puts news from the server into what is held under a key, on the disk too, with no request unless one is under way. */
+export async function amend<Data>(session: Session, queryKey: QueryKey, alter: (held: Data) => Data): Promise<void> {
+  await restoreQueries(session, [queryKey]);
+  session.cache.setQueriesData<Data>({ queryKey }, (held) => held && alter(held));
+  void session.cache.refetchQueries({ queryKey, fetchStatus: 'fetching' });
+}
+
+/** To take the item out, `alter` gives an empty list. */
+export const amendListed = <Item extends { id: string }>(
+  session: Session,
+  key: QueryKey,
+  id: string,
+  alter: (held: Item) => Item | [],
+) =>
+  amend<InfiniteData<Item[]>>(session, key, (list) => ({
+    ...list,
+    pages: list.pages.map((page) => page.flatMap((item) => (item.id === id ? alter(item) : item))),
+  }));

@@ -3,7 +3,7 @@ import type { ConversationRequest } from '@crewsched/core';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import type { Doubts } from '@/lib/rollback';
 import type { Session } from '../session/session';
-import { conversationsQuery } from './conversations';
+import { conversationsQuery, requestFor } from './conversations';
 
 export interface Recovery {
   /** What comes next, in this order. Null once all three are done. */
@@ -34,6 +34,6 @@ export function beginRecovery(session: Session): void {
   if (needsPassword(session)) return;
   const listed = session.cache.getQueryData(conversationsQuery(session).queryKey)?.pages.flat() ?? [];
   const conversations = { ...heldRecovery(session).conversations };
-  for (const { id, contactDesk, topicRef } of listed) conversations[id] = { desk: contactDesk, topicRef };
+  for (const conversation of listed) conversations[conversation.id] = requestFor(conversation);
   alterRecovery(session, { step: 'password', conversations });
 }

@@ -4,16 +4,18 @@ import { i18n } from '@/lib/i18n';
 import { showToast } from '@/stores/toast';
 import { NOT_KEPT, keysOnDisk, restoreQueries, rowNameOf } from '../session/cache';
 import type { Session } from '../session/session';
-import { CONVERSATIONS_KEY, startConversation } from './conversations';
+import { conversationQuery, loadConversations, requestFor, startConversation } from './conversations';
 import { THREADS_KEY, heldThread, readNewest, threadKey } from './messages';
 import { NOTICES_KEY, noticesQuery } from './notices';
-import { readAfresh } from './pages';
 import { alterRecovery, heldRecovery } from './recovery';
 
 /** A conversation that began after the backup is started again, to hold what the person had written in it. */
 async function replaceLostConversation(session: Session, id: string): Promise<void> {
   const { cache, disk, outbox } = session;
-  const about = heldRecovery(session).conversations[id];
+  const { queryKey } = conversationQuery(session, id);
+  await restoreQueries(session, [queryKey]);
+  const held = cache.getQueryData(queryKey);
+  const about = held ? requestFor(held) : heldRecovery(session).conversations[id];
   if (about) {
     outbox.takeBack(heldThread(session, id).messages.filter(({ fromCrew }) => fromCrew));
     if (outbox.holdsAny(id)) outbox.move(id, (await startConversation(session, about)).id);
@@ -42,7 +44,7 @@ async function reloadNotices(session: Session): Promise<void> {
 async function reload(session: Session): Promise<null> {
   await reloadThreads(session);
   await reloadNotices(session);
-  await readAfresh(session, CONVERSATIONS_KEY);
+  await loadConversations(session);
   // A restart must find either the new threads or the step.
   await session.disk.saved();
   if (heldRecovery(session).step === 'messaging') alterRecovery(session, { step: null, conversations: {} });

@@ -2,12 +2,15 @@
 import {
   upgradeChange,
   upgradeDay,
+  type Conversation,
   type CrewUser,
   type DutyDay,
+  type Notice,
   type Place,
   type ScheduleChange,
 } from '@crewsched/core';
 import type { PersistedQuery } from '@tanstack/query-persist-client-core';
+import type { InfiniteData } from '@tanstack/react-query';
 import { readRow } from '../disk';
 
 export const FORMAT_1_SYNC_ROW = 'updatedAt';
@@ -36,11 +39,24 @@ const LOADED = {
 
 const LATER_PERSON_FIELDS = { formerBases: [], role: null, hourLimits: [] } satisfies Partial<CrewUser>;
 
+const LATER_ITEM_FIELDS: Record<string, object | undefined> = {
+  notices: { revision: 0 } satisfies Partial<Notice>,
+  conversations: { readSeq: 0 } satisfies Partial<Conversation>,
+};
+
 function upgradeData(name: string, data: unknown): unknown {
   if (name === 'me') return { ...LATER_PERSON_FIELDS, ...(data as Partial<CrewUser>) };
   if (name === 'changes') return (data as ScheduleChange[]).map(upgradeChange);
-  return name.startsWith('months/') ? (data as DutyDay[]).map(upgradeDay) : data;
+  const [kind = '', form] = name.split('/');
+  const later = LATER_ITEM_FIELDS[kind];
+  if (!later) return data;
+  if (form === 'one') return { ...later, ...(data as object) };
+  const list = data as InfiniteData<object[]>;
+  return { ...list, pages: list.pages.map((page) => page.map((item) => ({ ...later, ...item }))) };
 }
+
+const upgradeFormat1 = (name: string, data: unknown) =>
+  name.startsWith('months/') ? (data as DutyDay[]).map(upgradeDay) : upgradeData(name, data);
 
 async function standInFor(folder: string, name: string): Promise<unknown> {
   const syncedAt = name === 'sync' || name === 'places' ? await readRow<number>(folder + FORMAT_1_SYNC_ROW) : undefined;
@@ -51,12 +67,8 @@ async function standInFor(folder: string, name: string): Promise<unknown> {
 
 export async function readQueryRow(folder: string, name: string): Promise<PersistedQuery | undefined> {
   const row = await readRow<PersistedQuery | { data: unknown }>(folder + name);
-  if (row && 'state' in row) {
-    return name === 'changes' || name === 'me'
-      ? { ...row, state: { ...row.state, data: upgradeData(name, row.state.data) } }
-      : row;
-  }
-  const data = row ? upgradeData(name, row.data) : await standInFor(folder, name);
+  if (row && 'state' in row) return { ...row, state: { ...row.state, data: upgradeData(name, row.state.data) } };
+  const data = row ? upgradeFormat1(name, row.data) : await standInFor(folder, name);
   const state = { ...LOADED, data, dataUpdatedAt: Date.now() };
   return data ? { buster: '', queryHash: name, queryKey: name.split('/'), state } : undefined;
 }

@@ -46,6 +46,9 @@ jest.mock('expo-constants', () => {
   return { ...actual, __esModule: true, default: { ...actual.default, expoConfig } };
 });
 
+// Its own mock has no state.
+require('react-native').AppState.currentState = 'active';
+
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
