@@ -56,9 +56,15 @@ test('search goes by JST dates and one character, and says why it finds nothing'
   await expect(page.getByTestId(/^notice-/)).toHaveCount(3);
 });
 
-test('the list goes on past its first page', async ({ page, server, launch }) => {
+test('the list goes on past its first page, and a correction down there comes to the top', async ({
+  page,
+  server,
+  launch,
+}) => {
   for (let number = 1; number <= 60; number += 1) await publishNotice(server, `N${number}`);
+  await publishNotice(server, 'N2', { title: 'Corrected' });
   await launch('/notices');
+  await expect(page.getByText('Corrected')).toBeInViewport();
   await page.getByTestId('notice-N60').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

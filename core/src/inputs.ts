@@ -25,8 +25,5 @@ export const normalizeIdentifier = (typed: string) => typed.normalize('NFKC').tr
 
 export const isActivationCode = (typed: string) => /^[A-Z0-9]{8}$/.test(normalizeIdentifier(typed));
 
-/** Search compares this form of both sides, so that case and character width do not matter. */
-export const foldForSearch = (text: string) => text.normalize('NFKC').toLowerCase();
-
 /** Either end of a search's date range may be left open. */
 export const isOrderedRange = ({ from, to }: { from?: string; to?: string }) => !from || !to || from <= to;

@@ -29,7 +29,7 @@ export const unreadInChat = (
   { conversationId, unreadCount, readSeq }: Omit<ReadingPlace, 'lastSeq'>,
 ) => Math.max(0, unreadCount - seqsRead(receipts, conversationId).filter((seq) => seq > readSeq).length);
 
-export const countUnread = (receipts: Receipts, { notices = [], chats = [] }: Partial<Unread> = {}) => ({
+export const countUnread = (receipts: Receipts, { notices, chats }: Unread) => ({
   notices: notices.filter((notice) => !hasReceipt(receipts, notice)).length,
   chat: chats.reduce((total, place) => total + unreadInChat(receipts, place), 0),
 });

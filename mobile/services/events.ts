@@ -125,6 +125,7 @@ export function followEvents(session: Session): () => void {
       // A sync finds out whether the phone is offline.
       case 'dropped':
         isSocketDown = true;
+        settleSends();
         return syncRoster();
       // The server answers frames in order, so any earlier message has had its answer.
       case 'pong':

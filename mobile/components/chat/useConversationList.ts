@@ -1,26 +1,18 @@
-import { useQueries, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { pastFirstPage, useRaised } from '@/components/inbox/useRaised';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSession } from '@/hooks/useSession';
-import { PAGE_SIZE } from '@/lib/paging';
+import { useUnread } from '@/hooks/useUnread';
 import { conversationQuery, conversationsQuery } from '@/services/queries/conversations';
-import { unreadQuery } from '@/services/queries/unread';
 import { conversationsInHand } from '@/stores/outbox';
 
-/** First come those with something unsent or half-written, and any unread one that would be too far down to find. */
+/** Those with something unsent or half-written come first. The server may not list them at all. */
 export function useConversationList() {
   const session = useSession();
-  const { items: listed, ...list } = usePagedList(conversationsQuery(session));
+  const list = usePagedList(conversationsQuery(session));
   const inHand = useStore(session.outbox.store, useShallow(conversationsInHand));
-  const buried = (useQuery(unreadQuery(session)).data?.chats ?? []).filter(
-    ({ conversationId, unreadCount }) =>
-      unreadCount > 0 && listed?.[PAGE_SIZE - 1] && !listed.slice(0, PAGE_SIZE).some(({ id }) => id === conversationId),
-  );
-  const ids = [...new Set([...inHand, ...buried.map(({ conversationId }) => conversationId)])];
-  const first = useQueries({ queries: ids.map((id) => conversationQuery(session, id)) }).flatMap(
-    ({ data }, index) => listed?.find(({ id }) => id === ids[index]) ?? data ?? [],
-  );
-  const others = listed?.filter(({ id }) => !ids.includes(id));
-  return { ...list, items: first.length > 0 ? [...first, ...(others ?? [])] : others };
+  const unread = useUnread().chats.flatMap(({ conversationId, unreadCount }) => (unreadCount ? conversationId : []));
+  const ids = [...inHand, ...pastFirstPage(list.items, unread)];
+  return { ...list, items: useRaised(list.items, ids, (id) => conversationQuery(session, id)) };
 }

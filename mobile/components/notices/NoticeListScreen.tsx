@@ -2,11 +2,13 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { InboxList } from '@/components/inbox/InboxList';
+import { pastFirstPage, useRaised } from '@/components/inbox/useRaised';
 import { Banner, Empty, IconButton, Page, TabHeader } from '@/components/ui';
 import { usePagedList } from '@/hooks/usePagedList';
 import { useSession } from '@/hooks/useSession';
+import { useUnread } from '@/hooks/useUnread';
 import { dateWithYear, joinFacts } from '@/lib/format';
-import { noticesQuery } from '@/services/queries/notices';
+import { noticeQuery, noticesQuery } from '@/services/queries/notices';
 import { NoticeCard } from './NoticeCard';
 import { NoticeSearchSheet } from './NoticeSearchSheet';
 import { NO_SEARCH, type NoticeCriteria } from './useNoticeSearchForm';
@@ -23,8 +25,12 @@ export function NoticeListScreen() {
   const { t } = useTranslation();
   const [criteria, setCriteria] = useState(NO_SEARCH);
   const [isEditing, setEditing] = useState(false);
-  const list = usePagedList(noticesQuery(useSession(), criteria));
+  const session = useSession();
+  const list = usePagedList(noticesQuery(session, criteria));
   const searchedFor = criteriaLabel(t, criteria);
+  // A correction keeps its notice's date.
+  const corrected = useUnread().notices.flatMap(({ id, revision }) => (revision > 0 && !searchedFor ? id : []));
+  const items = useRaised(list.items, pastFirstPage(list.items, corrected), (id) => noticeQuery(session, id));
 
   function search(chosen: NoticeCriteria) {
     setCriteria(chosen);
@@ -39,6 +45,7 @@ export function NoticeListScreen() {
       <InboxList
         key={searchedFor}
         {...list}
+        items={items}
         Row={NoticeCard}
         banner={
           searchedFor ? (

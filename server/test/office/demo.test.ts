@@ -217,6 +217,7 @@ describe('a running demo', () => {
   test.each([
     ['change', 'schedule_change', '/changes'],
     ['memo', 'flight_memo', '/flights'],
+    ['message', 'chat', '/conversations'],
     ['notice', 'notice', '/notices'],
   ])('demo-send %s alerts both people, every time', async (what, type, path) => {
     const people = [await signIn(demo, 0), await signIn(demo, 1)];

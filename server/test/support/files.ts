@@ -33,13 +33,18 @@ export function pdfFile(text = '乗務割 Roster', size = 0): Buffer {
 /** Node's OpenSSL leaves this cipher out. */
 function rc4(key: Buffer, data: Buffer): Buffer {
   const state = Array.from({ length: 256 }, (_, index) => index);
-  const swap = (a: number, b: number) => ([state[a], state[b]] = [state[b]!, state[a]!]);
-  for (let i = 0, j = 0; i < 256; i += 1) swap(i, (j = (j + state[i]! + key[i % key.length]!) % 256));
+  function swapAndAdd(a: number, b: number) {
+    const first = state[a]!;
+    state[a] = state[b]!;
+    state[b] = first;
+    return state[a] + first;
+  }
+  for (let i = 0, j = 0; i < 256; i += 1) swapAndAdd(i, (j = (j + state[i]! + key[i % key.length]!) % 256));
   let j = 0;
   return Buffer.from(
     data.map((byte, index) => {
-      const [a, b] = swap(index + 1, (j = (j + state[index + 1]!) % 256));
-      return byte ^ state[(a! + b!) % 256]!;
+      j = (j + state[index + 1]!) % 256;
+      return byte ^ state[swapAndAdd(index + 1, j) % 256]!;
     }),
   );
 }

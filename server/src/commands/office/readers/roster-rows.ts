@@ -1,5 +1,5 @@
 // Reads the cells of a roster file, row by row. Times are still as they were written.
-import { foldForSearch, groupBy, isDeadheadCode, type CodeDefinition, type CrewRecord } from '@crewsched/core';
+import { groupBy, isDeadheadCode, normalizeIdentifier, type CodeDefinition, type CrewRecord } from '@crewsched/core';
 import { JobInput, DayInput } from '@crewsched/core/contract';
 import type { FindPlace } from '../../../platform/places/directory';
 import { accountFinder } from './accounts';
@@ -58,7 +58,7 @@ function createReaders(
   const times = [...writtenTimes].map(tidy);
   const timeStyle = { readDate: date, dropsZeros: hasDroppedZeros(times), isDotted: hasDottedTimes(times) };
   const findPerson = accountFinder(airline.crew);
-  const definedCodes = new Map(airline.codes.map(({ code }) => [foldForSearch(code), code]));
+  const definedCodes = new Map(airline.codes.map(({ code }) => [normalizeIdentifier(code), code]));
   const exactCodes = new Set(airline.codes.map(({ code }) => code));
 
   return {
@@ -71,7 +71,7 @@ function createReaders(
     }),
     time: memoized((text) => readTime(text, timeStyle)),
     code: memoized(
-      (text) => (exactCodes.has(text) ? text : definedCodes.get(foldForSearch(text))) ?? readUndefinedCode(text),
+      (text) => (exactCodes.has(text) ? text : definedCodes.get(normalizeIdentifier(text))) ?? readUndefinedCode(text),
     ),
     trip: memoized((text) => readWith(DayInput.shape.tripId.unwrap().unwrap(), text)),
     service: memoized(readFlightOrTrain),
