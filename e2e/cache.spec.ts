@@ -117,7 +117,8 @@ test.describe('with February cached', () => {
     const replies = [];
     page.on('response', async (reply) => replies.push(Object.keys(await reply.json())));
     await button(page, 'Refresh').click();
-    await expect.poll(() => replies).toEqual([['cursor']]);
+    // With no socket to keep the badges current, it asks for those too.
+    await expect.poll(() => replies).toEqual([['cursor'], ['notices', 'chats']]);
     await expect(button(page, 'Refresh')).not.toHaveAttribute('aria-busy', 'true');
     expect(await changed.evaluate((records) => records.map(({ target }) => target.textContent))).toEqual([]);
   });

@@ -42,10 +42,10 @@ test('a launch, a change, an approval, 38 flights and ten network events each co
 }) => {
   await desk.send(flyingMonth('2027-02'));
   await launch();
-  for (const row of ['/sync', '/conversations']) await expect.poll(() => storedText(page)).toContain(row);
+  for (const row of ['/sync', '/unread']) await expect.poll(() => storedText(page)).toContain(row);
   expect(await requestsDuring(page, () => Promise.all([socketReady(page), page.reload()]))).toEqual([
     '/sync',
-    '/conversations',
+    '/unread',
   ]);
 
   const marker = card(page, 9).getByText(/^Change pending/);
@@ -123,7 +123,7 @@ test('the Contact Guide, unsent messages, and notices and chats once loaded are 
   await expect(page.getByRole('heading', { name: 'Crew Scheduling' })).toBeVisible();
   await expect(bubble(page, 'Report moved to 05:00')).toBeVisible();
   await expect(bubble(page, 'On my way')).toContainText('Not sent');
-  await expect(page.getByText('Connection required')).toBeVisible();
+  await expect(page.getByText('Anything newer is not shown')).toBeVisible();
 });
 
 test("putting the phone's clock back does not stop it from syncing", async ({ page, launch, desk }) => {

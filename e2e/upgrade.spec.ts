@@ -73,6 +73,10 @@ test('so do the lockout, the draft and the unsent message', async ({ page }) => 
   const [, conversationId] = /"conversationId":"(.+?)"/.exec(STORED_ROWS['crewsched/1/cache/C1001/typed'])!;
   await page.goto(`/chat/${conversationId}`);
   await expect(composer(page)).toHaveValue('Shall I take a taxi');
+  // That release did not record whether a message had left the phone.
+  await expect(bubble(page, 'The bus has not come')).toContainText('Not confirmed');
+  await page.unroute('**/api/**');
+  await page.reload();
   await expect(bubble(page, 'The bus has not come')).toContainText('Not sent');
 });
 

@@ -1,4 +1,4 @@
-// A flight's related links, in the in-app browser.
+// Related links and addresses in messages, in the in-app browser.
 import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
@@ -63,6 +63,15 @@ afterEach(() => {
 });
 
 afterAll(() => act(signOut));
+
+test('an https address in a message opens inside the app', async () => {
+  const { id } = await ok(server.office.post('/conversations', { accountId: currentSession().userId, desk: 'Ops' }));
+  await ok(server.office.post(`/conversations/${id}/messages`, { text: `詳細は${LINK}をご覧ください` }));
+  web.sites = { [LINK]: page('Guide') };
+  launchApp(`/chat/${id}`);
+  fireEvent.press(await screen.findByRole('link', { name: LINK }));
+  expect(await screen.findByText('Guide')).toBeTruthy();
+});
 
 test('a link opens inside the app, names its host, follows only https, and is not given the token', async () => {
   const insecure = ['http://guide.example/', 'file:///data', 'intent://app', 'httpsx://a'];

@@ -71,7 +71,7 @@ test("Android's PDF page gets a large document in parts that each decode alone",
   const content = pdfFile('Manual', 2 * MEGABYTE);
   disk.set(picked.uri, content);
   const commands: any[] = [];
-  await postDocument(picked, (command) => commands.push(command));
+  await postDocument(picked, undefined, (command) => commands.push(command));
   expect(commands.map(({ type }) => type)).toEqual(['part', 'part', 'part', 'show']);
   expect(content.equals(Buffer.concat(commands.slice(0, -1).map(({ data }) => Buffer.from(data, 'base64'))))).toBe(
     true,
