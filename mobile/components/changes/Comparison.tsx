@@ -49,7 +49,7 @@ export function Comparison({ change, days, leadInFoldedOn, children }: Props) {
   // A long change paints its summary first.
   const drawsDays = !hasStepper || listHeight > 0;
   const stops = items.flatMap((item, index) => ('differs' in item && item.differs ? index : []));
-  const { step, stepTo, onScrolledTo } = useStepping(list, stops);
+  const { step, stepTo, onScrolledTo, onLaidOut } = useStepping(list, stops);
   const toggleLeadIn = () => setLeadIn((state) => (state === 'open' ? 'folded' : 'open'));
 
   const renderItem = ({ item }: { item: ComparisonItem }) =>
@@ -94,6 +94,7 @@ export function Comparison({ change, days, leadInFoldedOn, children }: Props) {
           drawDistance={stops.length <= DRAWN_WHOLE.days ? DRAWN_WHOLE.px : undefined}
           contentContainerStyle={layout.gutter}
           onScroll={({ nativeEvent }) => onScrolledTo(nativeEvent.contentOffset.y)}
+          onCommitLayoutEffect={onLaidOut}
           ListHeaderComponent={
             <View style={styles.summary} onLayout={({ nativeEvent }) => setSummaryHeight(nativeEvent.layout.height)}>
               {children}
