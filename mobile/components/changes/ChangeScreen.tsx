@@ -9,7 +9,7 @@ import { hasStatus } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
 import { useToday } from '@/stores/clock';
 import { ChangeReview } from './ChangeReview';
-import { useChange } from './useChange';
+import { useChangeAndLatest } from './useChange';
 import { useMarkSeen } from './useSeen';
 
 function OpenChange({ change, latestId }: { change: ScheduleChange; latestId?: string }) {
@@ -26,7 +26,7 @@ export function ChangeScreen() {
   const { t } = useTranslation();
   const today = useToday();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { change, latestId, error, retry } = useChange(id);
+  const { change, latestId, error, retry } = useChangeAndLatest(id);
   if (!change && hasStatus(error, 404)) return <Redirect href={routes.changes} />;
   return (
     <Page>

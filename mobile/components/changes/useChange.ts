@@ -17,25 +17,30 @@ import { changeQuery, historyCursorAfter, latestReplacementQuery, olderChangesQu
 import { useClock } from '@/stores/clock';
 import { useZoneMode } from '@/stores/preferences';
 
-/**
- * Pending and recent changes come with the roster, so they open offline. Older ones are fetched.
- * `latestId` is that of the last in the line of changes that have replaced it.
- */
-export function useChange(id: string) {
+/** Pending and recent changes come with the roster, so they open offline. Older ones are fetched. */
+export function useChange(id: string | undefined) {
+  const kept = useRoster().changes?.find((change) => change.id === id);
+  const { data, error, refetch } = useQuery({
+    ...changeQuery(useSession(), id ?? ''),
+    enabled: id !== undefined && !kept,
+  });
+  return { change: kept ?? data, isKept: kept !== undefined, error, retry: () => void refetch() };
+}
+
+/** `latestId` is that of the last in the line of changes that have replaced it. */
+export function useChangeAndLatest(id: string) {
   const session = useSession();
   const held = useRoster().changes ?? [];
-  const kept = held.find((change) => change.id === id);
-  const { data, error, refetch } = useQuery({ ...changeQuery(session, id), enabled: !kept });
-  const change = kept ?? data;
+  const { change, isKept, error, retry } = useChange(id);
   const lastHeld = change && successionOf(change, held).at(-1);
   const missingId = lastHeld?.supersededBy ?? undefined;
   const beyond = useQuery({ ...latestReplacementQuery(session, missingId ?? ''), enabled: missingId !== undefined });
   return {
     // Shown any sooner, an old change would lead to another that has been replaced.
-    change: kept ?? (beyond.isLoading && !beyond.isFetched ? undefined : data),
+    change: !isKept && beyond.isLoading && !beyond.isFetched ? undefined : change,
     latestId: missingId ? (beyond.data ?? missingId) : lastHeld?.id,
     error,
-    retry: () => void refetch(),
+    retry,
   };
 }
 

@@ -1,28 +1,22 @@
 import { monthOf, newsFrom } from '@crewsched/core';
-import { useIsFetching, useQuery } from '@tanstack/react-query';
+import { useIsFetching } from '@tanstack/react-query';
+import { useChange } from '@/components/changes/useChange';
 import type { ChangeColumn } from '@/constants/routes';
 import { useMonthsAround, useRoster } from '@/hooks/useRoster';
-import { useSession } from '@/hooks/useSession';
 import { hasStatus } from '@/lib/apiError';
 import { daysOfMonth } from '@/lib/roster';
-import { changeQuery } from '@/services/queries/changes';
 import { SYNC_KEY } from '@/services/queries/roster';
 import { endsOfJob, endsOfRecord } from './ends';
 import { findLeg } from './findLeg';
 import { useFlightRecord } from './useFlightRecord';
 
-/** A change that is too old to be kept is fetched. One that the server does not have is ignored. */
+/** A change that the server does not have is ignored. */
 function useColumn({ changeId, side }: Partial<ChangeColumn>) {
-  const kept = useRoster().changes?.find(({ id }) => id === changeId);
   const isAsked = changeId !== undefined && (side === 'before' || side === 'after');
-  const { data, error, refetch } = useQuery({
-    ...changeQuery(useSession(), changeId ?? ''),
-    enabled: isAsked && !kept,
-  });
-  const change = kept ?? data;
+  const { change, error, retry } = useChange(isAsked ? changeId : undefined);
   return {
     column: isAsked && change ? { change, side } : undefined,
-    missingColumn: isAsked && !change && !hasStatus(error, 404) ? { error, retry: () => void refetch() } : undefined,
+    missingColumn: isAsked && !change && !hasStatus(error, 404) ? { error, retry } : undefined,
   };
 }
 
