@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { takeBackup } from '../server/test/support/backups';
 import {
   FEBRUARY,
   PASSWORD,
@@ -199,7 +200,7 @@ test("the server's lockout is honoured, outlives restart and sign-out, and ends 
   await launch(`/changes/${changeId}`);
   await approveWith(page, PASSWORD);
   await expect(page.getByText('Too many attempts')).toBeVisible();
-  await expect(page.getByText(/^Try again in 14:\d\d/)).toBeVisible();
+  await expect(page.getByText(/^Try again in 14:\d\d minutes/)).toBeVisible();
 
   await page.goto('/');
   await signOut(page);
@@ -213,6 +214,27 @@ test("the server's lockout is honoured, outlives restart and sign-out, and ends 
   await page.getByLabel('Crew-system password').fill(PASSWORD);
   await button(page, 'Confirm').click();
   await expectApproved(page);
+});
+
+test('after a restore, it says to confirm again only once that can work', async ({
+  page,
+  launch,
+  server,
+  changeId,
+}) => {
+  await blockSockets(page);
+  await launch(`/changes/${changeId}`);
+  await expect.poll(() => storedText(page)).toContain('syncedAt');
+  const restore = await takeBackup(server);
+  await restore();
+  await approveWith(page, PASSWORD);
+  await expectVerdict(page, /^Not approvedAccount password requiredFirst tap “Enter password”/);
+
+  await button(page, 'Cancel').click();
+  await page.getByText('Enter password', { exact: true }).click();
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await button(page, 'Confirm').click();
+  await expectVerdict(page, /^Not approved. Confirm again$/);
 });
 
 test('success stays in view until it is dismissed', async ({ page, launch, server, changeId }) => {

@@ -26,6 +26,7 @@ import {
 } from '@/stores/lockout';
 import { vibrateFor } from './haptics';
 import { applySettledChange, changePath } from './queries/changes';
+import { beginRecovery } from './queries/recovery';
 import { documentKey } from './queries/roster';
 import { syncNext, syncSettled } from './queries/sync';
 import type { Session } from './session/session';
@@ -105,6 +106,7 @@ export async function approveChange(session: Session, changeId: string, password
     if (hasStatus(error, 423)) return refuse(session, attempt, { kind: 'locked' }, lockedFrom(trueNow(), body));
     // The attempt could not be closed either, until the account password has been given.
     if (asksForPassword(error)) {
+      beginRecovery(session);
       void syncNext(session);
       return refuse(session, attempt, { kind: 'failed', failure: failureKey(error) });
     }

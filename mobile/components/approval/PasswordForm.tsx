@@ -1,9 +1,10 @@
 import { APPROVAL_TRIES, type ScheduleChange } from '@crewsched/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button, Field, layout } from '@/components/ui';
+import { usePasswordField } from '@/hooks/usePasswordField';
 import { useSession } from '@/hooks/useSession';
 import { approveChange, cancelApproval } from '@/services/approval';
 import { useVerdict } from './useVerdict';
@@ -22,21 +23,13 @@ export function PasswordForm({ change, summary, onClose }: Props) {
   const session = useSession();
   const { state, tries, verdict } = useVerdict(change);
   const outcome = useStore(session.lockout, ({ outcomes }) => outcomes[change.id]);
-  const [lastOutcome, setLastOutcome] = useState(outcome);
-  const [password, setPassword] = useState('');
-  const [leftEmpty, setLeftEmpty] = useState(false);
-  const [submitCount, setSubmitCount] = useState(0);
+  const { fieldProps, submit, resetField } = usePasswordField(
+    (password) => void approveChange(session, change.id, password),
+  );
 
-  if (outcome !== lastOutcome) {
-    setLastOutcome(outcome);
-    if (outcome?.kind === 'wrongPassword' || outcome?.kind === 'locked') setPassword('');
-  }
-
-  function confirm() {
-    setSubmitCount(submitCount + 1);
-    setLeftEmpty(!password);
-    if (password) void approveChange(session, change.id, password);
-  }
+  useEffect(() => {
+    if (outcome?.kind === 'wrongPassword' || outcome?.kind === 'locked') resetField('password');
+  }, [outcome, resetField]);
 
   function cancel() {
     cancelApproval(session, change.id);
@@ -48,7 +41,7 @@ export function PasswordForm({ change, summary, onClose }: Props) {
   function fieldError() {
     // Said while a try is on its way, the tries left would sound like its answer.
     if (busy || tries.lockedForSec) return undefined;
-    if (leftEmpty) return t('approval.passwordRequired');
+    if (fieldProps.error) return fieldProps.error;
     if (tries.triesLeft === APPROVAL_TRIES) return undefined;
     return t(outcome?.kind === 'wrongPassword' ? 'approval.wrong' : 'approval.triesLeft', { count: tries.triesLeft });
   }
@@ -64,27 +57,20 @@ export function PasswordForm({ change, summary, onClose }: Props) {
 
   return (
     <>
-      {news ? <VerdictCard key={submitCount} verdict={news} /> : summary}
+      {news ? <VerdictCard key={fieldProps.submitCount} verdict={news} /> : summary}
       <Field
-        secret
-        autoFocus
+        {...fieldProps}
         label={t('approval.password')}
         // The password must be typed each time, so no password manager is invited to keep it.
         autoComplete="off"
         textContentType="none"
         importantForAutofill="no"
         returnKeyType="done"
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        value={password}
-        onChangeText={setPassword}
-        onSubmitEditing={confirm}
         error={fieldError()}
-        submitCount={submitCount}
       />
       <View style={[layout.wrap, layout.stack]}>
         <Button kind="secondary" label={t('common.cancel')} onPress={cancel} style={layout.grow} />
-        <Button label={t('approval.confirm')} busy={busy} onPress={confirm} style={layout.grow} />
+        <Button label={t('approval.confirm')} busy={busy} onPress={submit} style={layout.grow} />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useNeedsPassword } from '@/hooks/useRecovery';
 import { useSession } from '@/hooks/useSession';
 import { useSyncFailure } from '@/hooks/useSync';
 import { approvalState } from '@/stores/attempts';
@@ -13,5 +14,6 @@ export function useVerdict(change: ScheduleChange) {
   const state = approvalState(useStore(useSession().lockout), change);
   const tries = useTries();
   const offline = useSyncFailure() === 'unreachable';
-  return { state, tries, verdict: state && verdictOn(t, state, tries, offline) };
+  const needsPassword = useNeedsPassword();
+  return { state, tries, verdict: state && verdictOn(t, state, { tries, offline, needsPassword }) };
 }

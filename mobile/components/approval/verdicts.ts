@@ -1,5 +1,5 @@
 // The words for each state that an approval can be in.
-import { APPROVAL_TRIES, hoursAndMinutes } from '@crewsched/core';
+import { APPROVAL_TRIES } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import type { IconName } from '@/components/icons/meanings';
 import type { Doubt, Outcome } from '@/stores/attempts';
@@ -30,8 +30,13 @@ export const offlineVerdict = (t: TFunction): Verdict => ({
 });
 
 export const lockedVerdict = (t: TFunction, { lockedForSec }: Tries): Verdict => ({
-  // Seconds and minutes divide as minutes and hours do.
-  ...refusal(t('approval.locked'), t('approval.lockedFor', { time: hoursAndMinutes(lockedForSec) })),
+  ...refusal(
+    t('approval.locked'),
+    t('approval.lockedFor', {
+      minutes: Math.floor(lockedForSec / 60),
+      seconds: String(lockedForSec % 60).padStart(2, '0'),
+    }),
+  ),
   icon: 'locked',
 });
 
@@ -45,7 +50,18 @@ function passwordVerdict(t: TFunction, tries: Tries): Verdict {
     : refusal(t('approval.confirmAgain'));
 }
 
-export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, offline: boolean): Verdict {
+interface Circumstances {
+  tries: Tries;
+  offline: boolean;
+  /** A restored server takes no approval until it has the account password. */
+  needsPassword: boolean;
+}
+
+export function verdictOn(
+  t: TFunction,
+  state: Outcome | Doubt,
+  { tries, offline, needsPassword }: Circumstances,
+): Verdict {
   switch (state.kind) {
     case 'sending':
       return doubt(t, t('approval.why.sending'));
@@ -75,6 +91,13 @@ export function verdictOn(t: TFunction, state: Outcome | Doubt, tries: Tries, of
       return passwordVerdict(t, tries);
     case 'failed': {
       const { failure = 'failure.unreachable' } = state;
+      if (needsPassword)
+        return notApprovedVerdict(
+          t,
+          t('restored.failure'),
+          t('approval.why.restored', { action: t('restored.enterPassword') }),
+        );
+      if (failure === 'restored.failure') return refusal(t('approval.confirmAgain'));
       if (failure === 'approval.busy') return refusal(t('approval.confirmAgain'), t('approval.why.busy'));
       return refusal(t('approval.confirmAgain'), t(failure === 'failure.unreachable' ? 'approval.why.lost' : failure));
     }
