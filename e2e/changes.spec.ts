@@ -42,6 +42,7 @@ test('Change Detail says what changes, and marks the exact fields in two columns
   await expect(page.getByTestId('impact')).toContainText(
     /Day off lost on Thu 11.*Report 1 h 30 min earlier on Wed 10.*Shorter rest before Wed 10:\s+18 h 30 min → 17 h.*Flight time 3:10 → 6:20/s,
   );
+  await expect(page.getByTestId('lead').getByText('Thu 11:', { exact: true })).toHaveCSS('white-space', 'nowrap');
   await expect(page.getByTestId('standing')).toHaveText('Pending·answer in 29 h');
   await expect(page.getByText('Answer by Tue 9 Feb, 18:00 JST')).toBeVisible();
   await expect(page.getByTestId('reason')).toHaveText('13:00 JST Snow at CTS · Sato · Crew Scheduling');
@@ -211,19 +212,21 @@ test('each changed day has two bars on one axis, in the chosen zone and in words
   await expect(glance.getByTestId('axis')).toHaveText('UTC20−101061116');
 });
 
+const TWENTY_DAYS = flyingMonth('2027-02', '07:00').slice(8);
+
+const topOf = async (page: Page, testId: string) => (await page.getByTestId(testId).boundingBox()).y;
+const distanceTo = async (page: Page, day: number) =>
+  (await topOf(page, `compare-${feb(day)}`)) - (await topOf(page, 'comparison'));
+
+async function expectAtTop(page: Page, day: number) {
+  await expect(page.getByText(`Difference ${day - 8} of 20`)).toBeVisible();
+  await expect.poll(async () => Math.abs(await distanceTo(page, day))).toBeLessThan(4);
+}
+
 test.describe('a change of twenty days', () => {
   test.beforeEach(async ({ launch, desk }) => {
-    await launch(`/changes/${(await desk.send(flyingMonth('2027-02', '07:00').slice(8))).changeId}`);
+    await launch(`/changes/${(await desk.send(TWENTY_DAYS)).changeId}`);
   });
-
-  const topOf = async (page: Page, testId: string) => (await page.getByTestId(testId).boundingBox()).y;
-  const distanceTo = async (page: Page, day: number) =>
-    (await topOf(page, `compare-${feb(day)}`)) - (await topOf(page, 'comparison'));
-
-  async function expectAtTop(page: Page, day: number) {
-    await expect(page.getByText(`Difference ${day - 8} of 20`)).toBeVisible();
-    await expect.poll(async () => Math.abs(await distanceTo(page, day))).toBeLessThan(4);
-  }
 
   test('shows its first difference, and steps to the first day and the second under an expanded summary', async ({
     page,
@@ -268,6 +271,47 @@ test.describe('a change of twenty days', () => {
     await button(page, 'Previous difference').click();
     await expectAtTop(page, 18);
   });
+});
+
+test('on a small phone, the month map lands on its day past others that were never drawn', async ({
+  page,
+  launch,
+  desk,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launch(`/changes/${(await desk.send(TWENTY_DAYS)).changeId}`);
+  for (const day of [13, 24, 16]) {
+    await button(page, 'Month map').click();
+    await page.getByTestId(`map-${feb(day)}`).click();
+    // The days around it are measured only after the jump.
+    await page.waitForTimeout(500);
+    await expectAtTop(page, day);
+  }
+});
+
+test('of several tight limits on hours, the tightest shows and leaves the columns in view', async ({
+  page,
+  launch,
+  desk,
+  server,
+}) => {
+  await ok(
+    server.office.put('/hour-limits', [
+      { measure: 'FLIGHT', days: 1, maxMin: 200 },
+      { measure: 'DUTY', days: 1, maxMin: 6 * 60 },
+      { measure: 'FLIGHT', days: 28, maxMin: 33 * 60 },
+      { measure: 'FLIGHT', months: 3, maxMin: 31 * 60 },
+      { measure: 'FLIGHT', months: 1, maxMin: 30 * 60 },
+      { measure: 'FLIGHT', months: 12, maxMin: 34 * 60 },
+    ]),
+  );
+  await launch(`/changes/${(await desk.send([flyingDay(feb(20))])).changeId}`);
+  const summary = page.getByTestId('impact');
+  await expect(summary).toContainText("Flight time in Feb 2027: 28:20 → 31:30, over your company's maximum of 30:00");
+  await expect(page.getByTestId('after-value').first()).toBeInViewport({ ratio: 1 });
+  await summary.getByRole('button').click();
+  await expect(summary.getByText("your company's maximum")).toHaveCount(6);
+  await expect(summary).toContainText('Flight time on 20 Feb: 0:00 → 3:10');
 });
 
 test('a change whose days are over sorts under a live one, until staff record it', async ({

@@ -145,7 +145,7 @@ test.describe('flight status', () => {
       await page.reload();
       await expect(page.getByTestId('flight-status')).toContainText('Diverted to PVG (Shanghai)');
       await expect(page.getByTestId('arrival')).toHaveAccessibleName(/11:35.*Diverted/);
-      await expect(page.getByTestId('live-arrival')).toContainText(/12:00.*at PVG \(Shanghai\)$/);
+      await expect(page.getByTestId('live-arrival')).toContainText(/12:00.*at PVG \(Shanghai\)$/s);
     });
   });
 });

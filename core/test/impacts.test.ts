@@ -231,7 +231,12 @@ describe('rest', () => {
       [early, late],
     ]) {
       const { impacts } = reviewChange(own, roster, [other], context);
-      expect(impacts.filter(({ needsOthers }) => needsOthers)).toMatchObject([{ kind: 'rest', after: 6 * 60 + 45 }]);
+      expect(impacts.filter(({ needsOthers }) => needsOthers)).toMatchObject([
+        { kind: 'rest', after: 6 * 60 + 45, hasOneOther: true },
+      ]);
     }
+    const third = change([], [duty(20, [A, B])]);
+    const { impacts } = reviewChange(late, roster, [early, third], context);
+    expect(impacts.filter(({ needsOthers }) => needsOthers)).toMatchObject([{ hasOneOther: false }]);
   });
 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { headlinesFor, leadOf, nextCallWith, summarize } from '../src';
+import { headlinesFor, leadOf, limitLevel, nextCallWith, summarize } from '../src';
 import { A, B, at, change, context, duty, epoch, feb, impactsOf, kindsOf, off, standby } from './builders';
 
 const NOW = epoch(1, '00:00');
@@ -81,6 +81,28 @@ test("a month's small shifts share a line, and hide neither the trip, the days o
   expect(lost.flatMap(({ dates }) => dates)).toEqual([feb(12), feb(13), feb(14)]);
   expect(kindsOf(neverFolded.flat())).toEqual(expect.arrayContaining(['dutyAdded', 'dayOffLost', 'passportNeeded']));
   expect(lines.filter(Array.isArray)).toMatchObject([shifted.map((day) => ({ dates: [feb(day)], minutes: -5 }))]);
+});
+
+test('only the tightest window of hours never folds, alone and with other changes, and others that are over get room first', () => {
+  const hours = (after: number, maxMin: number, needsOthers = false): any => ({
+    kind: 'hours',
+    after,
+    limit: { maxMin },
+    level: limitLevel(after, maxMin),
+    needsOthers,
+    dates: [],
+    fromMs: NOW,
+    untilMs: Infinity,
+  });
+  const near = hours(950, 1000);
+  const over = hours(510, 500);
+  const furthestOver = hours(105, 100);
+  const together = hours(120, 100, true);
+  const impacts = [...impactsOf([usual(10)], [duty(10, [A])]), near, over, furthestOver, together];
+  const { neverFolded, foldable } = summarize(impacts, NOW);
+  expect(neverFolded).toEqual([furthestOver, together]);
+  expect(foldable[0]).toBe(over);
+  expect(foldable).toContain(near);
 });
 
 test('the approval sheet gives the true next report, which the change may leave as it is', () => {

@@ -17,7 +17,7 @@ const london = () => [
 
 const LONDON_STAY = 'You stay in London from Fri 12 to Sun 14 (local dates)';
 
-export interface SummaryCase {
+interface SummaryCase {
   name: string;
   before: DayInput[];
   after: DayInput[];
@@ -36,7 +36,7 @@ export interface SummaryCase {
   afterColumn?: Record<number, string>;
 }
 
-export const DIVERSION: SummaryCase = {
+const DIVERSION: SummaryCase = {
   name: 'a diversion while the third leg is under way',
   now: [10, '14:00'],
   before: [

@@ -15,6 +15,7 @@ import {
   minutesBetween,
   monthOf,
   readClock,
+  travels,
   type ChangeContent,
   type Impact,
   type Job,
@@ -43,7 +44,7 @@ export interface Reader {
 }
 
 /** Its parts in order. Every second one is to be taken in first. */
-export type Sentence = string[];
+type Sentence = string[];
 
 /** A day of the month alone would be ambiguous in a change that crosses a month's end. */
 export const dateNamer =
@@ -195,16 +196,24 @@ function jobListText(t: TFunction, { kind, jobs, dates }: Extract<Impact, { jobs
   const days = listOf(t, [...new Set(jobs.map((job) => readClock(jobStart(job), mode).date))].map(nameDate));
   const isWayHome = (job: Job) => job.deadhead && inSameCity(job.arrAirport, context.baseOn(dates[0] ?? ''), context);
   const losesWayHome = kind === 'jobsRemoved' && jobs.every(isWayHome);
-  const named = jobs.map((job) => `${losesWayHome ? jobName(job) : workName(t, job)} ${routeLabel(job)}`);
+  const named = jobs.map((job) =>
+    t(travels(job) ? 'impact.leg' : 'impact.groundJob', {
+      name: losesWayHome ? jobName(job) : workName(t, job),
+      route: routeLabel(job),
+    }),
+  );
   return say(t, losesWayHome ? 'deadheadHomeRemoved' : kind, { days, jobs: listOf(t, named) });
 }
 
 function hoursText(t: TFunction, impact: Extract<Impact, { kind: 'hours' }>): string {
   const { limit, range, level, isWhole, fromMs } = impact;
-  const text = say(t, level === 'over' ? 'hoursOver' : 'hoursNear', {
-    measure: t(`hours.measure.${limit.measure}`),
+  const period = t(`impact.period.${limit.days === 1 ? 'day' : limit.months === 1 ? 'month' : 'window'}`, {
     window: windowLabel(t, limit),
     end: windowEnd(t, limit, range, jstDate(fromMs)),
+  });
+  const text = say(t, level === 'over' ? 'hoursOver' : 'hoursNear', {
+    measure: t(`hours.measure.${limit.measure}`),
+    period,
     before: hoursAndMinutes(impact.before),
     after: hoursAndMinutes(impact.after),
     maximum: hoursAndMinutes(limit.maxMin),
@@ -307,8 +316,7 @@ export function sentenceFor(t: TFunction, line: SummaryLine | undefined, reader:
   if (!line) return [t('impact.none')];
   const text = Array.isArray(line)
     ? smallShiftsText(t, line, reader)
-    : impactText(t, line, reader) +
-      (line.needsOthers ? t(line.kind === 'hours' ? 'impact.ifAll' : 'impact.ifBoth') : '');
+    : impactText(t, line, reader) + (line.needsOthers ? t(line.hasOneOther ? 'impact.ifBoth' : 'impact.ifAll') : '');
   return text.split('*').map((part) => part.replaceAll('\0', '*'));
 }
 

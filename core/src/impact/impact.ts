@@ -7,7 +7,7 @@ import type { Sides } from '../pairing';
 import type { Stay } from '../whereabouts';
 
 /** When a difference bears on the person. */
-export interface Timing {
+interface Timing {
   /** The roster's dates that it concerns. A sentence about one date names the first. */
   dates: string[];
   fromMs: number;
@@ -20,7 +20,7 @@ export interface NumberedDuty {
   ordinal?: number;
 }
 
-export interface Shift extends Sides<Step>, NumberedDuty {
+interface Shift extends Sides<Step>, NumberedDuty {
   kind: 'shift';
   edge: 'start' | 'end';
   /** Negative for earlier. */
@@ -29,7 +29,7 @@ export interface Shift extends Sides<Step>, NumberedDuty {
   advancesDate: boolean;
 }
 
-export type Difference =
+type Difference =
   | ({ kind: 'callOut'; calls: Step[]; standby: Duty } & NumberedDuty)
   | Shift
   | ({ kind: 'newCall' | 'pickupRemoved' | 'reportRemoved' | 'intoDayOff'; step: Step } & NumberedDuty)
@@ -53,6 +53,8 @@ export type Impact = Difference &
   Timing & {
     /** It holds only if the person's other pending changes are approved too. */
     needsOthers?: boolean;
+    /** There is just one of those, so a sentence may say "both". */
+    hasOneOther?: boolean;
   };
 
 /** A time that moves by less than this is a small shift. */

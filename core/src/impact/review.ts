@@ -75,7 +75,9 @@ function stayAndRestImpacts(
   const together = impactsIn(whereaboutsAround(change, withChanges(roster, neighbours), context));
   return [
     ...alone,
-    ...together.filter((impact) => !known.has(keyOf(impact))).map((impact) => ({ ...impact, needsOthers: true })),
+    ...together
+      .filter((impact) => !known.has(keyOf(impact)))
+      .map((impact) => ({ ...impact, needsOthers: true, hasOneOther: others.length === 1 })),
   ];
 }
 

@@ -2,6 +2,7 @@
 import { DAY_MS, inRange, jstDate } from '../dates';
 import { callsOf } from '../duty';
 import { travels } from '../jobs';
+import { leastBy } from '../lists';
 import { SMALL_SHIFT_MIN, type Impact } from './impact';
 
 const WEIGHTIEST_FIRST = [
@@ -127,6 +128,14 @@ export interface Summary {
   foldable: SummaryLine[];
 }
 
+/** The window of hours that is nearest its maximum or furthest over, with this change alone and with all pending ones. */
+function tightestHours(impacts: Impact[]): Impact[] {
+  const hours = impacts.filter((impact) => impact.kind === 'hours');
+  return [hours.filter(({ needsOthers }) => !needsOthers), hours].flatMap(
+    (windows) => leastBy(windows, ({ limit, after }) => limit.maxMin / after) ?? [],
+  );
+}
+
 export function summarize(impacts: Impact[], now: number): Summary {
   const lead = leadOf(impacts, now);
   const others = inOrder(impacts, now).filter((impact) => impact !== lead);
@@ -138,9 +147,15 @@ export function summarize(impacts: Impact[], now: number): Summary {
   const downTo = (weight: Weight) => heads.filter((impact) => rankOf(impact) <= WEIGHTIEST_FIRST.indexOf(weight));
   const neverFolded = new Set([
     ...downTo('passport').filter((impact) => isFirstOfWeight(impact) || DATE_LIST_KINDS.includes(impact.kind)),
-    ...heads.filter(({ kind, needsOthers }) => kind === 'hours' || needsOthers),
+    ...heads.filter(({ kind, needsOthers }) => needsOthers && kind !== 'hours'),
+    ...tightestHours(heads),
   ]);
-  const byNeed = new Set([...downTo('slightlyEarlierStart'), ...downTo('rest').filter(isFirstOfWeight), ...heads]);
+  const byNeed = new Set([
+    ...downTo('slightlyEarlierStart'),
+    ...heads.filter((impact) => weightOf(impact) === 'overHours'),
+    ...downTo('rest').filter(isFirstOfWeight),
+    ...heads,
+  ]);
   const foldable = [...byNeed].filter((impact) => !neverFolded.has(impact));
 
   const sharedLine = [...small].sort((a, b) => a.fromMs - b.fromMs);

@@ -1,5 +1,6 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
+import { Unbroken } from '@/components/changes/Unbroken';
 import { useReview } from '@/components/changes/useChange';
 import { Sheet, Spotlight, Text } from '@/components/ui';
 import { rangeLabel } from '@/lib/format';
@@ -18,7 +19,7 @@ function WhatIsApproved({ change }: { change: ScheduleChange }) {
   return (
     <Spotlight>
       <Text kind="subheading" tone="accent">
-        {plainSentence(t, summary.lead, reader)}
+        <Unbroken text={plainSentence(t, summary.lead, reader)} />
       </Text>
       <NextCallLines change={change} />
     </Spotlight>

@@ -1,6 +1,7 @@
 import { readClock, type ScheduleChange, type Upcoming, type ZoneMode } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { Unbroken } from '@/components/changes/Unbroken';
 import { Text } from '@/components/ui';
 import { useNextCall } from '@/hooks/useOutlook';
 import { joinFacts } from '@/lib/format';
@@ -33,8 +34,14 @@ export function NextCallLines({ change }: { change: ScheduleChange }) {
   const withOthers = callText(t, next.withOthers, mode, now);
   return (
     <>
-      <Text testID="next-call">{alone}</Text>
-      {withOthers !== alone && <Text tone="warning">{t('approval.withOthers', { next: withOthers })}</Text>}
+      <Text testID="next-call">
+        <Unbroken text={alone} />
+      </Text>
+      {withOthers !== alone && (
+        <Text tone="warning">
+          <Unbroken text={t('approval.withOthers', { next: withOthers })} />
+        </Text>
+      )}
     </>
   );
 }

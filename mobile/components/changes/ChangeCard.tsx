@@ -11,6 +11,7 @@ import { PINNED_TEXT_SCALE, space } from '@/theme';
 import { ChangeStanding } from './ChangeStanding';
 import { ReasonLine } from './ReasonLine';
 import { isVoid } from './standing';
+import { Unbroken } from './Unbroken';
 import { useReview } from './useChange';
 import { useIsUnread } from './useSeen';
 import { useSinceRead } from './useSinceRead';
@@ -49,13 +50,17 @@ function Contents({ change, isFirst }: Props) {
       <ChangeStanding change={change} />
       {!isVoid(change) && (
         <Text kind={isFirst ? 'heading' : 'strong'} tone={isFirst ? 'accent' : 'plain'}>
-          {headline}
+          <Unbroken text={headline} />
         </Text>
       )}
-      {news && news !== headline ? <Text>{t('since.inList', { headline: news })}</Text> : null}
+      {news && news !== headline ? (
+        <Text>
+          <Unbroken text={t('since.inList', { headline: news })} />
+        </Text>
+      ) : null}
       {isWithdrawn(change) && !news && (
         <Text kind="small" tone="muted">
-          {t('changes.hadAsked', { headline })}
+          <Unbroken text={t('changes.hadAsked', { headline })} />
         </Text>
       )}
       <ReasonLine item={change.reasons.at(-1) ?? change} desk={change.desk} isQuiet />

@@ -10,6 +10,7 @@ import { ChangeStanding } from './ChangeStanding';
 import { ImpactLine } from './ImpactLine';
 import { isVoid, standingOf } from './standing';
 import { TitleRow } from './TitleRow';
+import { Unbroken } from './Unbroken';
 import { useFold } from './useFold';
 
 const styles = StyleSheet.create({ lines: { gap: space.xs, marginTop: space.xs } });
@@ -40,15 +41,19 @@ export function ChangeSpotlight({ change, summary, reader, nextCall, shown }: Pr
         <>
           <ChangeStanding change={change} />
           <Text testID="lead" kind="heading" tone="accent">
-            {lead}
+            <Unbroken text={lead} />
           </Text>
         </>
       )}
       {standing !== 'pending' && standing !== 'approved' && <Text>{t(`changes.hint.${standing}`)}</Text>}
-      {nextCall ? <Text>{nextCall}</Text> : null}
+      {nextCall ? (
+        <Text>
+          <Unbroken text={nextCall} />
+        </Text>
+      ) : null}
       {standing === 'pending' && change.respondBy ? (
         <Text kind="small" tone="muted">
-          {t('changes.answerBy', { time: deadlineText(change.respondBy) })}
+          <Unbroken text={t('changes.answerBy', { time: deadlineText(change.respondBy) })} />
         </Text>
       ) : null}
       {(summary.lines.length > 0 || isVoid(change)) && (
@@ -60,7 +65,7 @@ export function ChangeSpotlight({ change, summary, reader, nextCall, shown }: Pr
           </TitleRow>
           {isVoid(change) && (
             <Text testID="lead" kind="small" tone="muted" style={standing === 'withdrawn' && marks.before}>
-              {lead}
+              <Unbroken text={lead} />
             </Text>
           )}
           {(fold?.isOpen ? summary.lines : shown).map((line, index) => (

@@ -3,6 +3,7 @@ import {
   SIDES,
   onBothSides,
   staysDiffer,
+  stepOf,
   type DateComparison,
   type DutyComparison,
   type RosterContext,
@@ -22,7 +23,7 @@ import { stayLabel } from '@/lib/placeText';
 import { space, textScale } from '@/theme';
 import { Cell, CellText, Pair, marks, toneOf, verdictOf } from './cells';
 import type { DateRow } from './dateRows';
-import { FIELD_TEXT, type TextField } from './fieldText';
+import { FIELD_TEXT, isForeignClock, type TextField } from './fieldText';
 
 export interface DateProps {
   day: DateComparison;
@@ -33,13 +34,14 @@ export interface DateProps {
 type RowProps<Kind> = DateProps & { row: Extract<DateRow, { kind: Kind }> };
 
 /** With less room than this beside the code, at the usual text size, the calls move below it. */
-const CALL_WIDTH = 64;
+const CALL_WIDTHS = { bare: 64, withZone: 104 };
 
 const styles = StyleSheet.create({
   // The code's own target pads the cell.
   head: { paddingVertical: 0 },
   columns: { columnGap: space.xs + space.hair, marginHorizontal: -space.hair },
-  lines: { flexGrow: 1, flexShrink: 1, flexBasis: CALL_WIDTH * textScale, paddingVertical: space.xs },
+  lines: { flexGrow: 1, flexShrink: 1, flexBasis: CALL_WIDTHS.bare * textScale, paddingVertical: space.xs },
+  linesWithZone: { flexBasis: CALL_WIDTHS.withZone * textScale },
 });
 
 const fieldLines = (t: TFunction, duty: DutyComparison, side: Side, fields: TextField[], mode: ZoneMode) =>
@@ -98,6 +100,8 @@ function HeadCell({ row: { duty, fields, differs }, side, ...props }: RowProps<'
     );
   }
   const idle = idleText(t, props, side);
+  const call = stepOf(day, 'pickup') ?? stepOf(day, 'report');
+  const namesZone = fields.length > 0 && call && isForeignClock(call, props.mode);
   const hasMoved = (duty.movedFrom ?? duty.movedTo) && !(duty.before && duty.after);
   const verdict = hasMoved
     ? 'moved'
@@ -113,7 +117,7 @@ function HeadCell({ row: { duty, fields, differs }, side, ...props }: RowProps<'
           code={day.dutyCode}
           textStyle={duty.fields.includes('dutyCode') && verdict !== 'added' ? marks[side] : undefined}
         />
-        <View style={styles.lines}>
+        <View style={[styles.lines, namesZone && styles.linesWithZone]}>
           {fieldLines(t, duty, side, fields, props.mode)}
           {idle && <CellText side={side} {...idle} />}
         </View>

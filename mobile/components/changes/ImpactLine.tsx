@@ -5,6 +5,7 @@ import type { IconName } from '@/components/icons/meanings';
 import { Icon, Text } from '@/components/ui';
 import { sentenceFor, type Reader } from '@/lib/impactText';
 import { size, space, textScale, typeScale, type ToneName } from '@/theme';
+import { Unbroken } from './Unbroken';
 
 const LOOKS: Record<Weight, [IconName, ToneName]> = {
   callOut: ['flight', 'danger'],
@@ -43,10 +44,10 @@ export function ImpactLine({ line, reader }: { line: SummaryLine; reader: Reader
         {sentenceFor(t, line, reader).map((part, place) =>
           place % 2 ? (
             <Text key={place} kind="smallStrong">
-              {part}
+              <Unbroken text={part} />
             </Text>
           ) : (
-            part
+            <Unbroken key={place} text={part} />
           ),
         )}
       </Text>

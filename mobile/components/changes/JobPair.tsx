@@ -18,6 +18,7 @@ import { FlightLink } from '@/components/schedule/FlightLink';
 import { Text, layout } from '@/components/ui';
 import { fullDate, markedTime, offsetLabel, zonesOfJob } from '@/lib/format';
 import { asSentences, spokenJob } from '@/lib/speech';
+import { unbroken } from '@/lib/unbroken';
 import { space, textScale } from '@/theme';
 import { Cell, Pair, Value, marks, toneOf } from './cells';
 import { isForeignClock } from './fieldText';
@@ -55,7 +56,7 @@ type StandingField = 'jobCode' | 'flightNo' | 'depAirport' | 'arrAirport' | 'sta
 function extraLines(t: TFunction, job: Job, side: Side, differing: JobField[]): string[] {
   const isSame = (field: JobField) => !differing.includes(field);
   const lines: Partial<Record<JobField, string | false>> = {
-    aircraftType: t('compare.aircraft', { value: job.aircraftType ?? t('compare.none') }),
+    aircraftType: t('flight.aircraft', { value: job.aircraftType ?? t('compare.none') }),
     deadhead: t(job.deadhead ? 'duty.deadhead' : 'compare.operating'),
     place: job.place ?? t('compare.noVenue'),
     flightId: isSame('flightNo') && t(`compare.flightDetails.${side}`),
@@ -87,7 +88,7 @@ function JobSide({ changeId, row, duty, side, date, mode }: SideProps) {
       {text}
     </Value>
   );
-  const time = (moment: Moment) => markedTime(moment, mode, item.date).replace(' ', '\u00a0');
+  const time = (moment: Moment) => unbroken(markedTime(moment, mode, item.date));
   const isElsewhere = item.day !== duty[side];
   const otherPlace = item.date === date ? t('compare.otherDuty') : fullDate(t, item.date);
   const verdict = isElsewhere
@@ -135,7 +136,7 @@ function JobSide({ changeId, row, duty, side, date, mode }: SideProps) {
           </Text>
           {[jobStart(job), jobEnd(job)].some((moment) => isForeignClock(moment, mode)) && (
             <Text kind="tiny" tone="muted">
-              {zonesOfJob(t, job)}
+              {unbroken(zonesOfJob(t, job))}
             </Text>
           )}
           {job.place !== null && !differs('place') && (

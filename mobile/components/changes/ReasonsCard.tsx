@@ -7,6 +7,7 @@ import type { FirstScreen } from './firstScreen';
 import { ImpactLine } from './ImpactLine';
 import { ReasonLine } from './ReasonLine';
 import { TitleRow } from './TitleRow';
+import { Unbroken } from './Unbroken';
 import { useFold } from './useFold';
 import type { SinceRead } from './useSinceRead';
 import { useStampText } from './useStampText';
@@ -44,7 +45,9 @@ export function ReasonsCard({ change: { reasons, desk }, since, shown }: Props) 
       </TitleRow>
       {since && (
         <>
-          <Text kind="strong">{since.headline}</Text>
+          <Text kind="strong">
+            <Unbroken text={since.headline} />
+          </Text>
           {listed.sinceLines.map((line, index) => (
             <ImpactLine key={index} line={line} reader={since.reader} />
           ))}

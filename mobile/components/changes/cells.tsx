@@ -4,6 +4,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui';
+import { unbroken } from '@/lib/unbroken';
 import { corner, space, themedStyles, useTints, type ToneName } from '@/theme';
 
 export type Verdict = JobRow['kind'];
@@ -99,7 +100,7 @@ export function CellText({ side, differs, text }: { side: Side; differs: boolean
       accessibilityLabel={`${t(`compare.${side}`)}: ${text}`}
     >
       <Value side={side} differs={differs}>
-        {text}
+        {unbroken(text)}
       </Value>
     </Text>
   );

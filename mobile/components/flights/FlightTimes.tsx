@@ -57,6 +57,9 @@ function End({ testID, end, label, place, moment, date, tone, voidedBy, remark }
   const twoColumns = useFitsTwo('title');
   const timeKind = useFitsTwo('hero') || !twoColumns ? 'hero' : 'title';
   const aligned = twoColumns && end === 'arrival' && styles.toRight;
+  const day = fullDate(t, readClock(moment, mode).date);
+  // Half a card is too narrow for a date beside "local time".
+  const dayAndZone = mode === 'LCL' ? `${day}\n${t('time.local')}` : joinFacts([day, mode]);
   const spoken = asSentences(t, [label, place, spokenTime(t, moment, mode, date), remark, voidedBy]);
   return (
     <View accessible role="group" testID={testID} aria-label={spoken} style={twoColumns && styles[end]}>
@@ -78,7 +81,7 @@ function End({ testID, end, label, place, moment, date, tone, voidedBy, remark }
         <ClockTime moment={moment} mode={mode} date={date} />
       </Text>
       <Text kind="small" tone="muted" style={aligned}>
-        {joinFacts([fullDate(t, readClock(moment, mode).date), mode === 'LCL' ? t('time.local') : mode])}
+        {dayAndZone}
       </Text>
       {remark ? (
         <Text kind="smallStrong" tone={tone} style={aligned}>

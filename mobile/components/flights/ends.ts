@@ -2,6 +2,7 @@
 import { jobEnd, jobStart, readClock, type Flight, type Job, type Moment, type ZoneMode } from '@crewsched/core';
 import type { TFunction } from 'i18next';
 import { timePhrase } from '@/lib/stepText';
+import { unbroken } from '@/lib/unbroken';
 
 export const END_NAMES = ['departure', 'arrival'] as const;
 
@@ -21,9 +22,6 @@ export const haveSameEnds = (a: Ends, b: Ends) =>
 export function endsLabel(t: TFunction, { departure, arrival }: Ends, mode: ZoneMode, onScreen: Ends): string {
   const zone = mode === 'LCL' ? t('time.local') : mode;
   const label = (end: Moment, after: Moment) =>
-    `${end.airport}\u00a0${timePhrase(t, end, { mode, date: readClock(after, mode).date }, zone)}`.replace(
-      ` ${zone}`,
-      `\u00a0${zone}`,
-    );
+    `${end.airport}\u00a0${unbroken(timePhrase(t, end, { mode, date: readClock(after, mode).date }, zone))}`;
   return `${label(departure, onScreen.departure)} → ${label(arrival, departure)}`;
 }
