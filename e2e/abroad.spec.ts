@@ -37,7 +37,7 @@ test.describe('on Thursday at 07:00 in New York', () => {
     await expect(cell(page, 5)).toHaveText('5Pick-up 10:40');
     await expect(cell(page, 6)).toHaveText('6INT home 17:05');
     await cell(page, 5).click();
-    await expect(page.getByRole('dialog')).toContainText(/Midtown Crew Hotel.*CS005/);
+    await expect(page.getByRole('dialog')).toContainText(/Midtown Crew Hotel.*CS005/s);
   });
 
   test('a pending change marks the stay, and the local date on which its duty begins', async ({ page, desk }) => {
@@ -115,7 +115,7 @@ test('just after midnight in Sydney, Sunday gives the report of the duty under S
   await button(page, 'Today').click();
   await expect(row(page, 14)).toContainText('Starts today, Sun 15, in SydneyReport 00:30 +1');
   await expect(row(page, 14)).toBeInViewport({ ratio: 1 });
-  await expect(row(page, 15)).toContainText(/Today.*Report 00:30 \(duty of Sat 14\)/);
+  await expect(row(page, 15)).toContainText(/Today.*Report 00:30\s\(duty of Sat 14\)/);
   await button(page, 'Calendar').click();
   await expect(cell(page, 15)).toHaveText('15Report 00:30 home 11:10');
   await expect(cell(page, 15)).toHaveAccessibleName(/Today/);

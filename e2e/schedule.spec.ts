@@ -4,11 +4,13 @@ import {
   NOW,
   button,
   dayOff,
+  doubleTextSize,
   expect,
   february,
   flightDetails,
   flyingDay,
   fontsLoaded,
+  jst,
   leg,
   losAngelesTrip,
   mixedDays,
@@ -218,7 +220,7 @@ test('the next report counts down, follows the duty, and leads with a pending ti
   await returnAfter(page, server, 240);
   await desk.send([flyingDay('2027-02-10', '08:30')]);
   await expect(next).toHaveText(
-    /^Next report · in 15 h 45 min07:30tomorrow, Wed 10 Feb, JST.*Approved: report Wed 10 Feb, 09:00 JST at HNDWaiting for your approval$/,
+    /^Waiting for your approvalNext report · in 15 h 45 min07:30tomorrow, Wed 10 Feb, JST.*Approved: report Wed 10 Feb, 09:00 JST at HND$/,
   );
   await next.getByText('Waiting for your approval').click();
   await expect(page.getByTestId('lead')).toContainText('07:30');
@@ -306,6 +308,61 @@ for (const locale of ['en-US', 'ja-JP']) {
     });
   });
 }
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a time that staff ask for keeps its mark under the offline banner', async ({ page, launch, desk }) => {
+    await desk.send(february(), FEBRUARY);
+    await desk.send([flyingDay('2027-02-09', '08:30')]);
+    await launch();
+    await expect(day(page, '02-09')).toContainText('Change pending');
+
+    await page.route(/api\/sync/, (route) => route.abort());
+    await button(page, 'Refresh').click();
+    await expect(page.getByText(/^Offline/)).toBeInViewport();
+    const next = page.getByTestId('next-report');
+    await expect(next.getByText('07:30')).toBeInViewport({ ratio: 1 });
+    await expect(next.getByText('Waiting for your approval')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('a delay is not broken across lines', async ({ page, launch, desk, server }) => {
+    await desk.send(february(), FEBRUARY);
+    const status = { asOf: NOW, etdUtc: jst('2027-02-09', '11:30') };
+    await ok(server.office.put('/flights/CS053-20270209-HND/status', status));
+    await launch();
+    const delays = page.getByText('1 h 30 min late');
+    await expect(delays).toHaveCount(2);
+    for (const delay of await delays.all()) await expect(delay).toHaveCSS('height', '18px');
+  });
+
+  test('the top panel scrolls away, and leaves the calendar four weeks above the tabs', async ({
+    page,
+    launch,
+    desk,
+  }) => {
+    await desk.send(february(), FEBRUARY);
+    await launch();
+    await button(page, 'Calendar').click();
+    await expect(page.getByTestId('next-report')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('totals')).toBeVisible();
+    await page.getByTestId('cell-2027-02-01').evaluate((cell) => cell.scrollIntoView());
+    const fourthWeek = await page.getByTestId('cell-2027-02-22').boundingBox();
+    expect(fourthWeek.y + fourthWeek.height).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+  });
+
+  test('large text keeps the month beside its buttons at 360 px', async ({ page, launch, desk }) => {
+    await desk.send(february(), FEBRUARY);
+    await desk.send([flyingDay('2027-02-09', '08:30')]);
+    await page.setViewportSize({ width: 360, height: 640 });
+    await doubleTextSize(page);
+    await launch();
+    const topOf = async (testId) => (await page.getByTestId(testId).boundingBox()).y;
+    await expect(page.getByTestId('badge-header')).toBeVisible();
+    await fontsLoaded(page);
+    expect(await topOf('badge-header')).toBe(await topOf('month-in-view'));
+  });
+});
 
 test('"View schedule" goes to the date of its change every time', async ({ page, launch, desk }) => {
   await desk.send(mixedDays('2027-02-01', '2027-03-31'));

@@ -1,19 +1,21 @@
 import { addMonths } from '@crewsched/core';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, RefreshControl, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
-import { IconButton, Text, layout } from '@/components/ui';
+import { Text, layout } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useRoster } from '@/hooks/useRoster';
 import { useUnderTabBar } from '@/hooks/useUnderTabBar';
 import { useUpdatedLabel } from '@/hooks/useUpdatedLabel';
 import { joinFacts, longMonthName, shortDate } from '@/lib/format';
-import { vibrateFor } from '@/services/haptics';
 import { space } from '@/theme';
+import { MonthArrows } from './MonthArrows';
 import { MonthGrid } from './MonthGrid';
 import { MonthSummary } from './MonthSummary';
 import { useSwipe } from './useSwipe';
 
 const styles = StyleSheet.create({
+  above: { paddingTop: space.xs },
   grid: { marginBottom: space.sm },
   // The cell under a mouse follows it, and would otherwise be clicked when the drag ends.
   dragged: { pointerEvents: 'none' },
@@ -36,22 +38,21 @@ function PublishedAndUpdated() {
   );
 }
 
-export function MonthView({ month, onMonth }: { month: string; onMonth(month: string): void }) {
+interface Props {
+  month: string;
+  onMonth(month: string): void;
+  /** Stands above the month, and scrolls away with it. */
+  children: ReactNode;
+}
+
+export function MonthView({ month, onMonth, children }: Props) {
   const { t } = useTranslation();
-  function turn(step: number) {
-    vibrateFor('choice');
-    onMonth(addMonths(month, step));
-  }
+  const turn = (step: number) => onMonth(addMonths(month, step));
   const { panHandlers, offset, dragging } = useSwipe(turn);
   return (
     <ScrollView refreshControl={<RefreshControl {...usePullToRefresh()} />} {...useUnderTabBar()}>
-      <View style={[layout.row, layout.spread]}>
-        <IconButton bare icon="back" label={t('schedule.previousMonth')} onPress={() => turn(-1)} />
-        <Text kind="subheading" role="heading" aria-level={2} aria-live="polite">
-          {longMonthName(t, month)}
-        </Text>
-        <IconButton bare icon="forward" label={t('schedule.nextMonth')} onPress={() => turn(1)} />
-      </View>
+      <View style={styles.above}>{children}</View>
+      <MonthArrows name={longMonthName(t, month)} onTurn={turn} />
       <Animated.View
         testID="month-grid"
         style={[styles.grid, SWIPE_ON_WEB, dragging && styles.dragged, { transform: [{ translateX: offset }] }]}

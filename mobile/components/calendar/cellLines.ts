@@ -17,7 +17,7 @@ import { markedTime } from '@/lib/format';
 import type { DateView } from '@/lib/rosterViews';
 import { groupTones, type ToneName } from '@/theme';
 
-export interface CellLine {
+interface CellLine {
   text: string;
   isTime?: boolean;
 }

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { PanResponder, type PanResponderGestureState } from 'react-native';
 import { useMotion } from '@/hooks/useMotion';
+import { vibrateFor } from '@/services/haptics';
 
 const CLAIM_PX = 12;
 const TURN_PX = 48;
@@ -23,6 +24,7 @@ export function useSwipe(onTurn: (step: 1 | -1) => void) {
         onPanResponderTerminate: () => moveTo(0),
         onPanResponderRelease(_, { dx }) {
           if (Math.abs(dx) > TURN_PX) {
+            vibrateFor('choice');
             onTurn(dx < 0 ? 1 : -1);
             offset.setValue(-dx);
           }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { Text, layout } from '@/components/ui';
-import { windowEnd } from '@/lib/hourText';
+import { monthLabel, shortDate } from '@/lib/format';
 import { useToday } from '@/stores/clock';
 import { CELL_TEXT_SCALE, space, themedStyles } from '@/theme';
 import type { Bar, Plot } from './plots';
@@ -93,7 +93,7 @@ export function Bars({ plot: { bars, peak, maxMin, window }, present, picked, on
       <View style={[layout.row, layout.spread, styles.axis]}>
         {[bars[0], bars.at(-1)].map((bar, edge) => (
           <Text key={edge} kind="label" tone="muted" maxScale={CELL_TEXT_SCALE}>
-            {bar && isClearOfNow(edge) && windowEnd(t, window, bar, today)}
+            {bar && isClearOfNow(edge) && (window.days ? shortDate : monthLabel)(t, bar.to)}
           </Text>
         ))}
         {nowAt !== undefined && (

@@ -1,16 +1,17 @@
-import { isDate, monthOf, nearestIn, windowKey } from '@crewsched/core';
+import { addMonths, isDate, monthOf, nearestIn, windowKey } from '@crewsched/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MonthArrows } from '@/components/calendar/MonthArrows';
 import { selectSpan } from '@/components/schedule/rosterOutline';
 import { SyncBanners } from '@/components/schedule/SyncBanners';
 import { BackHeader, Page, PageScroll, Segmented } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { useRoster } from '@/hooks/useRoster';
+import { monthLabel } from '@/lib/format';
 import { windowLabel } from '@/lib/hourText';
 import { selectLimits, selectWindows } from '@/lib/hourViews';
 import { useToday } from '@/stores/clock';
-import { MonthArrows } from './MonthArrows';
 import type { HoursPlace } from './PeaksAhead';
 import { RollingHours } from './RollingHours';
 import { Statement } from './Statement';
@@ -30,11 +31,15 @@ export function HoursScreen() {
   const window = windows.get(place.windowKey ?? '') ?? usual;
   return (
     <Page>
-      <BackHeader title={t('hours.title')} parent={routes.schedule}>
-        <MonthArrows month={month} span={span} onMonth={(picked) => setPlace({ ...place, month: picked })} />
-      </BackHeader>
+      <BackHeader title={t('hours.title')} parent={routes.schedule} />
       <PageScroll>
         <SyncBanners />
+        <MonthArrows
+          name={monthLabel(t, month)}
+          isFirst={month === monthOf(span.from)}
+          isLast={month === monthOf(span.to)}
+          onTurn={(step) => setPlace({ ...place, month: addMonths(month, step) })}
+        />
         {window && (
           <>
             <Segmented

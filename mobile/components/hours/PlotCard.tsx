@@ -1,15 +1,13 @@
 import { hoursAndMinutes, isNearLimit, limitLevel, windowEndingOn } from '@crewsched/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { LIMIT_TONES, LimitTag } from '@/components/flights/LimitTag';
 import { Card, CardFooter, Text, layout } from '@/components/ui';
 import { windowEnd, windowLabel, windowSpan } from '@/lib/hourText';
 import { useToday } from '@/stores/clock';
 import { Bars } from './Bars';
 import type { Bar, Plot } from './plots';
-
-const styles = StyleSheet.create({ figure: { alignItems: 'baseline' } });
 
 export function PlotCard({ plot }: { plot: Plot }) {
   const { t } = useTranslation();
@@ -33,7 +31,7 @@ export function PlotCard({ plot }: { plot: Plot }) {
         </Text>
         <LimitTag planned={peak.minutes} maximum={maxMin} />
       </View>
-      <View accessible testID="peak" style={[layout.wrap, styles.figure]}>
+      <View accessible testID="peak" style={[layout.wrap, layout.baseline]}>
         {!peak.isWhole && <Text kind="small">{t('hours.atLeast')}</Text>}
         <Text kind="hero" tone={toneOf(peak)}>
           {hoursAndMinutes(peak.minutes)}

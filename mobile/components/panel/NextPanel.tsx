@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Banner, IconButton, Spotlight, Text, Touchable, layout } from '@/components/ui';
+import { Banner, Facts, IconButton, Spotlight, Text, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { useIsUnconfirmed } from '@/hooks/useIsUnconfirmed';
 import { useOutlook } from '@/hooks/useOutlook';
@@ -21,9 +21,8 @@ const styles = StyleSheet.create({
   panel: { padding: 0, gap: 0 },
   body: { paddingHorizontal: space.lg, paddingVertical: space.md, minHeight: size.target },
   heading: { paddingRight: size.icon + space.sm },
-  figure: { alignItems: 'baseline' },
   refresh: { position: 'absolute', top: 0, right: space.hair },
-  waiting: { paddingHorizontal: space.sm, paddingBottom: space.sm, marginTop: -space.xs },
+  waiting: { paddingHorizontal: space.sm, paddingTop: space.sm },
 });
 
 /** Nothing is drawn for a line that has no text. */
@@ -67,7 +66,7 @@ function NextStep({ upcoming, setting, instead }: StepProps) {
   return (
     <>
       <Heading text={heading} nowAbroad={nowAbroad} />
-      <View style={[layout.wrap, styles.figure]}>
+      <View style={[layout.wrap, layout.baseline]}>
         <Line kind="hero" tone={instead ? 'warning' : 'accent'} maxScale={1}>
           {time}
         </Line>
@@ -76,12 +75,10 @@ function NextStep({ upcoming, setting, instead }: StepProps) {
       <Line kind="smallStrong" tone="accent">
         {localTime}
       </Line>
-      <Line tone="muted">{detail}</Line>
+      <Facts facts={detail} kind="small" tone={instead ? 'warning' : 'muted'} maxScale={PINNED_TEXT_SCALE} />
       <Line>{instead}</Line>
-      {news.map(({ text, tone }) => (
-        <Line key={text} kind="smallStrong" tone={tone}>
-          {text}
-        </Line>
+      {news.map(({ facts, tone }, index) => (
+        <Facts key={index} facts={facts} kind="smallStrong" tone={tone} maxScale={PINNED_TEXT_SCALE} />
       ))}
       <Line kind="smallStrong">{news.findLast(({ stands }) => stands)?.stands}</Line>
     </>
@@ -113,17 +110,7 @@ export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {
   const nothingNext = proposed ? 'next.noneLeft' : outlook ? 'next.none' : failed ? 'next.unknown' : 'common.loading';
   return (
     <Spotlight testID="next-report" style={styles.panel}>
-      {upcoming ? (
-        <Touchable onPress={() => onOpenDate(upcoming.duty.day.date)} style={styles.body}>
-          <NextStep upcoming={upcoming} setting={setting} instead={instead} />
-        </Touchable>
-      ) : (
-        <View style={styles.body}>
-          <Heading text={t('next.report')} nowAbroad={nowAbroadText(t, setting)} />
-          <Line kind="heading">{t(nothingNext)}</Line>
-          <Line>{instead}</Line>
-        </View>
-      )}
+      {/* A small screen may cut off the panel's foot, and the time must never show without this. */}
       {proposed && (
         <View style={styles.waiting}>
           <Banner
@@ -134,15 +121,28 @@ export function NextPanel({ onOpenDate }: { onOpenDate(date: string): void }) {
           />
         </View>
       )}
-      <View style={styles.refresh}>
-        <IconButton
-          bare
-          icon="refresh"
-          tone="muted"
-          label={t('schedule.refresh')}
-          busy={refreshing || (!outlook && !failed)}
-          onPress={onRefresh}
-        />
+      <View>
+        {upcoming ? (
+          <Touchable onPress={() => onOpenDate(upcoming.duty.day.date)} style={styles.body}>
+            <NextStep upcoming={upcoming} setting={setting} instead={instead} />
+          </Touchable>
+        ) : (
+          <View style={styles.body}>
+            <Heading text={t('next.report')} nowAbroad={nowAbroadText(t, setting)} />
+            <Line kind="heading">{t(nothingNext)}</Line>
+            <Line>{instead}</Line>
+          </View>
+        )}
+        <View style={styles.refresh}>
+          <IconButton
+            bare
+            icon="refresh"
+            tone="muted"
+            label={t('schedule.refresh')}
+            busy={refreshing || (!outlook && !failed)}
+            onPress={onRefresh}
+          />
+        </View>
       </View>
     </Spotlight>
   );

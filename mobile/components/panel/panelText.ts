@@ -103,10 +103,9 @@ function newsLines(t: TFunction, { duty, step, live }: Upcoming, { now, mode, co
       const facts = isShown
         ? [t('news.scheduled', { time: timeText(step) }), latenessLabel(t, live)]
         : [job !== step.job && jobName(job), ...newsFacts(t, news, timeText, context).slice(0, 2)];
-      const text = joinFacts([...facts, ageLabel(t, news, now)]);
       return {
         tone: newsTone(news),
-        text,
+        facts: [...facts, ageLabel(t, news, now)],
         stands: whatStandsLabel(t, news, { day: duty.day, isPending }, now, timeText),
       };
     });
@@ -129,7 +128,7 @@ export function panelText(t: TFunction, upcoming: Upcoming, setting: Setting) {
     time,
     date: t('time.dateAndZone', { date, zone: mode === 'LCL' ? city : mode }),
     localTime: needsLocal ? t('next.localTime', { ...readOn(t, moment, 'LCL', setting), city }) : undefined,
-    detail: joinFacts([place, calls && t('next.then', { calls })]),
+    detail: [place, calls && t('next.then', { calls })],
     news: newsLines(t, upcoming, setting),
   };
 }

@@ -15,8 +15,12 @@ const FLAGS = [
   ['hasMemo', 'memo'],
 ] as const;
 
-// Wide enough for most dates, so that the codes stand in a column.
-const styles = StyleSheet.create({ date: { minWidth: size.control + space.sm } });
+const styles = StyleSheet.create({
+  // The icons stay beside the date when the remarks take a second line.
+  heading: { alignItems: 'flex-start' },
+  // Wide enough for most dates, so that the codes stand in a column.
+  date: { minWidth: size.control + space.sm, paddingVertical: space.xs },
+});
 
 interface Props {
   view: DateView;
@@ -31,6 +35,7 @@ interface Props {
 export function DateHeading({ view: { date, days, facts, holiday }, day, isToday, remark, spoken }: Props) {
   const { t } = useTranslation();
   const turn = day ? days.indexOf(day) : 0;
+  const flags = FLAGS.filter(([field]) => day?.[field]);
   const remarks = joinFacts([
     remark,
     days.length > 1 && t('duty.ofDate', { ordinal: turn + 1, value: days.length }),
@@ -38,7 +43,7 @@ export function DateHeading({ view: { date, days, facts, holiday }, day, isToday
     turn === 0 && holiday?.[languageOf(t)],
   ]);
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.heading]}>
       <View style={[layout.wrap, layout.tall, layout.fill]}>
         <Text
           kind="subheading"
@@ -58,7 +63,13 @@ export function DateHeading({ view: { date, days, facts, holiday }, day, isToday
           </Text>
         ) : null}
       </View>
-      {FLAGS.map(([field, name]) => day?.[field] && <Icon key={name} name={name} label={t(`duty.${name}`)} />)}
+      {flags.length > 0 && (
+        <View style={[layout.row, layout.tall]}>
+          {flags.map(([, name]) => (
+            <Icon key={name} name={name} label={t(`duty.${name}`)} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

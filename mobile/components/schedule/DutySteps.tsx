@@ -9,7 +9,7 @@ import { ClockTime } from './ClockTime';
 import { JobLine } from './JobLine';
 
 const useStyles = themedStyles((palette) => ({
-  line: { paddingBottom: space.sm, alignItems: 'baseline' },
+  line: { paddingBottom: space.sm },
   ruled: { paddingTop: space.sm, borderTopWidth: 1, borderColor: palette.line },
 }));
 
@@ -47,7 +47,7 @@ export function DutySteps({ day, context, afterwards }: Props) {
     const rule = index > 0 && !job !== !all[index - 1]?.[0]?.job && styles.ruled;
     if (job) return <JobLine key={index} job={job} day={day} context={context} style={rule} />;
     return (
-      <View key={index} style={[layout.wrap, layout.spread, styles.line, rule]}>
+      <View key={index} style={[layout.wrap, layout.spread, layout.baseline, styles.line, rule]}>
         {steps.map((step) => (
           <Text key={step.kind} kind={step.kind === 'release' && day.jobs.length > 0 ? 'subheading' : 'heading'}>
             <Text kind="small" tone="muted">{`${t(`duty.name.${step.kind as DayStepKind}`)} `}</Text>

@@ -1,8 +1,7 @@
 import type { Lodging } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
-import { Icon, Text, Touchable, layout } from '@/components/ui';
-import { joinFacts } from '@/lib/format';
+import { Facts, Icon, Text, Touchable, layout } from '@/components/ui';
 import { logError } from '@/lib/logError';
 import { dialLink } from '@/lib/phoneNumber';
 import { showToast } from '@/stores/toast';
@@ -10,7 +9,6 @@ import { showToast } from '@/stores/toast';
 export function Hotel({ lodging: { hotel, phone, address } }: { lodging: Lodging }) {
   const { t } = useTranslation();
   const link = phone && dialLink(phone);
-  const contact = joinFacts([phone, address]);
   const call = (url: string) =>
     Linking.openURL(url).catch((error: unknown) => {
       logError(error);
@@ -21,11 +19,7 @@ export function Hotel({ lodging: { hotel, phone, address } }: { lodging: Lodging
       <Icon name="rest" tone="plain" />
       <View style={layout.fill}>
         <Text selectable>{hotel}</Text>
-        {contact ? (
-          <Text selectable kind="small" tone="muted">
-            {contact}
-          </Text>
-        ) : null}
+        <Facts selectable facts={[phone, address]} kind="small" tone="muted" />
       </View>
       {link ? (
         <Touchable aria-label={t('stay.callHotel', { hotel })} onPress={() => void call(link)} style={layout.target}>

@@ -37,7 +37,6 @@ const useStyles = themedStyles((palette) => ({
   times: { marginRight: -size.target - space.xs, paddingTop: space.hair },
   rule: { flex: 1, height: 1, backgroundColor: palette.line },
   arrival: { marginLeft: 'auto' },
-  cancelled: { textDecorationLine: 'line-through' },
 }));
 
 /** A code beside a time reads as that airport's clock, so on any other clock the codes go with the names. */
@@ -51,7 +50,7 @@ function JobTime({ job, date, isEnd = false }: { job: Job; date: string; isEnd?:
   const mode = useZoneMode();
   const moment = isEnd ? jobEnd(job) : jobStart(job);
   const clock = isEnd && !goesElsewhere(job) ? null : (remoteZoneOf(job, mode) ?? moment.airport);
-  return <ClockTime moment={moment} mode={mode} date={date} clock={clock} />;
+  return <ClockTime moment={moment} mode={mode} date={date} clock={clock} isStruck={job.status?.cancelled} />;
 }
 
 interface Props {
@@ -66,7 +65,6 @@ export function JobLine({ job, day, context, style }: Props) {
   const styles = useStyles();
   const spokenMode = useDeferredValue(useZoneMode());
   const hasRoomForLength = useWindowDimensions().width >= ROOM_FOR_LENGTH * textScale;
-  const struck = job.status?.cancelled && styles.cancelled;
   return (
     <View style={[styles.job, style]}>
       <View style={styles.top}>
@@ -83,7 +81,7 @@ export function JobLine({ job, day, context, style }: Props) {
           </Text>
           {job.place !== null && <Text kind="small">{job.place}</Text>}
           <View style={[layout.wrap, styles.times]}>
-            <Text kind="heading" style={struck}>
+            <Text kind="heading">
               <JobTime job={job} date={day.date} />
             </Text>
             <View style={styles.rule} />
@@ -95,7 +93,7 @@ export function JobLine({ job, day, context, style }: Props) {
                 <View style={styles.rule} />
               </>
             )}
-            <Text kind="heading" style={[styles.arrival, struck]}>
+            <Text kind="heading" style={styles.arrival}>
               <JobTime job={job} date={day.date} isEnd />
             </Text>
           </View>

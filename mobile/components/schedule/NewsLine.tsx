@@ -10,9 +10,9 @@ import {
 } from '@crewsched/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { Facts, Text } from '@/components/ui';
 import { useRoster } from '@/hooks/useRoster';
-import { cardTime, joinFacts } from '@/lib/format';
+import { cardTime } from '@/lib/format';
 import { ageLabel, newsFacts, newsTone, whatStandsLabel } from '@/lib/newsText';
 import { selectPendingOn } from '@/lib/rosterViews';
 import { useNow } from '@/stores/clock';
@@ -48,10 +48,12 @@ export function NewsLine({ job, day, context }: Props) {
   const isFinal = isHistory && news.state === 'arrived';
   const stands = whatStandsLabel(t, news, { day, isPending }, now, timeText);
   return (
-    <View testID="flight-news" style={isDisrupted(news) && !isHistory && [styles.box, tints[tone]]}>
-      <Text kind={isHistory ? 'small' : 'smallStrong'} tone={isHistory ? 'muted' : tone}>
-        {joinFacts([...newsFacts(t, news, timeText, context), !isFinal && ageLabel(t, news, now)])}
-      </Text>
+    <View accessible testID="flight-news" style={isDisrupted(news) && !isHistory && [styles.box, tints[tone]]}>
+      <Facts
+        facts={[...newsFacts(t, news, timeText, context), !isFinal && ageLabel(t, news, now)]}
+        kind={isHistory ? 'small' : 'smallStrong'}
+        tone={isHistory ? 'muted' : tone}
+      />
       {stands ? <Text kind="smallStrong">{stands}</Text> : null}
     </View>
   );

@@ -1,11 +1,9 @@
 import type { ScheduleChange } from '@crewsched/core';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { DateSheet } from '@/components/calendar/DateSheet';
-import { NextPanel } from '@/components/panel/NextPanel';
-import { Segmented, TabHeader, Tag, Touchable, layout, useShowOverlay } from '@/components/ui';
+import { Segmented, TabHeader, Tag, Touchable, layout } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { usePresent } from '@/hooks/usePresent';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -16,7 +14,6 @@ import { PINNED_TEXT_SCALE, space, textScale } from '@/theme';
 import { MonthPicker } from './MonthPicker';
 import { MonthTitle } from './MonthTitle';
 import { SyncBanners } from './SyncBanners';
-import { UpdatesBanner } from './UpdatesBanner';
 import { ZoneSelector } from './ZoneSelector';
 
 const VIEWS = ['LIST', 'CALENDAR'] as const;
@@ -25,7 +22,7 @@ const VIEWS = ['LIST', 'CALENDAR'] as const;
 const ROOM_FOR_WORDS = 410;
 
 const styles = StyleSheet.create({
-  // With very large text the header scrolls, and so leaves room for the days.
+  // On a small screen or with large text the header scrolls, and so leaves room for the days.
   header: { maxHeight: '60%' },
   controls: { gap: space.sm, paddingBottom: space.xs, paddingTop: space.sm },
   selectors: { rowGap: space.sm, columnGap: 0 },
@@ -49,17 +46,18 @@ function PendingButton({ pending }: { pending: ScheduleChange[] }) {
   );
 }
 
-export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDate(date: string): void }) {
+interface Props {
+  month: string;
+  onShowDate(date: string): void;
+  children: ReactNode;
+}
+
+export function ScheduleHeader({ month, onShowDate, children }: Props) {
   const { t } = useTranslation();
   const opening = usePresent((present) => present.opening);
   const pending = selectPending(useRoster());
-  const showOverlay = useShowOverlay();
   const view = usePreferences((preferences) => preferences.view);
   const [picking, setPicking] = useState(false);
-  function openDate(date: string) {
-    onShowDate(date);
-    if (view === 'CALENDAR') showOverlay((close) => <DateSheet date={date} onClose={close} />);
-  }
   return (
     <View style={styles.header}>
       {/* The list's top is years away, so the header can be pulled too. */}
@@ -84,8 +82,7 @@ export function ScheduleHeader({ month, onShowDate }: { month: string; onShowDat
             <ZoneSelector />
           </View>
           <SyncBanners />
-          <NextPanel onOpenDate={openDate} />
-          <UpdatesBanner onShowDate={openDate} />
+          {children}
         </View>
       </ScrollView>
       {picking && (

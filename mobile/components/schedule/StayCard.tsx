@@ -22,7 +22,6 @@ import { Hotel } from './Hotel';
 
 const useStyles = themedStyles((palette) => ({
   card: { paddingVertical: space.md, gap: space.xs },
-  head: { alignItems: 'baseline' },
   track: { flex: 1, borderRadius: corner.pill, backgroundColor: palette.muted.tint },
   spent: { height: space.sm, borderRadius: corner.pill, backgroundColor: palette.fill.tint },
 }));
@@ -56,13 +55,14 @@ export function StayCard({ stay, context }: { stay: Stay; context: RosterContext
   const from = stay.arrival.end;
   const until = stay.freeUntil;
   const freeMin = until ? minutesBetween(from.utc, until.utc) : 0;
+  const zone = ` ${isAbroad(from, context) ? t('time.local') : 'JST'}`;
   function localTime(moment: Moment) {
     const local = readClock(moment, 'LCL');
     return t('time.dayAndTime', { day: dayLabel(t, local.date), time: local.time });
   }
   return (
     <Card testID={`stay-${date}`} style={styles.card}>
-      <View style={[layout.wrap, layout.spread, styles.head]}>
+      <View style={[layout.wrap, layout.spread, layout.baseline]}>
         <Text kind="subheading" role="heading" aria-level={3}>
           {stayLabel(t, stay, context)}
           <Text kind="code" tone="muted">{` ${stay.airport}`}</Text>
@@ -74,12 +74,18 @@ export function StayCard({ stay, context }: { stay: Stay; context: RosterContext
           </Text>
         )}
       </View>
-      <Text kind="small" tone="muted">
-        {t(until ? 'stay.fromTo' : 'stay.from', { from: localTime(from) })}
-        {until && <Text kind="smallStrong">{stepPhrase(t, until, localTime(until))}</Text>}
-        {` ${isAbroad(from, context) ? t('time.local') : 'JST'}`}
-        {!until && `\n${t('stay.openEnded')}`}
-      </Text>
+      <View accessible style={layout.phrases}>
+        <Text kind="small" tone="muted">
+          {t(until ? 'stay.fromTo' : 'stay.from', { from: localTime(from) })}
+          {!until && `${zone}\n${t('stay.openEnded')}`}
+        </Text>
+        {until && (
+          <Text kind="small" tone="muted">
+            <Text kind="smallStrong">{stepPhrase(t, until, localTime(until))}</Text>
+            {zone}
+          </Text>
+        )}
+      </View>
       {isPending ? (
         <Text kind="smallStrong" tone="warning">
           {t('stay.pending')}

@@ -1,4 +1,4 @@
-import { addDays, datesIn, inRange, type DateRange } from '@crewsched/core';
+import { addDays, datesIn, inRange, nearestIn, type DateRange } from '@crewsched/core';
 
 const GAP_KINDS = ['noDuties', 'unpublished', 'notDownloaded'] as const;
 
@@ -32,8 +32,6 @@ export interface RowWindow extends DateRange {
 }
 
 export const isGapKind = (kind: ScheduleRow['kind']): kind is Gap['kind'] => GAP_KINDS.some((gap) => gap === kind);
-
-const nearestIn = ({ from, to }: DateRange, date: string) => (date < from ? from : date > to ? to : date);
 
 /** Takes gaps whole, and stops at a date that is still loading, so that rows are added at their true height. */
 function dateRowsAway({ span, kindOf }: RosterOutline, start: string, step: 1 | -1, rowCount: number) {

@@ -48,7 +48,8 @@ export function RosterProvider({ children }: { children: ReactNode }) {
     .filter((month) => month >= firstRecentMonth(today))
     .slice(0, MONTHS_READ_UNASKED);
   const unasked = [...new Set([...withNeighbours(monthOf(today)), ...ahead])];
-  // Months are only added at the end, so each keeps its place among the results.
+  // Months are only added at the end, so each keeps its place among the results. None is dropped: the list keeps every
+  // row that it has passed, and would shift if those went back to placeholders.
   const [watched, setWatched] = useState(unasked);
   const askFor = useCallback((months: string[]) => {
     setWatched((held) => (months.every((month) => held.includes(month)) ? held : [...new Set([...held, ...months])]));

@@ -2,6 +2,7 @@ export { Icon } from '@/components/icons/Icon';
 export * from './Banner';
 export * from './Button';
 export * from './Card';
+export * from './Facts';
 export * from './Field';
 export * from './IconTile';
 export { AboveKeyboard, KeyboardHost } from './keyboard';

@@ -8,6 +8,9 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', alignContent: 'center', flexWrap: 'wrap', columnGap: space.sm },
+  /** Texts that read as one, with a line breaking only between them. */
+  phrases: { flexDirection: 'row', flexWrap: 'wrap' },
+  baseline: { alignItems: 'baseline' },
   spread: { justifyContent: 'space-between' },
   stack: { gap: space.md },
   tightStack: { gap: space.xs },
