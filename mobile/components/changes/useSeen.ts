@@ -1,8 +1,7 @@
 import { areDaysOver, isWithdrawn, readingsBehind, type ScheduleChange } from '@crewsched/core';
 import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
+import { useIsInSight } from '@/hooks/useIsInSight';
 import { useRoster } from '@/hooks/useRoster';
 import { useSession } from '@/hooks/useSession';
 import { logError } from '@/lib/logError';
@@ -26,18 +25,10 @@ export function useIsUnread() {
         !areDaysOver(change, now, selectContext(roster));
 }
 
-function onAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-/** Staff stop chasing a change that is seen, so one under another screen or in a pocket does not count. */
 export function useMarkSeen(change: ScheduleChange) {
   const session = useSession();
   const isUnread = useIsUnread();
-  const isFocused = useIsFocused();
-  const isAppInFront = useSyncExternalStore(onAppState, () => AppState.currentState === 'active');
-  const isNewlySeen = isFocused && isAppInFront && isUnread(change);
+  const isNewlySeen = useIsInSight() && isUnread(change);
   const { id, status } = change;
   useEffect(() => {
     if (!isNewlySeen) return undefined;
