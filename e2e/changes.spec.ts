@@ -47,6 +47,9 @@ test('Change Detail says what changes, and marks the exact fields in two columns
   await expect(page.getByText('Answer by Tue 9 Feb, 18:00 JST')).toBeVisible();
   await expect(page.getByTestId('reason')).toHaveText('13:00 JST Snow at CTS · Sato · Crew Scheduling');
 
+  const [backButton, zone] = await Promise.all(['Back', 'JST'].map((name) => button(page, name).boundingBox()));
+  expect(zone.y, 'the header is one row').toBe(backButton.y);
+
   const changed = page.getByTestId('job-changed');
   await expect(changed.getByTestId('before-value')).toHaveText(['CS053', '10:00', '11:35']);
   await expect(changed.getByTestId('after-value')).toHaveText(['CS051', '08:30', '10:05']);

@@ -7,10 +7,15 @@ import { BackHeader, Failed, Loading, Page } from '@/components/ui';
 import { routes } from '@/constants/routes';
 import { hasStatus } from '@/lib/apiError';
 import { rangeLabel } from '@/lib/format';
+import { unbroken } from '@/lib/unbroken';
 import { useToday } from '@/stores/clock';
+import { textScale } from '@/theme';
 import { ChangeReview } from './ChangeReview';
 import { useChangeAndLatest } from './useChange';
 import { useMarkSeen } from './useSeen';
+
+/** The title wraps beside the zones to save a small screen a row, unless large text or a year makes it too wide. */
+const titleLinesFor = (title: string) => (textScale > 1 || /\d{4}/.test(title) ? undefined : 3);
 
 function OpenChange({ change, latestId }: { change: ScheduleChange; latestId?: string }) {
   useMarkSeen(change);
@@ -28,12 +33,10 @@ export function ChangeScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { change, latestId, error, retry } = useChangeAndLatest(id);
   if (!change && hasStatus(error, 404)) return <Redirect href={routes.changes} />;
+  const title = change ? unbroken(rangeLabel(t, change.fromDate, change.toDate, today)) : t('tabs.changes');
   return (
     <Page>
-      <BackHeader
-        title={change ? rangeLabel(t, change.fromDate, change.toDate, today) : t('tabs.changes')}
-        parent={routes.changes}
-      >
+      <BackHeader title={title} titleLines={titleLinesFor(title)} parent={routes.changes}>
         <ZoneSelector />
       </BackHeader>
       {change ? (
