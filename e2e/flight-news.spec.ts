@@ -54,7 +54,7 @@ test.describe('at 04:30, with a report at 05:30', () => {
     await desk.send([{ ...morning, reportUtc: at('05:00') }, night]);
     await tell(server, 'CS011', '04:25', { etdUtc: at('07:00') });
     for (const part of [card(page), panel(page)]) {
-      await expect(part).toContainText('This news moves no report. See the pending change.');
+      await expect(part).toContainText('Flight status never moves your report. See the pending change.');
       await expect(part).not.toContainText('stands');
     }
   });

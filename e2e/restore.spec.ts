@@ -121,7 +121,7 @@ for (const moment of ['before', 'after']) {
     await desk.send(flyingMonth('2027-03'));
     await desk.send(march);
     await launch(`/?date=${MARCH_10}`);
-    await expect(card(page, MARCH_10)).toContainText(/Report 09:00.*Change pending/);
+    await expect(card(page, MARCH_10)).toContainText(/Change pending.*Report 09:00/);
     await restore();
 
     if (moment === 'before') await desk.send(march);

@@ -316,7 +316,7 @@ test.describe('on a small phone', () => {
     await desk.send(february(), FEBRUARY);
     await desk.send([flyingDay('2027-02-09', '08:30')]);
     await launch();
-    await expect(day(page, '02-09')).toContainText('Change pending');
+    await expect(day(page, '02-09')).toContainText(/Change pending.*07:30.*Report 09:00/);
 
     await page.route(/api\/sync/, (route) => route.abort());
     await button(page, 'Refresh').click();

@@ -191,6 +191,6 @@ test('a screen that is already drawn follows a change of language', async ({ pag
   await button(page, 'Settings').click();
   await button(page, '日本語').click();
   await button(page, '戻る').click();
-  await expect(card(page, 9)).toContainText(/9日\(火\).*出頭 09:00.*変更未承認 · 9日\(火\)の出頭/);
+  await expect(card(page, 9)).toContainText(/9日\(火\).*変更未承認 · 9日\(火\)の出頭.*出頭 09:00/);
   expect(await page.locator('body').innerText()).not.toMatch(/[a-z]{2}/);
 });

@@ -82,6 +82,8 @@ export function DayEntry({ view, turn, restAfter, children }: Props) {
   return (
     <View style={[duty ? styles.card : styles.slim, isCurrent && styles.current]}>
       {children}
+      {/* Above the times that it would alter, since a card can be taller than the screen. */}
+      {turn === 0 && pendingChange && <DateMarkers view={view} />}
       {turn === 0 && facts.carriedOver && <Spill view={view} part="ending" />}
       {day && duty && <LocalStart day={day} context={context} />}
       {day && <DutySteps day={day} context={context} afterwards={restAfter} />}
@@ -100,7 +102,7 @@ export function DayEntry({ view, turn, restAfter, children }: Props) {
         </View>
       ) : null}
       {isLast && (facts.beginsEarly ?? facts.beginsLocally) && <Spill view={view} part="beginning" />}
-      {isLast && (pendingChange ?? updates) && <DateMarkers view={view} />}
+      {isLast && !pendingChange && updates && <DateMarkers view={view} />}
     </View>
   );
 }
