@@ -177,3 +177,14 @@ test('a found message opens in its place, however far back', async ({ page, serv
   await scrollUntil(page, 3000, line(page, 220));
   await expect(button(page, 'Back to the latest')).toBeHidden();
 });
+
+test('a message taller than the screen is read once its end has been shown', async ({ page, server, crew, launch }) => {
+  const chat = await startChat(server, crew);
+  await chat.reply('Step\n'.repeat(45));
+  await launch(chat.route);
+  await expect(unreadBanner(page)).toBeVisible();
+  await linger(page);
+  expect(await chat.unread()).toBe(1);
+  await unreadBanner(page).click();
+  await expect.poll(chat.unread).toBe(0);
+});

@@ -52,6 +52,13 @@ export function MessageList({ history, desk, ref }: Props) {
     },
   }));
 
+  /** A jump would get no further in a message that is taller than the screen. */
+  function showUnread() {
+    const rows = list.current;
+    if (!rows || rows.computeVisibleIndices().endIndex !== reading.nextToShow()) return jumpTo('unread');
+    rows.scrollToOffset({ offset: rows.getAbsoluteLastScrollOffset() + rows.getWindowSize().height - size.target });
+  }
+
   function renderItem({ item, index }: { item: Message | Unsent; index: number }) {
     if (!('seq' in item)) return <UnsentRow entry={item} />;
     const marker = item.seq === foundSeq ? t('chat.found') : item.seq === markerSeq ? t('chat.newFromHere') : undefined;
@@ -87,7 +94,7 @@ export function MessageList({ history, desk, ref }: Props) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <UnreadBanner count={unseenCount} onPress={() => jumpTo('unread')} />
+      <UnreadBanner count={unseenCount} onPress={showUnread} />
       {!isLatest && unseenCount === 0 && (
         <View style={layout.gutter}>
           <Button compact kind="secondary" icon="down" label={t('chat.toLatest')} onPress={() => jumpTo('end')} />

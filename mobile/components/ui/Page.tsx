@@ -69,7 +69,7 @@ interface BackHeaderProps {
   title: string;
   /** Where Back leads when the screen was opened by a link or a notification. */
   parent: Href;
-  /** For a title that the office chose, which may be of any length. The tools then stay beside it. */
+  /** For a title that may be long. The tools then stay beside it. */
   titleLines?: number;
   children?: ReactNode;
 }
