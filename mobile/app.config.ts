@@ -12,7 +12,7 @@ const config: ExpoConfig = {
   name: process.env.CREWSCHED_APP_NAME ?? 'Crew Schedule',
   slug: 'crewsched',
   scheme: process.env.CREWSCHED_APP_SCHEME ?? 'crewsched',
-  version: '0.4.0',
+  version: '0.5.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: { en: './locales/en/purposes.json', ja: './locales/ja/purposes.json' },
