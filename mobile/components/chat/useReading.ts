@@ -11,7 +11,7 @@ export type ChatList = FlashListRef<Message | Unsent>;
 const AT_REST_MS = 300;
 
 /** The foot of a row holds only the time, and need not be in view. */
-const FOOT_HEIGHT = 32;
+const FOOT_HEIGHT = 28;
 
 function rowsInView(list: ChatList) {
   const { startIndex, endIndex } = list.computeVisibleIndices();
