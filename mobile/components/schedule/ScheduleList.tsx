@@ -10,8 +10,8 @@ import { GapMessage } from './GapMessage';
 import { isGapKind, type ScheduleRow } from './listRows';
 import { useRowWindow } from './useRowWindow';
 
-/** FlashList draws nothing new for 100 ms after rows are added above, so a fling needs this much in hand. */
-const DRAW_DISTANCE = 500;
+/** FlashList draws nothing new for 100 ms after rows are added above, so a fling into the past needs more in hand. */
+const DRAW_DISTANCES = { usual: 500, inThePast: 900 };
 
 /** A row that shows less than this at the top does not name the month. */
 const SLIVER = 40;
@@ -38,6 +38,7 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
   const underTabBar = useUnderTabBar();
   const screenHeight = useWindowDimensions().height;
   const [height, setHeight] = useState(screenHeight);
+  const [hasGoneBack, setGoneBack] = useState(false);
   // Leaves room for even the last row to stand at the top.
   const paddingBottom = Math.max(height - LAST_ROW_HEIGHT, underTabBar.contentContainerStyle.paddingBottom);
 
@@ -50,6 +51,7 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
     const row = rows[secondTop - event.nativeEvent.contentOffset.y < SLIVER ? first + 1 : first];
     if (!row) return;
     onMonthInView(monthOf(row.key));
+    if (row.key < openAt) setGoneBack(true);
     growAround(row);
   }
 
@@ -62,7 +64,7 @@ export const ScheduleList = memo(function ScheduleList({ openAt, onMonthInView }
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={kindOf}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={DRAW_DISTANCES[hasGoneBack ? 'inThePast' : 'usual']}
       showsVerticalScrollIndicator={false}
       contentContainerStyle={{ ...underTabBar.contentContainerStyle, paddingBottom }}
       scrollEventThrottle={underTabBar.scrollEventThrottle}
