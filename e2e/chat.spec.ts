@@ -126,3 +126,22 @@ test('history opens at its end and pages back, and search covers all of it', asy
   await say(page, 'Back at the end');
   await expect(page.getByText('Back at the end')).toBeInViewport();
 });
+
+test('a subject of a shared desk reaches the office, and a long desk name keeps to two lines', async ({
+  page,
+  server,
+  launch,
+}) => {
+  const desk = 'Crew Documents, Licensing and International Travel Administration Centre, Haneda';
+  const guide = ['Visas', 'Licences'].map((label) => ({ id: label, label, desk, hours: '' }));
+  await ok(server.office.put('/contact-categories', guide));
+  await page.setViewportSize({ width: 320, height: 568 });
+  await Promise.all([socketReady(page), launch('/contacts')]);
+  await page.getByText('Licences').click();
+  await say(page, 'When does mine expire?');
+  await expect(bubble(page, 'When does mine expire?')).toContainText(/Sent$/);
+  expect(await ok(server.office.get('/events'))).toMatchObject([{ conversation: { category: { id: 'Licences' } } }]);
+  await expect(page.getByTestId('topic')).toHaveText('Licences');
+  const lines = (title: HTMLElement) => title.clientHeight / parseFloat(getComputedStyle(title).lineHeight);
+  expect(await page.getByRole('heading', { name: desk }).evaluate(lines)).toBe(2);
+});

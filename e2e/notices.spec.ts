@@ -131,6 +131,10 @@ test('a correction shows at once as edited and unread, and a withdrawn notice le
   await expect(page.getByText('Staff withdrew that notice')).toBeVisible();
   await expect(page.getByText('No notices found').filter({ visible: true })).toBeVisible();
   await expect.poll(() => storedText(page)).not.toContain('Bus at stop');
+
+  await publishNotice(server, 'N1', { body: 'Back at stop 7' });
+  await page.getByText('New notice').click();
+  await expect(page.getByText('Back at stop 7')).toBeVisible();
 });
 
 test('an abandoned Inquire leaves no chat, and a half-written one is kept as a draft', async ({

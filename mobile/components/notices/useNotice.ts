@@ -26,7 +26,10 @@ export function useNotice(id: string) {
   const isGone = hasStatus(error, 404);
   const wasWithdrawn = isGone && notice !== undefined;
   useEffect(() => {
-    if (wasWithdrawn) showToast(t('notices.withdrawn'));
-  }, [wasWithdrawn, t]);
+    if (!wasWithdrawn) return;
+    showToast(t('notices.withdrawn'));
+    // Its failure would otherwise outlast the notice's being published again.
+    return () => session.cache.removeQueries(noticeQuery(session, id));
+  }, [session, id, wasWithdrawn, t]);
   return { notice, isGone, error, retry: () => void refetch() };
 }
