@@ -38,13 +38,13 @@ export function useReading(list: RefObject<ChatList | null>, messages: Message[]
     const seqs = inView.map(({ seq }) => seq);
     const from = Math.min(passed.current.from, ...seqs);
     const to = Math.max(passed.current.to, ...seqs);
-    passed.current = { from, to };
     const shown = unread.some(({ seq }) => seq < from) ? [] : unread.filter(({ seq }) => seq <= to);
     const hasUnseen = shown.length < unread.length;
-    // The marker and the banner take room, so what is shown beside them is for the next look to say.
-    if (hasUnseen && !isBehind) setMarkerSeq(unread[0]?.seq);
-    else noteMessagesRead(session, shown);
     setBehind(hasUnseen);
+    // The marker and the banner take room, so what is shown beside them is for the next look to say.
+    if (hasUnseen && !isBehind) return setMarkerSeq(unread[0]?.seq);
+    passed.current = { from, to };
+    noteMessagesRead(session, shown);
   }
 
   function lookAtRest() {
