@@ -16,14 +16,17 @@ export async function loadConversations(session: Session): Promise<void> {
   await Promise.allSettled([session.cache.infiniteQuery(conversationsQuery(session))]);
 }
 
+export const listedConversation = (session: Session, id: string) =>
+  findListed<Conversation>(session, CONVERSATIONS_KEY, id);
+
 export const isListedUpTo = (session: Session, { conversationId, lastSeq }: ReadingPlace) =>
-  findListed<Conversation>(session, CONVERSATIONS_KEY, conversationId)?.lastMessage?.seq === lastSeq;
+  listedConversation(session, conversationId)?.lastMessage?.seq === lastSeq;
 
 export const conversationQuery = (session: Session, id: string) =>
   queryOptions({
     queryKey: ['conversations', 'one', id],
     queryFn: () => session.api.request<Conversation>(conversationPath(id)),
-    initialData: () => findListed<Conversation>(session, CONVERSATIONS_KEY, id),
+    initialData: () => listedConversation(session, id),
   });
 
 export function amendConversation(session: Session, id: string, news: Partial<Conversation>) {

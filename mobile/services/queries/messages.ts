@@ -14,7 +14,7 @@ import {
 import type { Unsent } from '@/lib/unsent';
 import { restoreQueries } from '../session/cache';
 import type { Session } from '../session/session';
-import { conversationPath } from './conversations';
+import { conversationPath, listedConversation } from './conversations';
 import { amend, pagesQuery, readAfresh } from './pages';
 import { heldRecovery } from './recovery';
 
@@ -84,10 +84,16 @@ async function withAllUnread(session: Session, id: string, newestPage: Message[]
   return fetched;
 }
 
+/** By the list, an ordinary page would not reach the first unread message, and would cost two more round trips. */
+function isFarBehind(session: Session, id: string) {
+  const { lastMessage, unreadCount = 0 } = listedConversation(session, id) ?? {};
+  return Math.min(unreadCount, (lastMessage?.seq ?? 0) - lastHeldSeq(session, id)) >= PAGE_SIZE - ROWS_ABOVE;
+}
+
 export async function readNewest(session: Session, id: string): Promise<Thread> {
   await restoreQueries(session, [threadKey(id)]);
   const held = heldThread(session, id);
-  const page = await readPage(session, id);
+  const page = await readPage(session, id, undefined, isFarBehind(session, id) ? MAX_PAGE_SIZE : PAGE_SIZE);
   if (heldRecovery(session).step !== null || hasLost(held, page)) await replaceThread(session, id, held.messages, page);
   return keepMessages(session, id, await withAllUnread(session, id, page));
 }
