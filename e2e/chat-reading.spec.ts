@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { button, expect, ok, pngFile, test, upload } from './support';
-import { bubble, say, socketReady, startChat, tapLine } from './support/messaging';
-import { setVisibility } from './support/steps';
+import { bubble, publishNotice, say, socketReady, startChat, tapLine } from './support/messaging';
+import { setVisibility, storedText } from './support/steps';
 
 const NEWS = 'Report moved to 05:00';
 
@@ -187,4 +187,22 @@ test('a message taller than the screen is read once its end has been shown', asy
   expect(await chat.unread()).toBe(1);
   await unreadBanner(page).click();
   await expect.poll(chat.unread).toBe(0);
+});
+
+test('a launch straight into a chat still counts what came while the app was closed', async ({
+  page,
+  server,
+  crew,
+  launch,
+}) => {
+  const chat = await startChat(server, crew);
+  await launch();
+  await expect.poll(() => storedText(page)).toContain('/unread');
+  await page.goto('about:blank');
+  await publishNotice(server, 'N1');
+  await Promise.all([socketReady(page), launch(chat.route)]);
+  await chat.reply(NEWS);
+  await expect.poll(chat.unread).toBe(0);
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('badge-notices')).toHaveText('1');
 });

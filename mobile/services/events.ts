@@ -25,7 +25,7 @@ import { needsPassword, recoveryQuery } from './queries/recovery';
 import { reloadMessaging } from './queries/reloadMessaging';
 import { SYNC_KEY } from './queries/roster';
 import { heldCursor, syncNext, syncNow, syncQuery, syncSettled } from './queries/sync';
-import { UNREAD_KEY, countNotice } from './queries/unread';
+import { UNREAD_KEY, countNotice, unreadQuery } from './queries/unread';
 import { settleUnconfirmed } from './sending';
 import type { Session } from './session/session';
 
@@ -212,6 +212,8 @@ export function followEvents(session: Session): () => void {
     new QueryObserver(cache, { ...syncQuery(session), enabled: false }).subscribe(({ isSuccess, isFetching }) => {
       if (isSuccess && !isFetching) onSynced();
     }),
+    // Followed even with no tab bar on screen, since a frame's amendment would make an old copy pass for current.
+    new QueryObserver(cache, unreadQuery(session)).subscribe(() => undefined),
     new QueryObserver(cache, recoveryQuery).subscribe(openOrCloseSocket),
     cache.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'error' && asksForPassword(event.action.error))

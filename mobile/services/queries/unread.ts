@@ -8,7 +8,7 @@ import { amend } from './pages';
 
 export const UNREAD_KEY = ['unread'];
 
-/** The tab bar always follows it, so it is read only when an event says that it may have altered. */
+/** The session always follows it, so it is read only when an event says that it may have altered. */
 export const unreadQuery = (session: Session) =>
   queryOptions({
     queryKey: UNREAD_KEY,
