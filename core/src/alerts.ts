@@ -33,10 +33,10 @@ const WORDING = {
 };
 
 /** With no target, the same type announces newly published dates. */
-export const concernsChange = ({ type, targetId }: PushAlert) => type === 'schedule_change' && targetId !== null;
-
 export const kindOfAlert = ({ type, targetId }: PushAlert) =>
   type === 'schedule_change' && targetId === null ? 'schedule_published' : type;
+
+export const concernsChange = (alert: PushAlert) => kindOfAlert(alert) === 'schedule_change';
 
 /** Anyone can read a lock screen, so this says what kind of thing happened and nothing about it. */
 export const lockScreenText = (alert: PushAlert, language: keyof typeof WORDING) =>

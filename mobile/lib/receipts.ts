@@ -1,5 +1,5 @@
 // What the person has read, until the server says that it knows. Screens take it off what the server last counted.
-import type { Notice, ReadingPlace, Unread } from '@crewsched/core';
+import { sum, type Notice, type ReadingPlace, type Unread } from '@crewsched/core';
 
 export type NoticeRevision = Pick<Notice, 'id' | 'revision'>;
 
@@ -31,5 +31,5 @@ export const unreadInChat = (
 
 export const countUnread = (receipts: Receipts, { notices, chats }: Unread) => ({
   notices: notices.filter((notice) => !hasReceipt(receipts, notice)).length,
-  chat: chats.reduce((total, place) => total + unreadInChat(receipts, place), 0),
+  chat: sum(chats.map((place) => unreadInChat(receipts, place))),
 });

@@ -1,4 +1,5 @@
 import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { nextCursor, pagePath } from '@/lib/paging';
 import { NOT_KEPT, restoreQueries } from '../session/cache';
 import type { Session } from '../session/session';
@@ -36,7 +37,11 @@ export async function readAfresh({ cache }: Session, queryKey: QueryKey): Promis
 /** Puts news from the server into what is held under a key, on the disk too, with no request unless one is under way. */
 export async function amend<Data>(session: Session, queryKey: QueryKey, alter: (held: Data) => Data): Promise<void> {
   await restoreQueries(session, [queryKey]);
-  session.cache.setQueriesData<Data>({ queryKey }, (held) => held && alter(held));
+  session.cache.setQueriesData<Data>({ queryKey }, (held) => {
+    const altered = held && alter(held);
+    // Whatever is set is written to the disk again.
+    return isEqual(altered, held) ? undefined : altered;
+  });
   void session.cache.refetchQueries({ queryKey, fetchStatus: 'fetching' });
 }
 

@@ -37,13 +37,14 @@ async function getMessagePosition(db: Queries, conversation: ConversationRow, me
 export async function searchMessages(db: Queries, conversation: ConversationRow, search: MessageSearch) {
   const { q, before, beforeSeq = Infinity, limit } = search;
   const top = before ? (await getMessagePosition(db, conversation, before, 'before')).seq : conversation.last_seq + 1;
+  const hasWords = contains('folded_text', q);
   const rows = await searchInSlices(Math.min(top, beforeSeq), limit, async (below, wanted) => {
     const lowest = below - SLICE_ROWS;
     const matches = messagesIn(db, conversation)
       .select('json')
       .where('seq', '<', below)
       .where('seq', '>=', lowest)
-      .where(contains('folded_text', q));
+      .where(hasWords);
     return {
       rows: await matches.orderBy('seq', 'desc').limit(wanted).execute(),
       next: lowest > 1 ? lowest : undefined,

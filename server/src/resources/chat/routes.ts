@@ -72,7 +72,7 @@ export const chat: Resource = {
       async ({ session, params }) => toConversation(await getConversation(db, params.id, session.accountId)),
     );
 
-    api.get('/conversations/:id/messages', { schema: { ...HISTORY } }, async ({ session, params, query }) =>
+    api.get('/conversations/:id/messages', { schema: HISTORY }, async ({ session, params, query }) =>
       searchMessages(db, await getConversation(db, params.id, session.accountId), query),
     );
 
@@ -130,7 +130,7 @@ export const chat: Resource = {
         }),
     );
 
-    api.get('/conversations/:id/messages', { schema: { ...HISTORY } }, async ({ params, query }) =>
+    api.get('/conversations/:id/messages', { schema: HISTORY }, async ({ params, query }) =>
       searchMessages(db, await getConversation(db, params.id, null), query),
     );
 

@@ -78,6 +78,7 @@ export async function searchNotices(db: Queries, accountId: string, search: Noti
   if (!pageTop) throw invalidField('before', 'is not a notice');
   const rangeTop = to ? toInstant(jstMidnight(addDays(to, 1))) : LAST_KEY;
   const bottom = from ? toInstant(jstMidnight(from)) : FIRST_KEY;
+  const matches = noticesFor(db, accountId).where(contains('folded_sender', sender)).where(contains('folded_text', q));
 
   const rows = await searchInSlices(pageTop < rangeTop ? pageTop : rangeTop, limit, async (below, wanted) => {
     const sliceEnd = await db
@@ -89,12 +90,8 @@ export async function searchNotices(db: Queries, accountId: string, search: Noti
       .limit(1)
       .offset(SLICE_ROWS - 1)
       .executeTakeFirst();
-    const matches = noticesFor(db, accountId)
-      .where('sort_key', '<', below)
-      .where('sort_key', '>=', sliceEnd?.sort_key ?? bottom)
-      .where(contains('folded_sender', sender))
-      .where(contains('folded_text', q));
-    return { rows: await matches.orderBy('sort_key', 'desc').limit(wanted).execute(), next: sliceEnd?.sort_key };
+    const slice = matches.where('sort_key', '<', below).where('sort_key', '>=', sliceEnd?.sort_key ?? bottom);
+    return { rows: await slice.orderBy('sort_key', 'desc').limit(wanted).execute(), next: sliceEnd?.sort_key };
   });
   return rows.map(toNotice);
 }
